@@ -1,0 +1,37 @@
+- id: 2b-11
+  textbook: 识字1 神州谣
+  characters: 州谣华涌隔与陆各谊浓
+  sentence: 各地/的/童谣/都/很/好听/。
+  pinyin: gè dì de tóng yáo dōu hěn hǎo tīng
+- id: 2b-12
+  textbook: 识字1 神州谣、识字2 传统节日
+  characters: 齐奋传统贴宵潮扫
+  sentence: 窗花/贴得/真/整齐/！
+  pinyin: chuāng huā tiē de zhēn zhěng qí
+- id: 2b-13
+  textbook: 识字2 传统节日、识字3 “贝”的故事
+  characters: 艾堂郎饼赏菊甲骨
+  sentence: 中秋节/是/赏月/吃月饼/的/日子/。
+  pinyin: zhōng qiū jié shì shǎng yuè chī yuè bing de rì zi
+  orders: [中秋节/是/吃月饼/赏月/的/日子/。]
+  readings: [漂 漂亮 piào liang]
+- id: 2b-14
+  textbook: 识字3 “贝”的故事
+  characters: 贵饰品易钱币财赚赔购
+  sentence: 爸爸妈妈/赚钱/很/不容易/。
+  pinyin: bà ba mā ma zhuàn qián hěn bù róng yì
+- id: 2b-15
+  textbook: 识字4 中国美食
+  characters: 拌菠煎腐茄烤葱炖
+  sentence: 撒了/葱花/的/烤茄子/真香/！
+  pinyin: sǎ le cōng huā de kǎo qié zi zhēn xiāng
+- id: 2b-16
+  textbook: 识字4 中国美食
+  characters: 蘑菇蒸饺酱粥蛋
+  sentence: 奶奶/蒸的/饺子/真/好吃/！
+  pinyin: nǎi nai zhēng de jiǎo zi zhēn hǎo chī
+- id: 2b-17
+  textbook: 语文园地三
+  characters: 酸溜辣乎喷绵脆
+  sentence: 热乎乎的/酸辣汤/真/好喝/！
+  pinyin: rè hū hū de suān là tāng zhēn hǎo hē
