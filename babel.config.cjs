@@ -1,0 +1,8 @@
+module.exports = (api) => {
+  api.cache(true);
+  return {
+    presets: ['babel-preset-expo'],
+    // Keeps Paper's unused components out of a release.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
+};

@@ -1,0 +1,27 @@
+# Every character names one topic. Themed lessons and the character book group by it.
+- { id: body, name: 身体, picture: ear }
+- { id: family, name: 家人, picture: baby }
+- { id: people, name: 人们, picture: farmer }
+- { id: numbers, name: 数量, picture: abacus }
+- { id: nature, name: 山水, picture: national-park }
+- { id: weather, name: 天气, picture: sun-behind-rain-cloud }
+- { id: plants, name: 花草树木, picture: deciduous-tree }
+- { id: animals, name: 动物, picture: elephant }
+- { id: farm, name: 农场, picture: cow }
+- { id: food, name: 好吃的, picture: cooked-rice }
+- { id: home, name: 家里, picture: house }
+- { id: clothes, name: 穿戴, picture: t-shirt }
+- { id: tools, name: 工具, picture: hammer }
+- { id: school, name: 上学, picture: backpack }
+- { id: play, name: 玩耍, picture: soccer-ball }
+- { id: travel, name: 出行, picture: automobile }
+- { id: town, name: 城市, picture: cityscape }
+- { id: culture, name: 节日和故事, picture: red-paper-lantern }
+- { id: colours, name: 颜色形状, picture: artist-palette }
+- { id: time, name: 时间, picture: alarm-clock }
+- { id: position, name: 方位, picture: compass }
+- { id: actions, name: 动作, picture: person-running }
+- { id: feelings, name: 心情想法, picture: smiling-face-with-hearts }
+- { id: describing, name: 什么样, picture: sparkles }
+- { id: speech, name: 说话, picture: speech-balloon }
+- { id: function, name: 小帮手字, picture: link }
