@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizes, spacing } from '../theme';
+import { Host } from './Host';
+import { Icon } from './Icon';
+import { Label } from './Label';
+import { Tap } from './Tap';
+import { usePrompt } from './usePrompt';
+
+/** The foot of a child's screen: 芽芽, the spoken instruction with its replay, and room for one action. */
+export function PromptBar({ text, speech, mood, action, hideHost, style }) {
+  const { t } = useTranslation();
+  const replay = usePrompt(speech ?? text);
+  const narrow = useWindowDimensions().width < 360;
+  return (
+    <View style={[styles.bar, style]}>
+      {!hideHost && <Host size={narrow ? 56 : 72} mood={mood} />}
+      <Tap quiet testID="prompt" label={t('replay', { text })} onPress={replay} style={styles.bubble}>
+        <Icon name="volume-2" size={22} />
+        <Label size={narrow ? 15 : 16} numberOfLines={2} maxFontSizeMultiplier={1.1} style={styles.words}>
+          {text}
+        </Label>
+      </Tap>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.column,
+    height: 80,
+    gap: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  bubble: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.sm },
+  words: { flexShrink: 1 },
+});

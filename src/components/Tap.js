@@ -1,0 +1,46 @@
+import { useRef } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { feedback } from '../services/feedback';
+import { colors, hardShadow, outline, radii, sizes } from '../theme';
+
+// Presses that follow each other this closely are one child hammering, and count once.
+const HAMMER_MS = 350;
+
+/** The outlined button. `bare` leaves the drawing to its children; `quiet` leaves the sound to its handler. */
+export function Tap({ label, onPress, color = colors.white, round, bare, quiet, selected, style, ...rest }) {
+  const lastPress = useRef(-Infinity);
+
+  function press() {
+    const sinceLast = performance.now() - lastPress.current;
+    lastPress.current = performance.now();
+    if (sinceLast < HAMMER_MS) return;
+    if (!quiet) feedback('tap');
+    onPress?.();
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      onPress={press}
+      style={({ pressed }) => [
+        styles.target,
+        !bare && [styles.outlined, { backgroundColor: color }],
+        round && styles.round,
+        style,
+        pressed && (bare ? styles.squeezed : styles.pushedIn),
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: sizes.childTarget, minHeight: sizes.childTarget, alignItems: 'center', justifyContent: 'center' },
+  outlined: { ...outline, ...hardShadow(), borderRadius: radii.medium },
+  round: { borderRadius: radii.round },
+  pushedIn: { ...hardShadow(1), transform: [{ translateX: 3 }, { translateY: 3 }] },
+  squeezed: { transform: [{ scale: 0.94 }] },
+});

@@ -1,0 +1,13 @@
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { openClip } from './voice/clips';
+
+const nudge = () => impactAsync(ImpactFeedbackStyle.Light);
+const celebrate = () => notificationAsync(NotificationFeedbackType.Success);
+
+// A miss has no haptic: it must be duller than a right answer.
+const HAPTICS = { tap: nudge, pop: nudge, snap: nudge, stroke: nudge, right: celebrate, win: celebrate };
+
+export function feedback(name) {
+  HAPTICS[name]?.().catch(() => {});
+  openClip(`effects/${name}.mp3`).then((clip) => clip.play());
+}

@@ -1,0 +1,94 @@
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { soundKey } from '../../utils/pinyin';
+import { mediaStore } from '../media';
+import { enablePlayback, openClip } from './clips';
+import { findDeviceVoice, hasDeviceVoice, openSentence } from './deviceVoice';
+import { spokenClauses } from './syllables';
+
+export { enablePlayback };
+
+const BREATH_MS = 220;
+// The device's voice guesses readings, so characters and words always come from the recordings.
+const LONGEST_WORD = 4;
+const NO_READINGS = { chars: {}, phrases: {}, recordings: {} };
+
+export const useSpeaking = create(() => false);
+
+let readings;
+let turn = null;
+
+async function loadReadings() {
+  readings ??= await mediaStore.readJson('voice/readings.json').catch(() => undefined);
+  return readings ?? NO_READINGS;
+}
+
+const breathe = () => new Promise((resolve) => setTimeout(resolve, BREATH_MS));
+
+async function playJoined(keys, mine) {
+  const clips = await Promise.all(keys.map(openClip));
+  mine.sounds = clips;
+  for (const clip of clips) {
+    if (turn === mine) await clip.play();
+    else clip.close();
+  }
+}
+
+async function sayPart(part, mine) {
+  const { glyph, text = glyph, pinyin, audioKey } = typeof part === 'string' ? { text: part } : part;
+  const table = await loadReadings();
+  if (turn !== mine) return;
+
+  const recording = table.recordings[audioKey] ?? table.recordings[text];
+  if (recording) return playJoined([recording], mine);
+
+  if (hasDeviceVoice() && (!pinyin || text.length > LONGEST_WORD)) {
+    const sentence = openSentence(text);
+    mine.sounds = [sentence];
+    if (await sentence.play()) return;
+  }
+  for (const [index, clause] of spokenClauses({ text, pinyin }, table).entries()) {
+    if (index > 0) await breathe();
+    if (turn !== mine) return;
+    await playJoined(clause.map(soundKey), mine);
+  }
+}
+
+function stop() {
+  const stopped = turn;
+  turn = null;
+  stopped?.sounds.forEach((sound) => sound.close());
+  useSpeaking.setState(false, true);
+}
+
+/** Replaces whatever is being said. Never rejects; resolves true if it was heard to the end. */
+async function say(utterance) {
+  stop();
+  if (AppState.currentState === 'background') return false;
+  const mine = (turn = { sounds: [] });
+  useSpeaking.setState(true, true);
+  for (const [index, part] of [utterance].flat(Infinity).filter(Boolean).entries()) {
+    if (index > 0 && turn === mine) await breathe();
+    await sayPart(part, mine).catch(() => {});
+  }
+  if (turn !== mine) return false;
+  turn = null;
+  useSpeaking.setState(false, true);
+  return true;
+}
+
+/** Says it now, and returns a function that stops it unless something else has taken over. */
+function announce(utterance) {
+  say(utterance);
+  const mine = turn;
+  return () => turn === mine && stop();
+}
+
+export const voice = { say, stop, announce };
+
+export function startVoice() {
+  enablePlayback().catch(() => {});
+  findDeviceVoice().catch(() => {});
+  const subscription = AppState.addEventListener('change', (state) => state !== 'active' && stop());
+  return () => subscription.remove();
+}

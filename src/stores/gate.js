@@ -1,0 +1,3 @@
+import { createQuestion } from './question';
+
+export const { useQuestion: useGate, ask: askGate, answer: answerGate } = createQuestion();

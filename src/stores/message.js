@@ -1,0 +1,3 @@
+import { createQuestion } from './question';
+
+export const { useQuestion: useMessage, ask: showMessage, answer: answerMessage } = createQuestion();
