@@ -1,16 +1,20 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const settings = Object.fromEntries(Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')).sort());
+
+if (process.env.NODE_ENV === 'production' && !process.env.ZIYA_STAGES) {
+  const missing = ['API_KEY', 'PROJECT_ID', 'APP_ID'].map((name) => `EXPO_PUBLIC_FIREBASE_${name}`).filter((name) => !settings[name]);
+  if (missing.length > 0) throw new Error(`A release needs ${missing.join(', ')}: copy .env.example to .env.`);
+  if (process.env.EXPO_PUBLIC_EMULATOR_HOST) throw new Error('A release cannot use the emulators: unset EXPO_PUBLIC_EMULATOR_HOST.');
+}
+
 const config = getDefaultConfig(__dirname);
 const inProject = (...parts) => path.join(__dirname, ...parts);
 const folderPattern = (folder) => new RegExp(`^${inProject(folder).replace(/[\\.+()[\]]/g, '\\$&')}[\\\\/].*`);
 
 // Settings are inlined into cached modules, so without this an emulator's address could reach a release.
-config.cacheVersion = JSON.stringify(
-  Object.entries(process.env)
-    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
-    .sort(),
-);
+config.cacheVersion = JSON.stringify(settings);
 
 // functions/core is shared with the app and must use the app's one copy of zod.
 config.resolver.blockList = [

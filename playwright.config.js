@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './scripts/run/browser.js';
+
+// `npm run test:e2e` starts the emulators and the web export, and says where they are.
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.js',
+  fullyParallel: true,
+  // The tests mostly wait on animations, so they need less than a core each.
+  workers: 4,
+  timeout: 360_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    baseURL: process.env.ZIYA_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'zh-CN',
+    timezoneId: 'Asia/Shanghai',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: launchOptions(),
+  },
+});
