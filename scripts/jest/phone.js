@@ -21,6 +21,7 @@ jest.mock('expo-audio', () => ({
     };
   },
 }));
+jest.mock('../../src/services/media/mediaFiles', () => require('../../src/services/media/testing/diskFiles'));
 jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [], speak: jest.fn(), stop: jest.fn() }));
 
 require('../../src/locales');

@@ -1,0 +1,41 @@
+import { openPictures } from '../pictures/openPictures.js';
+import { openSpeech } from '../speech/openSpeech.js';
+import { openSources } from './sources.js';
+
+const toBytes = (data) =>
+  Buffer.from(typeof data === 'string' || ArrayBuffer.isView(data) ? data : JSON.stringify(data));
+
+// What every step is handed. docs/course.md describes it.
+export function createBuild({ root = '.', cached, progress }) {
+  const problems = new Set();
+  const report = ({ file, line }, cause) => void problems.add(`${file}:${line}: ${cause}`);
+
+  const build = {
+    root,
+    cached,
+    progress,
+    problems,
+    report,
+    ...openSources({ root, cached, report }),
+    topics: [],
+    characters: new Map(),
+    lessons: [],
+    packs: [],
+    sharedKeys: [],
+    shownGlyphs: new Map(),
+    media: new Map(),
+    generated: new Map(),
+
+    emit(key, data) {
+      build.media.set(key, toBytes(data));
+      return key;
+    },
+    generate(path, data) {
+      build.generated.set(path, toBytes(data));
+    },
+    useText(text, at) {
+      for (const glyph of text) if (!build.shownGlyphs.has(glyph)) build.shownGlyphs.set(glyph, at);
+    },
+  };
+  return Object.assign(build, openPictures(build), openSpeech(build));
+}

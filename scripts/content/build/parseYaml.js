@@ -1,0 +1,46 @@
+import { isMap, isSeq, LineCounter, parseDocument } from 'yaml';
+
+// Notepad saves as UTF-8 with or without a mark, as UTF-16, or as the Chinese Windows code page.
+function encodingsOf(bytes) {
+  if (bytes[0] === 0xff && bytes[1] === 0xfe) return ['utf-16le'];
+  if (bytes[0] === 0xfe && bytes[1] === 0xff) return ['utf-16be'];
+  return ['utf-8', 'gb18030'];
+}
+
+export function decodeText(bytes) {
+  const readings = encodingsOf(bytes).map((encoding) => new TextDecoder(encoding).decode(bytes));
+  const text = readings.find((reading) => !reading.includes('\ufffd')) ?? readings[0];
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u00a0\u3000]/g, ' ')
+    .replace(/[\u200b\ufeff]/g, '')
+    .normalize('NFC');
+}
+
+function linesOf(node, lineAt) {
+  const line = lineAt(node.range[0]);
+  if (isSeq(node)) return { line, fields: node.items.map((item) => linesOf(item, lineAt)) };
+  if (!isMap(node)) return { line };
+  const fields = node.items.map(({ key, value }) => [
+    key.value,
+    { ...linesOf(value ?? key, lineAt), line: lineAt(key.range[0]) },
+  ]);
+  return { line, fields: Object.fromEntries(fields) };
+}
+
+// Gives the value with a tree of its line numbers, or the first error: the later ones only follow from it.
+export function parseYaml(text) {
+  const lineCounter = new LineCounter();
+  const document = parseDocument(text, { lineCounter, prettyErrors: false });
+  const lineAt = (offset) => lineCounter.linePos(offset).line;
+
+  const damagedAt = text.indexOf('\ufffd');
+  if (damagedAt >= 0) return { error: { line: lineAt(damagedAt), cause: 'unreadable text; save the file as UTF-8' } };
+  const [error] = document.errors;
+  if (error) return { error: { line: lineAt(error.pos[0]), cause: `not valid YAML: ${error.message}` } };
+  try {
+    return { value: document.toJS(), lines: document.contents && linesOf(document.contents, lineAt) };
+  } catch ({ message }) {
+    return { error: { line: 1, cause: `not valid YAML: ${message}` } };
+  }
+}

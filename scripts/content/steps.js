@@ -1,0 +1,23 @@
+import { buildArchives } from './build/archives.js';
+import { readCharacters } from './course/characters.js';
+import { checkCounts } from './course/counts.js';
+import { readLessons } from './course/lessons.js';
+import { buildPacks } from './course/packs.js';
+import { planGames } from './course/segments.js';
+import { buildFonts } from './fonts/buildFonts.js';
+import { readInterface } from './interface.js';
+import { buildSounds } from './sounds/buildSounds.js';
+
+// In order: a step may use the characters and lessons, and add to their mediaKeys, until the packs are written.
+export const steps = [
+  ['Characters', readCharacters],
+  ['Lessons', readLessons],
+  ['Counts', checkCounts],
+  ['Games', planGames],
+  // Further content goes here.
+  ['Interface', readInterface],
+  ['Sounds', buildSounds],
+  ['Lesson packs', buildPacks],
+  ['Fonts', buildFonts],
+  ['Phone archives', buildArchives],
+];

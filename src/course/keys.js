@@ -1,0 +1,8 @@
+export const READINGS_KEY = 'voice/readings.json';
+// Lists what every lesson needs: effects, spoken instructions and the pictures named in code.
+export const SHARED_MEDIA_KEY = 'lessons/shared.json';
+
+export const glyphKey = (folder, glyph) => `${folder}/${glyph.codePointAt(0).toString(16)}.json`;
+export const cardKey = (characterId) => glyphKey('cards', characterId);
+export const packKey = (lessonId) => `packs/${lessonId}.json`;
+export const pictureKey = (name) => `pictures/${name}.svg`;
