@@ -1,0 +1,30 @@
+import { writeFileSync } from 'node:fs';
+import { pinyin } from 'pinyin-pro';
+
+// Kept with the code, so that the read score loads before any content is built.
+const TABLE_FILE = new URL('../../src/learning/soundTable.js', import.meta.url);
+
+/** The 6,763 characters of GB 2312: all that a recogniser is likely to write for a syllable. */
+function commonGlyphs() {
+  const bytes = [];
+  for (let row = 0xb0; row <= 0xf7; row++) {
+    for (let cell = 0xa1; cell <= 0xfe; cell++) bytes.push(row, cell);
+  }
+  return new TextDecoder('gb2312').decode(Uint8Array.from(bytes)).match(/\p{Script=Han}/gu);
+}
+
+export function writeSoundTable() {
+  const glyphsBySound = new Map();
+  for (const glyph of commonGlyphs()) {
+    for (const sound of new Set(pinyin(glyph, { multiple: true, type: 'array' }))) {
+      glyphsBySound.set(sound, (glyphsBySound.get(sound) ?? '') + glyph);
+    }
+  }
+  const rows = [...glyphsBySound].map(([sound, glyphs]) => `${sound} ${glyphs}`).sort();
+  writeFileSync(
+    TABLE_FILE,
+    `// Written by scripts/content/soundTable.js: each syllable, then the common characters that can be read so.
+export const SOUND_TABLE = \`${rows.join('\n')}\`;
+`,
+  );
+}

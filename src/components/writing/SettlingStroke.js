@@ -1,0 +1,34 @@
+import { useEffect, useMemo } from 'react';
+import { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import { spaceEvenly } from '../../learning/polyline';
+import { colors } from '../../theme';
+import { AnimatedPath, Layer } from './Layer';
+import { pathThrough, PEN } from './paths';
+
+const SETTLE_MS = 380;
+
+/** The child's line slides onto the stroke's centre and becomes the true stroke. */
+export function SettlingStroke({ line, stroke }) {
+  const goal = useMemo(() => spaceEvenly(stroke.median, line.length), [line, stroke]);
+  const settled = useSharedValue(0);
+  useEffect(() => {
+    settled.set(withTiming(1, { duration: SETTLE_MS }));
+  }, [settled]);
+
+  const sliding = useAnimatedProps(() => {
+    const share = Math.min(1, settled.get() * 1.5);
+    const points = line.map((point, i) => [
+      point[0] + (goal[i][0] - point[0]) * share,
+      point[1] + (goal[i][1] - point[1]) * share,
+    ]);
+    return { d: pathThrough(points), strokeOpacity: Math.min(1, 4 * (1 - settled.get())) };
+  });
+  const appearing = useAnimatedProps(() => ({ fillOpacity: Math.max(0, 2 * settled.get() - 1) }));
+
+  return (
+    <Layer>
+      <AnimatedPath {...PEN} stroke={colors.host} animatedProps={sliding} />
+      <AnimatedPath d={stroke.path} fill={colors.ink} animatedProps={appearing} />
+    </Layer>
+  );
+}

@@ -1,0 +1,14 @@
+import Svg, { Path } from 'react-native-svg';
+import { colors } from '../../theme';
+import { VIEW_BOX } from './paths';
+
+/** A character drawn from its strokes, each in the colour that `colorOf(index)` gives. */
+export function StrokeGlyph({ strokes, size, colorOf = () => colors.ink, style }) {
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox={VIEW_BOX} style={style}>
+      {strokes.map(({ path }, index) => (
+        <Path key={index} d={path} fill={colorOf(index)} />
+      ))}
+    </Svg>
+  );
+}

@@ -1,0 +1,35 @@
+import { scoreReading } from './scoreReading.js';
+
+test.each([
+  ['the character', ['山'], '山', 'shān', 100],
+  ['a homophone', ['他'], '她', 'tā', 100],
+  ['a homophone outside the course', ['珊'], '山', 'shān', 100],
+  ['a second reading of what was written', ['长'], '掌', 'zhǎng', 100],
+  ['the best alternative', ['三', '闪', '衫'], '山', 'shān', 100],
+  ['punctuation', [' 山。'], '山', 'shān', 100],
+  ['a digit', ['３'], '三', 'sān', 100],
+  ['a digit for its homophone', ['10'], '石', 'shí', 100],
+  ['a round number', ['100'], '百', 'bǎi', 100],
+  ['2 for 两', ['2'], '两', 'liǎng', 100],
+  ['marked pinyin', ['Shān'], '山', 'shān', 100],
+  ['pinyin with a combining mark', ['ma\u030c'], '马', 'mǎ', 100],
+  ['numbered pinyin', ['nv3'], '女', 'nǚ', 100],
+  ['a repeated syllable', ['他他，他他他他'], '她', 'tā', 100],
+  ['a short word holding it', ['一座大山'], '山', 'shān', 100],
+  ['a word written with its homophone', ['他们'], '她', 'tā', 100],
+  ['the wrong tone', ['妈妈'], '马', 'mǎ', 60],
+  ['a digit in the wrong tone', ['4'], '丝', 'sī', 60],
+  ['pinyin in the wrong tone', ['ma1'], '马', 'mǎ', 60],
+  ['pinyin that shows no tone', ['mama'], '马', 'mǎ', 60],
+  ['another syllable', ['三'], '山', 'shān', 0],
+  ['u for ü', ['努'], '女', 'nǚ', 0],
+  ['an unrelated word with a near syllable', ['老师'], '十', 'shí', 0],
+  ['chatter that happens to hold it', ['我不想去爬山了'], '山', 'shān', 0],
+  ['an English word', ['constructor'], '山', 'shān', 0],
+  ['a large number', ['100000'], '山', 'shān', 0],
+  ['silence', [], '山', 'shān', null],
+  ['only punctuation', ['', '。'], '山', 'shān', null],
+  ['no result', null, '山', 'shān', null],
+])('%s', (_name, heard, glyph, pinyin, score) => {
+  expect(scoreReading({ heard, glyph, pinyin })).toBe(score);
+});

@@ -1,0 +1,11 @@
+/** Null where nothing was assessed. */
+export function meanScore(scores) {
+  const assessed = scores.filter((score) => score !== null);
+  return assessed.length ? Math.round(assessed.reduce((sum, score) => sum + score) / assessed.length) : null;
+}
+
+/** Read and Write make one attempt a character: the best try, with the time of them all. */
+export function bestTry(earlier, later) {
+  if (!earlier) return later;
+  return { ...(later.score > earlier.score ? later : earlier), durationMs: earlier.durationMs + later.durationMs };
+}
