@@ -1,0 +1,12 @@
+- panda
+- rabbit-face
+- tiger-face
+- cat-face
+- dog-face
+- fox
+- monkey-face
+- frog
+- pig-face
+- koala
+- penguin
+- lion

@@ -1,0 +1,2 @@
+export const isMember = (entitlements, now) =>
+  entitlements.some(({ active, expiresAt }) => active && (expiresAt === null || expiresAt > now));

@@ -1,0 +1,28 @@
+const UNUSED_DAY = { deviceSeconds: {}, grantedSeconds: 0, minutesUsed: 0 };
+const sum = (counters) => Object.values(counters).reduce((total, seconds) => total + seconds, 0);
+
+export const secondsUsed = (usageDay = UNUSED_DAY) => sum(usageDay.deviceSeconds);
+
+/** Each device reports its own running total, so a repeated or late report changes nothing. */
+export function addUsage(usageDay = UNUSED_DAY, { deviceId, daySeconds }) {
+  const deviceSeconds = {
+    ...usageDay.deviceSeconds,
+    [deviceId]: Math.max(usageDay.deviceSeconds[deviceId] ?? 0, daySeconds),
+  };
+  return { ...usageDay, deviceSeconds, minutesUsed: Math.floor(sum(deviceSeconds) / 60) };
+}
+
+export const addGrant = (usageDay = UNUSED_DAY, { seconds }) => ({
+  ...usageDay,
+  grantedSeconds: usageDay.grantedSeconds + seconds,
+});
+
+/** Null without a limit; negative when the limit was lowered or two devices overran it. */
+export function secondsLeft({ dailyMinutes }, usageDay = UNUSED_DAY) {
+  return dailyMinutes === null ? null : dailyMinutes * 60 + usageDay.grantedSeconds - secondsUsed(usageDay);
+}
+
+export function restLock(controls, usageDay) {
+  if (controls.forceClosedAt !== null) return 'forced';
+  return (secondsLeft(controls, usageDay) ?? Infinity) <= 0 ? 'time' : null;
+}

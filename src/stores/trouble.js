@@ -1,0 +1,17 @@
+import { create } from 'zustand';
+
+const MOST_URGENT_FIRST = ['storageFull', 'signInAgain', 'damaged', 'refused', 'unreachable'];
+
+const useTroubles = create(() => ({}));
+
+export function setTrouble(kind, present) {
+  if (Boolean(useTroubles.getState()[kind]) !== present) useTroubles.setState({ [kind]: present });
+}
+
+const mostUrgent = (troubles) => MOST_URGENT_FIRST.find((kind) => troubles[kind]) ?? null;
+
+/** What the parent should be told about their data, worded by `sync:trouble.<kind>`; null when all is well. */
+export const useDataTrouble = () => useTroubles(mostUrgent);
+export const getDataTrouble = () => mostUrgent(useTroubles.getState());
+export const dismissTrouble = (kind) => setTrouble(kind, false);
+export const clearTroubles = () => useTroubles.setState({}, true);
