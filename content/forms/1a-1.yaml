@@ -1,15 +1,106 @@
 - glyph: 天
-  oracle: lexicon
+  oracle:
+    after: 甲骨文 天
+    lines:
+      - M38 10 L62 10 L62 30 L38 30 L38 10 Z
+      - M50 30 L50 60
+      - M50 38 L22 58
+      - M50 38 L78 58
+      - M50 60 Q36 70 33 92
+      - M50 60 Q64 70 67 92
   bronze: lexicon
+  seal:
+    after: 说文小篆 天
+    lines:
+      - M22 10 L78 10
+      - M50 10 L50 48
+      - M50 26 Q39 27 32 34 Q25 42 26 54
+      - M50 26 Q61 27 68 34 Q75 42 74 54
+      - M50 48 Q45 58 40 68 Q33 80 26 92
+      - M50 48 Q55 58 60 68 Q67 80 74 92
+- glyph: 地
+  seal:
+    after: 说文小篆 地
+    lines:
+      - M26 14 L26 66
+      - M12 36 L40 36
+      - M10 68 L40 64
+      - M48 12 Q48 21 54 24 C62 28 70 18 78 22 C82 24 85 29 84 34 C83 40 78 44 72 46 C65 48 57 49 52 44 Q46 38 50 28
+      - M68 8 Q68 26 66 44 C65 52 60 58 62 66 Q66 82 84 92
 - glyph: 人
-  oracle: lexicon
+  oracle:
+    after: 甲骨文 人
+    lines:
+      - M50 8 Q50 15 53 22 C56 29 62 33 63 40 C64 49 60 56 58 64 Q54 78 48 92
+      - M52 20 L30 48
   bronze: lexicon
   seal: lexicon
 - glyph: 我
   oracle: lexicon
   seal: lexicon
+- glyph: 一
+  oracle:
+    after: 甲骨文 一
+    lines:
+      - M10 50 Q50 48 90 50
+  seal:
+    after: 说文小篆 一
+    lines:
+      - M14 50 L86 50
+- glyph: 二
+  oracle:
+    after: 甲骨文 二
+    lines:
+      - M14 32 Q50 31 86 30
+      - M13 69 Q50 69 87 68
+  seal:
+    after: 说文小篆 二
+    lines:
+      - M20 28 L80 28
+      - M18 72 L82 72
+- glyph: 三
+  oracle:
+    after: 甲骨文 三
+    lines:
+      - M14 24 Q50 23 86 24
+      - M16 50 Q50 49 84 49
+      - M13 76 Q50 74 87 75
+  seal:
+    after: 说文小篆 三
+    lines:
+      - M20 20 L80 20
+      - M20 50 L80 50
+      - M19 80 L81 80
+- glyph: 四
+  oracle:
+    after: 甲骨文 四
+    lines:
+      - M15 20 Q50 20 85 18
+      - M16 40 Q50 40 84 38
+      - M14 61 Q50 60 84 59
+      - M14 82 Q50 81 87 80
+  seal:
+    after: 说文小篆 四
+    lines:
+      - M50 14 L35 14 Q18 14 18 31 L18 69 Q18 86 35 86 L65 86 Q82 86 82 69 L82 31 Q82 14 65 14 L50 14 Z
+      - M41 14 Q44 33 41 52 Q38 68 30 82
+      - M59 14 Q56 33 59 52 Q62 68 70 82
 - glyph: 五
+  oracle:
+    after: 甲骨文 五
+    lines:
+      - M20 12 L80 12
+      - M24 12 L76 88
+      - M76 12 L24 88
+      - M19 88 L81 88
   bronze: lexicon
+  seal:
+    after: 说文小篆 五
+    lines:
+      - M20 14 L80 14
+      - M30 14 Q33 25 38 34 C45 47 55 53 62 66 Q67 75 70 86
+      - M70 14 Q67 25 62 34 C55 47 45 53 38 66 Q33 75 30 86
+      - M19 86 L81 86
 - glyph: 上
   oracle: lexicon
   bronze: lexicon
@@ -20,6 +111,11 @@
   picture: mouth
   oracle: lexicon
   bronze: lexicon
+  seal:
+    after: 说文小篆 口
+    lines:
+      - M23 16 L23 67 Q23 84 40 84 L60 84 Q77 84 77 67 L77 16
+      - M23 40 L77 40
 - glyph: 耳
   picture: ear
   oracle: lexicon
@@ -57,19 +153,91 @@
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
+- glyph: 水
+  oracle:
+    after: 甲骨文 水
+    lines:
+      - M55 6 Q46 16 45 28 C44 41 54 49 54 62 Q54 79 45 94
+      - M29 16 Q24 26 27 39
+      - M71 18 Q66 28 70 41
+      - M30 58 Q33 70 26 84
+      - M74 60 Q76 72 68 86
+  seal:
+    after: 说文小篆 水
+    lines:
+      - M56 8 Q48 18 47 30 C46 42 53 50 53 62 Q53 77 48 92
+      - M36 14 Q35 22 32 30 Q29 37 24 42
+      - M34 54 Q37 63 35 72 Q33 82 26 90
+      - M74 14 Q68 19 66 26 Q64 33 66 40
+      - M68 54 Q66 64 68 74 Q70 83 76 90
 - glyph: 火
   picture: fire
   oracle: lexicon
   seal: lexicon
+- glyph: 田
+  oracle:
+    after: 甲骨文 田
+    lines:
+      - M17 16 L84 16 L83 84 L16 84 L17 16 Z
+      - M17 50 L83 50
+      - M50 16 L50 84
+  seal:
+    after: 说文小篆 田
+    lines:
+      - M50 16 L39 16 Q22 16 22 33 L22 67 Q22 84 39 84 L61 84 Q78 84 78 67 L78 33 Q78 16 61 16 L50 16 Z
+      - M22 50 L78 50
+      - M50 16 L50 84
 - glyph: 禾
   oracle: lexicon
   bronze: lexicon
+  seal:
+    after: 说文小篆 禾
+    lines:
+      - M32 12 L42 10 Q50 8 50 16 L50 92
+      - M27 24 L27 27 Q27 44 44 44 L56 44 Q73 44 73 27 L73 24
+      - M27 90 L27 71 Q27 54 44 54 L56 54 Q73 54 73 71 L73 90
 - glyph: 六
+  oracle:
+    after: 甲骨文 六
+    lines:
+      - M50 12 L50 22
+      - M50 22 L18 52
+      - M50 22 L82 52
+      - M37 35 Q39 50 38 64 Q37 76 33 88
+      - M63 35 Q61 50 62 64 Q63 76 67 88
   bronze: lexicon
+  seal:
+    after: 说文小篆 六
+    lines:
+      - M50 8 L50 24
+      - M50 24 Q37 20 30 27 C25 31 23 38 26 44 Q29 51 40 52
+      - M50 24 Q63 20 70 27 C75 31 77 38 74 44 Q71 51 60 52
+      - M46 25 Q46 41 42 56 Q37 75 28 92
+      - M54 25 Q54 41 58 56 Q63 75 72 92
 - glyph: 七
+  oracle:
+    after: 甲骨文 七
+    lines:
+      - M14 50 L86 50
+      - M50 14 L50 86
   bronze: lexicon
+  seal:
+    after: 说文小篆 七
+    lines:
+      - M22 32 L78 32
+      - M49 8 L49 40 Q49 48 57 49 L62 49 Q70 50 69 56 Q68 62 60 65 L58 65 Q50 68 50 76 L50 92
 - glyph: 八
+  oracle:
+    after: 甲骨文 八
+    lines:
+      - M34 14 Q48 58 16 86
+      - M66 14 Q52 58 84 86
   bronze: lexicon
+  seal:
+    after: 说文小篆 八
+    lines:
+      - M36 10 Q42 18 41 26 C40 36 31 42 29 52 Q24 71 27 92
+      - M64 10 Q58 18 59 26 C60 36 69 42 71 52 Q76 71 73 92
 - glyph: 九
   oracle: lexicon
   bronze: lexicon

@@ -1,5 +1,12 @@
 - glyph: 弟
   bronze: lexicon
+  seal:
+    after: 说文小篆 弟
+    lines:
+      - M32 10 Q36 17 42 18 Q53 20 62 10
+      - M30 26 L64 24 Q72 24 72 32 L72 34 Q72 42 64 42 L40 44 Q32 44 32 52 Q32 60 40 60 L66 58 Q74 58 74 66 L74 70 Q74 78 71 85 L68 92
+      - M52 16 L52 92
+      - M50 62 Q40 78 24 86
 - glyph: 画
   oracle: lexicon 畫
   bronze: lexicon 畫
@@ -9,9 +16,41 @@
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
+- glyph: 字
+  seal:
+    after: 说文小篆 字
+    lines:
+      - M50 6 L50 14
+      - M22 92 L22 31 Q22 14 39 14 L61 14 Q78 14 78 31 L78 92
+      - M50 26 C43 26 38 31 38 36 C38 42 43 46 50 46 C57 46 62 42 62 36 C62 31 57 26 50 26 Z
+      - M50 46 Q54 61 51 76 Q49 85 44 92
+      - M34 52 Q34 66 50 66 Q66 66 66 52
+- glyph: 句
+  seal:
+    after: 说文小篆 句
+    lines:
+      - M34 8 Q29 17 34 22 C42 30 57 17 66 24 C70 27 73 32 70 36 Q60 50 36 38
+      - M46 12 Q61 4 70 12 Q74 15 72 22
+      - M36 38 Q32 37 30 34 Q28 30 30 26
+      - M66 38 Q74 46 74 56 C74 65 71 73 66 80 Q60 88 50 92
+      - M30 50 L30 55 Q30 72 43 72 Q56 72 56 55 L56 50
+      - M30 57 L56 57
 - glyph: 子
   bronze: lexicon
   seal: lexicon
+- glyph: 书
+  seal:
+    after: 说文小篆 書
+    lines:
+      - M30 12 L62 12 Q70 12 70 20 L70 22 Q70 30 62 30 L30 30
+      - M18 21 L82 21
+      - M50 5 L50 54
+      - M26 40 L74 40
+      - M22 60 Q34 54 46 52 Q61 49 76 50
+      - M30 48 Q40 56 52 60 Q64 64 78 64
+      - M38 62 Q30 76 20 84
+      - M53 70 L46 70 Q38 70 38 78 L38 86 Q38 94 46 94 L60 94 Q68 94 68 86 L68 78 Q68 70 60 70 L53 70 Z
+      - M38 82 L68 82
 - glyph: 鱼
   picture: fish
   turn: 90
@@ -25,6 +64,25 @@
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
+- glyph: 星
+  oracle:
+    after: 甲骨文 星
+    lines:
+      - M50 10 L50 88
+      - M30 24 L50 46
+      - M70 24 L50 46
+      - M18 88 L82 88
+      - M18 54 L36 54 L36 72 L18 72 L18 54 Z
+      - M82 54 L64 54 L64 72 L82 72 L82 54 Z
+  seal:
+    after: 说文小篆 星
+    lines:
+      - M50 8 L40 8 Q32 8 32 16 L32 30 Q32 38 40 38 L60 38 Q68 38 68 30 L68 16 Q68 8 60 8 L50 8 Z
+      - M32 23 L68 23
+      - M50 38 L50 90
+      - M26 44 Q26 58 43 58 L57 58 Q74 58 74 44
+      - M30 73 L70 73
+      - M22 90 L78 90
 - glyph: 文
   oracle: lexicon
   bronze: lexicon

@@ -9,29 +9,105 @@
 - glyph: 黄
   oracle: lexicon 黃
   bronze: lexicon 黃
+  seal:
+    after: 说文小篆 黃
+    lines:
+      - M22 18 L78 18
+      - M38 8 L38 13 Q38 30 50 30 Q62 30 62 13 L62 8
+      - M22 28 L30 36
+      - M78 28 L70 36
+      - M50 40 L40 40 Q32 40 32 48 L32 58 Q32 66 40 66 L60 66 Q68 66 68 58 L68 48 Q68 40 60 40 L50 40 Z
+      - M32 53 L68 53
+      - M50 30 L50 68
+      - M50 68 Q38 78 30 94
+      - M50 68 Q62 78 70 94
+- glyph: 片
+  seal:
+    after: 说文小篆 片
+    lines:
+      - M32 8 L32 92
+      - M66 10 L66 30 Q66 38 58 38 L32 38
+      - M32 58 L58 58 Q66 58 66 66 L66 92
 - glyph: 从
-  seal: lexicon
+  seal:
+    after: 说文小篆 从
+    lines:
+      - M20 14 L36 14 Q44 14 44 22 L44 90
+      - M30 14 Q32 34 30 54 Q28 70 22 86
+      - M52 16 L68 17 Q76 18 76 26 L74 52 Q74 60 75 68 L78 92
+      - M61 17 Q63 37 62 56 Q61 73 56 90
 - glyph: 来
   oracle: lexicon 來
   bronze: lexicon 來
   seal: lexicon 來
 - glyph: 飞
   seal: lexicon 飛
+- glyph: 江
+  seal:
+    after: 说文小篆 江
+    lines:
+      - M32 8 Q25 18 24 30 C23 42 30 50 30 62 Q30 77 24 92
+      - M16 12 Q16 30 8 40
+      - M14 54 Q16 74 8 88
+      - M46 14 Q38 26 41 40
+      - M42 54 Q41 76 47 90
+      - M56 30 L88 30
+      - M72 30 L72 64
+      - M54 64 L92 64
 - glyph: 南
   oracle: lexicon
   bronze: lexicon
+  seal:
+    after: 说文小篆 南
+    lines:
+      - M50 6 L50 30
+      - M32 10 Q32 22 49 22 L51 22 Q68 22 68 10
+      - M42 31 Q31 31 26 38 C20 46 27 56 26 66 Q25 79 21 92
+      - M58 31 Q69 31 74 38 C80 46 73 56 74 66 Q75 79 79 92
+      - M38 40 L44 52
+      - M62 40 L56 52
+      - M34 53 L66 53
+      - M34 68 L66 68
+      - M50 53 L50 94
 - glyph: 可
   bronze: lexicon
+  seal:
+    after: 说文小篆 可
+    lines:
+      - M20 14 L80 14
+      - M66 14 Q72 30 68 44 C65 53 55 57 52 66 Q48 78 52 92
+      - M28 26 L28 33 Q28 50 40 50 Q52 50 52 33 L52 26
+      - M28 33 L52 33
 - glyph: 采
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
+- glyph: 间
+  seal:
+    after: 说文小篆 閒
+    lines:
+      - M16 8 L16 92
+      - M84 8 L84 92
+      - M16 8 L35 8 Q43 8 43 16 L43 28 Q43 36 35 36 L16 36
+      - M84 8 L65 8 Q57 8 57 16 L57 28 Q57 36 65 36 L84 36
+      - M16 22 L43 22
+      - M84 22 L57 22
+      - M34 70 Q30 58 36 50 C40 45 47 43 54 44 C60 45 64 49 66 54 C68 62 63 69 60 76 Q56 86 48 94
+      - M48 54 Q50 64 44 74
+      - M58 54 L54 72
 - glyph: 东
   oracle: lexicon 東
   bronze: lexicon 東
   seal: lexicon 東
 - glyph: 北
   oracle: lexicon
+  seal:
+    after: 说文小篆 北
+    lines:
+      - M20 14 L34 14 Q42 14 42 22 L42 92
+      - M80 14 L66 14 Q58 14 58 22 L58 92
+      - M28 14 Q30 34 29 54 Q28 71 23 88
+      - M72 14 Q70 34 71 54 Q72 71 77 88
 - glyph: 家
   oracle: lexicon
   bronze: lexicon
@@ -39,10 +115,38 @@
 - glyph: 鸡
   oracle: lexicon 雞
   seal: lexicon 雞
+- glyph: 竹
+  oracle:
+    after: 甲骨文 竹
+    lines:
+      - M50 22 Q34 32 24 54
+      - M50 22 Q66 32 76 54
+      - M24 54 L18 80
+      - M76 54 L82 80
+      - M24 54 L6 66
+      - M76 54 L94 66
+      - M24 54 L36 74
+      - M76 54 L64 74
+  seal:
+    after: 说文小篆 竹
+    lines:
+      - M30 8 L30 92
+      - M70 8 L70 92
+      - M16 68 L16 45 Q16 28 30 28 Q44 28 44 45 L44 68
+      - M84 68 L84 45 Q84 28 70 28 Q56 28 56 45 L56 68
 - glyph: 牙
   bronze: lexicon
   seal: lexicon
 - glyph: 用
+  oracle:
+    after: 甲骨文 用
+    lines:
+      - M26 14 L26 88
+      - M50 12 L50 88
+      - M74 12 L74 88
+      - M50 34 L74 26
+      - M26 58 L74 58
+      - M26 73 L74 73
   bronze: lexicon
   seal: lexicon
 - glyph: 步
@@ -54,26 +158,129 @@
 - glyph: 参
   bronze: lexicon 參
   seal: lexicon 參
+- glyph: 加
+  seal:
+    after: 说文小篆 加
+    lines:
+      - M50 10 Q36 6 26 14 C22 17 17 23 20 28 Q27 39 46 30
+      - M46 30 Q49 45 48 60 Q47 75 42 90
+      - M24 31 Q22 60 12 82
+      - M36 31 Q36 64 27 88
+      - M60 36 L60 57 Q60 74 73 74 Q86 74 86 57 L86 36
+      - M60 48 L86 48
 - glyph: 鸟
   picture: bird
   oracle: lexicon 鳥
   bronze: lexicon 鳥
   seal: lexicon 鳥
+- glyph: 是
+  seal:
+    after: 说文小篆 是
+    lines:
+      - M50 8 L40 8 Q32 8 32 16 L32 30 Q32 38 40 38 L60 38 Q68 38 68 30 L68 16 Q68 8 60 8 L50 8 Z
+      - M32 23 L68 23
+      - M20 50 L80 50
+      - M50 50 L50 90
+      - M50 69 L72 69
+      - M30 62 L30 82 Q30 90 38 90 L78 90
 - glyph: 夏
   bronze: lexicon
 - glyph: 皮
   bronze: lexicon
   seal: lexicon
+- glyph: 冬
+  oracle:
+    after: 甲骨文 冬
+    lines:
+      - M50 12 Q26 34 23 64
+      - M50 12 Q74 34 77 64
+      - M23 64 C19 64 16 69 16 76 C16 83 19 88 23 88 C27 88 30 83 30 76 C30 69 27 64 23 64 Z
+      - M77 64 C73 64 70 69 70 76 C70 83 73 88 77 88 C81 88 84 83 84 76 C84 69 81 64 77 64 Z
+  seal:
+    after: 说文小篆 冬
+    lines:
+      - M50 6 L50 14
+      - M50 14 Q38 12 33 20 C29 25 36 32 34 38 Q31 48 22 56
+      - M50 14 Q62 12 67 20 C71 25 64 32 66 38 Q69 48 78 56
+      - M34 34 L66 34
+      - M50 44 L50 52
+      - M50 52 L32 66
+      - M50 52 L68 66
+      - M50 68 L50 76
+      - M50 76 L30 93
+      - M50 76 L70 93
+- glyph: 男
+  oracle:
+    after: 甲骨文 男
+    lines:
+      - M12 28 L46 28 L46 64 L12 64 L12 28 Z
+      - M12 46 L46 46
+      - M29 28 L29 64
+      - M76 10 L76 45 Q76 62 64 74 L50 90
+      - M56 62 L80 88
+  seal:
+    after: 说文小篆 男
+    lines:
+      - M50 8 L36 8 Q28 8 28 16 L28 34 Q28 42 36 42 L64 42 Q72 42 72 34 L72 16 Q72 8 64 8 L50 8 Z
+      - M28 25 L72 25
+      - M50 8 L50 42
+      - M68 48 Q53 45 42 52 C39 54 34 58 36 62 Q45 78 72 62
+      - M72 62 Q74 70 72 78 Q70 86 64 92
+      - M42 63 Q38 80 26 90
+      - M57 63 Q55 80 45 92
 - glyph: 女
   oracle: lexicon
   bronze: lexicon
+  seal:
+    after: 说文小篆 女
+    lines:
+      - M30 10 Q25 23 30 34 C33 40 38 43 44 46 Q52 50 62 50
+      - M30 24 Q48 14 62 22 C66 24 68 29 68 34 C68 45 56 51 56 62 C56 69 59 74 62 80 Q66 87 72 92
+      - M46 24 Q35 37 30 52 Q24 70 26 90
 - glyph: 正
   oracle: lexicon
   bronze: lexicon
+  seal:
+    after: 说文小篆 正
+    lines:
+      - M24 16 L76 16
+      - M52 16 L52 84
+      - M72 32 L72 46 Q72 54 64 54 L52 54
+      - M28 36 L28 76 Q28 84 36 84 L78 84
 - glyph: 反
   bronze: lexicon
+  seal:
+    after: 说文小篆 反
+    lines:
+      - M80 10 L30 10 Q22 10 22 18 L22 62 Q22 70 21 78 L18 94
+      - M36 28 L60 28 Q68 28 68 36 L68 48 Q68 56 60 56 L36 58
+      - M36 43 Q53 36 66 44 C72 48 73 55 75 62 Q79 77 78 94
 - glyph: 先
   oracle: lexicon
   bronze: lexicon
+  seal:
+    after: 说文小篆 先
+    lines:
+      - M50 8 L50 40
+      - M32 14 Q32 27 49 27 L51 27 Q68 27 68 14
+      - M26 40 L74 40
+      - M46 40 Q46 51 42 60 C39 66 33 68 30 74 Q26 82 27 92
+      - M46 50 Q56 46 60 52 C64 58 56 65 58 72 Q61 84 72 92
+- glyph: 内
+  oracle:
+    after: 甲骨文 内
+    lines:
+      - M14 84 L14 20 L86 20 L86 84
+      - M50 20 L50 36
+      - M50 36 L14 60
+      - M50 36 L86 60
 - glyph: 外
   bronze: lexicon
+  seal:
+    after: 说文小篆 外
+    lines:
+      - M30 12 Q19 17 16 26 Q11 38 18 52
+      - M30 12 Q41 11 46 18 C52 27 48 37 46 48 C44 57 37 63 36 72 Q35 82 38 92
+      - M32 26 Q36 42 24 56
+      - M64 8 L64 92
+      - M64 42 L86 42

@@ -11,56 +11,307 @@
   oracle: lexicon 風
   seal: lexicon 風
 - glyph: 虫
+  oracle:
+    after: 甲骨文 虫
+    lines:
+      - M50 8 Q42 13 42 21 Q42 29 50 34
+      - M50 8 Q58 13 58 21 Q58 29 50 34
+      - M50 34 Q51 44 49 54 C47 63 38 69 39 78 C40 84 42 91 48 92 Q58 94 65 80
   seal: lexicon
+- glyph: 红
+  seal:
+    after: 说文小篆 紅
+    lines:
+      - M28 11 C23 11 18 16 18 22 C18 28 23 33 28 33 C34 33 38 28 38 22 C38 16 34 11 28 11 Z
+      - M28 33 C22 33 17 38 17 45 C17 52 22 57 28 57 C34 57 39 52 39 45 C39 38 34 33 28 33 Z
+      - M28 57 L28 92
+      - M14 88 L14 85 Q14 68 28 68 Q42 68 42 85 L42 88
+      - M28 6 L28 11
+      - M54 28 L86 28
+      - M70 28 L70 62
+      - M52 62 L90 62
 - glyph: 力
+  oracle:
+    after: 甲骨文 力
+    lines:
+      - M62 8 L62 43 Q62 60 51 73 L36 92
+      - M38 56 L64 88
   bronze: lexicon
   seal: lexicon
+- glyph: 众
+  oracle:
+    after: 甲骨文 眾
+    lines:
+      - M51 6 L42 6 Q34 6 34 14 L34 24 Q34 32 42 32 L60 32 Q68 32 68 24 L68 14 Q68 6 60 6 L51 6 Z
+      - M45 19 L57 19
+      - M27 42 Q31 50 31 58 Q31 75 23 92
+      - M28 46 L14 62
+      - M53 42 Q57 50 57 58 Q57 75 49 92
+      - M54 46 L41 62
+      - M79 42 Q83 50 83 58 Q83 75 75 92
+      - M80 46 L67 62
+  seal:
+    after: 说文小篆 眾
+    lines:
+      - M50 10 L28 10 Q20 10 20 18 L20 24 Q20 32 28 32 L72 32 Q80 32 80 24 L80 18 Q80 10 72 10 L50 10 Z
+      - M40 10 L40 32
+      - M60 10 L60 32
+      - M14 42 L24 42 Q32 42 32 50 L32 92
+      - M22 42 Q23 70 16 88
+      - M40 42 L49 42 Q57 42 57 50 L57 92
+      - M47 42 Q48 70 42 88
+      - M65 42 L74 42 Q82 42 82 50 L84 92
+      - M72 42 Q73 70 67 88
+- glyph: 林
+  oracle:
+    after: 甲骨文 林
+    lines:
+      - M29 10 L29 90
+      - M71 10 L71 90
+      - M13 20 L29 42
+      - M87 20 L71 42
+      - M44 20 L29 42
+      - M56 20 L71 42
+      - M29 62 L13 82
+      - M71 62 L87 82
+      - M29 62 L44 82
+      - M71 62 L56 82
+  seal:
+    after: 说文小篆 林
+    lines:
+      - M30 8 L30 92
+      - M70 8 L70 92
+      - M16 14 L16 21 Q16 38 30 38 Q44 38 44 21 L44 14
+      - M84 14 L84 21 Q84 38 70 38 Q56 38 56 21 L56 14
+      - M16 88 L16 67 Q16 50 30 50 Q44 50 44 67 L44 88
+      - M84 88 L84 67 Q84 50 70 50 Q56 50 56 67 L56 88
+- glyph: 森
+  oracle:
+    after: 甲骨文 森
+    lines:
+      - M50 6 L50 48
+      - M35 12 L65 40
+      - M65 12 L35 40
+      - M27 50 L27 94
+      - M73 50 L73 94
+      - M12 57 L42 86
+      - M88 57 L58 86
+      - M42 57 L12 86
+      - M58 57 L88 86
+  seal:
+    after: 说文小篆 森
+    lines:
+      - M50 6 L50 48
+      - M35 8 Q35 22 50 22 Q65 22 65 8
+      - M35 44 Q35 30 50 30 Q65 30 65 44
+      - M28 50 L28 95
+      - M72 50 L72 95
+      - M14 52 Q14 66 28 66 Q42 66 42 52
+      - M86 52 Q86 66 72 66 Q58 66 58 52
+      - M14 93 L14 92 Q14 75 28 75 Q42 75 42 92 L42 93
+      - M86 93 L86 92 Q86 75 72 75 Q58 75 58 92 L58 93
 - glyph: 不
   oracle: lexicon
   seal: lexicon
 - glyph: 心
+  oracle:
+    after: 甲骨文 心
+    lines:
+      - M22 14 Q17 30 19 46 C20 56 23 64 29 72 Q37 83 50 88
+      - M78 14 Q83 30 81 46 C80 56 77 64 71 72 Q63 83 50 88
+      - M22 14 L41 28
+      - M78 14 L59 28
+      - M23 61 L39 50
+      - M77 61 L61 50
   bronze: lexicon
   seal: lexicon
 - glyph: 金
   bronze: lexicon
+  seal:
+    after: 说文小篆 金
+    lines:
+      - M50 8 Q36 30 20 42
+      - M50 8 Q64 30 80 42
+      - M36 36 L64 36
+      - M30 54 L70 54
+      - M50 36 L50 90
+      - M26 90 L74 90
+      - M32 64 L34 78
+      - M68 64 L66 78
 - glyph: 包
   seal: lexicon
 - glyph: 尺
   bronze: lexicon
   seal: lexicon
+- glyph: 作
+  seal:
+    after: 说文小篆 作
+    lines:
+      - M36 10 Q27 14 22 22 Q13 37 14 56
+      - M30 16 Q33 28 34 40 Q36 66 32 92
+      - M58 8 Q58 22 54 36 Q51 46 46 56
+      - M56 28 Q64 25 72 24 Q78 23 84 24
+      - M58 38 Q55 52 62 62 C66 68 76 64 80 70 Q86 79 82 92
+      - M62 46 L82 44
 - glyph: 业
   bronze: lexicon 業
   seal: lexicon 業
+- glyph: 笔
+  seal:
+    after: 说文小篆 筆
+    lines:
+      - M32 6 L32 28
+      - M68 6 L68 28
+      - M20 28 Q20 14 32 14 Q44 14 44 28
+      - M80 28 Q80 14 68 14 Q56 14 56 28
+      - M30 36 L62 36 Q70 36 70 44 L70 48 Q70 56 62 56 L30 56
+      - M20 46 L82 46
+      - M50 30 L50 95
+      - M28 68 L72 68
+      - M28 93 Q28 79 45 79 L55 79 Q72 79 72 93
 - glyph: 刀
   oracle: lexicon
-  seal: lexicon
+  seal:
+    after: 说文小篆 刀
+    lines:
+      - M72 10 Q55 6 44 14 C40 17 35 22 38 26 Q45 37 64 26
+      - M64 26 Q68 35 68 44 Q69 68 62 92
+      - M48 28 Q49 45 44 60 Q39 74 28 86
 - glyph: 宝
+  oracle:
+    after: 甲骨文 寶
+    lines:
+      - M50 6 L23 22 Q16 26 16 34 L16 94
+      - M50 6 L77 22 Q84 26 84 34 L84 94
+      - M39 26 Q32 31 32 38 Q32 46 39 52
+      - M61 26 Q68 31 68 38 Q68 46 61 52
+      - M39 26 L45 35
+      - M61 26 L55 35
+      - M39 52 L45 44
+      - M61 52 L55 44
+      - M50 62 L50 90
+      - M34 62 L66 62
+      - M34 76 L66 76
+      - M34 90 L66 90
   bronze: lexicon 寶
 - glyph: 贝
+  oracle:
+    after: 甲骨文 貝
+    lines:
+      - M22 16 Q13 29 13 44 C13 54 15 62 20 70 Q25 79 34 84
+      - M78 16 Q87 29 87 44 C87 54 85 62 80 70 Q75 79 66 84
+      - M22 16 Q36 20 43 36
+      - M78 16 Q64 20 57 36
+      - M34 84 L43 64
+      - M66 84 L57 64
+      - M16 58 L38 48
+      - M84 58 L62 48
   bronze: lexicon 貝
+  seal:
+    after: 说文小篆 貝
+    lines:
+      - M50 10 L38 10 Q30 10 30 18 L30 60 Q30 68 38 68 L62 68 Q70 68 70 60 L70 18 Q70 10 62 10 L50 10 Z
+      - M30 29 L70 29
+      - M30 48 L70 48
+      - M40 68 Q38 82 31 92
+      - M60 68 Q62 82 69 92
 - glyph: 少
   oracle: lexicon
   bronze: lexicon
-  seal: lexicon
+  seal:
+    after: 说文小篆 少
+    lines:
+      - M50 8 L50 50
+      - M34 16 Q34 40 24 54
+      - M66 14 Q68 36 76 48
+      - M50 50 Q38 50 36 58 C35 62 39 66 42 68 C49 73 58 67 64 72 Q72 79 70 92
+- glyph: 早
+  seal:
+    after: 说文小篆 早
+    lines:
+      - M50 8 L38 8 Q30 8 30 16 L30 34 Q30 42 38 42 L62 42 Q70 42 70 34 L70 16 Q70 8 62 8 L50 8 Z
+      - M30 25 L70 25
+      - M26 74 L26 69 Q26 52 43 52 L57 52 Q74 52 74 69 L74 74
+      - M38 65 L62 65
+      - M50 65 L50 94
 - glyph: 升
   bronze: lexicon
   seal: lexicon
+- glyph: 国
+  seal:
+    after: 说文小篆 國
+    lines:
+      - M50 8 L24 8 Q16 8 16 16 L16 84 Q16 92 24 92 L76 92 Q84 92 84 84 L84 16 Q84 8 76 8 L50 8 Z
+      - M26 28 L74 28
+      - M54 16 Q53 34 58 50 Q63 66 74 80
+      - M72 42 Q66 64 54 78
+      - M37 42 L36 42 Q28 42 28 50 L28 52 Q28 60 36 60 L38 60 Q46 60 46 52 L46 50 Q46 42 38 42 L37 42 Z
+      - M26 72 L48 70
+      - M66 16 L72 20
+- glyph: 中
+  oracle:
+    after: 甲骨文 中
+    lines:
+      - M50 8 L50 92
+      - M26 32 L74 32 L74 60 L26 60 L26 32 Z
+  seal:
+    after: 说文小篆 中
+    lines:
+      - M50 8 L50 94
+      - M26 20 L26 46 Q26 54 34 54 L66 54 Q74 54 74 46 L74 20
+      - M26 30 L74 30
 - glyph: 多
   oracle: lexicon
   bronze: lexicon
-  seal: lexicon
+  seal:
+    after: 说文小篆 多
+    lines:
+      - M28 26 Q39 11 54 10 C60 9 68 10 70 16 C72 23 64 29 58 34 Q45 46 26 52
+      - M52 20 Q44 30 36 34
+      - M36 60 Q46 47 60 46 C65 46 72 47 74 52 C76 60 66 66 60 72 Q47 85 30 92
+      - M58 56 Q50 66 42 69
 - glyph: 向
+  oracle:
+    after: 甲骨文 向
+    lines:
+      - M50 12 L18 36 L18 88
+      - M50 12 L82 36 L82 88
+      - M37 52 L37 69 Q37 77 45 77 L55 77 Q63 77 63 69 L63 52
+      - M37 60 L63 60
   seal: lexicon
 - glyph: 立
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 老
+  oracle:
+    after: 甲骨文 老
+    lines:
+      - M58 8 Q53 17 52 26 C51 32 52 37 54 42 C57 49 65 51 66 58 Q69 75 56 92
+      - M30 14 Q34 21 40 24 C47 27 54 28 62 26 Q71 23 76 14
+      - M54 40 Q44 52 26 54
+      - M26 66 Q32 62 36 66 Q45 75 36 92
   bronze: lexicon
   seal: lexicon
+- glyph: 师
+  seal:
+    after: 说文小篆 師
+    lines:
+      - M14 12 L28 12 Q36 12 36 20 L36 24 Q36 32 28 32 L14 32
+      - M14 44 L28 44 Q36 44 36 52 L36 56 Q36 64 28 64 L14 64
+      - M14 12 L14 80
+      - M46 12 L88 12
+      - M67 12 L67 94
+      - M50 76 L50 49 Q50 32 67 32 Q84 32 84 49 L84 76
 - glyph: 工
   oracle: lexicon
   bronze: lexicon
+  seal:
+    after: 说文小篆 工
+    lines:
+      - M21 22 L79 22
+      - M50 22 L50 78
+      - M19 78 L81 78
 - glyph: 生
   oracle: lexicon
   bronze: lexicon

@@ -16,15 +16,61 @@
   seal: lexicon
 - glyph: 米
   oracle: lexicon
+  seal:
+    after: 说文小篆 米
+    lines:
+      - M50 8 L50 92
+      - M26 46 L74 46
+      - M32 14 Q32 28 37 35
+      - M68 14 Q68 28 63 35
+      - M37 58 Q34 76 28 88
+      - M63 58 Q66 76 72 88
 - glyph: 枣
   seal: lexicon 棗
+- glyph: 分
+  oracle:
+    after: 甲骨文 分
+    lines:
+      - M30 14 Q28 34 16 48
+      - M70 14 Q72 34 84 48
+      - M54 14 Q50 22 51 30 C52 38 57 42 58 50 C59 58 57 64 54 72 Q50 83 44 92
+      - M54 42 L30 68
+  seal:
+    after: 说文小篆 分
+    lines:
+      - M36 8 Q39 19 36 30 Q32 44 22 56
+      - M64 8 Q61 19 64 30 Q68 44 78 56
+      - M58 26 Q49 29 46 36 C45 39 45 43 48 46 Q52 50 60 48
+      - M60 48 Q62 59 60 70 Q57 83 50 94
+      - M49 48 Q46 72 32 88
 - glyph: 肉
+  oracle:
+    after: 甲骨文 肉
+    lines:
+      - M28 26 L74 12 L76 56 L22 88
+      - M46 21 L46 73
   seal: lexicon
 - glyph: 册
   oracle: lexicon 冊
   bronze: lexicon 冊
 - glyph: 支
   seal: lexicon
+- glyph: 电
+  seal:
+    after: 说文小篆 電
+    lines:
+      - M26 8 L74 8
+      - M22 46 L22 37 Q22 20 39 20 L61 20 Q78 20 78 37 L78 46
+      - M50 8 L50 46
+      - M32 31 L41 31
+      - M68 31 L59 31
+      - M32 41 L41 41
+      - M68 41 L59 41
+      - M50 52 Q48 65 50 78 Q52 86 56 94
+      - M42 54 L34 54 Q26 54 26 62 L26 70 Q26 78 34 78 L42 78
+      - M58 54 L66 54 Q74 54 74 62 L74 70 Q74 78 66 78 L58 78
+      - M26 66 L42 66
+      - M74 66 L58 66
 - glyph: 衣
   oracle: lexicon
   bronze: lexicon

@@ -1,3 +1,18 @@
+- glyph: 燕
+  oracle:
+    after: 甲骨文 燕
+    lines:
+      - M50 14 C46 14 43 18 43 22 C43 26 46 30 50 30 C54 30 57 26 57 22 C57 18 54 14 50 14 Z
+      - M50 6 L50 14
+      - M50 30 L50 40
+      - M50 38 Q37 36 28 42 Q18 49 14 62
+      - M50 38 Q63 36 72 42 Q82 49 86 62
+      - M27 43 L28 62
+      - M73 43 L72 62
+      - M50 40 Q42 47 42 56 Q42 64 50 70
+      - M50 40 Q58 47 58 56 Q58 64 50 70
+      - M50 70 Q38 76 34 92
+      - M50 70 Q62 76 66 92
 - glyph: 害
   bronze: lexicon
   seal: lexicon
@@ -17,5 +32,11 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 父
+  oracle:
+    after: 甲骨文 父
+    lines:
+      - M34 12 L28 68
+      - M34 38 Q44 48 54 44 Q65 40 66 24
+      - M48 22 Q55 37 60 52 Q66 71 70 90
   bronze: lexicon
   seal: lexicon

@@ -1,6 +1,26 @@
 - glyph: 革
   bronze: lexicon
   seal: lexicon
+- glyph: 利
+  oracle:
+    after: 甲骨文 利
+    lines:
+      - M16 22 Q20 5 30 8 C36 10 33 18 34 24 Q38 58 32 92
+      - M14 32 L33 52
+      - M52 32 L33 52
+      - M33 62 L14 86
+      - M33 62 L52 86
+      - M78 12 Q72 21 73 30 C74 39 84 44 84 54 Q84 74 68 90
+      - M78 42 L58 64
+  seal:
+    after: 说文小篆 利
+    lines:
+      - M16 12 L24 10 Q32 8 32 16 L32 92
+      - M15 22 L15 25 Q15 42 32 42 Q49 42 49 25 L49 22
+      - M15 88 L15 71 Q15 54 32 54 Q49 54 49 71 L49 88
+      - M86 14 Q72 12 66 20 C64 23 64 27 66 30 Q71 36 82 34
+      - M82 34 Q84 47 83 60 Q82 76 76 92
+      - M70 35 Q70 62 58 86
 - glyph: 朱
   bronze: lexicon
   seal: lexicon
@@ -24,11 +44,30 @@
   seal: lexicon 龍
 - glyph: 串
   bronze: lexicon
+- glyph: 祝
+  oracle:
+    after: 甲骨文 祝
+    lines:
+      - M38 8 L38 22 Q38 30 46 30 L58 30 Q66 30 66 22 L66 8
+      - M38 16 L66 16
+      - M54 30 Q57 37 56 44 C55 52 45 56 46 64 Q47 72 58 76
+      - M58 76 L48 92 L70 82 L72 94
+      - M54 38 L24 56
+      - M34 50 L34 64
 - glyph: 寿
   bronze: lexicon 壽
   seal: lexicon 壽
 - glyph: 派
   seal: lexicon
+- glyph: 由
+  oracle:
+    after: 甲骨文 由
+    lines:
+      - M50 8 Q40 17 40 28 Q40 39 50 48
+      - M50 8 Q60 17 60 28 Q60 39 50 48
+      - M24 50 L24 73 Q24 90 41 90 L59 90 Q76 90 76 73 L76 50
+      - M24 60 L76 60
+      - M50 48 L50 60
 - glyph: 于
   bronze: lexicon
   seal: lexicon
@@ -42,5 +81,14 @@
   oracle: lexicon 買
   bronze: lexicon 買
   seal: lexicon 買
+- glyph: 岁
+  oracle:
+    after: 甲骨文 歲
+    lines:
+      - M66 10 L66 90
+      - M56 10 L78 12
+      - M54 90 L78 90
+      - M20 40 L84 38
+      - M42 14 L20 14 L20 64 L42 64
 - glyph: 争
   seal: lexicon 爭

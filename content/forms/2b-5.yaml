@@ -3,9 +3,54 @@
 - glyph: 亡
   bronze: lexicon
   seal: lexicon
+- glyph: 牢
+  oracle:
+    after: 甲骨文 牢
+    lines:
+      - M50 10 L14 10 L14 52 L26 54 L26 90
+      - M50 10 L86 10 L86 52 L74 54 L74 90
+      - M50 22 L50 90
+      - M33 26 L33 35 Q33 52 50 52 Q67 52 67 35 L67 26
+      - M37 66 L50 80
+      - M63 66 L50 80
+- glyph: 室
+  oracle:
+    after: 甲骨文 室
+    lines:
+      - M50 8 L16 32 L16 90
+      - M50 8 L84 32 L84 90
+      - M40 26 Q55 32 57 44 Q59 53 50 62
+      - M60 26 Q45 32 43 44 Q41 53 50 62
+      - M50 62 L50 86
+      - M38 70 L50 84
+      - M62 70 L50 84
+      - M32 88 L68 88
 - glyph: 而
   oracle: lexicon
   bronze: lexicon
+- glyph: 刚
+  oracle:
+    after: 甲骨文 剛
+    lines:
+      - M12 16 L48 16 L48 86 L12 86 L12 16 Z
+      - M12 18 L48 50 L12 84
+      - M48 18 L12 50 L48 84
+      - M80 12 Q74 19 74 28 C74 38 85 44 85 54 Q85 73 70 88
+      - M79 42 L60 66
+- glyph: 既
+  oracle:
+    after: 甲骨文 既
+    lines:
+      - M28 10 L16 32
+      - M28 10 L40 32
+      - M28 32 L18 32 Q10 32 10 40 L10 54 Q10 62 18 62 L38 62 Q46 62 46 54 L46 40 Q46 32 38 32 L28 32 Z
+      - M22 47 L34 47
+      - M20 62 L14 86
+      - M36 62 L42 86
+      - M10 86 L46 86
+      - M84 12 L58 12 L58 28 L84 28
+      - M70 12 Q68 22 72 30 C75 36 84 37 84 44 Q84 57 66 62
+      - M66 62 L62 90 L86 74 L88 90
 - glyph: 商
   bronze: lexicon
 - glyph: 穴

@@ -1,8 +1,32 @@
 - glyph: 甫
   oracle: lexicon
+- glyph: 鸣
+  oracle:
+    after: 甲骨文 鳴
+    lines:
+      - M8 32 L8 37 Q8 54 18 54 Q28 54 28 37 L28 32
+      - M8 39 L28 39
+      - M38 26 Q45 16 54 16 C59 16 65 19 66 24 C67 30 60 33 56 38 C52 44 44 48 44 56 C44 63 50 69 56 72 Q67 77 80 72
+      - M64 32 Q69 40 74 48 Q81 60 86 72
+      - M50 6 L52 16
+      - M66 6 L62 18
+      - M58 52 L72 62
+      - M54 72 L44 84 L50 94
+      - M66 74 L62 84 L70 92
 - glyph: 寺
   bronze: lexicon
   seal: lexicon
+- glyph: 宋
+  oracle:
+    after: 甲骨文 宋
+    lines:
+      - M50 8 L23 24 Q16 28 16 36 L16 84
+      - M50 8 L77 24 Q84 28 84 36 L84 84
+      - M50 28 L50 92
+      - M34 36 L50 52
+      - M66 36 L50 52
+      - M50 64 L32 84
+      - M50 64 L68 84
 - glyph: 毕
   bronze: lexicon 畢
 - glyph: 永
@@ -13,7 +37,31 @@
 - glyph: 须
   oracle: lexicon 須
   bronze: lexicon 須
+- glyph: 即
+  oracle:
+    after: 甲骨文 即
+    lines:
+      - M28 16 Q13 27 14 42 Q14 55 28 64
+      - M28 16 Q43 27 42 42 Q42 55 28 64
+      - M14 42 L42 42
+      - M28 64 L12 84
+      - M28 64 L44 84
+      - M12 84 L44 84
+      - M58 10 Q62 17 68 22 Q75 28 84 32
+      - M84 32 L62 52 L58 88 L82 68 L86 90
+      - M68 22 L62 52
 - glyph: 使
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
+- glyph: 律
+  oracle:
+    after: 甲骨文 律
+    lines:
+      - M30 12 L10 34
+      - M8 64 L26 46 L26 90
+      - M54 10 L54 90
+      - M54 52 L40 74
+      - M54 52 L68 74
+      - M66 16 Q76 25 82 36 Q89 49 90 64
+      - M86 16 Q87 30 78 36 Q69 43 56 38

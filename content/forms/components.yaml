@@ -12,11 +12,23 @@
   seal: lexicon
 - glyph: 卩
   oracle: lexicon
+  seal:
+    after: 说文小篆 卩
+    lines:
+      - M28 12 L64 12 Q72 12 72 20 L72 24 Q72 32 64 32 L28 34
+      - M28 34 Q28 43 34 48 C43 55 55 47 64 54 C68 57 69 63 70 68 Q72 80 70 92
+      - M46 12 L46 33
 - glyph: 邑
   oracle: lexicon
   seal: lexicon
 - glyph: 宀
   oracle: lexicon
+  seal:
+    after: 说文小篆 宀
+    lines:
+      - M50 8 L50 20
+      - M50 20 L43 21 Q26 22 26 39 L26 43 Q26 60 24 77 L23 92
+      - M50 20 L57 21 Q74 22 74 39 L74 43 Q74 60 76 77 L77 92
 - glyph: 豕
   oracle: lexicon
   bronze: lexicon
@@ -70,6 +82,11 @@
 - glyph: 艸
   seal: lexicon
 - glyph: 阜
+  oracle:
+    after: 甲骨文 阜
+    lines:
+      - M34 8 L34 92
+      - M34 10 L68 24 L36 37 L68 51 L36 64 L68 78 L34 90
   seal: lexicon
 - glyph: 瓦
   seal: lexicon
@@ -96,3 +113,56 @@
 - glyph: 豸
   oracle: lexicon
   seal: lexicon
+- glyph: 辵
+  seal:
+    after: 说文小篆 辵
+    lines:
+      - M66 8 Q54 20 30 24
+      - M68 24 Q54 36 28 40
+      - M68 40 Q60 46 50 48
+      - M50 48 L50 88
+      - M70 56 L70 62 Q70 70 62 70 L50 70
+      - M30 58 L30 80 Q30 88 38 88 L76 90
+- glyph: 攴
+  seal:
+    after: 说文小篆 攴
+    lines:
+      - M50 8 L50 36
+      - M50 22 L72 22
+      - M28 36 L56 36 Q64 36 64 44 L64 58 Q64 66 56 66 L28 66
+      - M28 51 Q47 44 62 52 C68 55 70 62 72 68 Q76 79 74 92
+- glyph: 彳
+  seal:
+    after: 说文小篆 彳
+    lines:
+      - M64 8 Q63 16 58 22 C53 28 45 27 40 32 Q34 38 32 48
+      - M64 30 Q62 38 56 44 Q51 49 44 52
+      - M58 42 Q63 48 62 54 C61 61 52 65 52 72 Q51 83 60 92
+- glyph: 囗
+  seal:
+    after: 说文小篆 囗
+    lines:
+      - M50 12 L39 12 Q22 12 22 29 L22 71 Q22 88 39 88 L61 88 Q78 88 78 71 L78 29 Q78 12 61 12 L50 12 Z
+- glyph: 仌
+  seal:
+    after: 说文小篆 仌
+    lines:
+      - M50 8 L50 26
+      - M50 26 Q42 40 26 48
+      - M50 26 Q58 40 74 48
+      - M50 52 L50 68
+      - M50 68 Q42 82 24 92
+      - M50 68 Q58 82 76 92
+- glyph: 彡
+  seal:
+    after: 说文小篆 彡
+    lines:
+      - M72 10 Q56 28 30 36
+      - M74 34 Q56 54 28 62
+      - M74 58 Q56 80 26 90
+- glyph: 冖
+  seal:
+    after: 说文小篆 冖
+    lines:
+      - M50 14 L43 14 Q26 14 26 31 L26 47 Q26 64 23 81 L21 90
+      - M50 14 L57 14 Q74 14 74 31 L74 47 Q74 64 77 81 L79 90
