@@ -4,6 +4,7 @@ import { checkCounts } from './course/counts.js';
 import { readLessons } from './course/lessons.js';
 import { buildPacks } from './course/packs.js';
 import { planGames } from './course/segments.js';
+import { buildEvolution } from './evolution/buildEvolution.js';
 import { buildFonts } from './fonts/buildFonts.js';
 import { readInterface } from './interface.js';
 import { buildSounds } from './sounds/buildSounds.js';
@@ -15,6 +16,7 @@ export const steps = [
   ['Counts', checkCounts],
   ['Games', planGames],
   // Further content goes here.
+  ['Form evolution', buildEvolution],
   ['Interface', readInterface],
   ['Sounds', buildSounds],
   ['Lesson packs', buildPacks],

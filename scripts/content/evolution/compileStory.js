@@ -1,0 +1,64 @@
+import { boxOf, GRID } from './geometry/lines.js';
+import { morphInks, penInk } from './morph.js';
+import { planStory } from './planStory.js';
+import { fitPicture, placed } from './staging.js';
+
+const GHOST = 0.26;
+const WAITING = 0.7;
+const ENTRANCE = 420;
+
+const poseOf = ([x, y, scale], opacity = 1, turn = 0) => [
+  Math.round(x),
+  Math.round(y),
+  Number(scale.toFixed(3)),
+  opacity,
+  turn,
+];
+
+function offstage({ shape, pose }) {
+  const side = boxOf(placed(shape.lines, pose)).x < GRID / 2 - 1 ? -1 : 1;
+  return poseOf([pose[0] + side * ENTRANCE, pose[1], pose[2]], 0);
+}
+
+function pictureActor({ entry, over }, stops) {
+  const { alone, under } = fitPicture(entry, placed(over.shape.lines, over.pose));
+  const poses = [poseOf(alone), poseOf(under, GHOST, entry.turn)];
+  return { picture: entry.picture, flip: entry.flip, poses: stops.map((_, index) => poses[index] ?? null) };
+}
+
+// The story that the player shows: see docs/evolution.md for its fields.
+export function compileStory(card, shapeOf) {
+  const stops = planStory(card, shapeOf);
+  const actors = new Map();
+  stops.forEach(({ figures }, index) => {
+    for (const { shape, tone, pose, isWaiting } of figures) {
+      if (!actors.has(shape)) actors.set(shape, { ...shape.look, tone, poses: stops.map(() => null) });
+      actors.get(shape).poses[index] = poseOf(pose, isWaiting ? WAITING : 1);
+    }
+  });
+
+  const inks = stops.slice(1).flatMap(({ figures, era }, move) => {
+    const before = stops[move];
+    // A substitute takes the old character's place: it does not grow out of it.
+    const isReplaced = (figure) => card.made === 'substituted' && before.era === 'traditional' && !figure.isWaiting;
+    const heirsOf = (source) =>
+      isReplaced(source) ? [] : figures.filter(({ parts }) => parts.some((part) => source.parts.includes(part)));
+    const changes = before.figures.flatMap((source) => {
+      const heirs = heirsOf(source);
+      if (!heirs.length) return [penInk('erase', source)];
+      return heirs[0].shape === source.shape ? [] : morphInks(source, heirs);
+    });
+    for (const newcomer of figures.filter((figure) => !before.figures.flatMap(heirsOf).includes(figure))) {
+      if (era === 'parts') actors.get(newcomer.shape).poses[move] = offstage(newcomer);
+      else changes.push(penInk('draw', newcomer));
+    }
+    return changes.map((ink) => ({ move, ...ink }));
+  });
+
+  const pictures = (stops[0].pictures ?? []).map((picture) => pictureActor(picture, stops));
+  return {
+    stops: stops.map(({ era, of = [card.glyph], captions }) => ({ era, of: [...new Set(of)], captions })),
+    actors: [...pictures, ...actors.values()],
+    inks,
+  };
+}

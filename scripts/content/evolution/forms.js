@@ -1,0 +1,63 @@
+import svgpath from 'svgpath';
+import { z } from 'zod';
+import { lengthOf } from '../../../src/learning/polyline.js';
+import { flattenPath } from './geometry/lines.js';
+import { hasTracing } from './lexicon.js';
+
+export const ERAS = ['oracle', 'bronze', 'seal', 'clerical'];
+
+const TRACED = /^lexicon(?: +(\p{Script=Han}))?$/u;
+const GRID_MARGIN = 10;
+
+const drawing = z.strictObject({
+  after: z.string().trim().min(1),
+  lines: z.array(z.string().max(1000)).min(1).max(60),
+});
+const form = z.union(
+  [z.string().regex(TRACED, 'expected "lexicon" or "lexicon 馬"'), drawing],
+  'expected "lexicon", or a drawing with "after" and "lines"',
+);
+
+const entrySchema = z.strictObject({
+  glyph: z.string().regex(/^\p{Script=Han}$/u, 'expected 1 Chinese character'),
+  picture: z.string().optional(),
+  flip: z.boolean('expected true or false').optional(),
+  turn: z.number('expected degrees').min(-360).max(360).optional(),
+  ...Object.fromEntries(ERAS.map((era) => [era, form.optional()])),
+});
+
+function faultOfLine(path) {
+  if (/[^MLQCZ\d\s.,-]/.test(path) || svgpath(path).err) return `"${path}" is not a path of absolute M, L, Q, C and Z`;
+  const lines = flattenPath(path);
+  if (!lines.length || !lines.every(lengthOf)) return `"${path}" draws nothing`;
+  const strays = lines.flat(2).some((value) => value < -GRID_MARGIN || value > 100 + GRID_MARGIN);
+  return strays ? `"${path}" leaves the grid of 0 to 100` : null;
+}
+
+function readForm(build, entry, era) {
+  const { after, lines } = entry[era];
+  const headword = lines ? undefined : (entry[era].match(TRACED)[1] ?? entry.glyph);
+  const fault = lines
+    ? lines.map(faultOfLine).find(Boolean)
+    : !hasTracing(era, headword) && `chinese-lexicon has no ${era} form of ${headword}`;
+  if (fault) build.report(build.at(entry, era), fault);
+  return fault ? [] : [[era, { headword, after, lines }]];
+}
+
+// Glyph to { glyph, eras, byEra, picture, flip, turn }, for every character or part with an attested old form.
+export function readForms(build) {
+  const forms = new Map();
+  const files = build.list('content/forms').filter((file) => !file.endsWith('/parts.yaml'));
+  for (const entry of files.flatMap((file) => build.readEntries(file, entrySchema))) {
+    const { glyph, flip, turn } = entry;
+    const given = ERAS.filter((era) => entry[era]);
+    const byEra = Object.fromEntries(given.flatMap((era) => readForm(build, entry, era)));
+    const eras = Object.keys(byEra);
+    const picture = entry.picture && build.usePicture(entry.picture, build.at(entry, 'picture')) && entry.picture;
+    if (!given.length) build.report(build.at(entry), `${glyph} needs at least one of ${ERAS.join(', ')}`);
+    if (forms.has(glyph))
+      build.report(build.at(entry), `${glyph} already has forms in ${build.at(forms.get(glyph)).file}`);
+    else if (eras.length) forms.set(glyph, build.madeFrom(entry, { glyph, eras, byEra, picture, flip, turn }));
+  }
+  return forms;
+}

@@ -1,0 +1,145 @@
+import { distance, lengthOf } from '../../../../src/learning/polyline.js';
+import { leastBy, smooth, spreadEvery, sum } from './lines.js';
+import { warpOnto } from './warp.js';
+
+const SAMPLES = 190;
+const FINEST_STEP = 14;
+const STRIDE_STEPS = 2.6;
+// Costs are in steps of distance.
+const BEND_COST = 1.6;
+const BREAK_COST = 26;
+const REUSE_COST = 1.3;
+const ANCHOR_COST = 3;
+
+function sample(lines) {
+  const step = Math.max(FINEST_STEP, sum(lines.map(lengthOf)) / SAMPLES);
+  return { step, lines: lines.map((line) => spreadEvery(line, step)) };
+}
+
+// A form as a road map. `at` is a node's true place and `seen` its place once the forms lie over each other.
+function mapOf({ lines, step }, seenLines) {
+  const roads = lines.map((line, l) =>
+    line.map((at, i) => ({ at, seen: seenLines[l][i], partner: null, id: 0, near: [] })),
+  );
+  const nodes = roads.flat();
+  nodes.forEach((node, id) => {
+    node.id = id;
+    for (let other = 0; other < nodes.length; other++) {
+      if (distance(node.at, nodes[other].at) <= step * STRIDE_STEPS) node.near.push(other);
+    }
+  });
+  const axis = (index) => Float64Array.from(nodes, ({ seen }) => seen[index]);
+  return { roads, nodes, step, xs: axis(0), ys: axis(1) };
+}
+
+// The walk over `map` that best follows `road` (Viterbi): close to it, heading its way, and seldom lifting the pen.
+function follow(road, { nodes, xs, ys }, step, anchors = []) {
+  let costs = new Float64Array(nodes.length);
+  let next = new Float64Array(nodes.length);
+  const trail = new Uint16Array(road.length * nodes.length);
+  let cheapest = 0;
+  road.forEach(({ seen: [x, y] }, k) => {
+    const [lastX, lastY] = road[Math.max(0, k - 1)].seen;
+    const anchor = (k === 0 && anchors[0]) || (k === road.length - 1 && anchors[1]);
+    let nextCheapest = 0;
+    for (let j = 0; j < nodes.length; j++) {
+      let from = cheapest;
+      let cost = costs[cheapest] + BREAK_COST;
+      for (const i of nodes[j].near) {
+        if (costs[i] >= cost) continue;
+        const bend = Math.sqrt((xs[j] - xs[i] - x + lastX) ** 2 + (ys[j] - ys[i] - y + lastY) ** 2);
+        const walked = costs[i] + (BEND_COST * bend) / step;
+        if (walked < cost) {
+          cost = walked;
+          from = i;
+        }
+      }
+      cost += Math.sqrt((xs[j] - x) ** 2 + (ys[j] - y) ** 2) / step;
+      if (nodes[j].partner) cost += REUSE_COST;
+      if (anchor) cost += (ANCHOR_COST * distance(anchor.at, nodes[j].at)) / step;
+      next[j] = cost;
+      trail[k * nodes.length + j] = from;
+      if (cost < next[nextCheapest]) nextCheapest = j;
+    }
+    [costs, next, cheapest] = [next, costs, nextCheapest];
+  });
+  const walk = [nodes[cheapest]];
+  for (let k = road.length - 1; k > 0; k--) walk.unshift(nodes[trail[k * nodes.length + walk[0].id]]);
+  return walk;
+}
+
+// Cuts a road where its walk lifts the pen. Each piece is a list of [road node, walk node].
+function piecesOf(road, walk) {
+  const pieces = [];
+  road.forEach((node, k) => {
+    if (k === 0 || !walk[k].near.includes(walk[k - 1].id)) pieces.push([]);
+    pieces.at(-1).push([node, walk[k]]);
+  });
+  return pieces;
+}
+
+function claim(map, walk, road) {
+  walk.forEach((node, k) => {
+    node.partner = road[k];
+    for (const id of node.near) {
+      if (distance(map.nodes[id].at, node.at) <= map.step * 1.2) map.nodes[id].partner ??= road[k];
+    }
+  });
+}
+
+// Stretches of a road that no line starts from, each with the claimed nodes that it hangs on.
+function unclaimedRuns(road) {
+  const runs = [];
+  const isLoose = (k) => road.slice(Math.max(0, k - 2), k + 3).some((node) => !node.partner);
+  road.forEach((node, k) => {
+    if (!isLoose(k)) return;
+    if (k === 0 || !isLoose(k - 1)) runs.push([]);
+    runs.at(-1).push(node);
+  });
+  return runs;
+}
+
+/*
+ * Pairs two forms' centre lines. Every new line starts out lying along the old form, running the same way, and
+ * old ink that no new line needs merges into the new form. Gives lines of [fromX, fromY, toX, toY].
+ */
+export function matchLines(oldLines, newLines) {
+  const [before, after] = [sample(oldLines), sample(newLines)];
+  const oldMap = mapOf(before, warpOnto(before.lines, after.lines));
+  const newMap = mapOf(after, after.lines);
+  const growing = newMap.roads
+    .toSorted((a, b) => b.length - a.length)
+    .flatMap((road) => {
+      const walk = follow(road, oldMap, after.step);
+      claim(oldMap, walk, road);
+      return piecesOf(road, walk).map((piece) => piece.map((pair) => pair.toReversed()));
+    });
+  const merging = oldMap.roads
+    .flatMap(unclaimedRuns)
+    .flatMap((run) => piecesOf(run, follow(run, newMap, after.step, [run[0].partner, run.at(-1).partner])));
+  return [...growing, ...merging]
+    .filter((piece) => piece.length > 1)
+    .map((piece) =>
+      smooth(
+        piece.map(([from, to]) => [from.at[0], from.at[1], to.at[0], to.at[1]]),
+        2,
+      ),
+    );
+}
+
+// Carries a solid outline along with its matched lines, thinning it to the ink that it lands on.
+export function carryOutline(rings, pairs, landingLines) {
+  const bones = pairs.flat();
+  const landing = landingLines.flat();
+  return rings.map((ring) => {
+    const points = spreadEvery(ring, FINEST_STEP);
+    const landed = points.map((point) => {
+      const bone = leastBy(bones, (other) => distance(other, point));
+      const end = bone.slice(2);
+      const [, , radius] = leastBy(landing, (other) => distance(other, end));
+      const kept = Math.min(1, radius / (distance(bone, point) || 1));
+      return [end[0] + (point[0] - bone[0]) * kept, end[1] + (point[1] - bone[1]) * kept];
+    });
+    return smooth(landed, 2).map((end, i) => [...points[i], ...end]);
+  });
+}

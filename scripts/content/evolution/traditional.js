@@ -1,0 +1,57 @@
+import { distance } from '../../../src/learning/polyline.js';
+import { loadStrokes } from '../strokes/loadStrokes.js';
+import { boxOf, leastBy, mean, spread } from './geometry/lines.js';
+
+const SAME_SHAPE = 0.115;
+const SAME_PLACE = 230;
+const SLIMMEST = 200;
+// Side forms that are no character of their own, as the opening strokes of one that has them.
+const OLD_SIDE_FORMS = { 讠: ['話', 7], 钅: ['銀', 8], 纟: ['紅', 6], 饣: ['飯', 8] };
+
+function normalised(medians) {
+  const { x, y, width, height } = boxOf(medians);
+  return medians
+    .flatMap((median) => spread(median, 6))
+    .map((point) => [(point[0] - x) / Math.max(width, SLIMMEST), (point[1] - y) / Math.max(height, SLIMMEST)]);
+}
+
+function unlikeness(medians, others) {
+  const points = normalised(others);
+  return mean(normalised(medians).map((point, i) => distance(point, points[i])));
+}
+
+export const isSameShape = (medians, others) =>
+  medians.length === others.length && unlikeness(medians, others) < SAME_SHAPE;
+
+// Runs of `length` strokes, and for an enclosing part the opening and closing strokes together.
+function placesFor(length, total) {
+  if (length > total) return [];
+  const all = Array.from({ length: total }, (_, index) => index);
+  const runs = all.slice(0, total - length + 1).map((start) => all.slice(start, start + length));
+  const wraps = all.slice(1, length).map((head) => [...all.slice(0, head), ...all.slice(head - length)]);
+  return [...runs, ...wraps];
+}
+
+// For each of today's parts, its strokes in the traditional form, or null where simplifying brought the part in.
+export function findParts(card) {
+  const mediansOf = (glyph) => loadStrokes(glyph)?.map(({ median }) => median);
+  const old = mediansOf(card.traditional);
+  const taken = new Set();
+  return card.parts.map((part) => {
+    const today = part.strokes.map((index) => card.strokes[index].median);
+    const home = boxOf(today);
+    const [model, length] = OLD_SIDE_FORMS[part.glyph] ?? [part.traditional];
+    const candidates = [today, model && mediansOf(model)?.slice(0, length)].filter(Boolean).flatMap((shape) =>
+      placesFor(shape.length, old.length)
+        .filter((indexes) => !indexes.some((index) => taken.has(index)))
+        .map((indexes) => ({ indexes, shape, medians: indexes.map((index) => old[index]) }))
+        .filter(({ medians }) => {
+          const { x, y } = boxOf(medians);
+          return distance([x, y], [home.x, home.y]) < SAME_PLACE && isSameShape(shape, medians);
+        }),
+    );
+    const found = leastBy(candidates, ({ shape, medians }) => unlikeness(shape, medians) - shape.length);
+    found?.indexes.forEach((index) => taken.add(index));
+    return found?.indexes ?? null;
+  });
+}
