@@ -1,7 +1,6 @@
 /** Null where nothing was assessed. */
 export function meanScore(scores) {
-  const assessed = scores.filter((score) => score !== null);
-  return assessed.length ? Math.round(assessed.reduce((sum, score) => sum + score) / assessed.length) : null;
+  return scores.length ? Math.round(scores.reduce((sum, score) => sum + score) / scores.length) : null;
 }
 
 /** Read and Write make one attempt a character: the best try, with the time of them all. */
