@@ -11,9 +11,8 @@
 - id: 2b-08
   textbook: 阅读6 千人糕、阅读7 我不是最弱小的
   characters: 售确应弱末亚拥随
-  sentence: 爸爸/答应/周末/带我/去/爬山/。
-  pinyin: bà ba dā ying zhōu mò dài wǒ qù pá shān
-  orders: [周末/爸爸/答应/带我/去/爬山/。, 爸爸/周末/答应/带我/去/爬山/。]
+  sentence: 我们/应该/保护/弱小的/动物/。
+  pinyin: wǒ men yīng gāi bǎo hù ruò xiǎo de dòng wù
   readings: [的 的确 dí què]
 - id: 2b-09
   textbook: 阅读7 我不是最弱小的
@@ -25,3 +24,4 @@
   characters: 程魔术建筑演营务判养
   sentence: 叔叔/表演的/魔术/真/神奇/！
   pinyin: shū shu biǎo yǎn de mó shù zhēn shén qí
+  readings: [发 理发 lǐ fà]

@@ -25,6 +25,7 @@
   characters: 拌菠煎腐茄烤葱炖
   sentence: 撒了/葱花/的/烤茄子/真香/！
   pinyin: sǎ le cōng huā de kǎo qié zi zhēn xiāng
+  readings: [炸 油炸 yóu zhá]
 - id: 2b-16
   textbook: 识字4 中国美食
   characters: 蘑菇蒸饺酱粥蛋

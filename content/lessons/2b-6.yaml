@@ -10,7 +10,7 @@
   pinyin: huā huā de yǔ shēng jiàn jiàn biàn xiǎo le
 - id: 2b-28
   textbook: 阅读16 要是你在野外迷了路、阅读17 太空生活趣事多
-  characters: 导盏永闯碰稀宇宙稳必
+  characters: 忠导永闯碰稀宇宙稳必
   sentence: 我/想/开着/飞船/闯/宇宙/。
   pinyin: wǒ xiǎng kāi zhe fēi chuán chuǎng yǔ zhòu
 - id: 2b-29
