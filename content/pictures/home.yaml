@@ -45,3 +45,8 @@
 - ear
 - trophy
 - wrapped-gift
+- fishing-pole
+- puzzle-piece
+- speech-balloon
+- swan
+- snowman

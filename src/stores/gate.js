@@ -1,3 +1,33 @@
+import { deviceNote } from './notes';
 import { createQuestion } from './question';
 
-export const { useQuestion: useGate, ask: askGate, answer: answerGate } = createQuestion();
+const MISSES_BEFORE_WAIT = 3;
+const WAIT_SECONDS = 60;
+
+const { useQuestion, ask, answer } = createQuestion();
+
+// The wait is kept as seconds still to serve, so neither a restart nor a turned clock shortens it.
+const penalty = deviceNote('gate', { misses: 0, waitSeconds: 0 });
+
+let parentHoldsDevice = false;
+
+/** True from signing in, or from leaving a child through the gate, until a child is chosen. */
+export const setParentHoldsDevice = (holds) => (parentHoldsDevice = holds);
+
+export const askGate = async () => parentHoldsDevice || ask();
+export const useGateAsked = () => useQuestion() !== null;
+export const useGateWait = () => penalty.useValue().waitSeconds;
+export const leaveGate = () => answer(false);
+
+export function passGate() {
+  penalty.set({ misses: 0, waitSeconds: 0 });
+  answer(true);
+}
+
+export const missGate = () =>
+  penalty.set(({ misses }) =>
+    misses + 1 < MISSES_BEFORE_WAIT ? { misses: misses + 1, waitSeconds: 0 } : { misses: 0, waitSeconds: WAIT_SECONDS },
+  );
+
+export const serveGateSecond = () =>
+  penalty.set(({ misses, waitSeconds }) => ({ misses, waitSeconds: Math.max(0, waitSeconds - 1) }));

@@ -1,0 +1,96 @@
+import { pick, shuffle } from '../utils/random.js';
+import { pickDistractors } from './distractors.js';
+
+export const PLACEMENT_LENGTH = 20;
+const OPTIONS = 4;
+const SLIP = 0.1;
+// A lesson is skipped only when we are this sure that the child knows what comes before it.
+const SURE = 0.7;
+const KNOWN_SHARE_OF_THEMED = 0.9;
+const CANDIDATES_AN_ENTRY = 3;
+
+const sum = (values) => values.reduce((total, value) => total + value, 0);
+const entropy = (chance) => -chance * Math.log2(chance) - (1 - chance) * Math.log2(1 - chance);
+const chanceOfRight = (chanceKnown) => chanceKnown * (1 - SLIP) + (1 - chanceKnown) / OPTIONS;
+
+/**
+ * The test supposes that a child knows the course's first N characters, and narrows N down to a free lesson.
+ * An answer is `{ characterId, correct }`.
+ */
+export function createPlacement({ characters, lessonsOf }, age) {
+  const rankOf = new Map(characters.map(({ id }, rank) => [id, rank]));
+  const free = lessonsOf('curriculum').filter((lesson) => !lesson.premium);
+  const starts = [...free.map((lesson) => rankOf.get(lesson.characterIds[0])), characters.length + 1];
+  const entries = free.map((lesson, index) => ({ lesson, from: starts[index], to: starts[index + 1] }));
+
+  // Each entry is as likely as another, except that the younger the child, the likelier a blank slate.
+  const prior = entries.flatMap(({ from, to }) => Array(to - from).fill(1 / (to - from)));
+  prior[0] += Math.max(0, 7 - age);
+
+  /** How much belief the answers leave for N in a range. */
+  function beliefAfter(answers) {
+    const asked = answers.map(({ characterId, correct }) => ({ rank: rankOf.get(characterId), correct }));
+    const below = [0];
+    prior.forEach((weight, known) => {
+      for (const { rank, correct } of asked) {
+        const right = chanceOfRight(Number(rank < known));
+        weight *= correct ? right : 1 - right;
+      }
+      below.push(below[known] + weight);
+    });
+    return (from, to = prior.length) => (from < to ? (below[to] - below[from]) / below.at(-1) : 0);
+  }
+
+  /** The character whose answer says most about which entry is right. */
+  function nextCharacter(answers, random) {
+    const belief = beliefAfter(answers);
+    const asked = new Set(answers.map(({ characterId }) => characterId));
+    // A neutral tone cannot be heard alone.
+    const askable = characters.flatMap(({ id, tone }, rank) => (tone === 5 || asked.has(id) ? [] : rank));
+    const candidates = entries.slice(1).map(({ from }) => {
+      const end = Math.max(
+        1,
+        askable.findIndex((rank) => rank >= from),
+      );
+      return pick(askable.slice(Math.max(0, end - CANDIDATES_AN_ENTRY), end), random);
+    });
+    const noiseWithin =
+      (rank) =>
+      ({ from, to }) =>
+        belief(from, to) &&
+        belief(from, to) * entropy(chanceOfRight(belief(Math.max(from, rank + 1), to) / belief(from, to)));
+    const gains = candidates.map(
+      (rank) => entropy(chanceOfRight(belief(rank + 1))) - sum(entries.map(noiseWithin(rank))),
+    );
+    return characters[candidates[gains.indexOf(Math.max(...gains))]];
+  }
+
+  function themedStart(known) {
+    const themed = lessonsOf('themed');
+    return themed.findLast((lesson, index) => {
+      const earlier = themed.slice(0, index).flatMap(({ characterIds }) => characterIds);
+      return (
+        !lesson.premium &&
+        earlier.filter((id) => rankOf.get(id) < known).length >= KNOWN_SHARE_OF_THEMED * earlier.length
+      );
+    });
+  }
+
+  function startLessonIds(answers) {
+    const belief = beliefAfter(answers);
+    const entry = answers.length === 0 ? entries[0] : entries.findLast(({ from }) => belief(from) >= SURE);
+    return { curriculum: entry.lesson.id, themed: themedStart(entry.from).id };
+  }
+
+  return { nextCharacter, startLessonIds };
+}
+
+/** Four pictures or, where the character has none, four sounds. Other topics keep pictures from being confused. */
+export function placementOptions(card, characters, random) {
+  const known = characters.filter(({ tone, themeTag }) => tone !== 5 && themeTag !== card.themeTag);
+  const by = card.picture ? ['picture', 'sound'] : 'sound';
+  return shuffle(
+    [card, ...pickDistractors({ target: card, count: OPTIONS - 1, known, by, random, lookAlikes: 0 })],
+    random,
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Label } from '../../components/Label';
+import { TextBox } from '../../components/TextBox';
+import { useRequest } from '../../components/useRequest';
+import { colors } from '../../theme';
+
+/** Asks for a typed word before something that cannot be undone. */
+export function ConfirmDelete({ title, body, onDelete, onCancel }) {
+  const { t } = useTranslation('account');
+  const { busy, problem, send } = useRequest();
+  const [typed, setTyped] = useState('');
+  const [mismatched, setMismatched] = useState(false);
+
+  function submit() {
+    const matches = typed.replace(/[\s“”"。]/g, '') === t('confirmDelete.word');
+    setMismatched(!matches);
+    if (matches) send(onDelete);
+  }
+
+  return (
+    <Dialog label={title} color={colors.paper} onDismiss={onCancel}>
+      <Label role="heading" size={22}>
+        {title}
+      </Label>
+      <Label size={17}>{body}</Label>
+      <TextBox
+        testID="delete-word"
+        label={t('confirmDelete.label')}
+        value={typed}
+        onChangeText={setTyped}
+        problem={mismatched ? t('confirmDelete.mismatch') : problem}
+      />
+      <Button
+        testID="delete-confirm"
+        title={t('confirmDelete.submit')}
+        color={colors.coral}
+        busy={busy}
+        onPress={submit}
+      />
+      <Button title={t('common:cancel')} disabled={busy} onPress={onCancel} />
+    </Dialog>
+  );
+}

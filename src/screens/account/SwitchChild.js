@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { Tap } from '../../components/Tap';
+import { selectChild } from '../../stores/family';
+import { askGate, setParentHoldsDevice } from '../../stores/gate';
+import { isGuarded } from '../../stores/limits';
+
+/** A child with a limit or a lock cannot slip into a sibling's time. */
+export function SwitchChild({ learner: { id, nickname, avatarId } }) {
+  const { t } = useTranslation('home');
+
+  async function leave() {
+    if (isGuarded(id)) {
+      if (!(await askGate())) return;
+      setParentHoldsDevice(true);
+    }
+    selectChild(null);
+  }
+
+  return (
+    <Tap bare testID="switch-child" label={t('switchChild', { nickname })} onPress={leave}>
+      <Avatar avatarId={avatarId} />
+    </Tap>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Label } from '../../components/Label';
+import { Picture } from '../../components/Picture';
+import { Tap } from '../../components/Tap';
+import { voice } from '../../services/voice';
+import { useTimeLeft } from '../../stores/limits';
+import { spacing } from '../../theme';
+import { ParentDoor } from '../account/ParentDoor';
+import { SwitchChild } from '../account/SwitchChild';
+
+export function HomeHeader({ learner }) {
+  const { t } = useTranslation('home');
+  const count = useTimeLeft();
+  const timeLeft = t('say.minutes', { count });
+  return (
+    <View style={styles.header}>
+      <SwitchChild learner={learner} />
+      <Label size={21} numberOfLines={1} style={styles.name}>
+        {learner.nickname}
+      </Label>
+      {count !== null && (
+        <Tap round quiet testID="time-left" label={timeLeft} onPress={() => voice.say(timeLeft)} style={styles.time}>
+          <Picture name="hourglass-not-done" size={24} />
+          <Label size={16}>{t('minutes', { count })}</Label>
+        </Tap>
+      )}
+      <ParentDoor />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+  time: { flexDirection: 'row', gap: 2, paddingHorizontal: spacing.sm, boxShadow: 'none' },
+});

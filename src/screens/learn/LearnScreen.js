@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Label } from '../../components/Label';
+import { OfflineNote } from '../../components/OfflineNote';
+import { Picture } from '../../components/Picture';
+import { Screen } from '../../components/Screen';
+import { Switcher } from '../../components/Switcher';
+import { Tap } from '../../components/Tap';
+import { nextStep } from '../../learning/nextStep';
+import { useMembership } from '../../stores/family';
+import {
+  lessonAccess,
+  useCurrentLesson,
+  useDueReviews,
+  useLearner,
+  useProgress,
+  useReviewItems,
+  useToday,
+} from '../../stores/learner';
+import { setMode } from '../../stores/learnerActions';
+import { useControls } from '../../stores/limits';
+import { column, spacing } from '../../theme';
+import { HomeHeader } from './HomeHeader';
+import { LessonCard } from './LessonCard';
+import { useOpenLesson } from './useOpenLesson';
+
+const MODE_PICTURES = { themed: 'national-park', curriculum: 'open-book' };
+
+function useLessonAccess(childId, lessonId) {
+  // Subscribed to because access follows the pace and the membership.
+  useControls(childId);
+  useMembership();
+  return lessonAccess(lessonId);
+}
+
+export function LearnScreen({ navigation }) {
+  const { t } = useTranslation('home');
+  const short = useWindowDimensions().height < 700;
+  const learner = useLearner();
+  const lesson = useCurrentLesson();
+  const access = useLessonAccess(learner.id, lesson.id);
+  const dueCount = useDueReviews().length;
+  const today = useToday();
+  const reviewedToday = Object.values(useReviewItems()).some(({ reviewDays }) => reviewDays.at(-1) === today);
+  const step = nextStep({ state: useProgress()[lesson.id]?.state, access, dueCount, reviewedToday });
+  const openLesson = useOpenLesson();
+
+  function go() {
+    if (step === 'review') navigation.navigate('ReviewSitting');
+    else if (step === 'read') navigation.navigate('Library');
+    else openLesson(lesson.id);
+  }
+
+  const door = [styles.door, { height: short ? 60 : 88 }];
+  return (
+    <Screen inTabs testID="home">
+      <OfflineNote />
+      <View style={[styles.page, short && styles.tight]}>
+        <HomeHeader learner={learner} />
+        <Switcher
+          choices={Object.entries(MODE_PICTURES).map(([id, picture]) => ({
+            id,
+            picture,
+            title: t(`common:mode.${id}`),
+          }))}
+          chosen={learner.mode}
+          onChoose={setMode}
+        />
+        <LessonCard lesson={lesson} step={step} needsMembership={access === 'membership'} onGo={go} />
+        <View style={styles.doors}>
+          <Tap testID="open-map" label={t('map')} onPress={() => navigation.navigate('Map')} style={door}>
+            <Picture name="world-map" size={44} />
+            <Label size={20}>{t('map')}</Label>
+          </Tap>
+          <Tap
+            testID="open-garden"
+            label={t('waterCount', { count: dueCount })}
+            onPress={() => navigation.navigate('Review')}
+            style={door}
+          >
+            <Picture name="potted-plant" size={44} />
+            <Label size={20}>{t('water')}</Label>
+            {dueCount > 0 && <Badge text={dueCount} />}
+          </Tap>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { ...column, maxWidth: 680, flex: 1, gap: spacing.lg, padding: spacing.lg },
+  tight: { gap: 10, padding: spacing.md },
+  doors: { flexDirection: 'row', gap: spacing.md },
+  door: { flex: 1, flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,107 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { PromptBar } from '../../components/PromptBar';
+import { RoundButton } from '../../components/RoundButton';
+import { Screen } from '../../components/Screen';
+import { Switcher } from '../../components/Switcher';
+import { useBox } from '../../components/useBox';
+import { lessonsOf } from '../../course';
+import { starsFor } from '../../learning/rewards';
+import { useMembership } from '../../stores/family';
+import { useCurrentLesson, useLessonStates, useProgress } from '../../stores/learner';
+import { colors, column, outline, spacing } from '../../theme';
+import { STAGE_SCENERY } from './mapScenery';
+import { MapStop, STOP_HEIGHT } from './MapStop';
+import { ReplayDialog } from './ReplayDialog';
+import { useOpenLesson } from './useOpenLesson';
+
+const sectionOf = (lesson) => lesson && (lesson.mode === 'themed' ? lesson.topic : `${lesson.volume}-${lesson.unit}`);
+const stopLayout = (_stops, index) => ({ index, length: STOP_HEIGHT, offset: STOP_HEIGHT * index });
+
+function StagePath({ stage, current, box, onPress }) {
+  const states = useLessonStates(current.mode);
+  const progress = useProgress();
+  const member = useMembership();
+  // The path climbs, so the first lesson is the last row.
+  const stops = useMemo(
+    () =>
+      lessonsOf(current.mode)
+        .filter((lesson) => lesson.stage === stage)
+        .reverse(),
+    [current.mode, stage],
+  );
+
+  const rowsInView = box.height / STOP_HEIGHT;
+  const lastTopRow = Math.ceil(stops.length - rowsInView);
+  const centredRow = stage === current.stage ? Math.round(stops.indexOf(current) - (rowsInView - 1) / 2) : lastTopRow;
+
+  return (
+    <FlatList
+      testID="map-path"
+      data={stops}
+      getItemLayout={stopLayout}
+      initialScrollIndex={Math.max(0, Math.min(centredRow, lastTopRow))}
+      initialNumToRender={Math.ceil(rowsInView)}
+      windowSize={5}
+      showsVerticalScrollIndicator={false}
+      renderItem={({ item: lesson, index: row }) => (
+        <MapStop
+          lesson={lesson}
+          index={stops.length - 1 - row}
+          width={box.width}
+          state={states[lesson.id]}
+          stars={states[lesson.id] === 'complete' ? starsFor(progress[lesson.id].stepScores) : 0}
+          current={lesson === current}
+          signed={sectionOf(lesson) !== sectionOf(stops[row + 1])}
+          needsMembership={lesson.premium && !member}
+          onPress={onPress}
+        />
+      )}
+    />
+  );
+}
+
+export function MapScreen({ navigation }) {
+  const { t } = useTranslation('home');
+  const current = useCurrentLesson();
+  const progress = useProgress();
+  const openLesson = useOpenLesson();
+  const [stage, setStage] = useState(current.stage);
+  const [replaying, setReplaying] = useState(null);
+  const [box, onLayout] = useBox();
+
+  const press = (lesson) => (progress[lesson.id]?.state === 'complete' ? setReplaying(lesson) : openLesson(lesson.id));
+
+  function replay(segmentId) {
+    setReplaying(null);
+    openLesson(replaying.id, segmentId);
+  }
+
+  return (
+    <Screen testID="map" color={STAGE_SCENERY[stage].ground}>
+      <View style={styles.header}>
+        <RoundButton testID="back" icon="arrow-left" label={t('common:back')} onPress={navigation.goBack} />
+        <Switcher
+          choices={Object.keys(STAGE_SCENERY).map((id) => ({ id, title: t(`common:stage.${id}`) }))}
+          chosen={stage}
+          onChoose={setStage}
+          color={colors.mustard}
+          style={styles.fill}
+        />
+      </View>
+      <View onLayout={onLayout} style={styles.land}>
+        {box && <StagePath key={stage} stage={stage} current={current} box={box} onPress={press} />}
+      </View>
+      <PromptBar text={t(stage === current.stage ? 'say.map' : 'say.otherStage')} hideHost style={styles.prompt} />
+      {replaying && <ReplayDialog lesson={replaying} onChoose={replay} onClose={() => setReplaying(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { ...column, flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
+  fill: { flex: 1 },
+  land: { ...outline, flex: 1, borderLeftWidth: 0, borderRightWidth: 0 },
+  prompt: { paddingLeft: spacing.md, paddingBottom: spacing.xs },
+});

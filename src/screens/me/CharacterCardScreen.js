@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EvolutionPlayer } from '../../components/evolution/EvolutionPlayer';
+import { Glyph } from '../../components/Glyph';
+import { LoadFailed } from '../../components/LoadFailed';
+import { Loading } from '../../components/Loading';
+import { Picture } from '../../components/Picture';
+import { Pinyin } from '../../components/Pinyin';
+import { PromptBar } from '../../components/PromptBar';
+import { RoundButton } from '../../components/RoundButton';
+import { Screen } from '../../components/Screen';
+import { Tap } from '../../components/Tap';
+import { useLoaded } from '../../components/useLoaded';
+import { WritingTask } from '../../components/writing/WritingTask';
+import { loadCards } from '../../course';
+import { voice } from '../../services/voice';
+import { useLearner } from '../../stores/learner';
+import { colors, column, spacing } from '../../theme';
+
+export function CharacterCardScreen({
+  navigation,
+  route: {
+    params: { characterId },
+  },
+}) {
+  const { t } = useTranslation('me');
+  const { band, showPinyin } = useLearner();
+  const { value: [card] = [], failed, retry } = useLoaded(() => loadCards([characterId]), characterId);
+  const [writing, setWriting] = useState(false);
+
+  return (
+    <Screen testID="character-card" style={column}>
+      <View style={styles.row}>
+        <RoundButton
+          testID="back"
+          icon="arrow-left"
+          label={t('common:back')}
+          onPress={writing ? () => setWriting(false) : navigation.goBack}
+        />
+        {card && !writing && (
+          <Tap
+            quiet
+            label={t('hear', { text: card.glyph })}
+            onPress={() => voice.say([card, card.meaning])}
+            style={styles.tile}
+          >
+            <Glyph glyph={card.glyph} size={38} />
+            {showPinyin && <Pinyin size={24}>{card.pinyin}</Pinyin>}
+          </Tap>
+        )}
+      </View>
+      {!card && (failed ? <LoadFailed onRetry={retry} /> : <Loading />)}
+      {card && writing && (
+        <WritingTask
+          card={card}
+          guide={band === 'young' ? 'guided' : 'outline'}
+          demonstrate
+          onDone={() => setWriting(false)}
+        />
+      )}
+      {card && !writing && (
+        <>
+          <View style={styles.story}>
+            <EvolutionPlayer card={card} skippable />
+          </View>
+          <View style={styles.row}>
+            {card.words.map((word) => (
+              <Tap
+                key={word.id}
+                quiet
+                label={t('hear', { text: word.text })}
+                onPress={() => voice.say(word)}
+                style={styles.tile}
+              >
+                <Glyph glyph={word.text} size={26} />
+              </Tap>
+            ))}
+          </View>
+          <PromptBar
+            text={card.meaning}
+            speech={[card, card.meaning]}
+            action={
+              <Tap
+                round
+                testID="write-again"
+                label={t('write')}
+                color={colors.mustard}
+                onPress={() => setWriting(true)}
+                style={styles.write}
+              >
+                <Picture name="pencil" size={36} />
+              </Tap>
+            }
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  tile: { flex: 1, flexDirection: 'row', gap: spacing.sm },
+  story: { flex: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  write: { width: 64, height: 64 },
+});

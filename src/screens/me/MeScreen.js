@@ -1,0 +1,78 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Label } from '../../components/Label';
+import { PromptBar } from '../../components/PromptBar';
+import { Screen } from '../../components/Screen';
+import { Switcher } from '../../components/Switcher';
+import { useBox } from '../../components/useBox';
+import { characters, lessons } from '../../course';
+import { useLearner, useProgress, useReviewItems } from '../../stores/learner';
+import { colors, spacing } from '../../theme';
+import { SwitchChild } from '../account/SwitchChild';
+import { NothingYet } from '../review/NothingYet';
+import { CharacterBook } from './CharacterBook';
+import { StickerAlbum } from './StickerAlbum';
+
+const SHELVES = { topic: 'national-park', unit: 'open-book', stickers: 'star' };
+const CELL_WIDTH = 86;
+
+export function MeScreen() {
+  const { t } = useTranslation('me');
+  const learner = useLearner();
+  const items = useReviewItems();
+  const progress = useProgress();
+  const [shelf, setShelf] = useState(learner.mode === 'themed' ? 'topic' : 'unit');
+  const [box, onLayout] = useBox();
+
+  const learned = useMemo(() => characters.filter(({ id }) => items[id]?.learnedOn), [items]);
+  const completed = useMemo(() => lessons.filter(({ id }) => progress[id]?.state === 'complete'), [progress]);
+  const stickers = shelf === 'stickers';
+  const empty = (stickers ? completed : learned).length === 0;
+  const prompt = t(stickers ? (empty ? 'say.noStickers' : 'say.stickers') : empty ? 'say.emptyBook' : 'say.book');
+  const columns = box && Math.floor(box.width / CELL_WIDTH);
+
+  return (
+    <Screen inTabs testID="me">
+      <View style={styles.header}>
+        <SwitchChild learner={learner} />
+        <View style={styles.fill}>
+          <Label role="heading" size={22} numberOfLines={1}>
+            {learner.nickname}
+          </Label>
+          <Label size={15} color={colors.muted}>
+            {t('summary', { characters: learned.length, stickers: completed.length })}
+          </Label>
+        </View>
+      </View>
+      <Switcher
+        choices={Object.entries(SHELVES).map(([id, picture]) => ({ id, picture, title: t(`shelf.${id}`) }))}
+        chosen={shelf}
+        onChoose={setShelf}
+        color={colors.lavender}
+        style={styles.switcher}
+      />
+      <View onLayout={onLayout} style={styles.shelf}>
+        {empty && <NothingYet picture={stickers ? 'wrapped-gift' : 'open-book'} text={prompt} />}
+        {!empty && box && stickers && <StickerAlbum lessons={completed} columns={columns} />}
+        {!empty && box && !stickers && (
+          <CharacterBook learned={learned} by={shelf} columns={columns} showPinyin={learner.showPinyin} />
+        )}
+      </View>
+      <PromptBar text={prompt} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  fill: { flex: 1 },
+  switcher: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  shelf: { flex: 1, marginHorizontal: 10 },
+});

@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Beckon } from '../../components/Beckon';
+import { Hills } from '../../components/Hills';
+import { Label } from '../../components/Label';
+import { Picture } from '../../components/Picture';
+import { PromptBar } from '../../components/PromptBar';
+import { Screen } from '../../components/Screen';
+import { Tap } from '../../components/Tap';
+import { useBox } from '../../components/useBox';
+import { useDueReviews, useReviewItems } from '../../stores/learner';
+import { colors, spacing } from '../../theme';
+import { NothingYet } from './NothingYet';
+import { Plant } from './Plant';
+
+const PLOT_WIDTH = 104;
+
+export function GardenScreen({ navigation }) {
+  const { t } = useTranslation('garden');
+  const items = useReviewItems();
+  const due = useDueReviews();
+  const [bed, onLayout] = useBox();
+  const openCard = useCallback((characterId) => navigation.navigate('CharacterCard', { characterId }), [navigation]);
+  const thirstyFirst = useMemo(
+    () => [...new Set([...due.map(({ characterId }) => characterId), ...Object.keys(items)])],
+    [due, items],
+  );
+
+  const headline = due.length > 0 ? t('say.thirsty', { count: due.length }) : t('say.caughtUp');
+  const advice = t(due.length > 0 ? 'say.water' : thirstyFirst.length > 0 ? 'say.browse' : 'say.empty');
+
+  return (
+    <Screen inTabs testID="garden" color={colors.mist}>
+      <View style={styles.sky}>
+        <Label role="heading" size={28}>
+          {t('title')}
+        </Label>
+        <Picture name="sun" size={52} />
+      </View>
+      <View style={styles.land}>
+        <Hills top={0} color={colors.meadow} />
+        <View onLayout={onLayout} style={styles.bed}>
+          {thirstyFirst.length === 0 && <NothingYet picture="seedling" text={advice} />}
+          {thirstyFirst.length > 0 && bed && (
+            <FlashList
+              data={thirstyFirst}
+              numColumns={Math.floor(bed.width / PLOT_WIDTH)}
+              keyExtractor={(characterId) => characterId}
+              maintainVisibleContentPosition={{ disabled: true }}
+              renderItem={({ item: id, index }) => (
+                <Plant
+                  characterId={id}
+                  box={items[id].box}
+                  mastered={items[id].mastered}
+                  thirsty={index < due.length}
+                  onPress={openCard}
+                />
+              )}
+            />
+          )}
+        </View>
+        <PromptBar
+          text={headline}
+          speech={[headline, advice]}
+          mood={due.length > 0 ? 'point' : 'idle'}
+          action={
+            due.length > 0 && (
+              <Beckon>
+                <Tap
+                  testID="start-review"
+                  label={t('water')}
+                  color={colors.sky}
+                  onPress={() => navigation.navigate('ReviewSitting')}
+                  style={styles.water}
+                >
+                  <Picture name="droplet" size={36} />
+                  <Label maxFontSizeMultiplier={1}>{t('water')}</Label>
+                </Tap>
+              </Beckon>
+            )
+          }
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sky: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+  },
+  land: { flex: 1 },
+  bed: { flex: 1, marginTop: 30 },
+  water: { flexDirection: 'row', height: 64, paddingRight: spacing.md, paddingLeft: spacing.xs },
+});
