@@ -6,6 +6,7 @@ import { addGrant, addUsage } from './usage.js';
 // A child's record is `{ child, ...tables }`. The device and the server both change it only through applyEvents.
 export const EMPTY_TABLES = { reviewItems: {}, progress: {}, usageDays: {} };
 export const TABLES = Object.keys(EMPTY_TABLES);
+export const MAX_EVENTS_PER_UPLOAD = 100;
 
 const CHILD_CHANGES = {
   lessonStart: (child, { mode, lessonId, at }) => withBookmarks(child, { [mode]: lessonId }, at),

@@ -60,13 +60,9 @@ export function finishLesson({ lessonId, stepScores: scores, place }) {
   const childId = getActiveChildId();
   const stepScores = Object.fromEntries(STEPS.map((step) => [step, wholeScore(scores[step])]));
   const { characterIds } = getLesson(lessonId);
-  return addEvents(
-    childId,
-    [{ type: 'lessonFinish', sessionId: currentSession().id, lessonId, characterIds, stepScores }],
-    {
-      places: placesWith(childId, lessonId, passes(stepScores) ? (place ?? null) : place),
-    },
-  );
+  return addEvents(childId, [{ type: 'lessonFinish', lessonId, characterIds, stepScores }], {
+    places: placesWith(childId, lessonId, passes(stepScores) ? (place ?? null) : place),
+  });
 }
 
 export const setMode = (mode) => addEvents(getActiveChildId(), [{ type: 'mode', mode }]);

@@ -32,6 +32,9 @@ export function rebuildRecords() {
   );
 }
 
+const lastAdded = create(() => []);
+export const onEventsAdded = lastAdded.subscribe;
+
 /** Shows the events at once, and resolves when they are saved. */
 export async function addEvents(childId, drafts, pageFields) {
   const record = getRecord(childId);
@@ -42,6 +45,7 @@ export async function addEvents(childId, drafts, pageFields) {
   const events = drafts.map((draft) => ({ id: randomUUID(), at, day, ...draft }));
   const saved = appendEvents(childId, events, pageFields);
   useRecords.setState({ [childId]: applyEvents(getRecord(childId), events) });
+  lastAdded.setState(events, true);
   await saved;
 }
 

@@ -1,0 +1,12 @@
+// Each export is served as POST /<name>. A call is `{ body: its zod rule, perMinute, run({ uid, body, now }) }`.
+export { createChild } from './createChild.js';
+export { deleteAccount } from './deleteAccount.js';
+export { deleteChild } from './deleteChild.js';
+export { exportFamily } from './exportFamily.js';
+export { exportRecords } from './exportRecords.js';
+export { family } from './family.js';
+export { poll } from './poll.js';
+export { report } from './report.js';
+export { saveParent } from './saveParent.js';
+export { sync } from './sync.js';
+export { updateChild } from './updateChild.js';

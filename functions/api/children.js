@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { newChild, withControls } from '../core/child.js';
+import { CHINA_ZONE, dayOf, yearOf } from '../core/days.js';
+import { controlFieldsRule } from '../core/events.js';
+import { childForm, MAX_CHILDREN } from '../core/forms.js';
+import { parentOf } from './families.js';
+import { childRef, db, parentRef } from './firebase.js';
+import { parseOrRefuse, Refusal } from './refusal.js';
+
+const yearAt = (now) => yearOf(dayOf(now, CHINA_ZONE));
+
+/** Another family's child reads the same as a deleted one, since only the caller's own tree is looked in. */
+export function childOf(document) {
+  if (!document.exists) throw new Refusal('childDeleted');
+  return document.data();
+}
+
+export const readChild = async (uid, childId) => childOf(await childRef(uid, childId).get());
+
+export async function listChildren(uid) {
+  const { docs } = await parentRef(uid).collection('children').orderBy('createdAt').get();
+  return docs.map(childOf);
+}
+
+/** Repeating a `childId` gives the child already made, so a lost reply cannot make twins. */
+export function addChild(uid, { childId = randomUUID(), ...fields }, now) {
+  const thisYear = yearAt(now);
+  const profile = parseOrRefuse(childForm({ thisYear }), fields);
+  return db.runTransaction(async (transaction) => {
+    const [parentDocument, existing] = await transaction.getAll(parentRef(uid), childRef(uid, childId));
+    const { consentedAt, childIds } = parentOf(parentDocument);
+    if (existing.exists) return existing.data();
+    if (!consentedAt) throw new Refusal('consentNeeded');
+    if (childIds.length >= MAX_CHILDREN) throw new Refusal('tooManyChildren');
+    const child = newChild({ id: childId, parentId: uid, ...profile }, { now, thisYear });
+    transaction.create(existing.ref, child).update(parentRef(uid), { childIds: [...childIds, childId] });
+    return child;
+  });
+}
+
+function changeChild(uid, childId, change) {
+  return db.runTransaction(async (transaction) => {
+    const child = childOf(await transaction.get(childRef(uid, childId)));
+    const changed = { ...change(child), revision: child.revision + 1 };
+    transaction.set(childRef(uid, childId), changed);
+    return changed;
+  });
+}
+
+export const editChild = (uid, childId, fields, now) =>
+  changeChild(uid, childId, (child) => ({
+    ...child,
+    ...parseOrRefuse(childForm({ thisYear: yearAt(now), savedBirthYear: child.birthYear }), { ...child, ...fields }),
+  }));
+
+export const changeControls = (uid, childId, fields, now) =>
+  changeChild(uid, childId, (child) =>
+    withControls(child, {
+      fields: parseOrRefuse(controlFieldsRule, fields),
+      at: Math.max(now, child.controls.updatedAt),
+    }),
+  );
+
+export const setForceClose = (uid, childId, closed, now) =>
+  changeChild(uid, childId, (child) => ({
+    ...child,
+    controls: {
+      ...child.controls,
+      forceClosedAt: closed ? now : null,
+      updatedAt: Math.max(now, child.controls.updatedAt),
+    },
+  }));
+
+/** The child's own document goes first: without it no upload is accepted, so nothing can be written back. */
+export async function removeChild(uid, childId) {
+  await db.runTransaction(async (transaction) => {
+    const { childIds } = parentOf(await transaction.get(parentRef(uid)));
+    if (!childIds.includes(childId)) return;
+    transaction
+      .delete(childRef(uid, childId))
+      .update(parentRef(uid), { childIds: childIds.filter((id) => id !== childId) });
+  });
+  await db.recursiveDelete(childRef(uid, childId));
+}

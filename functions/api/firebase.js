@@ -1,0 +1,13 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+const app = initializeApp();
+
+export const auth = getAuth(app);
+export const db = getFirestore(app);
+
+export const parentRef = (uid) => db.collection('parents').doc(uid);
+export const childRef = (uid, childId) => parentRef(uid).collection('children').doc(childId);
+export const rowsOf = (documents) =>
+  Object.fromEntries(documents.filter(({ exists }) => exists).map((document) => [document.id, document.data()]));

@@ -1,0 +1,74 @@
+import { addDays, daysBetween } from '../days.js';
+import { SKILLS, STEPS } from '../progress.js';
+import { describeHardCharacter } from './hardCharacters.js';
+import { EMPTY_SUMMARY } from './summary.js';
+
+const ABILITIES = [...SKILLS, 'remember'];
+const DAYS_SHOWN = 14;
+const MOST_GROWTH_POINTS = 30;
+
+const total = (counts) => counts.reduce((sum, count) => sum + count, 0);
+const totalUpTo = (countByDay, lastDay) =>
+  total(
+    Object.keys(countByDay)
+      .filter((day) => day <= lastDay)
+      .map((day) => countByDay[day]),
+  );
+const daysEnding = (lastDay, count, stride = 1) =>
+  Array.from({ length: count }, (_, index) => addDays(lastDay, (index + 1 - count) * stride));
+
+// Any use at all shows as a minute, so that a short visit never reads as none.
+const minutesOf = (seconds = 0) => (seconds > 0 ? Math.max(1, Math.round(seconds / 60)) : 0);
+
+function accuracies(names, tallies) {
+  const figuresOf = ({ asked = 0, right = 0 } = {}) => ({
+    asked,
+    right,
+    accuracy: asked > 0 ? Math.round((100 * right) / asked) : null,
+  });
+  return Object.fromEntries(names.map((name) => [name, figuresOf(tallies[name])]));
+}
+
+/** Evenly spaced points, from before the first character up to today. */
+function growthOf({ learnedByDay, masteredByDay }, today) {
+  const [firstDay] = [...Object.keys(learnedByDay), ...Object.keys(masteredByDay)].sort();
+  if (!firstDay) return [];
+  const span = Math.max(1, daysBetween(firstDay, today) + 1);
+  const stride = Math.ceil(span / (MOST_GROWTH_POINTS - 1));
+  return daysEnding(today, Math.ceil(span / stride) + 1, stride).map((day) => ({
+    day,
+    learned: totalUpTo(learnedByDay, day),
+    mastered: totalUpTo(masteredByDay, day),
+  }));
+}
+
+function sessionLog(sessions) {
+  return Object.entries(sessions)
+    .map(([id, { day, startedAt, seconds, asked, right, lessonIds, reviewed }]) => ({
+      id,
+      day,
+      startedAt,
+      minutes: minutesOf(seconds || 1),
+      asked,
+      right,
+      lessonIds,
+      reviewed,
+    }))
+    .sort((a, b) => b.startedAt - a.startedAt);
+}
+
+/** An accuracy is null where nothing was assessed. `hardItems` are review items by character, hardest first. */
+export function buildReport({ summary = EMPTY_SUMMARY, hardItems, today }) {
+  return {
+    today,
+    learned: total(Object.values(summary.learnedByDay)),
+    mastered: total(Object.values(summary.masteredByDay)),
+    lessonsCompleted: summary.lessonsCompleted,
+    steps: accuracies(STEPS, summary.steps),
+    abilities: accuracies(ABILITIES, summary.abilities),
+    growth: growthOf(summary, today),
+    days: daysEnding(today, DAYS_SHOWN).map((day) => ({ day, minutes: minutesOf(summary.secondsByDay[day]) })),
+    sessions: sessionLog(summary.sessions),
+    hard: Object.entries(hardItems).map(describeHardCharacter),
+  };
+}

@@ -1,0 +1,29 @@
+import axios from 'axios';
+import { settings } from '../../config/settings';
+import { getToken } from '../auth';
+import { failure } from '../auth/failure';
+
+const TIME_LIMIT_MS = 20_000;
+
+async function post(name, body, { uid, refresh, timeout = TIME_LIMIT_MS }) {
+  const headers = { Authorization: `Bearer ${await getToken({ uid, refresh })}` };
+  const { status, data } = await axios
+    .post(`${settings.apiUrl}/${name}`, body, { headers, timeout, validateStatus: null })
+    .catch((error) => {
+      throw failure('offline', error);
+    });
+  if (status === 200 && Number.isFinite(data?.serverTime)) return data;
+  if (typeof data?.error?.code === 'string') throw failure(data.error.code, data.error);
+  // Anything else is not our server speaking: a gateway's error page, or a Wi-Fi sign-in page.
+  throw failure(status >= 500 && status !== 511 ? 'server' : 'offline');
+}
+
+/** The one way to the server. Options are `timeout`, and `uid` to insist on whose call it is. */
+export async function callApi(name, body = {}, options = {}) {
+  try {
+    return await post(name, body, options);
+  } catch (error) {
+    if (error.code !== 'unauthenticated') throw error;
+    return post(name, body, { ...options, refresh: true });
+  }
+}
