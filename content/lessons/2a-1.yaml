@@ -1,8 +1,8 @@
 - id: 2a-01
   textbook: 阅读1 小蝌蚪找妈妈
   characters: 蝌蚪脑袋灰甩活腿迎嘴
-  sentence: 小蝌蚪/长出了/两条/后腿/。
-  pinyin: xiǎo kē dǒu zhǎng chū le liǎng tiáo hòu tuǐ
+  sentence: 小蝌蚪/的/脑袋/圆圆的/。
+  pinyin: xiǎo kē dǒu de nǎo dai yuán yuán de
   readings: [教 教书 jiāo shū]
 - id: 2a-02
   textbook: 阅读1 小蝌蚪找妈妈、阅读2 我是什么
@@ -14,6 +14,7 @@
   characters: 奔海洋发坏庄稼屋带
   sentence: 爸爸/带着/孩子/去/看/大海/。
   pinyin: bà ba dài zhe hái zi qù kàn dà hǎi
+  orders: [孩子/带着/爸爸/去/看/大海/。]
   readings: [没 淹没 yān mò]
 - id: 2a-04
   textbook: 阅读2 我是什么、阅读3 植物妈妈有办法
@@ -33,3 +34,4 @@
   characters: 朗雾暴雷阵冻夹
   sentence: 一阵/雷声/过后/，/暴雨/来了/。
   pinyin: yí zhèn léi shēng guò hòu bào yǔ lái le
+  orders: [雷声/过后/，/一阵/暴雨/来了/。]

@@ -17,8 +17,8 @@
 - id: 2a-21
   textbook: 阅读9 日月潭
   characters: 盛胜央岛约倒映整
-  sentence: 湖/的/中央/有/一座/小岛/。
-  pinyin: hú de zhōng yāng yǒu yí zuò xiǎo dǎo
+  sentence: 小岛/的/倒影/真/好看/！
+  pinyin: xiǎo dǎo de dào yǐng zhēn hǎo kàn
 - id: 2a-22
   textbook: 阅读9 日月潭、阅读10 葡萄沟
   characters: 童吸引客葡萄沟坡密
@@ -30,6 +30,7 @@
   characters: 枝淡族够收市钉颜味
   sentence: 树枝/上/的/花/颜色/真美/！
   pinyin: shù zhī shàng de huā yán sè zhēn měi
+  orders: [树枝/上/花/的/颜色/真美/！]
   readings: [干 饼干 bǐng gān, 分 水分 shuǐ fèn]
 - id: 2a-24
   textbook: 语文园地四

@@ -19,3 +19,4 @@
   characters: 轿救摩托防渔货科考察
   sentence: 渔船/上/的/叔叔/救了/小海龟/。
   pinyin: yú chuán shàng de shū shu jiù le xiǎo hǎi guī
+  orders: [小海龟/救了/渔船/上/的/叔叔/。]

@@ -20,6 +20,7 @@
   characters: 踩始碗祝兰由于卖
   sentence: 这只/画着/兰花/的/碗/真/好看/！
   pinyin: zhè zhī huà zhe lán huā de wǎn zhēn hǎo kàn
+  orders: [画着/兰花/的/这只/碗/真/好看/！]
   readings: [盛 盛饭 chéng fàn]
 - id: 2a-33
   textbook: 阅读17 刘胡兰

@@ -27,5 +27,5 @@
 - id: 2a-45
   textbook: 语文园地八
   characters: 猩鹤蛇鸽蚕蚯蚓骆驼狮
-  sentence: 骆驼/比/狮子/高/多了/。
-  pinyin: luò tuo bǐ shī zi gāo duō le
+  sentence: 蚯蚓/在/泥土/里/钻来钻去/。
+  pinyin: qiū yǐn zài ní tǔ lǐ zuān lái zuān qù

@@ -6,8 +6,8 @@
 - id: 2b-02
   textbook: 阅读2 找春天、阅读3 开满鲜花的小路
   characters: 符解触裹颈寄粒破
-  sentence: 长颈鹿/寄来了/一个/大包裹/。
-  pinyin: cháng jǐng lù jì lái le yí gè dà bāo guǒ
+  sentence: 长颈鹿/的/围巾/破了/。
+  pinyin: cháng jǐng lù de wéi jīn pò le
   readings: [啊 啊 à]
 - id: 2b-03
   textbook: 阅读3 开满鲜花的小路、阅读4 邓小平爷爷植树

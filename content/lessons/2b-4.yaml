@@ -3,11 +3,13 @@
   characters: 梦躺聊蹦精境叮匹郊
   sentence: 我/梦见/自己/变成了/小精灵/。
   pinyin: wǒ mèng jiàn zì jǐ biàn chéng le xiǎo jīng líng
+  orders: [小精灵/梦见/自己/变成了/我/。, 我/梦见/小精灵/变成了/自己/。]
 - id: 2b-19
   textbook: 阅读9 一匹出色的马
   characters: 微波纹异恋舍求拾骑
   sentence: 微风/吹过/，/湖面/荡起了/波纹/。
   pinyin: wēi fēng chuī guò hú miàn dàng qǐ le bō wén
+  orders: [微风/吹过/湖面/，/荡起了/波纹/。]
 - id: 2b-20
   textbook: 阅读9 一匹出色的马、阅读10 枫树上的喜鹊
   characters: 骄傲渡阿姨撑便冈懂案

@@ -11,7 +11,7 @@
   pinyin: zhè fú huà ràng dà jiā hā hā dà xiào
 - id: 2b-24
   textbook: 阅读13 小马过河
-  characters: 棚挡伯浅刚淹叹唉蹄
+  characters: 棚挡伯浅刚淹叹蹄既
   sentence: 浅浅的/河水/刚/淹过/马蹄/。
   pinyin: qiǎn qiǎn de hé shuǐ gāng yān guò mǎ tí
 - id: 2b-25

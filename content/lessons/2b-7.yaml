@@ -9,6 +9,7 @@
   characters: 编顾夫完脖趴袜匆
   sentence: 蜘蛛/编完了/八只/小袜子/。
   pinyin: zhī zhū biān wán le bā zhī xiǎo wà zi
+  orders: [八只/蜘蛛/编完了/小袜子/。]
 - id: 2b-33
   textbook: 阅读20 青蛙卖泥塘
   characters: 烂换搬坑舒集播砍
@@ -26,6 +27,7 @@
   characters: 并任何纺规待醒挣愉
   sentence: 我/醒了/，/愉快的/一天/开始了/！
   pinyin: wǒ xǐng le yú kuài de yì tiān kāi shǐ le
+  orders: [愉快的/一天/开始了/，/我/醒了/！]
   readings: [尽 尽管 jǐn guǎn]
 - id: 2b-36
   textbook: 语文园地七

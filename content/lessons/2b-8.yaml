@@ -8,6 +8,7 @@
   characters: 润腾帝创帽启召按设材
   sentence: 这顶/帽子/是/我/设计的/。
   pinyin: zhè dǐng mào zi shì wǒ shè jì de
+  orders: [我/设计的/是/这顶/帽子/。, 这顶/是/我/设计的/帽子/。, 我/设计的/帽子/是/这顶/。]
 - id: 2b-39
   textbook: 阅读23 黄帝的传说、阅读24 大禹治水
   characters: 断替其段互供善洪毁
