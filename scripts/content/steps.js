@@ -8,6 +8,7 @@ import { buildEvolution } from './evolution/buildEvolution.js';
 import { buildFonts } from './fonts/buildFonts.js';
 import { readInterface } from './interface.js';
 import { buildSounds } from './sounds/buildSounds.js';
+import { writeSoundTable } from './soundTable.js';
 
 // In order: a step may use the characters and lessons, and add to their mediaKeys, until the packs are written.
 export const steps = [
@@ -19,6 +20,7 @@ export const steps = [
   ['Form evolution', buildEvolution],
   ['Interface', readInterface],
   ['Sounds', buildSounds],
+  ['Sound table', writeSoundTable],
   ['Lesson packs', buildPacks],
   ['Fonts', buildFonts],
   ['Phone archives', buildArchives],

@@ -41,3 +41,13 @@ export const tracingGuideFor = (band) => (band === 'young' ? 'guided' : 'outline
 
 /** Only the oldest children write from memory, and only what the textbook asks them to write. */
 export const writesFromMemory = (card, band) => band === 'older' && card.write;
+
+export const writingAttempt = (card, { score, correct, reason, strokeIndex, durationMs }) => ({
+  characterId: card.id,
+  skill: 'write',
+  score,
+  correct,
+  reason,
+  strokeIndex,
+  durationMs,
+});

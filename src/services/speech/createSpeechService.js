@@ -7,7 +7,7 @@ const STATUS_BY_ERROR = {
   interrupted: 'stopped',
 };
 
-export function createSpeechService({ recogniser, takeAudio, returnAudio, watchBackground, isInBackground }) {
+export function createSpeechService({ recogniser, takeAudio, returnAudio, watchInterruptions, isInBackground }) {
   let stopCurrent = null;
 
   /** Audio may leave the device only where the parent's `choice` is 'any'. */
@@ -23,7 +23,9 @@ export function createSpeechService({ recogniser, takeAudio, returnAudio, watchB
     return (await recogniser.isDenied().catch(() => false)) ? 'denied' : 'ready';
   }
 
-  const stop = () => stopCurrent?.();
+  function stop() {
+    stopCurrent?.();
+  }
 
   /**
    * Listens once, until `isEnough(heard)` or the speaker stops. Never rejects: `status` is heard, silent, denied,
@@ -56,12 +58,8 @@ export function createSpeechService({ recogniser, takeAudio, returnAudio, watchB
 
         takeAudio();
         const timer = setTimeout(() => finish('silent'), LONGEST_LISTEN_MS);
-        const background = watchBackground(() => finish('stopped'));
-        cleanUps.push(
-          returnAudio,
-          () => clearTimeout(timer),
-          () => background.remove(),
-        );
+        const stopWatching = watchInterruptions(() => finish('stopped'));
+        cleanUps.push(returnAudio, () => clearTimeout(timer), stopWatching);
         const onEnd = (error) => finish(error ? (STATUS_BY_ERROR[error] ?? 'unavailable') : 'silent');
         cleanUps.push(recogniser.start({ ...plan, onHeard, onEnd }));
       }

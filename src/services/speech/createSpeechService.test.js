@@ -21,9 +21,9 @@ function setUp(script) {
     takeAudio: () => (phone.playback = false),
     returnAudio: () => (phone.playback = true),
     isInBackground: () => false,
-    watchBackground(onLeave) {
+    watchInterruptions(onLeave) {
       phone.leave = onLeave;
-      return { remove() {} };
+      return () => {};
     },
   });
   async function listen(choice, meanwhile) {

@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { enablePlayback, voice } from '../voice';
+import { enablePlayback, useSpeaking, voice } from '../voice';
 import { createSpeechService } from './createSpeechService';
 import { deviceRecogniser } from './deviceRecogniser';
 
@@ -8,10 +8,20 @@ const scripted = process.env.EXPO_PUBLIC_EMULATOR_HOST
   ? globalThis.speechScript && require('./scriptedRecogniser').createScriptedRecogniser(globalThis.speechScript)
   : null;
 
+/** Listening stops in the background, and when the app speaks, or its own voice would be scored as the child's. */
+function watchInterruptions(interrupt) {
+  const appState = AppState.addEventListener('change', (state) => state !== 'active' && interrupt());
+  const unsubscribe = useSpeaking.subscribe((speaking) => speaking && interrupt());
+  return () => {
+    appState.remove();
+    unsubscribe();
+  };
+}
+
 export const speechService = createSpeechService({
   recogniser: scripted ?? deviceRecogniser,
   takeAudio: voice.stop,
   returnAudio: enablePlayback,
-  watchBackground: (onLeave) => AppState.addEventListener('change', (state) => state !== 'active' && onLeave()),
+  watchInterruptions,
   isInBackground: () => AppState.currentState === 'background',
 });

@@ -1,0 +1,4 @@
+- microphone
+- pencil
+- puzzle-piece
+- trophy

@@ -1,0 +1,57 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Beckon } from '../../components/Beckon';
+import { Confetti } from '../../components/Confetti';
+import { Glyph } from '../../components/Glyph';
+import { Host } from '../../components/Host';
+import { Icon } from '../../components/Icon';
+import { Picture } from '../../components/Picture';
+import { PromptBar } from '../../components/PromptBar';
+import { Tap } from '../../components/Tap';
+import { useBox } from '../../components/useBox';
+import { useLine } from '../../components/useLine';
+import { feedback } from '../../services/feedback';
+import { colors, radii, spacing } from '../../theme';
+import { TaskArea } from './TaskArea';
+
+const PICTURES = { read: 'microphone', write: 'pencil', practise: 'puzzle-piece', test: 'trophy' };
+
+/** The pause between two steps: a place to stop, or to start the next. */
+export function StepBreak({ nextStep, onContinue }) {
+  const { t } = useTranslation('lesson');
+  const [box, onLayout] = useBox();
+  const praise = useLine('lesson:say.stepDone');
+  const invitation = t(`say.begin.${nextStep}`);
+  const name = t(`step.${nextStep}.name`);
+  const size = box && Math.min(box.width * 0.62, box.height * 0.45, 340);
+  useEffect(() => {
+    feedback('sparkle');
+  }, []);
+
+  return (
+    <>
+      <TaskArea testID="step-break" onLayout={onLayout} style={styles.area}>
+        {box && (
+          <>
+            <Host size={size} mood="cheer" />
+            <Beckon>
+              <Tap testID="begin-step" label={name} color={colors.mustard} onPress={onContinue} style={styles.begin}>
+                <Picture name={PICTURES[nextStep]} size={size * 0.34} />
+                <Glyph glyph={name} size={size * 0.18} />
+                <Icon name="arrow-right-circle" size={size * 0.22} />
+              </Tap>
+            </Beckon>
+          </>
+        )}
+        <Confetti />
+      </TaskArea>
+      <PromptBar hideHost text={invitation} speech={[praise, invitation]} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { alignItems: 'center', gap: spacing.xl },
+  begin: { flexDirection: 'row', gap: spacing.md, padding: spacing.xl, borderRadius: radii.large },
+});

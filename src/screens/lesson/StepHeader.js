@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { STEPS } from '../../../functions/core/progress.js';
+import { Glyph } from '../../components/Glyph';
+import { Icon } from '../../components/Icon';
+import { colors, hardShadow, outline, radii } from '../../theme';
+import { ProgressTrack, TaskHeader } from './TaskHeader';
+
+function StepBadge({ step, state }) {
+  const { t } = useTranslation('lesson');
+  return (
+    <View
+      accessible
+      role="img"
+      testID={`step-${step}-${state}`}
+      aria-label={t(`stepState.${state}`, { name: t(`step.${step}.name`) })}
+      style={[styles.badge, styles[state]]}
+    >
+      <Glyph glyph={t(`step.${step}.glyph`)} size={22} color={state === 'ahead' ? colors.muted : colors.ink} />
+      {state === 'done' && (
+        <View style={styles.tick}>
+          <Icon name="check" size={11} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** 认 读 写 练 测, and how far through the present step the child is. */
+export function StepHeader({ step, shareDone, onClose }) {
+  const current = STEPS.indexOf(step);
+  return (
+    <TaskHeader onClose={onClose}>
+      <View style={styles.steps}>
+        {STEPS.map((each, index) => (
+          <StepBadge key={each} step={each} state={['done', 'current', 'ahead'][Math.sign(index - current) + 1]} />
+        ))}
+      </View>
+      <ProgressTrack share={shareDone} height={9} />
+    </TaskHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { flexDirection: 'row', justifyContent: 'space-between' },
+  badge: {
+    ...outline,
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+  done: { backgroundColor: colors.grass },
+  current: { ...hardShadow(2), backgroundColor: colors.mustard },
+  ahead: { backgroundColor: colors.white },
+  tick: {
+    ...outline,
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    borderWidth: 2,
+    borderRadius: radii.round,
+    backgroundColor: colors.white,
+  },
+});

@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Confetti } from '../../../components/Confetti';
+import { Panel } from '../../../components/Panel';
+import { Picture } from '../../../components/Picture';
+import { PopIn } from '../../../components/PopIn';
+import { PromptBar } from '../../../components/PromptBar';
+import { Stars } from '../../../components/Stars';
+import { useBox } from '../../../components/useBox';
+import { useLine } from '../../../components/useLine';
+import { starsFor, stickerFor } from '../../../learning/rewards';
+import { feedback } from '../../../services/feedback';
+import { radii } from '../../../theme';
+import { NextButton } from '../NextButton';
+import { TaskArea } from '../TaskArea';
+import { OwnWriting } from './OwnWriting';
+
+export function Passed({ pack, stepScores, samples, onDone }) {
+  const { t } = useTranslation('lesson');
+  const [box, onLayout] = useBox();
+  const text = useLine('lesson:say.passed');
+  const unit = box && Math.min(box.width / 4.9, box.height / 7);
+  useEffect(() => {
+    feedback('win');
+  }, []);
+
+  return (
+    <>
+      <TaskArea testID="results-passed" onLayout={onLayout} style={styles.area}>
+        {box && (
+          <>
+            <PopIn>
+              <Stars count={starsFor(stepScores)} size={unit * 1.15} />
+            </PopIn>
+            <PopIn delay={350}>
+              <Panel
+                accessible
+                role="img"
+                aria-label={t('sticker')}
+                style={[styles.sticker, { padding: box.height * 0.045 }]}
+              >
+                <Picture name={stickerFor(pack.lesson)} size={box.height * 0.21} />
+              </Panel>
+            </PopIn>
+            {samples.length > 0 && (
+              <PopIn delay={700}>
+                <OwnWriting samples={samples} cards={pack.cards} size={unit} />
+              </PopIn>
+            )}
+          </>
+        )}
+        <Confetti />
+      </TaskArea>
+      <PromptBar
+        text={text}
+        speech={[text, t('say.sticker'), samples.length > 0 && t('say.ownWriting')]}
+        mood="cheer"
+        action={<NextButton testID="finish" icon="check" label={t('finish')} onPress={onDone} />}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { alignItems: 'center', justifyContent: 'space-evenly', gap: 0 },
+  sticker: { borderRadius: radii.round, transform: [{ rotate: '-6deg' }] },
+});

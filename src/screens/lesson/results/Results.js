@@ -1,0 +1,26 @@
+import { passes } from '../../../../functions/core/progress.js';
+import { Screen } from '../../../components/Screen';
+import { stepScoresAt } from '../../../learning/lessonFlow';
+import { colors } from '../../../theme';
+import { TaskHeader } from '../TaskHeader';
+import { NotYet } from './NotYet';
+import { Passed } from './Passed';
+import { StepScores } from './StepScores';
+import { Sunburst } from './Sunburst';
+
+export function Results({ pack, place, onRetest, onLeave }) {
+  const stepScores = stepScoresAt(place);
+  const passed = passes(stepScores);
+  return (
+    <Screen testID="results" color={colors.cream} backdrop={passed && <Sunburst />}>
+      <TaskHeader onClose={onLeave}>
+        <StepScores stepScores={stepScores} />
+      </TaskHeader>
+      {passed ? (
+        <Passed pack={pack} stepScores={stepScores} samples={place.samples} onDone={onLeave} />
+      ) : (
+        <NotYet missedCards={pack.cards.filter(({ id }) => place.missed.includes(id))} onRetest={onRetest} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { Screen } from '../../components/Screen';
+import { colors } from '../../theme';
+import { ProgressTrack, TaskHeader } from '../lesson/TaskHeader';
+import { useAskToLeave } from '../lesson/useAskToLeave';
+import { ReviewTask } from './ReviewTask';
+import { Watered } from './Watered';
+
+export function Sitting({ tasks, navigation, onAnother }) {
+  const [index, setIndex] = useState(0);
+  const task = tasks[index];
+  const leave = useAskToLeave(navigation, Boolean(task));
+  return (
+    <Screen testID={`sitting ${index}`} color={task ? colors.paper : colors.meadow}>
+      <TaskHeader onClose={leave}>
+        <ProgressTrack share={task ? index / tasks.length : 1} height={22} color={colors.sky} />
+      </TaskHeader>
+      {task ? (
+        <ReviewTask key={index} task={task} onDone={() => setIndex(index + 1)} />
+      ) : (
+        <Watered cards={tasks.map(({ card }) => card)} onAnother={onAnother} onDone={leave} />
+      )}
+    </Screen>
+  );
+}
