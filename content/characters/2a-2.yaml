@@ -263,7 +263,6 @@
   meaning: 麻雀这样的小鸟
   words: [麻雀 má què, 孔雀 kǒng què @peacock]
   topic: animals
-  picture: bird
   alike: 省雄
   parts: [小 meaning 1-3, 隹 meaning 4-11]
   made: compound

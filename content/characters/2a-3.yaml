@@ -346,7 +346,7 @@
 - glyph: 楚
   pinyin: chǔ
   meaning: 清楚，看得清、听得明白
-  words: [清楚 qīng chu, 一清二楚 yì qīng èr chǔ]
+  words: [一清二楚 yì qīng èr chǔ, 清清楚楚 qīng qīng chǔ chǔ]
   topic: describing
   alike: 梦蛋
   parts: [林 meaning 1-8, 疋 sound 9-13]

@@ -387,7 +387,7 @@
 - glyph: 葡
   pinyin: pú
   meaning: 葡萄，一串一串的甜果子
-  words: [葡萄 pú tao @grapes, 葡萄干 pú tao gān]
+  words: [葡萄 pú táo @grapes, 葡萄干 pú táo gān]
   topic: food
   picture: grapes
   alike: 萄菊葫
@@ -397,7 +397,7 @@
 - glyph: 萄
   pinyin: táo
   meaning: 葡萄，长在藤上的圆圆的水果
-  words: [葡萄 pú tao @grapes, 葡萄架 pú tao jià]
+  words: [葡萄 pú táo @grapes, 葡萄架 pú táo jià]
   topic: food
   alike: 葡淘菊
   parts: [艹 meaning 1-3, 匋 sound 4-11]

@@ -301,7 +301,6 @@
   meaning: 用手掌从下面举着
   words: [托起 tuō qǐ, 托盘 tuō pán]
   topic: actions
-  picture: palm-up-hand
   alike: 拖扎毛
   parts: [扌 meaning 1-3, 乇 sound 4-6]
   made: phonetic

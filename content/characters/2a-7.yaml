@@ -260,7 +260,7 @@
 - glyph: 哎
   pinyin: āi
   meaning: 吃惊或提醒别人时发出的声音
-  words: [哎呀 āi yā, 哎哟 āi yō]
+  words: [哎呀 āi yā, 哎呀呀 āi yā yā]
   topic: function
   alike: 艾唉吱
   parts: [口 meaning 1-3, 艾 sound 4-8]

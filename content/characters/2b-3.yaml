@@ -231,9 +231,8 @@
 - glyph: 菊
   pinyin: jú
   meaning: 秋天开放、花瓣细长的花
-  words: [菊花 jú huā @blossom, 野菊 yě jú]
+  words: [菊花 jú huā, 菊花茶 jú huā chá]
   topic: plants
-  picture: blossom
   alike: 萄葡
   parts: [艹 meaning 1-3, 匊 sound 4-11]
   made: phonetic

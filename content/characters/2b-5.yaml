@@ -221,15 +221,6 @@
   made: phonetic
   traditional: 嘆
   origin: 叹气是从嘴里出来的，所以是口字旁。右边原来很难写，后来换成了“又”。
-- glyph: 既
-  pinyin: jì
-  meaning: 已经；也用在“既然”里
-  words: [既然 jì rán, 既是 jì shì]
-  topic: function
-  alike: 即概慨
-  parts: ['? meaning 1-5', 旡 meaning 6-9]
-  made: compound
-  origin: 左边原来是一碗饭，右边的人把头转开了，表示已经吃完啦。
 - glyph: 蹄
   pinyin: tí
   meaning: 马牛羊脚上硬硬的部分
@@ -239,6 +230,15 @@
   parts: [足 meaning 1-7, 帝 sound 8-16]
   made: phonetic
   origin: 蹄子就是牛马的脚，所以用足字旁。“帝”提示读音。
+- glyph: 既
+  pinyin: jì
+  meaning: 已经；也用在“既然”里
+  words: [既然 jì rán, 既是 jì shì]
+  topic: function
+  alike: 即概慨
+  parts: ['? meaning 1-5', 旡 meaning 6-9]
+  made: compound
+  origin: 左边原来是一碗饭，右边的人把头转开了，表示已经吃完啦。
 - glyph: 厨
   pinyin: chú
   meaning: 做饭的地方

@@ -332,7 +332,7 @@
 - glyph: 训
   pinyin: xùn
   meaning: 教别人，带着练
-  words: [训练 xùn liàn, 教训 jiào xun]
+  words: [训练 xùn liàn, 军训 jūn xùn]
   topic: school
   alike: 川顺计
   parts: [讠 meaning 1-2, 川 sound 3-5]

@@ -23,7 +23,7 @@
   textbook: 阅读9 日月潭、阅读10 葡萄沟
   characters: 童吸引客葡萄沟坡密
   sentence: 甜甜的/葡萄/引来了/小鸟/。
-  pinyin: tián tián de pú tao yǐn lái le xiǎo niǎo
+  pinyin: tián tián de pú táo yǐn lái le xiǎo niǎo
   readings: [好 好客 hào kè]
 - id: 2a-23
   textbook: 阅读10 葡萄沟
