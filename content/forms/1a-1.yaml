@@ -1,4 +1,5 @@
 - glyph: 天
+  picture: top-of-head
   oracle:
     after: 甲骨文 天
     lines:
@@ -22,12 +23,14 @@
   seal:
     after: 说文小篆 地
     lines:
-      - M26 14 L26 66
-      - M12 36 L40 36
-      - M10 68 L40 64
-      - M48 12 Q48 21 54 24 C62 28 70 18 78 22 C82 24 85 29 84 34 C83 40 78 44 72 46 C65 48 57 49 52 44 Q46 38 50 28
-      - M68 8 Q68 26 66 44 C65 52 60 58 62 66 Q66 82 84 92
+      - M24 12 L24 56
+      - M11 34 L37 34
+      - M10 57 L37 55
+      - M42 12 Q52 14 56 22 C61 32 54 43 56 54 C57 62 59 69 64 76 Q71 87 84 93
+      - M82 12 Q72 14 68 22 C63 31 70 40 68 50 Q66 60 60 68
+      - M56 56 L52 56 Q44 56 44 48 L44 38 Q44 30 52 30 L74 30 Q82 30 82 38 L82 48 Q82 56 74 56 L68 56
 - glyph: 人
+  picture: person-in-profile
   oracle:
     after: 甲骨文 人
     lines:
@@ -36,9 +39,11 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 我
+  picture: toothed-weapon
   oracle: lexicon
   seal: lexicon
 - glyph: 一
+  picture: one-stick
   oracle:
     after: 甲骨文 一
     lines:
@@ -48,6 +53,7 @@
     lines:
       - M14 50 L86 50
 - glyph: 二
+  picture: two-sticks
   oracle:
     after: 甲骨文 二
     lines:
@@ -59,6 +65,7 @@
       - M20 28 L80 28
       - M18 72 L82 72
 - glyph: 三
+  picture: three-sticks
   oracle:
     after: 甲骨文 三
     lines:
@@ -72,6 +79,7 @@
       - M20 50 L80 50
       - M19 80 L81 80
 - glyph: 四
+  picture: four-sticks
   oracle:
     after: 甲骨文 四
     lines:
@@ -86,6 +94,7 @@
       - M41 14 Q44 33 41 52 Q38 68 30 82
       - M59 14 Q56 33 59 52 Q62 68 70 82
 - glyph: 五
+  picture: crossed-sticks
   oracle:
     after: 甲骨文 五
     lines:
@@ -102,13 +111,15 @@
       - M70 14 Q67 25 62 34 C55 47 45 53 38 66 Q33 75 30 86
       - M19 86 L81 86
 - glyph: 上
+  picture: mark-above-line
   oracle: lexicon
   bronze: lexicon
 - glyph: 下
+  picture: mark-below-line
   oracle: lexicon
   bronze: lexicon
 - glyph: 口
-  picture: mouth
+  picture: open-mouth
   oracle: lexicon
   bronze: lexicon
   seal:
@@ -122,8 +133,13 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 目
-  picture: eye
-  oracle: lexicon
+  picture: almond-eye
+  oracle:
+    after: 甲骨文 目
+    lines:
+      - M8 68 Q7 48 20 38 C29 31 39 34 50 33 Q71 31 92 30
+      - M8 68 Q27 73 46 70 C56 68 64 66 72 60 Q86 49 92 30
+      - M46 34 C38 34 32 42 32 52 C32 62 38 70 46 70 C54 70 60 62 60 52 C60 42 54 34 46 34 Z
   bronze: lexicon
   seal: lexicon
 - glyph: 手
@@ -131,9 +147,12 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 足
+  picture: leg
+  flip: true
   oracle: lexicon
   seal: lexicon
 - glyph: 坐
+  picture: two-sitting-on-earth
   seal: lexicon
 - glyph: 日
   picture: sun
@@ -142,18 +161,27 @@
   seal: lexicon
 - glyph: 月
   picture: crescent-moon
+  turn: -30
   oracle: lexicon
   bronze: lexicon
-  seal: lexicon
+  seal:
+    after: 说文小篆 月
+    lines:
+      - M50 93 Q47 84 50 76 C53 68 62 66 66 58 C71 47 74 37 70 26 C67 18 61 11 52 10 C43 9 37 17 32 24 Q25 34 25 48
+      - M41 15 Q50 28 47 40 Q44 54 28 62
+      - M46 28 Q56 36 55 56
 - glyph: 山
+  picture: three-peaks
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 川
+  picture: river-between-banks
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 水
+  picture: splashing-stream
   oracle:
     after: 甲骨文 水
     lines:
@@ -171,10 +199,11 @@
       - M74 14 Q68 19 66 26 Q64 33 66 40
       - M68 54 Q66 64 68 74 Q70 83 76 90
 - glyph: 火
-  picture: fire
+  picture: three-flames
   oracle: lexicon
   seal: lexicon
 - glyph: 田
+  picture: four-plots
   oracle:
     after: 甲骨文 田
     lines:
@@ -188,6 +217,7 @@
       - M22 50 L78 50
       - M50 16 L50 84
 - glyph: 禾
+  picture: millet-plant
   oracle: lexicon
   bronze: lexicon
   seal:
@@ -197,6 +227,7 @@
       - M27 24 L27 27 Q27 44 44 44 L56 44 Q73 44 73 27 L73 24
       - M27 90 L27 71 Q27 54 44 54 L56 54 Q73 54 73 71 L73 90
 - glyph: 六
+  picture: hut
   oracle:
     after: 甲骨文 六
     lines:
@@ -215,6 +246,7 @@
       - M46 25 Q46 41 42 56 Q37 75 28 92
       - M54 25 Q54 41 58 56 Q63 75 72 92
 - glyph: 七
+  picture: cut-stick
   oracle:
     after: 甲骨文 七
     lines:
@@ -227,6 +259,7 @@
       - M22 32 L78 32
       - M49 8 L49 40 Q49 48 57 49 L62 49 Q70 50 69 56 Q68 62 60 65 L58 65 Q50 68 50 76 L50 92
 - glyph: 八
+  picture: parted-sticks
   oracle:
     after: 甲骨文 八
     lines:
@@ -239,10 +272,12 @@
       - M36 10 Q42 18 41 26 C40 36 31 42 29 52 Q24 71 27 92
       - M64 10 Q58 18 59 26 C60 36 69 42 71 52 Q76 71 73 92
 - glyph: 九
+  picture: flexed-biceps
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 十
+  picture: upright-stick
   oracle: lexicon
   bronze: lexicon
   seal: lexicon

@@ -1,4 +1,5 @@
 - glyph: 大
+  picture: person-arms-wide
   oracle: lexicon
   bronze: lexicon
   seal:
@@ -11,14 +12,17 @@
       - M50 48 Q58 56 64 66 Q71 78 75 92
 - glyph: 马
   picture: horse
+  turn: 90
   oracle: lexicon 馬
   bronze: lexicon 馬
   seal: lexicon 馬
 - glyph: 土
+  picture: clod-on-ground
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 本
+  picture: marked-roots
   seal: lexicon
 - glyph: 学
   oracle: lexicon 學
@@ -55,9 +59,9 @@
   seal:
     after: 说文小篆 姓
     lines:
-      - M16 12 Q12 24 16 34 C18 39 22 41 26 44 Q32 48 40 48
-      - M16 24 Q30 15 40 22 C44 25 44 29 44 34 C44 44 36 52 36 62 Q36 78 44 92
-      - M30 24 Q22 38 18 54 Q14 70 14 86
+      - M28 8 Q24 26 29 42 C31 47 36 49 37 54 C38 62 31 68 31 76 Q31 85 37 93
+      - M44 20 Q32 16 23 22 C18 25 15 30 15 35 Q15 46 25 54
+      - M41 21 Q42 29 38 35 C33 42 24 41 19 48 Q9 63 12 84
       - M70 10 L70 84
       - M56 20 L56 25 Q56 42 70 42 Q84 42 84 25 L84 20
       - M56 62 L84 62
@@ -78,6 +82,7 @@
       - M46 54 L46 71 Q46 88 61 88 Q76 88 76 71 L76 54
       - M46 64 L76 64
 - glyph: 王
+  picture: royal-axe
   oracle: lexicon
   bronze: lexicon
   seal:

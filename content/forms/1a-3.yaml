@@ -1,4 +1,5 @@
 - glyph: 弟
+  picture: cord-round-stake
   bronze: lexicon
   seal:
     after: 说文小篆 弟
@@ -8,15 +9,24 @@
       - M52 16 L52 92
       - M50 62 Q40 78 24 86
 - glyph: 画
+  picture: hand-with-brush
   oracle: lexicon 畫
   bronze: lexicon 畫
   seal: lexicon 畫
 - glyph: 木
-  picture: deciduous-tree
-  oracle: lexicon
+  picture: tree-with-roots
+  oracle:
+    after: 甲骨文 木
+    lines:
+      - M50 8 L50 92
+      - M26 16 L50 42
+      - M74 16 L50 42
+      - M50 58 L26 86
+      - M50 58 L74 86
   bronze: lexicon
   seal: lexicon
 - glyph: 字
+  picture: baby-at-home
   seal:
     after: 说文小篆 字
     lines:
@@ -29,16 +39,16 @@
   seal:
     after: 说文小篆 句
     lines:
-      - M34 8 Q29 17 34 22 C42 30 57 17 66 24 C70 27 73 32 70 36 Q60 50 36 38
-      - M46 12 Q61 4 70 12 Q74 15 72 22
-      - M36 38 Q32 37 30 34 Q28 30 30 26
-      - M66 38 Q74 46 74 56 C74 65 71 73 66 80 Q60 88 50 92
-      - M30 50 L30 55 Q30 72 43 72 Q56 72 56 55 L56 50
-      - M30 57 L56 57
+      - M31 6 L31 7 Q31 15 39 15 L58 15 Q66 15 66 21 Q66 26 58 26 L40 28 Q32 28 32 35 Q32 42 40 42 L58 42
+      - M42 34 L62 34 Q70 34 70 42 L70 62 Q70 70 62 72 L50 74 Q42 76 42 84 L42 94
+      - M33 48 L33 49 Q33 66 45 66 Q56 66 56 49 L56 48
+      - M33 54 L56 54
 - glyph: 子
+  picture: swaddled-baby
   bronze: lexicon
   seal: lexicon
 - glyph: 书
+  picture: hand-with-brush
   seal:
     after: 说文小篆 書
     lines:
@@ -58,13 +68,16 @@
   bronze: lexicon 魚
   seal: lexicon 魚
 - glyph: 乌
+  picture: blackbird
   bronze: lexicon 烏
   seal: lexicon 烏
 - glyph: 午
+  picture: wooden-pestle
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 星
+  picture: stars-by-sprout
   oracle:
     after: 甲骨文 星
     lines:
@@ -84,9 +97,11 @@
       - M30 73 L70 73
       - M22 90 L78 90
 - glyph: 文
+  picture: painted-chest
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 会
+  picture: lid-over-pot
   bronze: lexicon 會
   seal: lexicon 會

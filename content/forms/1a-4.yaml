@@ -7,6 +7,7 @@
       - M50 28 L40 28 Q23 28 23 45 L23 73 Q23 90 40 90 L60 90 Q77 90 77 73 L77 45 Q77 28 60 28 L50 28 Z
       - M23 58 L77 58
 - glyph: 西
+  picture: empty-nest
   oracle: lexicon
   bronze: lexicon
   seal:
@@ -19,6 +20,7 @@
       - M29 56 L62 88
       - M71 56 L38 88
 - glyph: 瓜
+  picture: melon-on-vine
   bronze: lexicon
   seal:
     after: 说文小篆 瓜
@@ -28,10 +30,12 @@
       - M50 14 Q47 23 48 32 Q49 40 52 48
       - M52 48 Q42 51 40 58 C38 63 40 69 44 72 C49 75 56 74 60 70 Q65 65 60 56
 - glyph: 果
+  picture: fruit-tree
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 小
+  picture: three-grains
   oracle: lexicon
   bronze: lexicon
   seal:
@@ -52,7 +56,20 @@
       - M42 56 L26 73 L42 84
       - M58 56 L74 73 L58 84
 - glyph: 开
-  seal: lexicon 開
+  picture: hands-on-door-bar
+  seal:
+    after: 说文小篆 開
+    lines:
+      - M16 8 L16 92
+      - M84 8 L84 92
+      - M16 8 L35 8 Q43 8 43 16 L43 28 Q43 36 35 36 L16 36
+      - M84 8 L65 8 Q57 8 57 16 L57 28 Q57 36 65 36 L84 36
+      - M16 22 L43 22
+      - M84 22 L57 22
+      - M30 49 L70 49
+      - M28 66 L72 66
+      - M41 49 L41 92
+      - M59 49 L59 92
 - glyph: 夜
   seal:
     after: 说文小篆 夜
@@ -68,23 +85,26 @@
 - glyph: 色
   seal: lexicon
 - glyph: 美
+  picture: feather-headdress
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 云
+  picture: curling-cloud
   oracle: lexicon
 - glyph: 草
   seal:
     after: 说文小篆 草
     lines:
-      - M34 6 L34 32
-      - M66 6 L66 32
-      - M23 9 Q23 22 34 22 Q45 22 45 9
-      - M77 9 Q77 22 66 22 Q55 22 55 9
-      - M50 36 L42 36 Q34 36 34 44 L34 52 Q34 60 42 60 L58 60 Q66 60 66 52 L66 44 Q66 36 58 36 L50 36 Z
-      - M34 48 L66 48
-      - M28 82 Q28 68 45 68 L55 68 Q72 68 72 82
-      - M50 60 L50 95
+      - M34 5 L34 30
+      - M66 5 L66 30
+      - M23 8 Q23 20 34 20 Q45 20 45 8
+      - M77 8 Q77 20 66 20 Q55 20 55 8
+      - M50 34 L43 34 Q35 34 35 42 L35 46 Q35 54 43 54 L57 54 Q65 54 65 46 L65 42 Q65 34 57 34 L50 34 Z
+      - M35 44 L65 44
+      - M41 82 L37 82 Q29 82 29 74 L29 70 Q29 62 37 62 L63 62 Q71 62 71 70 L71 74 Q71 82 63 82 L59 82
+      - M39 72 L61 72
+      - M50 72 L50 96
 - glyph: 冰
   bronze: lexicon
   seal:
@@ -102,10 +122,12 @@
       - M88 14 Q78 26 82 40
       - M83 54 Q82 76 90 90
 - glyph: 自
+  picture: nose
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 行
+  picture: crossroads
   oracle:
     after: 甲骨文 行
     lines:
@@ -114,23 +136,50 @@
       - M14 68 L39 50 L39 90
       - M86 68 L61 50 L61 90
   bronze: lexicon
-  seal: lexicon
+  seal:
+    after: 说文小篆 行
+    lines:
+      - M42 8 Q42 15 38 20 Q34 26 26 30
+      - M58 8 Q58 15 62 20 Q66 26 74 30
+      - M42 26 Q40 34 36 40 Q32 46 26 50
+      - M58 26 Q60 34 64 40 Q68 46 74 50
+      - M35 41 Q41 48 41 56 C41 64 32 68 31 76 Q30 85 36 93
+      - M65 41 Q59 48 59 56 C59 64 68 68 69 76 Q70 85 64 93
 - glyph: 车
+  picture: chariot-from-above
   oracle: lexicon 車
   bronze: lexicon 車
   seal: lexicon 車
+- glyph: 昨
+  seal:
+    after: 说文小篆 昨
+    lines:
+      - M27 18 L22 18 Q14 18 14 26 L14 54 Q14 62 22 62 L32 62 Q40 62 40 54 L40 26 Q40 18 32 18 L27 18 Z
+      - M14 40 L40 40
+      - M54 12 L52 54 Q52 62 60 63 L70 65 Q78 66 80 74 L84 93
+      - M70 10 L70 30
+      - M54 38 L70 30 L83 38
+      - M53 50 L81 50
 - glyph: 今
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 明
-  oracle: lexicon
+  picture: sun-beside-moon
+  oracle:
+    after: 甲骨文 明
+    lines:
+      - M26 32 L18 32 Q10 32 10 40 L10 60 Q10 68 18 68 L34 68 Q42 68 42 60 L42 40 Q42 32 34 32 L26 32 Z
+      - M21 50 L31 50
+      - M54 10 Q85 23 86 48 Q87 74 54 90
+      - M59 13 L59 87
+      - M71 42 L71 56
   bronze: lexicon
   seal: lexicon
 - glyph: 去
   oracle: lexicon
   seal: lexicon
 - glyph: 年
+  picture: carrying-the-harvest
   oracle: lexicon
-  bronze: lexicon
   seal: lexicon

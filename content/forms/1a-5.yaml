@@ -1,8 +1,17 @@
 - glyph: 秋
-  oracle: lexicon
-  bronze: lexicon
-  seal: lexicon
+  seal:
+    after: 说文小篆 秋
+    lines:
+      - M28 12 L28 54
+      - M28 54 Q22 74 14 88
+      - M28 54 Q34 74 42 88
+      - M14 26 Q15 42 20 50
+      - M42 26 Q41 42 36 50
+      - M54 12 L62 10 Q70 8 70 16 L70 94
+      - M54 22 L54 25 Q54 42 70 42 Q86 42 86 25 L86 22
+      - M54 90 L54 71 Q54 54 70 54 Q86 54 86 71 L86 90
 - glyph: 气
+  picture: drifting-vapour
   seal: lexicon
 - glyph: 了
   seal: lexicon
@@ -22,6 +31,7 @@
       - M50 68 Q38 78 30 94
       - M50 68 Q62 78 70 94
 - glyph: 片
+  picture: split-log
   seal:
     after: 说文小篆 片
     lines:
@@ -29,6 +39,7 @@
       - M66 10 L66 30 Q66 38 58 38 L32 38
       - M32 58 L58 58 Q66 58 66 66 L66 92
 - glyph: 从
+  picture: one-following-another
   seal:
     after: 说文小篆 从
     lines:
@@ -37,10 +48,12 @@
       - M52 16 L68 17 Q76 18 76 26 L74 52 Q74 60 75 68 L78 92
       - M61 17 Q63 37 62 56 Q61 73 56 90
 - glyph: 来
+  picture: wheat-plant
   oracle: lexicon 來
   bronze: lexicon 來
   seal: lexicon 來
 - glyph: 飞
+  picture: dove
   seal: lexicon 飛
 - glyph: 江
   seal:
@@ -55,6 +68,7 @@
       - M72 30 L72 64
       - M54 64 L92 64
 - glyph: 南
+  picture: hanging-bell
   oracle: lexicon
   bronze: lexicon
   seal:
@@ -79,10 +93,12 @@
       - M28 26 L28 33 Q28 50 40 50 Q52 50 52 33 L52 26
       - M28 33 L52 33
 - glyph: 采
+  picture: picking-fruit
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 间
+  picture: moon-between-doors
   seal:
     after: 说文小篆 閒
     lines:
@@ -96,10 +112,12 @@
       - M48 54 Q50 64 44 74
       - M58 54 L54 72
 - glyph: 东
+  picture: bundle-tied-twice
   oracle: lexicon 東
   bronze: lexicon 東
   seal: lexicon 東
 - glyph: 北
+  picture: back-to-back
   oracle: lexicon
   seal:
     after: 说文小篆 北
@@ -109,13 +127,16 @@
       - M28 14 Q30 34 29 54 Q28 71 23 88
       - M72 14 Q70 34 71 54 Q72 71 77 88
 - glyph: 家
+  picture: pig-under-roof
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 鸡
+  picture: rooster
   oracle: lexicon 雞
   seal: lexicon 雞
 - glyph: 竹
+  picture: drooping-bamboo
   oracle:
     after: 甲骨文 竹
     lines:
@@ -135,9 +156,11 @@
       - M16 68 L16 45 Q16 28 30 28 Q44 28 44 45 L44 68
       - M84 68 L84 45 Q84 28 70 28 Q56 28 56 45 L56 68
 - glyph: 牙
+  picture: tooth
   bronze: lexicon
   seal: lexicon
 - glyph: 用
+  picture: bucket
   oracle:
     after: 甲骨文 用
     lines:
@@ -150,7 +173,14 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 步
-  oracle: lexicon
+  picture: two-steps
+  oracle:
+    after: 甲骨文 步
+    lines:
+      - M38 18 Q30 39 43 46 C48 48 53 44 56 40 Q64 29 59 12
+      - M40 32 Q64 28 72 8
+      - M64 64 Q71 87 58 93 C53 95 48 90 45 86 Q37 74 42 58
+      - M62 78 Q38 74 29 54
   bronze: lexicon
   seal: lexicon
 - glyph: 没
@@ -183,12 +213,45 @@
       - M50 50 L50 90
       - M50 69 L72 69
       - M30 62 L30 82 Q30 90 38 90 L78 90
+- glyph: 春
+  seal:
+    after: 说文小篆 萅
+    lines:
+      - M32 6 L32 28
+      - M68 6 L68 28
+      - M22 8 Q22 19 32 19 Q42 19 42 8
+      - M78 8 Q78 19 68 19 Q58 19 58 8
+      - M26 34 L74 32
+      - M33 39 Q33 48 50 48 Q67 48 67 39
+      - M50 26 L50 47 Q50 55 58 56 L62 57 Q70 58 70 66 L72 94
+      - M43 62 L38 62 Q30 62 30 70 L30 82 Q30 90 38 90 L48 90 Q56 90 56 82 L56 70 Q56 62 48 62 L43 62 Z
+      - M30 76 L56 76
+- glyph: 青
+  seal:
+    after: 说文小篆 靑
+    lines:
+      - M50 6 L50 48
+      - M28 9 Q28 22 45 22 L55 22 Q72 22 72 9
+      - M26 35 L74 35
+      - M24 48 L76 48
+      - M37 48 Q39 62 36 76 Q34 85 29 93
+      - M63 48 Q61 62 64 76 Q66 85 71 93
+      - M50 57 L50 63
+      - M26 73 L74 73
 - glyph: 夏
   bronze: lexicon
 - glyph: 皮
   bronze: lexicon
-  seal: lexicon
+  seal:
+    after: 说文小篆 皮
+    lines:
+      - M26 8 L26 18 Q26 26 34 28 L46 30
+      - M42 12 L60 12 Q68 12 68 20 L68 22 Q68 30 60 30 L54 30 Q46 30 46 22 L46 12
+      - M34 28 Q29 42 26 56 Q23 73 22 90
+      - M42 44 L60 44 Q68 44 68 52 L68 64 Q68 72 60 72 L40 72
+      - M42 58 Q56 52 66 58 C71 61 72 66 74 72 Q77 82 76 93
 - glyph: 冬
+  picture: cord-knotted-twice
   oracle:
     after: 甲骨文 冬
     lines:
@@ -210,6 +273,7 @@
       - M50 76 L30 93
       - M50 76 L70 93
 - glyph: 男
+  picture: field-and-plough
   oracle:
     after: 甲骨文 男
     lines:
@@ -229,15 +293,17 @@
       - M42 63 Q38 80 26 90
       - M57 63 Q55 80 45 92
 - glyph: 女
+  picture: woman-sitting-on-heels
   oracle: lexicon
   bronze: lexicon
   seal:
     after: 说文小篆 女
     lines:
-      - M30 10 Q25 23 30 34 C33 40 38 43 44 46 Q52 50 62 50
-      - M30 24 Q48 14 62 22 C66 24 68 29 68 34 C68 45 56 51 56 62 C56 69 59 74 62 80 Q66 87 72 92
-      - M46 24 Q35 37 30 52 Q24 70 26 90
+      - M50 8 Q45 26 51 42 C53 48 62 50 63 57 C64 65 53 69 54 76 Q56 88 70 93
+      - M72 20 Q55 14 42 21 C35 25 30 31 30 38 Q30 50 43 59
+      - M68 21 Q70 32 64 39 C58 47 44 43 38 51 Q25 67 29 92
 - glyph: 正
+  picture: foot-towards-town
   oracle: lexicon
   bronze: lexicon
   seal:
@@ -274,6 +340,13 @@
       - M50 20 L50 36
       - M50 36 L14 60
       - M50 36 L86 60
+  seal:
+    after: 说文小篆 内
+    lines:
+      - M23 90 L23 43 Q23 26 40 26 L60 26 Q77 26 77 43 L77 90
+      - M50 8 L50 42
+      - M50 42 Q44 54 33 62
+      - M50 42 Q56 54 67 62
 - glyph: 外
   bronze: lexicon
   seal:

@@ -8,9 +8,11 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 风
+  picture: peacock
   oracle: lexicon 風
   seal: lexicon 風
 - glyph: 虫
+  picture: big-headed-snake
   oracle:
     after: 甲骨文 虫
     lines:
@@ -18,6 +20,36 @@
       - M50 8 Q58 13 58 21 Q58 29 50 34
       - M50 34 Q51 44 49 54 C47 63 38 69 39 78 C40 84 42 91 48 92 Q58 94 65 80
   seal: lexicon
+- glyph: 清
+  seal:
+    after: 说文小篆 淸
+    lines:
+      - M28 8 Q21 18 20 30 C19 42 26 50 26 62 Q26 77 20 92
+      - M13 12 Q13 30 6 40
+      - M11 54 Q13 74 6 88
+      - M41 14 Q34 26 36 40
+      - M37 54 Q36 76 40 90
+      - M70 6 L70 48
+      - M54 9 Q54 22 70 22 Q86 22 86 9
+      - M52 35 L88 35
+      - M50 48 L90 48
+      - M60 48 Q61 62 59 76 Q58 85 54 93
+      - M80 48 Q79 62 81 76 Q82 85 86 93
+      - M70 57 L70 63
+      - M51 73 L89 73
+- glyph: 桃
+  seal:
+    after: 说文小篆 桃
+    lines:
+      - M26 8 L26 92
+      - M12 14 L12 21 Q12 38 26 38 Q40 38 40 21 L40 14
+      - M12 88 L12 67 Q12 50 26 50 Q40 50 40 67 L40 88
+      - M62 8 Q65 26 63 44 Q61 68 52 90
+      - M74 8 Q70 27 72 46 Q74 69 84 90
+      - M52 20 Q52 34 48 44
+      - M86 16 Q82 30 90 42
+      - M84 52 Q86 66 93 74
+      - M66 62 Q66 78 63 92
 - glyph: 红
   seal:
     after: 说文小篆 紅
@@ -31,6 +63,7 @@
       - M70 28 L70 62
       - M52 62 L90 62
 - glyph: 力
+  picture: digging-plough
   oracle:
     after: 甲骨文 力
     lines:
@@ -39,6 +72,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 众
+  picture: crowd-under-sun
   oracle:
     after: 甲骨文 眾
     lines:
@@ -62,7 +96,28 @@
       - M47 42 Q48 70 42 88
       - M65 42 L74 42 Q82 42 82 50 L84 92
       - M72 42 Q73 70 67 88
+- glyph: 双
+  seal:
+    after: 说文小篆 雙
+    lines:
+      - M24 6 L12 22
+      - M19 14 L19 52
+      - M28 8 Q35 8 35 16 L33 48
+      - M19 18 L45 18
+      - M19 28 L43 28
+      - M19 38 L43 38
+      - M19 48 L46 48
+      - M64 6 L52 22
+      - M59 14 L59 52
+      - M68 8 Q75 8 75 16 L73 48
+      - M59 18 L85 18
+      - M59 28 L83 28
+      - M59 38 L83 38
+      - M59 48 L86 48
+      - M26 61 L58 61 Q66 61 66 69 L66 75 Q66 83 58 83 L26 83
+      - M26 72 Q46 66 64 72 C69 74 73 76 76 80 Q81 86 80 95
 - glyph: 林
+  picture: two-rooted-trees
   oracle:
     after: 甲骨文 林
     lines:
@@ -86,6 +141,7 @@
       - M16 88 L16 67 Q16 50 30 50 Q44 50 44 67 L44 88
       - M84 88 L84 67 Q84 50 70 50 Q56 50 56 67 L56 88
 - glyph: 森
+  picture: three-rooted-trees
   oracle:
     after: 甲骨文 森
     lines:
@@ -114,6 +170,7 @@
   oracle: lexicon
   seal: lexicon
 - glyph: 心
+  picture: anatomical-heart
   oracle:
     after: 甲骨文 心
     lines:
@@ -126,6 +183,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 金
+  picture: bronze-and-ingots
   bronze: lexicon
   seal:
     after: 说文小篆 金
@@ -139,6 +197,7 @@
       - M32 64 L34 78
       - M68 64 L66 78
 - glyph: 包
+  picture: baby-wrapped-round
   seal: lexicon
 - glyph: 尺
   bronze: lexicon
@@ -147,12 +206,12 @@
   seal:
     after: 说文小篆 作
     lines:
-      - M36 10 Q27 14 22 22 Q13 37 14 56
-      - M30 16 Q33 28 34 40 Q36 66 32 92
-      - M58 8 Q58 22 54 36 Q51 46 46 56
-      - M56 28 Q64 25 72 24 Q78 23 84 24
-      - M58 38 Q55 52 62 62 C66 68 76 64 80 70 Q86 79 82 92
-      - M62 46 L82 44
+      - M18 12 L30 13 Q38 14 37 22 L34 42 Q33 50 33 58 L33 93
+      - M25 13 Q23 31 21 50 Q19 68 18 86
+      - M54 14 L52 54 Q52 62 60 63 L70 65 Q78 66 80 74 L84 93
+      - M70 10 L70 30
+      - M54 38 L70 30 L83 38
+      - M53 50 L81 50
 - glyph: 业
   bronze: lexicon 業
   seal: lexicon 業
@@ -170,6 +229,7 @@
       - M28 68 L72 68
       - M28 93 Q28 79 45 79 L55 79 Q72 79 72 93
 - glyph: 刀
+  picture: bronze-knife
   oracle: lexicon
   seal:
     after: 说文小篆 刀
@@ -178,6 +238,7 @@
       - M64 26 Q68 35 68 44 Q69 68 62 92
       - M48 28 Q49 45 44 60 Q39 74 28 86
 - glyph: 宝
+  picture: treasure-under-roof
   oracle:
     after: 甲骨文 寶
     lines:
@@ -195,6 +256,7 @@
       - M34 90 L66 90
   bronze: lexicon 寶
 - glyph: 贝
+  picture: cowrie
   oracle:
     after: 甲骨文 貝
     lines:
@@ -216,6 +278,7 @@
       - M40 68 Q38 82 31 92
       - M60 68 Q62 82 69 92
 - glyph: 少
+  picture: four-grains
   oracle: lexicon
   bronze: lexicon
   seal:
@@ -229,12 +292,15 @@
   seal:
     after: 说文小篆 早
     lines:
-      - M50 8 L38 8 Q30 8 30 16 L30 34 Q30 42 38 42 L62 42 Q70 42 70 34 L70 16 Q70 8 62 8 L50 8 Z
-      - M30 25 L70 25
-      - M26 74 L26 69 Q26 52 43 52 L57 52 Q74 52 74 69 L74 74
-      - M38 65 L62 65
-      - M50 65 L50 94
+      - M50 8 L41 8 Q33 8 33 16 L33 26 Q33 34 41 34 L59 34 Q67 34 67 26 L67 16 Q67 8 59 8 L50 8 Z
+      - M33 21 L67 21
+      - M41 68 L34 68 Q26 68 26 60 L26 52 Q26 44 34 44 L66 44 Q74 44 74 52 L74 60 Q74 68 66 68 L59 68
+      - M50 39 L50 44
+      - M37 55 L63 55
+      - M50 55 L50 94
 - glyph: 升
+  picture: spoon
+  turn: 45
   bronze: lexicon
   seal: lexicon
 - glyph: 国
@@ -249,6 +315,7 @@
       - M26 72 L48 70
       - M66 16 L72 20
 - glyph: 中
+  picture: banner-pole
   oracle:
     after: 甲骨文 中
     lines:
@@ -261,16 +328,18 @@
       - M26 20 L26 46 Q26 54 34 54 L66 54 Q74 54 74 46 L74 20
       - M26 30 L74 30
 - glyph: 多
+  picture: two-cuts-of-meat
   oracle: lexicon
   bronze: lexicon
   seal:
     after: 说文小篆 多
     lines:
-      - M28 26 Q39 11 54 10 C60 9 68 10 70 16 C72 23 64 29 58 34 Q45 46 26 52
-      - M52 20 Q44 30 36 34
-      - M36 60 Q46 47 60 46 C65 46 72 47 74 52 C76 60 66 66 60 72 Q47 85 30 92
-      - M58 56 Q50 66 42 69
+      - M28 26 Q40 10 56 10 C61 10 68 13 69 18 C70 26 60 28 54 33 Q41 43 25 50
+      - M44 18 Q47 26 48 35
+      - M37 55 Q47 41 60 42 C65 42 72 46 72 51 C72 60 60 61 54 67 Q41 80 29 93
+      - M49 48 Q52 56 53 67
 - glyph: 向
+  picture: house-with-window
   oracle:
     after: 甲骨文 向
     lines:
@@ -280,10 +349,12 @@
       - M37 60 L63 60
   seal: lexicon
 - glyph: 立
+  picture: person-on-ground
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 老
+  picture: elder-with-cane
   oracle:
     after: 甲骨文 老
     lines:
@@ -304,7 +375,13 @@
       - M67 12 L67 94
       - M50 76 L50 49 Q50 32 67 32 Q84 32 84 49 L84 76
 - glyph: 工
-  oracle: lexicon
+  picture: carpenters-square
+  oracle:
+    after: 甲骨文 工
+    lines:
+      - M16 14 L84 14
+      - M50 14 L50 86
+      - M16 86 L84 86
   bronze: lexicon
   seal:
     after: 说文小篆 工
@@ -312,11 +389,19 @@
       - M21 22 L79 22
       - M50 22 L50 78
       - M19 78 L81 78
+- glyph: 厂
+  picture: overhanging-cliff
+  seal:
+    after: 说文小篆 厂
+    lines:
+      - M80 14 L38 16 Q30 16 30 24 L28 52 Q28 60 26 68 L20 92
 - glyph: 生
+  picture: sprout-from-ground
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 门
+  picture: double-doors
   oracle: lexicon 門
   bronze: lexicon 門
   seal: lexicon 門

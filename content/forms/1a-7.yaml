@@ -12,6 +12,7 @@
       - M56 50 L56 65 Q56 82 71 82 Q86 82 86 65 L86 50
       - M56 60 L86 60
 - glyph: 儿
+  picture: big-headed-toddler
   oracle: lexicon 兒
   bronze: lexicon 兒
   seal: lexicon 兒
@@ -30,6 +31,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 看
+  picture: hand-shading-eye
   seal:
     after: 说文小篆 看
     lines:
@@ -40,10 +42,19 @@
       - M46 62 L72 62
       - M46 77 L72 77
 - glyph: 见
-  oracle: lexicon 見
+  picture: person-looking
+  oracle:
+    after: 甲骨文 見
+    lines:
+      - M20 32 Q20 18 30 12 C37 7 45 13 54 12 Q66 11 78 8
+      - M20 32 Q33 35 46 34 C53 33 60 33 66 28 Q75 21 78 8
+      - M46 13 C41 13 37 18 37 23 C37 29 41 33 46 33 C51 33 55 29 55 23 C55 18 51 13 46 13 Z
+      - M56 33 Q64 42 64 52 C64 60 57 64 54 72 Q50 82 48 93
+      - M58 40 L32 60
   bronze: lexicon 見
   seal: lexicon 見
 - glyph: 闪
+  picture: person-in-doorway
   seal:
     after: 说文小篆 閃
     lines:
@@ -64,6 +75,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 左
+  picture: reaching-left-hand
   oracle:
     after: 甲骨文 左
     lines:
@@ -72,12 +84,14 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 右
+  picture: reaching-hand
   bronze: lexicon
   seal: lexicon
 - glyph: 它
-  oracle: lexicon
+  picture: big-headed-snake
   bronze: lexicon
 - glyph: 好
+  picture: mother-and-baby
   oracle:
     after: 甲骨文 好
     lines:
@@ -91,13 +105,14 @@
   seal:
     after: 说文小篆 好
     lines:
-      - M16 12 Q12 24 16 34 C18 39 22 41 26 44 Q32 48 40 48
-      - M16 24 Q30 15 40 22 C44 25 44 29 44 34 C44 44 36 52 36 62 Q36 78 44 92
-      - M30 24 Q22 38 18 54 Q14 70 14 86
-      - M70 11 C63 11 58 17 58 24 C58 31 63 37 70 37 C77 37 82 31 82 24 C82 17 77 11 70 11 Z
-      - M70 37 Q74 55 71 72 Q69 83 62 92
-      - M55 44 Q55 60 71 60 Q86 60 86 44
+      - M30 8 Q26 26 31 42 C32 47 37 49 38 54 C39 62 32 68 32 76 Q32 85 37 93
+      - M46 20 Q34 16 25 22 C20 25 17 30 17 35 Q17 46 27 54
+      - M43 21 Q44 29 40 35 C35 42 26 41 21 48 Q11 62 13 82
+      - M71 11 C65 11 60 17 60 24 C60 31 65 37 71 37 C77 37 82 31 82 24 C82 17 77 11 71 11 Z
+      - M71 37 Q74 55 72 72 Q71 83 66 93
+      - M56 42 L56 43 Q56 60 71 60 Q86 60 86 43 L86 42
 - glyph: 朋
+  picture: two-cowrie-strings
   oracle:
     after: 甲骨文 朋
     lines:
@@ -112,6 +127,7 @@
       - M77 62 L56 62
   bronze: lexicon
 - glyph: 友
+  picture: two-helping-hands
   oracle:
     after: 甲骨文 友
     lines:
@@ -122,6 +138,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 有
+  picture: hand-with-meat
   bronze: lexicon
   seal: lexicon
 - glyph: 和
@@ -135,7 +152,12 @@
       - M48 90 L48 71 Q48 54 65 54 L67 54 Q84 54 84 71 L84 90
 - glyph: 也
   bronze: lexicon
-  seal: lexicon
+  seal:
+    after: 说文小篆 也
+    lines:
+      - M28 10 Q39 12 44 20 C50 31 41 42 44 54 C46 63 49 69 54 76 Q61 86 72 93
+      - M72 10 Q62 12 58 20 C53 30 60 39 58 50 Q56 60 49 69
+      - M44 56 L35 56 Q27 56 27 48 L27 36 Q27 28 35 28 L67 28 Q75 28 75 36 L75 48 Q75 56 67 56 L57 56
 - glyph: 到
   seal:
     after: 说文小篆 到
@@ -151,7 +173,12 @@
       - M82 30 Q85 43 84 56 Q83 74 78 92
       - M72 32 Q72 62 60 84
 - glyph: 又
-  oracle: lexicon
+  picture: reaching-hand
+  oracle:
+    after: 甲骨文 又
+    lines:
+      - M30 12 Q45 21 54 36 Q68 60 70 90
+      - M66 16 Q67 33 58 44 Q47 58 26 60
   bronze: lexicon
   seal:
     after: 说文小篆 又
@@ -193,9 +220,9 @@
   seal:
     after: 说文小篆 妹
     lines:
-      - M16 12 Q12 24 16 34 C18 39 22 41 26 44 Q32 48 40 48
-      - M16 24 Q30 15 40 22 C44 25 44 29 44 34 C44 44 36 52 36 62 Q36 78 44 92
-      - M30 24 Q22 38 18 54 Q14 70 14 86
+      - M28 8 Q24 26 29 42 C31 47 36 49 37 54 C38 62 31 68 31 76 Q31 85 37 93
+      - M44 20 Q32 16 23 22 C18 25 15 30 15 35 Q15 46 25 54
+      - M41 21 Q42 29 38 35 C33 42 24 41 19 48 Q9 63 12 84
       - M70 8 L70 92
       - M56 12 Q56 28 70 28 Q84 28 84 12
       - M56 34 Q56 50 70 50 Q84 50 84 34

@@ -1,4 +1,6 @@
 - glyph: 比
+  picture: two-side-by-side
+  flip: true
   oracle:
     after: 甲骨文 比
     lines:
@@ -9,6 +11,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 尾
+  picture: person-with-tail
   oracle:
     after: 甲骨文 尾
     lines:
@@ -19,8 +22,10 @@
       - M54 88 L66 77 L80 84
   seal: lexicon
 - glyph: 巴
+  picture: snake
   seal: lexicon
 - glyph: 长
+  picture: long-flowing-hair
   oracle:
     after: 甲骨文 長
     lines:
@@ -45,17 +50,17 @@
   seal:
     after: 说文小篆 短
     lines:
-      - M28 8 L28 52
-      - M28 18 Q16 22 12 36
-      - M28 18 Q40 22 44 36
-      - M12 48 L44 48
-      - M28 52 Q20 70 12 90
-      - M28 52 Q36 70 44 90
+      - M27 8 L27 54
+      - M27 18 Q16 22 12 36
+      - M27 18 Q38 22 42 36
+      - M13 46 L41 46
+      - M27 54 Q20 70 14 90
+      - M27 54 Q34 70 40 90
       - M54 14 L88 14
-      - M71 30 L64 30 Q56 30 56 38 L56 48 Q56 56 64 56 L78 56 Q86 56 86 48 L86 38 Q86 30 78 30 L71 30 Z
+      - M71 30 L65 30 Q57 30 57 38 L57 48 Q57 56 65 56 L77 56 Q85 56 85 48 L85 38 Q85 30 77 30 L71 30 Z
       - M63 56 L65 84
       - M79 56 L77 84
-      - M52 84 L90 84
+      - M53 84 L89 84
 - glyph: 把
   seal:
     after: 说文小篆 把
@@ -67,6 +72,7 @@
       - M69 14 L69 44
       - M54 44 Q53 53 58 58 C63 64 73 60 78 66 Q86 76 82 92
 - glyph: 兔
+  picture: rabbit
   oracle:
     after: 甲骨文 兔
     lines:
@@ -80,12 +86,12 @@
   seal:
     after: 说文小篆 兔
     lines:
-      - M42 8 Q54 3 58 10 C60 14 57 19 54 22 Q47 29 36 28
-      - M36 28 Q27 33 28 40 C29 46 36 49 42 50 C52 52 63 50 68 42 C71 38 70 32 66 28 Q60 22 50 26
-      - M50 27 Q53 43 46 56 C42 63 34 65 30 72 Q26 80 28 90
-      - M46 56 Q48 67 46 78 Q44 85 40 92
-      - M54 48 Q52 63 58 76 Q63 86 74 92
-      - M66 60 L74 70
+      - M38 8 L39 9 Q44 15 52 15 L60 16 Q68 16 68 21 Q68 26 60 27 L48 28
+      - M44 15 L26 32
+      - M49 36 L36 36 Q28 36 28 43 Q28 50 36 50 L62 50 Q70 50 70 43 Q70 36 62 36 L49 36 Z
+      - M48 28 Q46 38 50 46 C54 53 67 54 66 62 C65 69 53 66 50 72 Q46 82 55 93
+      - M40 36 Q43 46 40 56 C38 63 31 67 30 74 Q28 83 32 93
+      - M62 70 Q63 84 74 92
 - glyph: 公
   oracle:
     after: 甲骨文 公
@@ -94,15 +100,28 @@
       - M63 10 Q64 34 80 48
       - M50 55 C41 55 34 63 34 72 C34 81 41 89 50 89 C59 89 66 81 66 72 C66 63 59 55 50 55 Z
   bronze: lexicon
-  seal: lexicon
+  seal:
+    after: 说文小篆 公
+    lines:
+      - M38 8 Q39 19 36 30 C33 39 26 45 24 54 Q20 72 24 92
+      - M62 8 Q61 19 64 30 C67 39 74 45 76 54 Q80 72 76 92
+      - M52 34 Q52 43 48 50 C45 55 37 56 38 62 C39 68 44 72 50 72 C56 72 61 68 62 62 Q63 57 57 52
 - glyph: 石
-  oracle: lexicon
+  picture: rock-under-cliff
+  oracle:
+    after: 甲骨文 石
+    lines:
+      - M22 12 L80 12 L80 90
+      - M48 12 L80 40
+      - M24 46 L24 63 Q24 80 41 80 L43 80 Q60 80 60 63 L60 46
+      - M24 56 L60 56
   seal:
     after: 说文小篆 石
     lines:
       - M76 10 L47 11 Q30 12 29 29 L29 43 Q28 60 25 77 L22 92
       - M60 34 L52 34 Q44 34 44 42 L44 50 Q44 58 52 58 L68 58 Q76 58 76 50 L76 42 Q76 34 68 34 L60 34 Z
 - glyph: 出
+  picture: foot-leaving-hollow
   oracle: lexicon
   bronze: lexicon
   seal:
@@ -123,7 +142,25 @@
       - M66 20 L84 20
       - M54 38 L70 38 Q78 38 78 46 L78 58 Q78 66 70 66 L54 66
       - M54 52 Q68 46 78 53 C84 57 84 63 86 70 Q89 81 88 92
+- glyph: 进
+  seal:
+    after: 说文小篆 進
+    lines:
+      - M36 8 Q28 18 12 22
+      - M36 24 Q28 34 12 38
+      - M36 40 Q32 46 25 48
+      - M25 48 L25 88
+      - M25 68 L38 68
+      - M11 58 L11 80 Q11 88 19 88 L46 88
+      - M62 8 Q61 16 56 22 Q51 28 44 32
+      - M56 24 L56 78
+      - M62 14 Q71 7 76 12 C80 16 74 22 74 28 Q72 50 73 72
+      - M56 30 L88 30
+      - M56 44 L86 44
+      - M56 58 L86 58
+      - M56 72 L90 72
 - glyph: 高
+  picture: tower-on-terrace
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
@@ -141,6 +178,7 @@
       - M50 54 L50 80
       - M32 80 L68 80
 - glyph: 问
+  picture: mouth-at-door
   oracle:
     after: 甲骨文 問
     lines:
@@ -164,6 +202,7 @@
       - M36 52 L36 63 Q36 80 50 80 Q64 80 64 63 L64 52
       - M36 61 L64 61
 - glyph: 回
+  picture: cyclone
   bronze: lexicon
   seal:
     after: 说文小篆 回
@@ -171,7 +210,12 @@
       - M50 12 L37 12 Q20 12 20 29 L20 71 Q20 88 37 88 L63 88 Q80 88 80 71 L80 29 Q80 12 63 12 L50 12 Z
       - M50 34 L45 34 Q37 34 37 42 L37 60 Q37 68 45 68 L55 68 Q63 68 63 60 L63 42 Q63 34 55 34 L50 34 Z
 - glyph: 方
-  oracle: lexicon
+  oracle:
+    after: 甲骨文 方
+    lines:
+      - M30 22 L76 20
+      - M54 8 Q56 26 53 44 C51 54 49 63 44 72 Q37 84 26 92
+      - M52 36 L26 58
   bronze: lexicon
   seal: lexicon
 - glyph: 久
@@ -183,6 +227,7 @@
 - glyph: 更
   seal: lexicon
 - glyph: 牛
+  picture: ox-head
   oracle: lexicon
   bronze: lexicon
   seal:
@@ -192,10 +237,12 @@
       - M29 14 L29 21 Q29 38 46 38 L54 38 Q71 38 71 21 L71 14
       - M22 56 L78 56
 - glyph: 羊
+  picture: ram-head
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 爪
+  picture: grasping-hand
   oracle:
     after: 甲骨文 爪
     lines:
@@ -205,6 +252,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 元
+  picture: big-head-in-profile
   oracle: lexicon
   bronze: lexicon
   seal:
@@ -215,4 +263,5 @@
       - M46 28 Q46 40 42 50 C39 57 33 61 30 68 Q26 79 28 92
       - M45 40 Q57 37 62 44 C67 52 56 61 58 70 Q61 83 74 92
 - glyph: 音
+  picture: words-from-mouth
   seal: lexicon

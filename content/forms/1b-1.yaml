@@ -42,6 +42,7 @@
       - M50 61 Q53 72 51 82 Q49 89 44 95
       - M30 64 Q30 77 47 77 L53 77 Q70 77 70 64
 - glyph: 弓
+  picture: strung-bow
   oracle:
     after: 甲骨文 弓
     lines:
@@ -56,6 +57,7 @@
 - glyph: 吴
   bronze: lexicon 吳
 - glyph: 言
+  picture: words-from-mouth
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
@@ -94,10 +96,12 @@
       - M52 28 L52 37 Q52 54 62 54 Q72 54 72 37 L72 28
       - M52 36 L72 36
 - glyph: 保
+  picture: carrying-a-baby
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 苗
+  picture: shoots-in-field
   seal:
     after: 说文小篆 苗
     lines:
@@ -135,11 +139,25 @@
       - M18 60 L82 60
       - M30 68 L30 77 Q30 94 47 94 L53 94 Q70 94 70 77 L70 68
       - M30 76 L70 76
+- glyph: 时
+  seal:
+    after: 说文小篆 時
+    lines:
+      - M23 20 L18 20 Q10 20 10 28 L10 56 Q10 64 18 64 L28 64 Q36 64 36 56 L36 28 Q36 20 28 20 L23 20 Z
+      - M10 42 L36 42
+      - M66 6 L66 36
+      - M50 10 Q50 24 66 24 Q82 24 82 10
+      - M46 36 L88 36
+      - M50 46 L70 46 Q78 46 78 54 L78 62 Q78 70 70 70 L50 70
+      - M50 58 Q65 52 76 58 C81 61 83 66 85 72 Q88 82 86 94
+      - M52 82 L70 82
 - glyph: 令
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 万
+  picture: scorpion
+  turn: 180
   oracle:
     after: 甲骨文 萬
     lines:
@@ -172,6 +190,7 @@
 - glyph: 图
   bronze: lexicon 圖
 - glyph: 合
+  picture: lid-over-pot
   oracle: lexicon
   bronze: lexicon
   seal: lexicon

@@ -27,6 +27,7 @@
       - M62 58 Q56 70 44 76
       - M73 58 Q66 78 50 90
 - glyph: 光
+  picture: flame-overhead
   oracle: lexicon
   seal: lexicon
 - glyph: 幸
@@ -57,6 +58,7 @@
       - M74 12 L74 48
       - M52 60 L74 60 L74 82 L52 82 L52 60 Z
 - glyph: 井
+  picture: well
   oracle: lexicon
   seal:
     after: 说文小篆 井
@@ -67,6 +69,7 @@
       - M62 8 Q60 33 62 58 Q64 75 68 92
       - M50 42 L50 44
 - glyph: 毛
+  picture: tuft-of-fur
   bronze: lexicon
   seal:
     after: 说文小篆 毛
@@ -75,6 +78,7 @@
       - M32 22 Q32 36 49 36 L53 36 Q70 36 70 22
       - M30 46 Q30 62 47 62 L55 62 Q72 62 72 46
 - glyph: 主
+  picture: lamp-with-flame
   seal: lexicon
 - glyph: 乡
   bronze: lexicon 鄉
@@ -98,13 +102,16 @@
   oracle: lexicon
   seal: lexicon
 - glyph: 走
+  picture: person-running
   bronze: lexicon
   seal: lexicon
 - glyph: 京
+  picture: tower-on-terrace
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 安
+  picture: woman-at-home
   oracle:
     after: 甲骨文 安
     lines:
@@ -117,11 +124,18 @@
   seal:
     after: 说文小篆 安
     lines:
-      - M50 6 L50 14
+      - M50 5 L50 14
       - M20 92 L20 31 Q20 14 37 14 L63 14 Q80 14 80 31 L80 92
-      - M34 28 Q29 39 34 48 C36 53 41 54 46 56 Q54 59 62 58
-      - M34 38 Q48 30 60 36 C64 38 66 42 66 46 C67 55 56 61 56 70 Q56 82 66 92
-      - M48 38 Q40 50 36 64 Q32 77 33 90
+      - M50 24 Q46 37 51 48 C53 54 62 54 63 60 C64 67 55 70 55 77 Q55 86 64 92
+      - M66 32 Q54 28 44 33 C39 35 35 39 35 44 Q34 54 46 61
+      - M63 33 Q64 40 60 45 C55 51 45 49 40 55 Q29 69 34 90
+- glyph: 广
+  picture: lean-to-house
+  seal:
+    after: 说文小篆 广
+    lines:
+      - M50 8 L50 20
+      - M78 20 L36 20 Q28 20 28 28 L27 52 Q27 60 26 68 L22 92
 - glyph: 非
   oracle:
     after: 甲骨文 非
@@ -132,6 +146,16 @@
       - M64 14 Q60 32 61 50 Q62 70 68 90
       - M37 28 L12 54
       - M63 28 L88 54
-  seal: lexicon
+  seal:
+    after: 说文小篆 非
+    lines:
+      - M42 8 Q43 34 42 60 Q41 76 39 92
+      - M58 8 Q57 34 58 60 Q59 76 61 92
+      - M22 12 L22 20 Q22 28 30 28 L42 28
+      - M78 12 L78 20 Q78 28 70 28 L58 28
+      - M20 43 L42 43
+      - M80 43 L58 43
+      - M42 58 L32 58 Q24 58 23 66 L22 88
+      - M58 58 L68 58 Q76 58 77 66 L78 88
 - glyph: 丽
   bronze: lexicon 麗

@@ -21,38 +21,64 @@
 - glyph: 每
   oracle: lexicon
   bronze: lexicon
+- glyph: 叫
+  seal:
+    after: 说文小篆 叫
+    lines:
+      - M14 20 L14 35 Q14 52 27 52 Q40 52 40 35 L40 20
+      - M14 30 L40 30
+      - M54 12 L72 13 Q80 14 79 22 Q78 30 70 31 L62 31 Q54 32 54 24 L54 22
+      - M54 32 Q52 40 56 44 C62 50 73 42 78 48 C82 54 80 62 76 68 C72 74 64 72 60 78 Q56 84 58 93
 - glyph: 乐
   bronze: lexicon 樂
   seal: lexicon 樂
 - glyph: 羽
+  picture: two-feathers
   seal: lexicon
 - glyph: 母
+  picture: mother-sitting-on-heels
   oracle: lexicon
   bronze: lexicon
   seal:
     after: 说文小篆 母
     lines:
-      - M30 10 Q22 24 26 36 C29 44 36 49 44 52 Q55 57 68 54
-      - M28 24 Q46 13 62 20 C68 23 71 28 72 34 C73 47 57 53 58 66 Q59 81 72 92
-      - M48 22 Q38 38 32 56 Q27 71 26 88
-      - M35 33 L36 37
-      - M56 35 L56 40
+      - M50 8 Q45 26 51 42 C53 48 62 50 63 57 C64 64 55 69 56 76 Q58 87 71 93
+      - M74 20 Q56 13 42 20 C35 24 29 30 29 38 Q29 52 46 60
+      - M70 21 Q72 33 66 41 C59 49 46 45 39 53 Q27 69 31 92
+      - M42 30 Q36 40 21 45
+      - M59 29 Q64 40 79 47
 - glyph: 页
+  picture: big-head-in-profile
   oracle: lexicon 頁
   bronze: lexicon 頁
   seal: lexicon 頁
 - glyph: 止
+  picture: one-footprint
   oracle: lexicon
   seal: lexicon
 - glyph: 斤
+  picture: axe
+  turn: 25
   oracle: lexicon
   bronze: lexicon
+  seal:
+    after: 说文小篆 斤
+    lines:
+      - M28 12 Q47 2 62 10 C66 12 69 16 68 20 Q65 31 48 32
+      - M36 12 Q38 33 35 54 Q33 72 26 90
+      - M70 34 Q57 33 52 42 C48 50 53 58 56 66 Q61 80 72 92
 - glyph: 寸
+  picture: mark-on-wrist
   seal: lexicon
 - glyph: 丁
   oracle: lexicon
   bronze: lexicon
-  seal: lexicon
+  seal:
+    after: 说文小篆 丁
+    lines:
+      - M50 12 L50 93
+      - M50 12 Q38 26 20 33
+      - M50 12 Q62 26 80 33
 - glyph: 千
   oracle:
     after: 甲骨文 千
@@ -77,6 +103,7 @@
       - M22 88 L78 88
       - M50 44 L50 88
 - glyph: 旦
+  picture: sun-over-ground
   oracle:
     after: 甲骨文 旦
     lines:

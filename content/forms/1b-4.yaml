@@ -15,6 +15,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 米
+  picture: rice-on-stalk
   oracle: lexicon
   seal:
     after: 说文小篆 米
@@ -28,6 +29,7 @@
 - glyph: 枣
   seal: lexicon 棗
 - glyph: 分
+  picture: knife-parting
   oracle:
     after: 甲骨文 分
     lines:
@@ -44,6 +46,7 @@
       - M60 48 Q62 59 60 70 Q57 83 50 94
       - M49 48 Q46 72 32 88
 - glyph: 肉
+  picture: cut-of-meat
   oracle:
     after: 甲骨文 肉
     lines:
@@ -51,6 +54,7 @@
       - M46 21 L46 73
   seal: lexicon
 - glyph: 册
+  picture: bamboo-slips
   oracle: lexicon 冊
   bronze: lexicon 冊
 - glyph: 支
@@ -72,6 +76,15 @@
       - M26 66 L42 66
       - M74 66 L58 66
 - glyph: 衣
+  picture: kimono
   oracle: lexicon
   bronze: lexicon
-  seal: lexicon
+  seal:
+    after: 说文小篆 衣
+    lines:
+      - M50 8 L50 20
+      - M50 20 Q34 24 22 38
+      - M50 20 Q66 24 78 38
+      - M50 32 Q49 43 42 50 Q34 58 22 60
+      - M50 32 Q51 43 58 50 Q66 58 78 60
+      - M42 50 Q36 65 42 76 Q49 89 68 92

@@ -10,10 +10,12 @@
       - M36 74 L50 84
       - M64 74 L50 84
 - glyph: 食
+  picture: lidded-rice-bowl
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 网
+  picture: net-on-poles
   oracle: lexicon
   seal:
     after: 说文小篆 网
@@ -23,6 +25,18 @@
       - M70 22 L54 50
       - M46 22 L30 50
       - M54 22 L70 50
+- glyph: 圆
+  seal:
+    after: 说文小篆 圓
+    lines:
+      - M50 7 L26 7 Q18 7 18 15 L18 85 Q18 93 26 93 L74 93 Q82 93 82 85 L82 15 Q82 7 74 7 L50 7 Z
+      - M37 15 Q37 31 50 31 Q63 31 63 15
+      - M37 20 L63 20
+      - M50 38 L43 38 Q35 38 35 46 L35 64 Q35 72 43 72 L57 72 Q65 72 65 64 L65 46 Q65 38 57 38 L50 38 Z
+      - M35 49 L65 49
+      - M35 61 L65 61
+      - M43 72 L36 85
+      - M57 72 L64 85
 - glyph: 朝
   oracle:
     after: 甲骨文 朝
@@ -36,6 +50,8 @@
       - M34 68 L48 82
       - M66 12 Q84 28 84 48 Q84 70 66 88
 - glyph: 夕
+  picture: crescent-moon
+  turn: -30
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
@@ -43,15 +59,19 @@
   seal:
     after: 说文小篆 香
     lines:
-      - M36 8 L42 7 Q50 6 50 14 L50 50
-      - M30 14 Q30 26 47 26 L53 26 Q70 26 70 14
-      - M50 32 Q38 31 30 38 Q22 45 22 58
-      - M50 32 Q62 31 70 38 Q78 45 78 58
-      - M38 46 L38 54
-      - M62 46 L62 54
-      - M30 62 L30 77 Q30 94 47 94 L53 94 Q70 94 70 77 L70 62
-      - M30 69 L70 69
-      - M44 81 L56 81
+      - M32 8 L42 8 Q50 8 50 16 L50 60
+      - M31 16 Q31 25 48 25 L52 25 Q69 25 69 16
+      - M50 30 Q34 32 20 40
+      - M50 30 Q66 32 80 40
+      - M50 38 Q36 39 29 48 Q16 66 24 92
+      - M50 38 Q64 39 71 48 Q84 66 76 92
+      - M35 52 L43 50
+      - M65 52 L57 50
+      - M35 60 L43 58
+      - M65 60 L57 58
+      - M37 66 L37 75 Q37 92 50 92 Q63 92 63 75 L63 66
+      - M37 72 L63 72
+      - M46 82 L54 82
 - glyph: 真
   seal: lexicon
 - glyph: 沙
@@ -68,6 +88,7 @@
       - M83 14 Q84 36 91 48
       - M70 50 Q60 52 58 60 C57 64 59 67 62 70 C67 75 75 71 80 76 Q86 82 84 92
 - glyph: 身
+  picture: round-belly
   oracle:
     after: 甲骨文 身
     lines:
@@ -77,6 +98,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 之
+  picture: foot-leaving-line
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
@@ -84,14 +106,16 @@
   oracle:
     after: 甲骨文 初
     lines:
-      - M34 10 L34 22
-      - M34 22 L10 38
-      - M34 22 L58 38
-      - M24 34 Q29 57 44 56 Q51 55 52 44
-      - M44 34 Q39 61 22 60 Q15 60 14 48
-      - M24 58 Q22 70 28 78 Q35 87 48 88
-      - M78 14 Q73 22 74 30 C75 39 84 45 84 54 Q84 74 68 90
-      - M79 42 L60 64
+      - M34 8 L34 18
+      - M34 18 L10 34
+      - M34 18 L58 34
+      - M24 27 Q26 40 34 50 Q39 56 46 58
+      - M44 27 Q42 40 34 50 Q29 56 22 58
+      - M46 58 L57 46
+      - M22 58 L11 46
+      - M34 50 Q24 62 28 74 Q32 85 48 88
+      - M80 14 Q75 22 76 30 C77 39 86 45 86 54 Q86 73 72 90
+      - M81 42 L64 66
   seal:
     after: 说文小篆 初
     lines:
@@ -105,6 +129,7 @@
       - M82 32 Q84 46 82 60 Q80 76 74 92
       - M70 33 Q68 62 56 84
 - glyph: 相
+  picture: eye-on-tree
   oracle:
     after: 甲骨文 相
     lines:
@@ -178,6 +203,7 @@
       - M62 24 Q46 40 24 44
       - M42 24 L38 60
 - glyph: 玉
+  picture: jade-on-string
   oracle: lexicon
   bronze: lexicon
   seal:

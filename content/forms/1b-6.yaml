@@ -3,9 +3,18 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 泉
+  picture: spring-from-rock
   oracle: lexicon
-  seal: lexicon
+  seal:
+    after: 说文小篆 泉
+    lines:
+      - M50 6 L50 14
+      - M50 14 Q37 13 31 21 C27 27 31 35 32 42 C33 49 37 53 37 60 Q36 77 25 92
+      - M50 14 Q63 13 69 21 C73 27 69 35 68 42 C67 49 63 53 63 60 Q64 77 75 92
+      - M40 34 L60 34
+      - M50 34 L50 93
 - glyph: 角
+  picture: curved-horn
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
@@ -23,6 +32,7 @@
 - glyph: 亮
   seal: lexicon
 - glyph: 晶
+  picture: three-stars
   oracle:
     after: 甲骨文 晶
     lines:
@@ -53,8 +63,10 @@
   oracle: lexicon
   seal: lexicon
 - glyph: 豆
+  picture: stemmed-bowl
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 斗
+  picture: spoon
   bronze: lexicon

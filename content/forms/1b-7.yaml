@@ -19,11 +19,23 @@
   seal: lexicon
 - glyph: 经
   seal: lexicon 經
+- glyph: 位
+  seal:
+    after: 说文小篆 位
+    lines:
+      - M12 14 L26 15 Q34 16 33 24 L32 42 Q31 50 31 58 L32 93
+      - M20 15 Q21 35 18 54 Q16 70 11 86
+      - M67 10 L67 44
+      - M67 24 Q52 28 47 46
+      - M67 24 Q82 28 87 46
+      - M67 44 Q57 52 58 80
+      - M67 44 Q77 52 76 80
+      - M44 80 L90 80
 - glyph: 虎
+  picture: tiger
+  turn: 90
   oracle: lexicon
   bronze: lexicon
-  seal: lexicon
-- glyph: 熊
   seal: lexicon
 - glyph: 百
   oracle:
@@ -38,11 +50,12 @@
   seal:
     after: 说文小篆 百
     lines:
-      - M18 14 L82 14
-      - M50 14 L50 34
-      - M50 34 L36 34 Q28 34 28 42 L28 82 Q28 90 36 90 L64 90 Q72 90 72 82 L72 42 Q72 34 64 34 L50 34 Z
-      - M28 54 L72 54
-      - M28 71 L72 71
+      - M20 14 L80 14
+      - M50 14 L50 36
+      - M50 36 L30 48
+      - M50 36 L70 48
+      - M30 28 L30 73 Q30 90 47 90 L53 90 Q70 90 70 73 L70 28
+      - M30 65 L70 65
 - glyph: 为
   bronze: lexicon 為
   seal: lexicon 為
@@ -50,8 +63,29 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 舌
-  oracle: lexicon
+  picture: tongue
+  turn: 180
+  oracle:
+    after: 甲骨文 舌
+    lines:
+      - M32 62 L32 75 Q32 92 49 92 L51 92 Q68 92 68 75 L68 62
+      - M32 72 L68 72
+      - M50 72 L50 28
+      - M50 28 Q38 22 36 8
+      - M50 28 Q62 22 64 8
+      - M32 34 L34 46
+      - M68 34 L66 46
   seal: lexicon
+- glyph: 忘
+  seal:
+    after: 说文小篆 忘
+    lines:
+      - M34 8 Q36 16 42 20 Q55 28 72 22
+      - M42 20 L37 24 Q30 28 30 34 Q30 40 38 40 L74 40
+      - M44 48 Q38 55 40 62 Q42 68 50 71
+      - M56 48 Q62 55 60 62 Q58 68 50 71
+      - M30 52 Q22 59 24 66 C26 72 32 75 38 78 C43 81 49 77 54 81 Q60 85 60 94
+      - M70 50 Q77 56 76 64 C75 70 71 73 66 76 Q61 80 54 81
 - glyph: 兴
   bronze: lexicon 興
   seal: lexicon 興
@@ -66,6 +100,7 @@
       - M52 44 Q40 69 54 78 C59 81 65 76 68 72 Q78 58 72 38
       - M52 60 Q68 60 78 50 Q91 37 90 16
 - glyph: 巾
+  picture: hanging-cloth
   bronze: lexicon
   seal:
     after: 说文小篆 巾

@@ -1,4 +1,16 @@
+- glyph: 姑
+  seal:
+    after: 说文小篆 姑
+    lines:
+      - M28 8 Q24 26 29 42 C31 47 36 49 37 54 C38 62 31 68 31 76 Q31 85 37 93
+      - M44 20 Q32 16 23 22 C18 25 15 30 15 35 Q15 46 25 54
+      - M41 21 Q42 29 38 35 C33 42 24 41 19 48 Q9 63 12 84
+      - M70 10 L70 62
+      - M53 32 L87 32
+      - M56 52 L56 71 Q56 88 70 88 Q84 88 84 71 L84 52
+      - M56 62 L84 62
 - glyph: 燕
+  picture: swallow
   oracle:
     after: 甲骨文 燕
     lines:
@@ -16,22 +28,25 @@
 - glyph: 害
   bronze: lexicon
   seal: lexicon
-- glyph: 别
-  seal: lexicon 別
 - glyph: 鹿
+  picture: deer
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 象
+  picture: elephant
   bronze: lexicon
   seal: lexicon
 - glyph: 户
+  picture: door
   oracle: lexicon 戶
   seal: lexicon 戶
 - glyph: 交
+  picture: crossed-legs
   bronze: lexicon
   seal: lexicon
 - glyph: 父
+  picture: hand-with-rod
   oracle:
     after: 甲骨文 父
     lines:

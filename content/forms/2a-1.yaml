@@ -1,8 +1,22 @@
+- glyph: 灰
+  seal:
+    after: 说文小篆 灰
+    lines:
+      - M28 12 L56 12 Q64 12 64 20 L64 30 Q64 38 56 38 L26 40
+      - M26 25 Q47 16 62 26 C70 31 71 41 73 50 Q78 71 76 93
+      - M44 48 L44 70
+      - M44 70 Q38 84 24 92
+      - M44 70 Q50 84 64 92
+      - M28 54 L32 68
+      - M60 54 L56 68
 - glyph: 龟
+  picture: turtle
+  turn: 90
   oracle: lexicon 龜
   bronze: lexicon 龜
   seal: lexicon 龜
 - glyph: 鼓
+  picture: drum
   oracle:
     after: 甲骨文 鼓
     lines:
@@ -22,6 +36,18 @@
 - glyph: 发
   oracle: lexicon 發
   seal: lexicon 發
+- glyph: 屋
+  seal:
+    after: 说文小篆 屋
+    lines:
+      - M28 8 L64 8 Q72 8 72 16 Q72 24 64 24 L38 24 Q30 24 28 32 L24 42 Q22 50 22 58 L20 92
+      - M38 34 L80 34
+      - M59 34 Q49 38 49 46 Q49 54 59 58
+      - M59 34 Q69 38 69 46 Q69 54 59 58
+      - M59 58 L59 90
+      - M40 52 Q40 69 57 69 L61 69 Q78 69 78 52
+      - M44 80 L74 80
+      - M37 90 L81 90
 - glyph: 带
   oracle: lexicon 帶
   seal: lexicon 帶
@@ -38,9 +64,9 @@
   seal:
     after: 说文小篆 如
     lines:
-      - M18 10 Q13 23 18 34 C20 39 24 41 28 44 Q35 48 44 48
-      - M18 24 Q32 16 42 22 C46 24 48 29 48 34 C49 45 38 51 38 62 Q38 78 48 92
-      - M32 24 Q24 38 20 54 Q16 70 16 86
+      - M32 8 Q28 26 33 42 C35 47 41 49 42 55 C43 63 35 68 36 76 Q37 86 46 93
+      - M49 20 Q36 16 26 22 C21 25 17 29 17 35 Q17 46 28 54
+      - M46 21 Q47 29 43 35 C38 42 27 41 22 48 Q11 64 14 86
       - M60 24 L60 47 Q60 64 73 64 Q86 64 86 47 L86 24
       - M60 36 L86 36
 - glyph: 旅
@@ -54,6 +80,7 @@
 - glyph: 暴
   seal: lexicon
 - glyph: 雷
+  picture: high-voltage
   oracle:
     after: 甲骨文 雷
     lines:

@@ -1,4 +1,5 @@
 - glyph: 虹
+  picture: rainbow-arch
   oracle:
     after: 甲骨文 虹
     lines:
@@ -15,6 +16,7 @@
       - M12 56 L5 48
       - M88 56 L95 48
 - glyph: 壶
+  picture: amphora
   oracle:
     after: 甲骨文 壺
     lines:

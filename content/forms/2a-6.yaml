@@ -2,6 +2,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 利
+  picture: reaping-millet
   oracle:
     after: 甲骨文 利
     lines:
@@ -31,18 +32,30 @@
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
+- glyph: 志
+  seal:
+    after: 说文小篆 志
+    lines:
+      - M50 6 L50 42
+      - M30 12 Q30 28 47 28 L53 28 Q70 28 70 12
+      - M24 42 L76 42
+      - M44 50 Q38 57 40 64 Q42 70 50 72
+      - M56 50 Q62 57 60 64 Q58 70 50 72
+      - M30 52 Q22 59 24 66 C26 72 32 75 38 78 C43 81 49 77 54 81 Q60 85 60 94
+      - M70 50 Q77 56 76 64 C75 70 71 73 66 76 Q61 80 54 81
 - glyph: 民
   bronze: lexicon
-  seal: lexicon
 - glyph: 周
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 龙
+  picture: dragon
   oracle: lexicon 龍
   bronze: lexicon 龍
   seal: lexicon 龍
 - glyph: 串
+  picture: two-on-a-skewer
   bronze: lexicon
 - glyph: 祝
   oracle:

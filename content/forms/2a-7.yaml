@@ -2,13 +2,24 @@
   bronze: lexicon 絕
   seal: lexicon 絕
 - glyph: 舟
+  picture: canoe
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 至
+  picture: arrow-landing
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
+- glyph: 切
+  seal:
+    after: 说文小篆 切
+    lines:
+      - M10 34 L46 32
+      - M27 12 L27 42 Q27 50 35 50 L36 50 Q44 50 44 58
+      - M86 10 Q71 6 62 14 C59 17 56 22 58 26 Q64 35 80 28
+      - M80 28 Q83 40 82 52 Q81 72 74 92
+      - M67 28 Q68 45 62 60 Q57 74 46 86
 - glyph: 闭
   seal: lexicon 閉
 - glyph: 旁

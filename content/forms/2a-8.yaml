@@ -1,8 +1,10 @@
 - glyph: 鼠
+  picture: rat
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 折
+  picture: axe-cutting-tree
   oracle:
     after: 甲骨文 折
     lines:

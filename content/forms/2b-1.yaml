@@ -1,4 +1,5 @@
 - glyph: 丝
+  picture: two-silk-skeins
   oracle:
     after: 甲骨文 絲
     lines:
@@ -28,6 +29,7 @@
       - M30 7 L30 14
       - M70 7 L70 14
 - glyph: 眉
+  picture: eye-and-brow
   oracle:
     after: 甲骨文 眉
     lines:
@@ -36,6 +38,24 @@
       - M90 48 L86 84
       - M50 43 C44 43 39 48 39 55 C39 62 44 67 50 67 C56 67 61 62 61 55 C61 48 56 43 50 43 Z
       - M8 44 L24 18 L36 40 L52 22 L62 44 L80 26 L90 48
+  seal:
+    after: 说文小篆 眉
+    lines:
+      - M30 18 L50 8 L70 18
+      - M30 30 L50 20 L70 30
+      - M76 38 Q56 30 40 39 C33 43 31 49 28 56 Q22 73 25 92
+      - M58 48 L52 48 Q44 48 44 56 L44 84 Q44 92 52 92 L64 92 Q72 92 72 84 L72 56 Q72 48 64 48 L58 48 Z
+      - M44 62 L72 62
+      - M44 77 L72 77
+- glyph: 吐
+  seal:
+    after: 说文小篆 吐
+    lines:
+      - M14 30 L14 49 Q14 66 27 66 Q40 66 40 49 L40 30
+      - M14 42 L40 42
+      - M66 12 L66 84
+      - M50 44 L84 44
+      - M40 84 L88 84
 - glyph: 解
   oracle:
     after: 甲骨文 解

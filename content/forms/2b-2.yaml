@@ -12,8 +12,27 @@
   oracle: lexicon 獻
   bronze: lexicon 獻
 - glyph: 甘
+  picture: sweet-in-mouth
   oracle: lexicon
+  seal:
+    after: 说文小篆 甘
+    lines:
+      - M24 16 L24 69 Q24 86 41 86 L59 86 Q76 86 76 69 L76 16
+      - M24 36 L76 36
+      - M38 60 L62 60
 - glyph: 末
+  picture: marked-treetop
   seal: lexicon
 - glyph: 亚
   bronze: lexicon 亞
+- glyph: 突
+  seal:
+    after: 说文小篆 突
+    lines:
+      - M50 6 L50 14
+      - M20 92 L20 31 Q20 14 37 14 L63 14 Q80 14 80 31 L80 92
+      - M42 15 Q42 30 30 36
+      - M58 15 Q58 30 70 36
+      - M50 34 Q47 44 50 54 C52 59 57 61 58 66 C59 71 54 75 56 80 Q59 88 68 92
+      - M35 44 Q40 50 46 50 Q57 51 66 42
+      - M50 54 Q42 60 38 68 Q33 78 33 90

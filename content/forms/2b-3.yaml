@@ -1,4 +1,5 @@
 - glyph: 州
+  picture: island-in-river
   bronze: lexicon
 - glyph: 华
   bronze: lexicon 華
@@ -41,10 +42,13 @@
 - glyph: 甲
   bronze: lexicon
 - glyph: 骨
+  picture: bone
+  turn: -45
   seal: lexicon
 - glyph: 贵
   seal: lexicon 貴
 - glyph: 品
+  picture: three-mouths
   oracle:
     after: 甲骨文 品
     lines:
@@ -73,5 +77,13 @@
       - M36 18 L16 38
       - M42 36 L16 62
       - M42 60 L18 86
+  seal:
+    after: 说文小篆 易
+    lines:
+      - M51 8 L44 8 Q36 8 36 16 L36 28 Q36 36 44 36 L58 36 Q66 36 66 28 L66 16 Q66 8 58 8 L51 8 Z
+      - M36 22 L66 22
+      - M40 36 Q41 43 46 46 C53 51 65 41 70 48 C76 55 70 65 66 74 Q60 86 48 94
+      - M44 46 Q38 56 26 60
+      - M58 48 Q50 70 30 78
 - glyph: 乎
   bronze: lexicon

@@ -4,6 +4,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 牢
+  picture: ox-in-pen
   oracle:
     after: 甲骨文 牢
     lines:
@@ -25,9 +26,30 @@
       - M38 70 L50 84
       - M62 70 L50 84
       - M32 88 L68 88
+  seal:
+    after: 说文小篆 室
+    lines:
+      - M50 5 L50 14
+      - M20 92 L20 31 Q20 14 37 14 L63 14 Q80 14 80 31 L80 92
+      - M34 27 L66 27
+      - M50 27 Q40 31 40 39 Q40 47 50 52
+      - M50 27 Q60 31 60 39 Q60 47 50 52
+      - M50 52 L50 88
+      - M32 46 Q32 63 49 63 L51 63 Q68 63 68 46
+      - M36 75 L64 75
+      - M30 88 L70 88
 - glyph: 而
   oracle: lexicon
   bronze: lexicon
+- glyph: 伯
+  seal:
+    after: 说文小篆 伯
+    lines:
+      - M14 12 L30 13 Q38 14 37 22 L35 42 Q34 50 34 58 L36 93
+      - M23 13 Q24 34 21 54 Q19 70 14 86
+      - M68 10 L68 28
+      - M68 28 L60 28 Q52 28 52 36 L52 60 Q52 68 60 68 L76 68 Q84 68 84 60 L84 36 Q84 28 76 28 L68 28 Z
+      - M52 48 L84 48
 - glyph: 刚
   oracle:
     after: 甲骨文 剛
@@ -54,4 +76,5 @@
 - glyph: 商
   bronze: lexicon
 - glyph: 穴
+  picture: cave-mouth
   seal: lexicon

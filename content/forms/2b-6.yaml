@@ -37,6 +37,15 @@
 - glyph: 须
   oracle: lexicon 須
   bronze: lexicon 須
+- glyph: 固
+  seal:
+    after: 说文小篆 固
+    lines:
+      - M50 10 L28 10 Q20 10 20 18 L20 82 Q20 90 28 90 L72 90 Q80 90 80 82 L80 18 Q80 10 72 10 L50 10 Z
+      - M31 34 L69 34
+      - M50 20 L50 58
+      - M35 50 L35 61 Q35 78 50 78 Q65 78 65 61 L65 50
+      - M35 58 L65 58
 - glyph: 即
   oracle:
     after: 甲骨文 即

@@ -13,7 +13,26 @@
       - M8 58 L21 44 L33 58
       - M92 58 L79 44 L67 58
 - glyph: 夫
+  picture: man-with-hairpin
   oracle: lexicon
+  seal:
+    after: 说文小篆 夫
+    lines:
+      - M24 22 L76 22
+      - M50 8 L50 56
+      - M27 62 L27 55 Q27 38 44 38 L56 38 Q73 38 73 55 L73 62
+      - M50 56 Q34 68 29 92
+      - M50 56 Q66 68 71 92
+- glyph: 完
+  seal:
+    after: 说文小篆 完
+    lines:
+      - M50 6 L50 16
+      - M20 92 L20 33 Q20 16 37 16 L63 16 Q80 16 80 33 L80 92
+      - M38 30 L62 30
+      - M32 43 L68 43
+      - M47 43 Q48 53 44 62 C42 67 37 69 35 74 Q32 82 33 92
+      - M46 54 Q54 51 58 56 C62 62 54 69 56 76 Q58 85 66 92
 - glyph: 集
   oracle: lexicon
 - glyph: 并
@@ -25,8 +44,6 @@
       - M68 10 Q67 17 67 24 C68 33 72 39 72 48 Q72 70 64 92
       - M67 24 L52 44
       - M16 72 L84 72
-  bronze: lexicon 並
-  seal: lexicon 並
 - glyph: 任
   oracle:
     after: 甲骨文 任
@@ -45,6 +62,8 @@
       - M52 34 Q50 48 40 54 Q34 57 26 54
       - M26 36 L28 54
 - glyph: 帚
+  picture: broom
+  turn: 135
   oracle: lexicon
   bronze: lexicon
   seal: lexicon

@@ -1,7 +1,11 @@
 - glyph: 射
+  picture: bow-and-arrow
+  flip: true
+  turn: -45
   bronze: lexicon
   seal: lexicon
 - glyph: 桑
+  picture: mulberry-tree
   oracle:
     after: 甲骨文 桑
     lines:
@@ -18,6 +22,7 @@
       - M50 22 L42 10
       - M50 22 L64 18
 - glyph: 炎
+  picture: flame-on-flame
   oracle:
     after: 甲骨文 炎
     lines:
@@ -65,6 +70,23 @@
       - M52 28 L32 46
       - M28 60 L28 75 Q28 92 45 92 L55 92 Q72 92 72 75 L72 60
       - M28 70 L72 70
+  seal:
+    after: 说文小篆 召
+    lines:
+      - M50 8 Q52 13 56 16 C61 19 68 14 72 18 Q82 29 72 48
+      - M56 17 Q51 31 42 42 Q34 51 24 58
+      - M38 56 L38 73 Q38 90 55 90 Q72 90 72 73 L72 56
+      - M38 66 L72 66
+- glyph: 材
+  seal:
+    after: 说文小篆 材
+    lines:
+      - M30 8 L30 92
+      - M15 14 L15 21 Q15 38 30 38 Q45 38 45 21 L45 14
+      - M15 88 L15 67 Q15 50 30 50 Q45 50 45 67 L45 88
+      - M54 30 L88 28
+      - M72 8 L72 93
+      - M56 56 L86 48
 - glyph: 其
   oracle:
     after: 甲骨文 其

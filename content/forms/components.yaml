@@ -1,16 +1,21 @@
 - glyph: 戈
+  picture: dagger-axe
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 犬
+  picture: dog
+  turn: 90
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 糸
+  picture: silk-skein
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 卩
+  picture: person-kneeling
   oracle: lexicon
   seal:
     after: 说文小篆 卩
@@ -19,9 +24,11 @@
       - M28 34 Q28 43 34 48 C43 55 55 47 64 54 C68 57 69 63 70 68 Q72 80 70 92
       - M46 12 L46 33
 - glyph: 邑
+  picture: town-and-dweller
   oracle: lexicon
   seal: lexicon
 - glyph: 宀
+  picture: roof-and-walls
   oracle: lexicon
   seal:
     after: 说文小篆 宀
@@ -30,14 +37,18 @@
       - M50 20 L43 21 Q26 22 26 39 L26 43 Q26 60 24 77 L23 92
       - M50 20 L57 21 Q74 22 74 39 L74 43 Q74 60 76 77 L77 92
 - glyph: 豕
+  picture: pig
+  turn: 90
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 矢
+  picture: upright-arrow
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 隹
+  picture: bird
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
@@ -48,11 +59,21 @@
 - glyph: 歹
   oracle: lexicon
 - glyph: 欠
+  picture: person-yawning
   oracle: lexicon
-  seal: lexicon
+  seal:
+    after: 说文小篆 欠
+    lines:
+      - M68 8 Q54 22 30 26
+      - M70 24 Q56 36 30 42
+      - M64 41 Q48 52 30 57
+      - M45 52 Q43 63 38 72 Q33 81 24 88
+      - M48 51 Q57 50 60 56 C63 62 54 69 56 76 Q59 87 72 92
 - glyph: 廾
+  picture: two-lifting-hands
   oracle: lexicon
 - glyph: 示
+  picture: offering-table
   oracle: lexicon
   seal: lexicon
 - glyph: 殳
@@ -60,12 +81,14 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 酉
+  picture: amphora
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 曰
   oracle: lexicon
 - glyph: 皿
+  picture: stemmed-bowl
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
@@ -73,15 +96,27 @@
   oracle: lexicon
   seal: lexicon
 - glyph: 聿
+  picture: hand-with-brush
   bronze: lexicon
   seal: lexicon
 - glyph: 幺
   bronze: lexicon
 - glyph: 疒
+  picture: person-in-bed
+  turn: 90
   seal: lexicon
 - glyph: 艸
-  seal: lexicon
+  picture: two-grass-shoots
+  seal:
+    after: 说文小篆 艸
+    lines:
+      - M30 10 L30 92
+      - M70 10 L70 92
+      - M16 18 L16 31 Q16 48 30 48 Q44 48 44 31 L44 18
+      - M84 18 L84 31 Q84 48 70 48 Q56 48 56 31 L56 18
 - glyph: 阜
+  picture: stepped-hillside
+  turn: 90
   oracle:
     after: 甲骨文 阜
     lines:
@@ -98,8 +133,6 @@
 - glyph: 匕
   bronze: lexicon
   seal: lexicon
-- glyph: 臼
-  seal: lexicon
 - glyph: 鬼
   oracle: lexicon
   bronze: lexicon
@@ -114,6 +147,7 @@
   oracle: lexicon
   seal: lexicon
 - glyph: 辵
+  picture: footprint-on-road
   seal:
     after: 说文小篆 辵
     lines:
@@ -124,6 +158,7 @@
       - M70 56 L70 62 Q70 70 62 70 L50 70
       - M30 58 L30 80 Q30 88 38 88 L76 90
 - glyph: 攴
+  picture: hand-with-rod
   seal:
     after: 说文小篆 攴
     lines:
@@ -132,6 +167,7 @@
       - M28 36 L56 36 Q64 36 64 44 L64 58 Q64 66 56 66 L28 66
       - M28 51 Q47 44 62 52 C68 55 70 62 72 68 Q76 79 74 92
 - glyph: 彳
+  picture: side-road
   seal:
     after: 说文小篆 彳
     lines:
@@ -139,11 +175,13 @@
       - M64 30 Q62 38 56 44 Q51 49 44 52
       - M58 42 Q63 48 62 54 C61 61 52 65 52 72 Q51 83 60 92
 - glyph: 囗
+  picture: walled-yard
   seal:
     after: 说文小篆 囗
     lines:
       - M50 12 L39 12 Q22 12 22 29 L22 71 Q22 88 39 88 L61 88 Q78 88 78 71 L78 29 Q78 12 61 12 L50 12 Z
 - glyph: 仌
+  picture: ice
   seal:
     after: 说文小篆 仌
     lines:
