@@ -1,0 +1,56 @@
+import { memo } from 'react';
+import { Circle, Path } from 'react-native-svg';
+import { colors } from '../../theme';
+import { pondTints } from '../../theme/games.js';
+import { At, Backdrop, Drawing, Loop, Sprite, groundPath, useBoard } from '../kit';
+
+const BUBBLES = [
+  { x: 22, size: 16, ms: 5200 },
+  { x: 44, size: 10, ms: 3900 },
+  { x: 186, size: 12, ms: 6100 },
+  { x: 338, size: 18, ms: 4600 },
+];
+
+export const Pond = memo(function Pond({ surface }) {
+  const { edges, height } = useBoard();
+  const bed = height - 12;
+  return (
+    <>
+      <Backdrop color={colors.mist}>
+        <Path d={groundPath(edges, surface - 16, { rise: 18, length: 210, shift: 170 })} fill={colors.meadow} />
+        <Path d={groundPath(edges, surface, { rise: 6, length: 64 })} fill={colors.water} />
+        <Path d={groundPath(edges, height * 0.68, { rise: 12, length: 150 })} fill={pondTints.deep} stroke="none" />
+        <Path d={groundPath(edges, bed, { rise: 9, length: 220 })} fill={colors.sand} />
+      </Backdrop>
+      <At x={304} y={surface - 76} w={64}>
+        <Loop from={{ x: -12 }} to={{ x: 10 }} ms={5000}>
+          <Sprite name="cloud" size={64} />
+        </Loop>
+      </At>
+      {BUBBLES.map(({ x, size, ms }) => (
+        <At key={x} x={x} y={bed - 30} w={size}>
+          <Loop oneWay to={{ y: surface - bed + 50, x: 8, opacity: 0 }} ms={ms}>
+            <Drawing w={size}>
+              <Circle
+                cx={size / 2}
+                cy={size / 2}
+                r={size / 2 - 1.5}
+                fill="none"
+                stroke={colors.white}
+                strokeWidth={2}
+              />
+            </Drawing>
+          </Loop>
+        </At>
+      ))}
+      <At x={326} y={bed - 12} w={54}>
+        <Sprite name="coral" size={54} />
+      </At>
+      <At x={44} y={bed - 10} w={38}>
+        <Loop from={{ x: -14, turn: -5 }} to={{ x: 22, turn: 5 }} ms={2800}>
+          <Sprite name="crab" size={38} />
+        </Loop>
+      </At>
+    </>
+  );
+});

@@ -1,0 +1,43 @@
+import { shuffle } from '../../utils/random.js';
+import { answerMoves, everyCharacter, makeQuestion } from '../rules/moves.js';
+import { cutPieces } from './cut.js';
+
+const MOST_STICKERS = 4;
+
+export const jigsaw = {
+  id: 'jigsaw',
+  group: 'puzzles',
+  age: 3,
+  skill: 'recognise',
+  texts: 'games',
+  picture: 'puzzle-piece',
+  capacity: 3,
+  practises: everyCharacter,
+  view: () => require('./View.js').JigsawView,
+
+  makeRounds(context) {
+    const { cards, level, random } = context;
+    const stickers = Math.min(level.options, MOST_STICKERS);
+    return shuffle(cards, random).map((card, index) => ({
+      strokes: card.strokes.map((stroke) => stroke.path),
+      // The puzzles grow, so that three of them fit one short game.
+      pieces: shuffle(cutPieces(Math.min(level.rank, index), random), random),
+      question: makeQuestion(card, card.picture ? ['picture', 'sound'] : ['sound'], context, stickers),
+    }));
+  },
+
+  moves({ pieces, question }, made) {
+    if (made.length > pieces.length) return [];
+    if (made.length === pieces.length) {
+      return answerMoves(question, (option, index) => ({ from: `sticker-${index}`, to: 'picture' }));
+    }
+    return pieces
+      .map(({ id }) => ({ result: 'step', from: `piece-${id}`, to: `gap-${id}` }))
+      .filter((move) => !made.some(({ from }) => from === move.from));
+  },
+
+  prompt({ pieces, question }, made) {
+    if (made.length < pieces.length) return { line: 'assemble' };
+    return { line: question.target.picture ? 'askPicture' : 'askSound' };
+  },
+};

@@ -1,0 +1,60 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStillness } from '../../components/useStillness';
+import { HINT_AT_MISSES } from '../rules/play.js';
+import { BoardContext, TouchContext } from './boardContext.js';
+import { boxUnder, fitBoard } from './geometry.js';
+import { GuideHand } from './GuideHand.js';
+import { createPalmWatch, readTap } from './touches.js';
+
+const gestureOf = (move) => move && { from: move.from, to: move.to, trace: move.trace };
+
+/** Turns taps and drops on a view's Spots into the game's moves, and shows the hand. */
+export function Board({ screen, above, below, game, children }) {
+  const board = useMemo(() => fitBoard(screen, above, below), [screen, above, below]);
+  const { moves, best, missed, turn, demonstrating, makeMove } = game;
+  const [boxes] = useState(() => new Map());
+  const [palms] = useState(createPalmWatch);
+  const [selection, setSelection] = useState(null);
+  const selected = selection?.turn === turn ? selection.id : null;
+  const select = (id) => setSelection({ id, turn });
+  const still = useStillness(`${turn} ${selected}`);
+
+  function tap(id, onSelected) {
+    const meaning = readTap(id, selected, moves);
+    if (meaning.move) return makeMove(meaning.move);
+    if (meaning.select) onSelected();
+    return select(meaning.select);
+  }
+
+  function drop(id, point) {
+    const places = [...boxes.values()].filter((box) => box.id !== id && moves.some((move) => move.to === box.id));
+    const place = boxUnder(point, places);
+    const move = place && moves.find(({ from, to }) => from === id && to === place.id);
+    select(null);
+    if (move) makeMove(move);
+  }
+
+  const hint = missed.length >= HINT_AT_MISSES ? best : undefined;
+  // Waiting must not win the answer, so after stillness the hand visits every choice.
+  const choices = best?.result === 'right' ? moves.filter((move) => move.question === best.question) : [best];
+  const showsAnswer = Boolean(hint) || demonstrating;
+  const wrong = choices.find((move) => move?.result === 'wrong');
+  const touch = { boxes, palms, moves, selected, hint, lastMiss: missed.at(-1), tap, drop, select };
+
+  return (
+    <BoardContext value={board}>
+      <TouchContext value={touch}>
+        <View
+          testID={`game-board ${JSON.stringify({ turn, best: gestureOf(best), wrong: gestureOf(wrong) })}`}
+          style={[styles.board, board.frame]}
+        >
+          {children}
+          {best && (showsAnswer || still) && <GuideHand key={turn} moves={showsAnswer ? [best] : choices} />}
+        </View>
+      </TouchContext>
+    </BoardContext>
+  );
+}
+
+const styles = StyleSheet.create({ board: { position: 'absolute', zIndex: 0, userSelect: 'none' } });

@@ -1,0 +1,36 @@
+import { pickDistractors, spokenForm } from '../../learning/distractors.js';
+import { shuffle } from '../../utils/random.js';
+
+/** The part of a card that a round shows or speaks. */
+export const faceOf = (card) => ({
+  glyph: card.glyph,
+  pinyin: card.pinyin,
+  picture: card.picture ?? null,
+  sound: spokenForm(card),
+});
+
+/** A fair question about `card`: its options, shuffled, with the answer among them. */
+export function makeQuestion(card, by, { known, spare, level, random }, count = level.options) {
+  const lookAlikes = level.rank === 0 && by !== 'shape' ? 1 : undefined;
+  const others = pickDistractors({ target: card, count: count - 1, known, spare, by, random, lookAlikes });
+  return { by, target: faceOf(card), options: shuffle([card, ...others], random).map(faceOf) };
+}
+
+/** One move for each option of a question. `spotsOf(option, index)` gives the move's `from` and, if dragged, `to`. */
+export function answerMoves({ target, options }, spotsOf) {
+  return options.map((option, index) => ({
+    question: target.glyph,
+    about: [target.glyph],
+    say: option.sound,
+    ...(option.glyph === target.glyph ? { result: 'right' } : { result: 'wrong', picked: option.glyph }),
+    ...spotsOf(option, index),
+  }));
+}
+
+/** A word or sentence token, character by character. */
+export function spell({ text, pinyin }) {
+  const syllables = pinyin.split(' ');
+  return [...text].map((glyph, index) => ({ glyph, pinyin: syllables[index] }));
+}
+
+export const everyCharacter = (pack) => pack.cards.map((card) => card.id);

@@ -1,0 +1,43 @@
+import { memo } from 'react';
+import { Path } from 'react-native-svg';
+import { colors } from '../../theme';
+import { streetTints } from '../../theme/games.js';
+import { At, Backdrop, Loop, Sprite, groundPath, useBoard } from '../kit';
+
+const ROAD = 52;
+const ROADSIDE = [
+  { name: 'deciduous-tree', x: 30, size: 66 },
+  { name: 'house-with-garden', x: 150, size: 70 },
+  { name: 'evergreen-tree', x: 332, size: 60 },
+];
+
+export const Street = memo(function Street({ kerb }) {
+  const { edges } = useBoard();
+  const verge = kerb - ROAD;
+  return (
+    <>
+      <Backdrop color={colors.mist}>
+        <Path d={groundPath(edges, verge - 56, { rise: 22, length: 200, shift: 30 })} fill={colors.grass} />
+        <Path d={groundPath(edges, verge)} fill={streetTints.road} />
+        <Path d={`M${edges.left} ${kerb - ROAD / 2}H${edges.right}`} stroke={colors.white} strokeDasharray="22 20" />
+        <Path d={groundPath(edges, kerb)} fill={colors.faint} />
+        <Path d={groundPath(edges, kerb + 10)} fill={colors.meadow} />
+      </Backdrop>
+      <At x={318} y={34} w={56}>
+        <Loop oneWay to={{ turn: 360 }} ms={30000}>
+          <Sprite name="sun" size={56} />
+        </Loop>
+      </At>
+      <At x={64} y={36} w={60}>
+        <Loop from={{ x: -14 }} to={{ x: 18 }} ms={6000}>
+          <Sprite name="cloud" size={60} />
+        </Loop>
+      </At>
+      {ROADSIDE.map(({ name, x, size }) => (
+        <At key={name} x={x} y={verge - size / 2 - 6} w={size}>
+          <Sprite name={name} size={size} />
+        </At>
+      ))}
+    </>
+  );
+});

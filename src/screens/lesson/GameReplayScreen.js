@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Beckon } from '../../components/Beckon';
+import { Host } from '../../components/Host';
+import { LoadFailed } from '../../components/LoadFailed';
+import { Loading } from '../../components/Loading';
+import { PromptBar } from '../../components/PromptBar';
+import { RoundButton } from '../../components/RoundButton';
+import { Screen } from '../../components/Screen';
+import { useLoaded } from '../../components/useLoaded';
+import { loadLessonPack } from '../../course';
+import { GameSegment } from '../../games/GameSegment';
+import { recordItem } from '../../stores/learnerActions';
+import { colors, sizes, spacing } from '../../theme';
+
+export function GameReplayScreen({ navigation, route }) {
+  const { lessonId, segmentId } = route.params;
+  const { t } = useTranslation('games');
+  const { value: pack, failed, retry } = useLoaded(() => loadLessonPack(lessonId), lessonId);
+  const [finished, setFinished] = useState(false);
+  const leave = () => navigation.goBack();
+  const header = (
+    <View style={styles.header}>
+      <RoundButton icon="x" label={t('leave')} onPress={leave} />
+    </View>
+  );
+
+  if (!pack) {
+    return (
+      <Screen>
+        {header}
+        {failed ? <LoadFailed onRetry={retry} /> : <Loading />}
+      </Screen>
+    );
+  }
+
+  if (finished) {
+    return (
+      <Screen color={colors.cream}>
+        <View style={styles.middle}>
+          <Host size={180} mood="cheer" />
+          <View style={styles.choices}>
+            <RoundButton
+              icon="rotate-ccw"
+              size={sizes.tile}
+              color={colors.mustard}
+              label={t('again')}
+              onPress={() => setFinished(false)}
+            />
+            <Beckon>
+              <RoundButton icon="check" size={sizes.tile} color={colors.teal} label={t('back')} onPress={leave} />
+            </Beckon>
+          </View>
+        </View>
+        <PromptBar hideHost text={t('say.replayDone')} />
+      </Screen>
+    );
+  }
+
+  return (
+    <GameSegment
+      pack={pack}
+      segment={pack.segments.find(({ id }) => id === segmentId)}
+      header={header}
+      onItem={({ attempts }) => recordItem({ lessonId, source: 'lesson', attempts })}
+      onDone={() => setFinished(true)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  middle: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  choices: { flexDirection: 'row', gap: spacing.xl },
+});
