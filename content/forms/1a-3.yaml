@@ -1,3 +1,15 @@
+- glyph: 哥
+  seal:
+    after: 说文小篆 哥
+    lines:
+      - M27 7 L73 7
+      - M63 7 Q68 18 65 28 C63 33 58 34 56 38 Q55 41 55 44
+      - M32 17 Q32 34 42 34 Q52 34 52 17
+      - M32 22 L52 22
+      - M26 45 L74 45
+      - M63 45 Q70 57 66 68 C64 74 56 74 53 79 Q49 86 52 95
+      - M32 55 L32 56 Q32 73 42 73 Q52 73 52 56 L52 55
+      - M32 60 L52 60
 - glyph: 弟
   picture: cord-round-stake
   bronze: lexicon
@@ -69,6 +81,7 @@
   seal: lexicon 魚
 - glyph: 乌
   picture: blackbird
+  flip: true
   bronze: lexicon 烏
   seal: lexicon 烏
 - glyph: 午

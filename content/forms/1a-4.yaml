@@ -91,7 +91,25 @@
   seal: lexicon
 - glyph: 云
   picture: curling-cloud
-  oracle: lexicon
+  oracle:
+    after: 甲骨文 云
+    lines:
+      - M30 18 L68 10
+      - M22 36 L78 26
+      - M48 32 Q63 38 68 50 C72 59 72 70 66 78 C61 85 53 89 44 88 C36 87 29 82 28 74 Q27 66 38 62
+  seal:
+    after: 说文小篆 雲
+    lines:
+      - M26 8 L74 8
+      - M23 48 L23 37 Q23 20 40 20 L60 20 Q77 20 77 37 L77 48
+      - M50 8 L50 46
+      - M33 31 L41 31
+      - M67 31 L59 31
+      - M33 41 L41 41
+      - M67 41 L59 41
+      - M36 55 L64 55
+      - M26 65 L74 65
+      - M50 65 Q49 70 52 73 C56 77 64 75 66 80 C68 85 63 90 58 93 C52 96 44 96 38 92 C35 90 33 86 34 82 Q36 77 43 78
 - glyph: 草
   seal:
     after: 说文小篆 草
@@ -175,6 +193,9 @@
       - M59 13 L59 87
       - M71 42 L71 56
   bronze: lexicon
+  seal: lexicon
+- glyph: 个
+  picture: bamboo-sprig
   seal: lexicon
 - glyph: 去
   oracle: lexicon

@@ -172,6 +172,9 @@
       - M26 73 L74 73
   bronze: lexicon
   seal: lexicon
+- glyph: 几
+  picture: low-stand
+  seal: lexicon
 - glyph: 步
   picture: two-steps
   oracle:
@@ -332,6 +335,14 @@
       - M26 40 L74 40
       - M46 40 Q46 51 42 60 C39 66 33 68 30 74 Q26 82 27 92
       - M46 50 Q56 46 60 52 C64 58 56 65 58 72 Q61 84 72 92
+- glyph: 后
+  seal:
+    after: 说文小篆 后
+    lines:
+      - M80 12 L42 14 Q34 14 34 22 L31 54 Q31 62 29 70 L22 90
+      - M42 34 L78 34
+      - M44 48 L44 67 Q44 84 60 84 Q76 84 76 67 L76 48
+      - M44 58 L76 58
 - glyph: 内
   oracle:
     after: 甲骨文 内

@@ -158,4 +158,5 @@
       - M42 58 L32 58 Q24 58 23 66 L22 88
       - M58 58 L68 58 Q76 58 77 66 L78 88
 - glyph: 丽
+  picture: deer
   bronze: lexicon 麗

@@ -21,6 +21,15 @@
 - glyph: 每
   oracle: lexicon
   bronze: lexicon
+- glyph: 居
+  seal:
+    after: 说文小篆 居
+    lines:
+      - M32 10 L64 10 Q72 10 72 18 Q72 26 64 26 L40 28 Q32 28 31 36 L28 48 Q27 56 27 64 L26 92
+      - M38 46 L78 46
+      - M58 34 L58 68
+      - M43 60 L43 73 Q43 90 58 90 Q73 90 73 73 L73 60
+      - M43 68 L73 68
 - glyph: 叫
   seal:
     after: 说文小篆 叫
@@ -71,7 +80,7 @@
   picture: mark-on-wrist
   seal: lexicon
 - glyph: 丁
-  oracle: lexicon
+  picture: flat-headed-nail
   bronze: lexicon
   seal:
     after: 说文小篆 丁

@@ -60,6 +60,7 @@
 - glyph: 支
   seal: lexicon
 - glyph: 电
+  picture: cloud-with-lightning
   seal:
     after: 说文小篆 電
     lines:

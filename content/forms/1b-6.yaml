@@ -1,4 +1,5 @@
 - glyph: 首
+  picture: head-with-hair
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
@@ -52,11 +53,13 @@
       - M15 73 L44 73
       - M85 73 L56 73
 - glyph: 朵
+  picture: blossom-on-tree
   seal: lexicon
 - glyph: 要
   bronze: lexicon
   seal: lexicon
 - glyph: 面
+  picture: face-with-big-eyes
   oracle: lexicon
   seal: lexicon
 - glyph: 息

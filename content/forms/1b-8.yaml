@@ -28,6 +28,10 @@
 - glyph: 害
   bronze: lexicon
   seal: lexicon
+- glyph: 干
+  picture: forked-staff
+  bronze: lexicon
+  seal: lexicon
 - glyph: 鹿
   picture: deer
   oracle: lexicon

@@ -77,6 +77,8 @@
   bronze: lexicon 備
 - glyph: 送
   seal: lexicon
+- glyph: 离
+  seal: lexicon
 - glyph: 暴
   seal: lexicon
 - glyph: 雷
@@ -90,4 +92,5 @@
       - M58 10 C54 10 51 14 51 18 C51 22 54 26 58 26 C62 26 65 22 65 18 C65 14 62 10 58 10 Z
       - M44 72 C40 72 37 76 37 80 C37 84 40 88 44 88 C48 88 51 84 51 80 C51 76 48 72 44 72 Z
 - glyph: 夹
+  picture: held-between-two
   bronze: lexicon 夾

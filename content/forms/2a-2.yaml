@@ -1,3 +1,14 @@
+- glyph: 垂
+  seal:
+    after: 说文小篆 垂
+    lines:
+      - M64 8 L57 12 Q50 16 50 24 L50 88
+      - M24 38 L33 25 L44 38
+      - M76 38 L67 25 L56 38
+      - M24 58 L33 45 L44 58
+      - M76 58 L67 45 L56 58
+      - M30 72 L70 72
+      - M22 88 L78 88
 - glyph: 松
   seal:
     after: 说文小篆 松
@@ -37,6 +48,7 @@
       - M36 60 L36 75 Q36 92 50 92 Q64 92 64 75 L64 60
       - M36 70 L64 70
 - glyph: 化
+  picture: upright-and-upside-down
   oracle: lexicon
   bronze: lexicon
 - glyph: 世
@@ -135,8 +147,19 @@
       - M68 68 L86 88
 - glyph: 戴
   seal: lexicon
+- glyph: 谷
+  picture: valley-stream
+  bronze: lexicon
 - glyph: 辛
   bronze: lexicon
   seal: lexicon
 - glyph: 制
   seal: lexicon
+- glyph: 丑
+  oracle: lexicon
+  seal:
+    after: 说文小篆 丑
+    lines:
+      - M24 16 L62 16 Q70 16 70 24 L70 50 Q70 58 62 58 L22 56
+      - M46 16 L46 56
+      - M22 36 Q47 25 66 37 C73 41 74 48 76 56 Q80 74 76 93

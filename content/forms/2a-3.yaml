@@ -41,6 +41,20 @@
   bronze: lexicon
 - glyph: 曲
   seal: lexicon
+- glyph: 者
+  seal:
+    after: 说文小篆 者
+    lines:
+      - M54 6 Q49 15 48 24 Q46 39 50 54
+      - M32 10 Q32 22 42 24
+      - M68 10 Q68 22 58 24
+      - M30 28 Q32 38 42 38
+      - M70 28 Q68 38 58 38
+      - M50 46 L45 46 Q28 48 27 65 L26 90
+      - M50 46 L55 46 Q72 48 73 65 L74 90
+      - M38 60 L38 73 Q38 90 50 90 Q62 90 62 73 L62 60
+      - M38 69 L62 69
+      - M38 79 L62 79
 - glyph: 服
   bronze: lexicon
   seal: lexicon
@@ -53,6 +67,14 @@
       - M33 50 L67 50
       - M32 68 L68 68
       - M22 88 L78 88
+- glyph: 勺
+  picture: spoon
+  turn: 45
+  seal:
+    after: 说文小篆 勺
+    lines:
+      - M50 8 L50 14 Q50 22 58 23 L60 23 Q68 24 68 32 L66 52 Q66 60 59 63 L53 65 Q46 68 45 76 L44 93
+      - M26 44 L52 41
 - glyph: 楚
   oracle:
     after: 甲骨文 楚

@@ -22,6 +22,8 @@
 - glyph: 重
   bronze: lexicon
   seal: lexicon
+- glyph: 复
+  seal: lexicon
 - glyph: 以
   oracle: lexicon
   bronze: lexicon

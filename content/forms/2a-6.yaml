@@ -1,6 +1,16 @@
-- glyph: 革
-  bronze: lexicon
-  seal: lexicon
+- glyph: 章
+  seal:
+    after: 说文小篆 章
+    lines:
+      - M36 6 L64 6
+      - M24 16 L76 16
+      - M36 16 Q36 29 50 29 Q64 29 64 16
+      - M26 38 L74 38
+      - M50 29 L50 38
+      - M50 46 L40 46 Q32 46 32 54 L32 60 Q32 68 40 68 L60 68 Q68 68 68 60 L68 54 Q68 46 60 46 L50 46 Z
+      - M32 57 L68 57
+      - M22 79 L78 79
+      - M50 68 L50 95
 - glyph: 利
   picture: reaping-millet
   oracle:
@@ -22,12 +32,6 @@
       - M86 14 Q72 12 66 20 C64 23 64 27 66 30 Q71 36 82 34
       - M82 34 Q84 47 83 60 Q82 76 76 92
       - M70 35 Q70 62 58 86
-- glyph: 朱
-  bronze: lexicon
-  seal: lexicon
-- glyph: 德
-  bronze: lexicon
-  seal: lexicon
 - glyph: 同
   oracle: lexicon
   bronze: lexicon
@@ -67,11 +71,6 @@
       - M58 76 L48 92 L70 82 L72 94
       - M54 38 L24 56
       - M34 50 L34 64
-- glyph: 寿
-  bronze: lexicon 壽
-  seal: lexicon 壽
-- glyph: 派
-  seal: lexicon
 - glyph: 由
   oracle:
     after: 甲骨文 由

@@ -1,7 +1,3 @@
-- glyph: 曾
-  oracle: lexicon
-  bronze: lexicon
-  seal: lexicon
 - glyph: 冒
   bronze: lexicon
   seal: lexicon
@@ -20,6 +16,16 @@
       - M24 16 L24 69 Q24 86 41 86 L59 86 Q76 86 76 69 L76 16
       - M24 36 L76 36
       - M38 60 L62 60
+- glyph: 弱
+  seal:
+    after: 说文小篆 弱
+    lines:
+      - M20 10 L36 10 Q44 10 44 18 Q44 26 36 27 L30 27 Q22 28 22 35 Q22 42 30 43 L38 43 Q46 44 46 52 L46 62 Q46 70 43 77 L36 93
+      - M38 48 Q30 60 16 64
+      - M42 62 Q32 76 18 80
+      - M56 10 L72 10 Q80 10 80 18 Q80 26 72 27 L66 27 Q58 28 58 35 Q58 42 66 43 L74 43 Q82 44 82 52 L82 62 Q82 70 79 77 L72 93
+      - M74 48 Q66 60 54 64
+      - M78 62 Q68 76 55 80
 - glyph: 末
   picture: marked-treetop
   seal: lexicon

@@ -8,6 +8,7 @@
   oracle: lexicon
   bronze: lexicon
 - glyph: 齐
+  picture: three-wheat-ears
   oracle: lexicon 齊
   bronze: lexicon 齊
   seal: lexicon 齊
@@ -25,17 +26,6 @@
       - M50 68 C47 68 44 72 44 76 C44 80 47 84 50 84 C53 84 56 80 56 76 C56 72 53 68 50 68 Z
       - M72 30 Q81 42 84 56 Q88 73 86 90
       - M90 32 Q90 44 84 52 Q79 59 70 62
-- glyph: 祭
-  oracle:
-    after: 甲骨文 祭
-    lines:
-      - M38 18 Q24 20 18 30 C13 39 11 49 16 58 Q22 68 38 68
-      - M38 18 L38 68
-      - M50 10 L50 20
-      - M52 30 L52 38
-      - M46 78 L46 88
-      - M62 18 Q76 19 80 28 C83 35 81 44 76 50 Q70 58 58 58
-      - M60 38 Q73 45 80 58 Q88 72 86 90
 - glyph: 堂
   bronze: lexicon
   seal: lexicon

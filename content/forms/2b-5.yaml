@@ -1,5 +1,3 @@
-- glyph: 则
-  bronze: lexicon 則
 - glyph: 亡
   bronze: lexicon
   seal: lexicon
@@ -39,6 +37,7 @@
       - M36 75 L64 75
       - M30 88 L70 88
 - glyph: 而
+  picture: long-beard
   oracle: lexicon
   bronze: lexicon
 - glyph: 伯

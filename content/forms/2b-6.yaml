@@ -1,6 +1,5 @@
-- glyph: 甫
-  oracle: lexicon
 - glyph: 鸣
+  picture: bird-calling
   oracle:
     after: 甲骨文 鳴
     lines:
@@ -16,25 +15,16 @@
 - glyph: 寺
   bronze: lexicon
   seal: lexicon
-- glyph: 宋
-  oracle:
-    after: 甲骨文 宋
-    lines:
-      - M50 8 L23 24 Q16 28 16 36 L16 84
-      - M50 8 L77 24 Q84 28 84 36 L84 84
-      - M50 28 L50 92
-      - M34 36 L50 52
-      - M66 36 L50 52
-      - M50 64 L32 84
-      - M50 64 L68 84
 - glyph: 毕
   bronze: lexicon 畢
 - glyph: 永
+  picture: branching-river
   bronze: lexicon
   seal: lexicon
 - glyph: 必
   bronze: lexicon
 - glyph: 须
+  picture: long-beard
   oracle: lexicon 須
   bronze: lexicon 須
 - glyph: 固
@@ -46,19 +36,6 @@
       - M50 20 L50 58
       - M35 50 L35 61 Q35 78 50 78 Q65 78 65 61 L65 50
       - M35 58 L65 58
-- glyph: 即
-  oracle:
-    after: 甲骨文 即
-    lines:
-      - M28 16 Q13 27 14 42 Q14 55 28 64
-      - M28 16 Q43 27 42 42 Q42 55 28 64
-      - M14 42 L42 42
-      - M28 64 L12 84
-      - M28 64 L44 84
-      - M12 84 L44 84
-      - M58 10 Q62 17 68 22 Q75 28 84 32
-      - M84 32 L62 52 L58 88 L82 68 L86 90
-      - M68 22 L62 52
 - glyph: 使
   oracle: lexicon
   bronze: lexicon

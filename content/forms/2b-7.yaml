@@ -1,4 +1,5 @@
 - glyph: 舞
+  picture: dancer-with-tassels
   oracle:
     after: 甲骨文 舞
     lines:
@@ -34,6 +35,7 @@
       - M47 43 Q48 53 44 62 C42 67 37 69 35 74 Q32 82 33 92
       - M46 54 Q54 51 58 56 C62 62 54 69 56 76 Q58 85 66 92
 - glyph: 集
+  picture: bird-on-tree
   oracle: lexicon
 - glyph: 并
   oracle:

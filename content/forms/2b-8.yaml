@@ -88,6 +88,7 @@
       - M72 8 L72 93
       - M56 56 L86 48
 - glyph: 其
+  picture: winnowing-basket
   oracle:
     after: 甲骨文 其
     lines:

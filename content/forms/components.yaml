@@ -1,3 +1,37 @@
+- glyph: 昌
+  seal: lexicon
+- glyph: 革
+  bronze: lexicon
+  seal: lexicon
+- glyph: 朱
+  bronze: lexicon
+  seal: lexicon
+- glyph: 祭
+  oracle:
+    after: 甲骨文 祭
+    lines:
+      - M38 18 Q24 20 18 30 C13 39 11 49 16 58 Q22 68 38 68
+      - M38 18 L38 68
+      - M50 10 L50 20
+      - M52 30 L52 38
+      - M46 78 L46 88
+      - M62 18 Q76 19 80 28 C83 35 81 44 76 50 Q70 58 58 58
+      - M60 38 Q73 45 80 58 Q88 72 86 90
+- glyph: 般
+  oracle:
+    after: 甲骨文 般
+    lines:
+      - M14 14 Q20 46 10 80
+      - M38 10 Q32 44 38 78
+      - M16 32 L35 30
+      - M16 56 L35 54
+      - M84 20 L68 8 L56 42
+      - M58 38 Q61 54 72 54 Q82 54 86 40
+      - M68 34 Q74 48 78 62 Q82 77 84 92
+- glyph: 则
+  bronze: lexicon 則
+- glyph: 甫
+  oracle: lexicon
 - glyph: 戈
   picture: dagger-axe
   oracle: lexicon
@@ -85,14 +119,13 @@
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
-- glyph: 曰
-  oracle: lexicon
 - glyph: 皿
   picture: stemmed-bowl
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 缶
+  picture: amphora
   oracle: lexicon
   seal: lexicon
 - glyph: 聿
@@ -123,16 +156,6 @@
       - M34 8 L34 92
       - M34 10 L68 24 L36 37 L68 51 L36 64 L68 78 L34 90
   seal: lexicon
-- glyph: 瓦
-  seal: lexicon
-- glyph: 耒
-  seal: lexicon
-- glyph: 㫃
-  bronze: lexicon
-  seal: lexicon
-- glyph: 匕
-  bronze: lexicon
-  seal: lexicon
 - glyph: 鬼
   oracle: lexicon
   bronze: lexicon
@@ -143,9 +166,25 @@
   seal: lexicon
 - glyph: 囟
   seal: lexicon
-- glyph: 豸
+- glyph: 尚
+  bronze: lexicon
+- glyph: 艮
+  seal: lexicon
+- glyph: 夭
   oracle: lexicon
   seal: lexicon
+- glyph: 夬
+  seal: lexicon
+- glyph: 臣
+  picture: almond-eye
+  turn: 90
+  bronze: lexicon
+- glyph: 予
+  seal: lexicon
+- glyph: 齿
+  picture: tooth
+  oracle: lexicon 齒
+  seal: lexicon 齒
 - glyph: 辵
   picture: footprint-on-road
   seal:
@@ -192,6 +231,7 @@
       - M50 68 Q42 82 24 92
       - M50 68 Q58 82 76 92
 - glyph: 彡
+  picture: three-streaks
   seal:
     after: 说文小篆 彡
     lines:
@@ -199,8 +239,33 @@
       - M74 34 Q56 54 28 62
       - M74 58 Q56 80 26 90
 - glyph: 冖
+  picture: draped-cloth
   seal:
     after: 说文小篆 冖
     lines:
       - M50 14 L43 14 Q26 14 26 31 L26 47 Q26 64 23 81 L21 90
       - M50 14 L57 14 Q74 14 74 31 L74 47 Q74 64 77 81 L79 90
+- glyph: 夂
+  seal:
+    after: 说文小篆 夂
+    lines:
+      - M70 10 Q66 19 64 28 C61 39 61 48 60 60 Q59 76 60 93
+      - M22 26 L68 18
+      - M38 24 Q27 37 34 46 Q43 57 62 46
+- glyph: 虍
+  seal:
+    after: 说文小篆 虍
+    lines:
+      - M46 8 L46 34
+      - M46 12 L76 12
+      - M22 22 L23 26 Q24 34 32 34 L68 34 Q76 34 76 42 L76 92
+      - M28 34 L29 44 Q30 52 38 52 L48 52 Q56 52 56 44 L56 34
+      - M30 52 L26 92
+- glyph: 占
+  seal:
+    after: 说文小篆 占
+    lines:
+      - M48 8 L48 58
+      - M48 28 L72 28
+      - M29 46 L29 73 Q29 90 46 90 L54 90 Q71 90 71 73 L71 46
+      - M29 58 L71 58
