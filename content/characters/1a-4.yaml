@@ -128,7 +128,7 @@
   picture: artist-palette
   alike: 巴爸包免
   write: true
-  parts: [⺈ meaning 1-2, 巴 mark 3-6]
+  parts: ['?=人 meaning 1-2', 巴 mark 3-6]
   made: compound
   origin: 古字和人有关，本来指人脸上的神色，后来才指各种颜色。
 - glyph: 美

@@ -364,7 +364,7 @@
   topic: colours
   alike: 清晴请有
   write: true
-  parts: [龶=生 meaning 1-4, 月 mark 5-8]
+  parts: ['?=生 meaning 1-4', 月 mark 5-8]
   made: phonetic
   origin: 上面原来是“生”，像刚长出的小草，那就是青色。下面后来写成了“月”。
 - glyph: 蛙
