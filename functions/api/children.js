@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { FieldValue } from 'firebase-admin/firestore';
 import { newChild, withControls } from '../core/child.js';
 import { CHINA_ZONE, dayOf, yearOf } from '../core/days.js';
 import { controlFieldsRule } from '../core/events.js';
@@ -71,14 +72,25 @@ export const setForceClose = (uid, childId, closed, now) =>
     },
   }));
 
+/** A child stays listed as being erased until this ends, so an erasure that is cut short can be finished later. */
+export async function eraseRecords(uid, childIds) {
+  for (const childId of childIds) {
+    await db.recursiveDelete(childRef(uid, childId));
+    await parentRef(uid).update({ erasingChildIds: FieldValue.arrayRemove(childId) });
+  }
+}
+
 /** The child's own document goes first: without it no upload is accepted, so nothing can be written back. */
 export async function removeChild(uid, childId) {
-  await db.runTransaction(async (transaction) => {
-    const { childIds } = parentOf(await transaction.get(parentRef(uid)));
-    if (!childIds.includes(childId)) return;
-    transaction
-      .delete(childRef(uid, childId))
-      .update(parentRef(uid), { childIds: childIds.filter((id) => id !== childId) });
+  const erasing = await db.runTransaction(async (transaction) => {
+    const { childIds, erasingChildIds } = parentOf(await transaction.get(parentRef(uid)));
+    if (!childIds.includes(childId)) return erasingChildIds;
+    transaction.delete(childRef(uid, childId));
+    transaction.update(parentRef(uid), {
+      childIds: FieldValue.arrayRemove(childId),
+      erasingChildIds: FieldValue.arrayUnion(childId),
+    });
+    return [...erasingChildIds, childId];
   });
-  await db.recursiveDelete(childRef(uid, childId));
+  await eraseRecords(uid, erasing);
 }

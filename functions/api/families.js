@@ -16,6 +16,7 @@ export function parentOf(document) {
     speech: null,
     messagingLinked: false,
     childIds: [],
+    erasingChildIds: [],
     ...document.data(),
   };
   if (parent.deleting) throw new Refusal('deletionUnfinished');
@@ -28,10 +29,11 @@ export async function readAccount(uid) {
     parentRef(uid).get(),
     parentRef(uid).collection('entitlements').where('active', '==', true).limit(1).get(),
   ]);
-  const { consentedAt, speech, messagingLinked, childIds } = parentOf(document);
+  const { consentedAt, speech, messagingLinked, childIds, erasingChildIds } = parentOf(document);
   return {
     parent: { consentedAt, speech, messagingLinked },
     childIds,
+    erasingChildIds,
     entitlements: entitlements.docs.map((entitlement) => {
       const { active, expiresAt = null, source = null } = entitlement.data();
       return { productId: entitlement.id, active, expiresAt, source };

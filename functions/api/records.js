@@ -12,8 +12,9 @@ function recordStore(transaction, child) {
   return {
     read: async (table, ids) =>
       ids.length > 0 ? rowsOf(await transaction.getAll(...ids.map((id) => child.collection(table).doc(id)))) : {},
+    // Every upload writes the child's document, which the transaction holds, so this query needs no lock of its own.
     readChanged: async (table, since) =>
-      rowsOf((await transaction.get(child.collection(table).where('revision', '>', since))).docs),
+      rowsOf((await child.collection(table).where('revision', '>', since).get()).docs),
     readSummary: async () => summaryOf(await transaction.get(summaryRef(child))),
     write: (table, id, row) => transaction.set(child.collection(table).doc(id), row),
     writeChild: (fields) => transaction.set(child, fields),

@@ -16,5 +16,5 @@ export const greatest = (a, b) => ((a ?? b) >= (b ?? a) ? (a ?? b) : b) ?? null;
 export function advanceDay(current, time, zone) {
   if (current && time < current.endsAt) return current;
   const day = greatest(dayOf(time, zone), current && addDays(current.day, 1));
-  return { day, endsAt: Date.parse(day) + DAY_MS - zone * MINUTE_MS };
+  return { day, beganAt: time, endsAt: Date.parse(day) + DAY_MS - zone * MINUTE_MS };
 }

@@ -18,6 +18,7 @@ function keptInThePresent(event, now) {
   return {
     ...event,
     at: Math.min(event.at, now),
+    ...(event.startedAt > now && { startedAt: now }),
     day: event.day > addDays(today, MOST_DAYS_AHEAD) ? today : event.day,
   };
 }

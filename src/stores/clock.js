@@ -42,7 +42,7 @@ export function saveClock() {
 
 /** Also takes back a day that only a turned clock had begun. */
 export function setServerTime(time) {
-  const today = advanceDay(clock.confirmed, time, deviceZone());
+  const today = advanceDay(clock.today.beganAt <= time ? clock.today : clock.confirmed, time, deviceZone());
   clock = { time, ticks: performance.now(), offset: time - Date.now(), today, confirmed: today };
   return saveClock();
 }

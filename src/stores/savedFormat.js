@@ -15,7 +15,7 @@ export const ACCOUNT_KEY = /^family\/[^/]+\/account(Spare)?$/;
 export const QUEUE_KEY = /\/queue\/\d+$/;
 
 const anyObject = z.object({});
-const day = z.object({ day: z.iso.date(), endsAt: z.number() });
+const day = z.object({ day: z.iso.date(), beganAt: z.number(), endsAt: z.number() });
 const child = z.object({ id: z.string(), controls: anyObject, bookmarks: anyObject, changedAt: anyObject });
 
 const SHAPES = [

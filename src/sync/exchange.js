@@ -21,14 +21,14 @@ export async function syncChild(childId) {
 
 /** One child's failure does not hold up a sibling, unless it is the network's. */
 async function syncChildren() {
-  let failed;
+  let allSynced = true;
   for (const childId of childIds()) {
     await syncChild(childId).catch((error) => {
       if (error.code === 'offline') throw error;
-      failed = error;
+      allSynced = false;
     });
   }
-  if (failed) throw failed;
+  return allSynced;
 }
 
 /**
@@ -40,11 +40,8 @@ function inBackground(work) {
   let waiting = null;
   function start() {
     waiting = null;
-    running = (getUid() ? work() : Promise.reject())
-      .then(
-        () => true,
-        () => false,
-      )
+    running = work()
+      .catch(() => false)
       .finally(() => (running = null));
     return running;
   }
@@ -55,12 +52,12 @@ export const uploadQueues = inBackground(syncChildren);
 
 export const syncNow = inBackground(async () => {
   await request('family');
-  await syncChildren();
+  return uploadQueues();
 });
 
 export const poll = inBackground(async () => {
   const childId = getActiveChildId();
   const reply = childId && (await request('poll', { childId }));
   if (!reply || [...reply.childIds].sort().join() !== childIds().sort().join()) await request('family');
-  await syncChildren();
+  return uploadQueues();
 });

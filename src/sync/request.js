@@ -7,6 +7,8 @@ import { settleUpload } from '../stores/records';
 import { setTrouble } from '../stores/trouble';
 import { closeFamily, keepOnlyChildren } from '../stores/wipe';
 
+const FRESH_REPLY_MS = 30_000;
+
 let lastTurn = Promise.resolve();
 
 /** The app is signed out once its own record is gone, so the SDK, which may be waiting on the network, is not awaited. */
@@ -20,10 +22,9 @@ function childrenWith(child) {
   return getChild(child.id) ? children.map((known) => (known.id === child.id ? child : known)) : [...children, child];
 }
 
-function absorb({ serverTime, parent, entitlements, children, child, changes, refused }, sent) {
+function absorb({ parent, entitlements, children, child, changes, refused }, sent) {
   if (refused?.length > 0) setTrouble('refused', true);
   return Promise.all([
-    setServerTime(serverTime),
     changes && settleUpload(child.id, sent.events, { child, changes }),
     (children || child) && keepOnlyChildren(children ?? childrenWith(child)),
     parent && updateFamily({ parent: { ...useFamily.getState().parent, ...parent } }),
@@ -45,6 +46,7 @@ async function heed(code, sent) {
 async function send(uid, name, body, options) {
   if (!uid || getUid() !== uid) throw failure('unauthenticated');
   const sent = typeof body === 'function' ? body() : body;
+  const sentAt = Date.now();
   const reply = await callApi(name, sent, { ...options, uid }).catch(async (error) => {
     if (getUid() === uid) await heed(error.code, sent);
     throw error;
@@ -52,6 +54,8 @@ async function send(uid, name, body, options) {
   if (getUid() !== uid) throw failure('unauthenticated');
   setTrouble('unreachable', false);
   setTrouble('signInAgain', false);
+  // A reply that waited while the phone slept no longer tells the time.
+  if (Math.abs(Date.now() - sentAt) < FRESH_REPLY_MS) setServerTime(reply.serverTime);
   await absorb(reply, sent);
   return reply;
 }

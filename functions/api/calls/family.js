@@ -1,12 +1,16 @@
 import * as z from 'zod/mini';
-import { listChildren } from '../children.js';
+import { eraseRecords, listChildren } from '../children.js';
 import { readAccount } from '../families.js';
 
 export const family = {
   body: z.object({}),
   perMinute: 60,
   async run({ uid }) {
-    const [{ parent, entitlements }, children] = await Promise.all([readAccount(uid), listChildren(uid)]);
+    const [{ parent, entitlements, erasingChildIds }, children] = await Promise.all([
+      readAccount(uid),
+      listChildren(uid),
+    ]);
+    await eraseRecords(uid, erasingChildIds);
     return { parent, entitlements, children };
   },
 };
