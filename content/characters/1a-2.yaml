@@ -4,7 +4,7 @@
   words: [爸爸 bà ba @man, 爸妈 bà mā]
   topic: family
   picture: man
-  alike: 爷父色把
+  alike: 爷父色芭
   write: true
   parts: [父 meaning 1-4, 巴 sound 5-8]
   made: phonetic
@@ -113,7 +113,7 @@
   parts: [纟 meaning 1-3, 及 sound 4-6]
   made: phonetic
   traditional: 級
-  origin: 古人把丝按好坏分出等级，所以用绞丝旁。“及”提示读音。
+  origin: 古人把丝按好坏分出等级，所以用绞丝旁。“及”读起来和它一模一样。
 - glyph: 姓
   pinyin: xìng
   meaning: 名字最前面、跟家人一样的字
@@ -123,7 +123,7 @@
   write: true
   parts: [女 meaning 1-3, 生 both 4-8]
   made: phonetic
-  origin: 左边是“女”，右边是“生”。很久以前，孩子生下来就跟着妈妈姓。
+  origin: 左边是“女”，右边是“生”。传说很久以前，孩子都跟着妈妈姓。
 - glyph: 名
   pinyin: míng
   meaning: 用来叫一个人或一样东西的字

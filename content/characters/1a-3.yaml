@@ -38,7 +38,7 @@
   write: true
   parts: [艹 meaning 1-3, 化 sound 4-7]
   made: phonetic
-  origin: 花开在草木上，所以上面是草字头。下面的“化”提示读音。
+  origin: 花开在草木上，所以上面是草字头。下面的“化”告诉我们它的读音。
 - glyph: 打
   pinyin: dǎ
   meaning: 用手敲、拍
@@ -99,7 +99,7 @@
   parts: [讠 meaning 1-2, 司 sound 3-7]
   made: phonetic
   traditional: 詞
-  origin: 说话要用一个个词，所以左边是言字旁。“司”提示读音。
+  origin: 说话要用一个个词，所以左边是言字旁。“司”能帮我们想起它的读音。
 - glyph: 句
   pinyin: jù
   meaning: 说清一个意思的一段话
@@ -107,7 +107,7 @@
   topic: school
   alike: 包向勺可
   write: true
-  parts: [勹 sound 1-2, 口 meaning 3-5]
+  parts: ['? sound 1-2', 口 meaning 3-5]
   made: phonetic
   origin: 外面原来像两个钩子，提示读音。里面是“口”，话说完停一停，就是一句。
 - glyph: 子
@@ -128,7 +128,7 @@
   picture: table
   alike: 早果点卓
   write: true
-  parts: ['? sound 1-6', 木 meaning 7-10]
+  parts: ['?=卓 sound 1-6', 木 meaning 7-10]
   made: phonetic
   origin: 桌子是木头做的，所以下面是“木”。上面是少写了两笔的“卓”，提示读音。
 - glyph: 纸
@@ -142,7 +142,7 @@
   parts: [纟 meaning 1-3, 氏 sound 4-7]
   made: phonetic
   traditional: 紙
-  origin: 最早的纸和丝絮有关，所以用绞丝旁。右边的“氏”提示读音。
+  origin: 最早的纸和丝絮有关，所以用绞丝旁。右边的“氏”是管读音的。
 - glyph: 读
   pinyin: dú
   meaning: 看着字念出来
@@ -227,7 +227,7 @@
   write: true
   parts: [日 meaning 1-4, 生 sound 5-9]
   made: phonetic
-  origin: 上面原来画着好几颗亮星星，后来只留下一颗。“生”提示读音。
+  origin: 上面原来画着好几颗亮星星，后来只留下一颗。“生”是管读音的。
 - glyph: 期
   pinyin: qī
   meaning: 定好的日子，或一段时间
@@ -237,7 +237,7 @@
   write: true
   parts: [其 sound 1-8, 月 meaning 9-12]
   made: phonetic
-  origin: 古人看月亮的圆缺来算日子，所以右边是“月”。“其”提示读音。
+  origin: 古人看月亮的圆缺来算日子，所以右边是“月”。“其”读起来和它很像。
 - glyph: 语
   pinyin: yǔ
   meaning: 人们说的话

@@ -61,7 +61,6 @@
   picture: yellow-circle
   alike: 共苗寅横
   made: borrowed
-  traditional: 黃
   origin: 有人说它画的是一个腰上挂着玉的人，后来被借去表示黄色。
 - glyph: 片
   pinyin: piàn
@@ -141,7 +140,6 @@
   write: true
   parts: [爫 meaning 1-4, 木 meaning 5-8]
   made: compound
-  traditional: 採
   origin: 上面是一只手，下面是一棵树，手正在摘树上的果子。
 - glyph: 莲
   pinyin: lián
@@ -289,7 +287,6 @@
   write: true
   parts: [氵 meaning 1-3, 殳 mark 4-7]
   made: compound
-  traditional: 沒
   origin: 它本来指沉到水里，所以有三点水。东西沉下去看不见，就是没有了。
 - glyph: 参
   pinyin: cān
@@ -297,7 +294,7 @@
   words: [参加 cān jiā, 参观 cān guān]
   topic: actions
   alike: 多叁惨
-  parts: ['? mark 1-5', 彡 sound 6-8]
+  parts: ['? mark 1-5', 彡 mark 6-8]
   made: compound
   traditional: 參
   origin: 古字是一个人头顶上有三颗星，本来是星星的名字，后来才表示参加。
@@ -426,8 +423,8 @@
   picture: snowman
   alike: 各务条图
   write: true
-  parts: [夂 sound 1-3, '?=冫 meaning 4-5']
-  made: phonetic
+  parts: [夂 mark 1-3, '?=冫 meaning 4-5']
+  made: compound
   origin: 上面原来像两头打结的绳子，表示到头了；下面是冰。一年到头就是冬天。
 - glyph: 男
   pinyin: nán
@@ -509,7 +506,6 @@
   write: true
   parts: [冂 meaning 1-2, 人=入 meaning 3-4]
   made: compound
-  traditional: 內
   origin: 外面的框像房子，里面原来是“入”。进到房子里，就是内。
 - glyph: 外
   pinyin: wài
@@ -518,7 +514,7 @@
   topic: position
   alike: 处夕补
   write: true
-  parts: [夕 sound 1-3, 卜 meaning 4-5]
+  parts: [夕 meaning 1-3, 卜 meaning 4-5]
   made: compound
   origin: 可以这样记：“夕”是傍晚，“卜”像一根晾衣杆，傍晚了还立在屋外。
   aid: true

@@ -39,7 +39,7 @@
   picture: wind-face
   alike: 几网冈凤
   write: true
-  parts: ['? sound 1-2', '? mark 3-4']
+  parts: ['?=凡 sound 1-2', '? mark 3-4']
   made: phonetic
   traditional: 風
   origin: 风看不见，古人先借凤凰的“凤”来写它，后来才有了它自己的字。
@@ -63,7 +63,7 @@
   write: true
   parts: [氵 meaning 1-3, 青 sound 4-11]
   made: phonetic
-  origin: 水干干净净才叫清，所以用三点水。右边的“青”提示读音。
+  origin: 水干干净净才叫清，所以用三点水。右边的“青”的读音正好和它相同。
 - glyph: 绿
   pinyin: lǜ
   meaning: 像树叶、小草那样的颜色
@@ -98,7 +98,7 @@
   parts: [纟 meaning 1-3, 工 sound 4-6]
   made: phonetic
   traditional: 紅
-  origin: 它本来指染成粉红色的丝绸，所以用绞丝旁。“工”提示读音。
+  origin: 它本来指染成粉红色的丝绸，所以用绞丝旁。“工”是管读音的。
 - glyph: 力
   pinyin: lì
   meaning: 身上的劲
@@ -165,7 +165,7 @@
 - glyph: 森
   pinyin: sēn
   meaning: 树又多又密
-  words: [森林 sēn lín @forest, 阴森 yīn sēn]
+  words: [森林 sēn lín @forest, 大森林 dà sēn lín @forest]
   topic: plants
   picture: forest
   alike: 林木众
@@ -208,7 +208,7 @@
   pinyin: jīn
   meaning: 黄灿灿、很贵重的金属
   words: [金鱼 jīn yú, 金牌 jīn pái @1st-place-medal]
-  topic: colours
+  topic: nature
   picture: gold-ingot
   alike: 全会伞舍
   write: true
@@ -360,7 +360,7 @@
   alike: 棋期族放
   parts: ['? meaning 1-6', 其 sound 7-14]
   made: phonetic
-  origin: 左边和上边合起来，原来是一面飘动的旗子。里面的“其”提示读音。
+  origin: 左边和上边合起来，原来是一面飘动的旗子。里面的“其”读起来和它一模一样。
 - glyph: 中
   pinyin: zhōng
   meaning: 不靠两边，正在当中
@@ -380,7 +380,7 @@
   parts: [亻 meaning 1-2, 门 sound 3-5]
   made: phonetic
   traditional: 們
-  origin: 这个字出现得比较晚。单人旁表示人，“门”提示读音。
+  origin: 这个字出现得比较晚。单人旁表示人，“门”告诉我们它的读音。
 - glyph: 声
   pinyin: shēng
   meaning: 耳朵听到的响动
@@ -401,7 +401,7 @@
   write: true
   parts: [走 meaning 1-7, 己 sound 8-10]
   made: phonetic
-  origin: 要走路，先得站起来，所以用“走”。里面的“己”提示读音。
+  origin: 要走路，先得站起来，所以用“走”。里面的“己”能帮我们想起它的读音。
 - glyph: 多
   pinyin: duō
   meaning: 数量大，有好些
@@ -417,7 +417,7 @@
   meaning: 跟在“什”“怎”“多”后面的字
   words: [什么 shén me, 多么 duō me]
   topic: function
-  alike: 公云去幺
+  alike: 公云去
   write: true
   made: substituted
   traditional: 麼
@@ -504,7 +504,7 @@
   alike: 完园阳玩
   parts: [阝=阜 meaning 1-2, 完 sound 3-9]
   made: phonetic
-  origin: 左耳旁表示土坡，院子的墙就是用土堆的。“完”提示读音。
+  origin: 左耳旁表示土坡，院子的墙就是用土堆的。“完”是管读音的。
 - glyph: 生
   pinyin: shēng
   meaning: 长出来，来到世界上

@@ -59,7 +59,7 @@
   topic: function
   alike: 左右有存
   write: true
-  parts: ['? sound 1-3', 土 meaning 4-6]
+  parts: ['?=才 sound 1-3', 土 meaning 4-6]
   made: phonetic
   origin: 东西都待在土地上，所以有“土”。另外三笔是“才”变来的，提示读音。
 - glyph: 里
@@ -346,7 +346,7 @@
   topic: family
   alike: 取叙权
   write: true
-  parts: ['? sound 1-6', 又 mark 7-8]
+  parts: [尗 sound 1-6, 又 mark 7-8]
   made: borrowed
   origin: 右边的“又”是手，它本来指用手拾东西，后来被借去称呼叔叔。
 - glyph: 姐

@@ -67,7 +67,7 @@
   write: true
   parts: [扌 meaning 1-3, 巴 sound 4-7]
   made: phonetic
-  origin: 它本来指用手握住，所以是提手旁。右边的“巴”提示读音。
+  origin: 它本来指用手握住，所以是提手旁。右边的“巴”的读音和它差不多。
 - glyph: 伞
   pinyin: sǎn
   meaning: 撑开来挡雨、遮太阳的东西
@@ -202,7 +202,7 @@
   write: true
   parts: [方 sound 1-4, 攵 meaning 5-8]
   made: phonetic
-  origin: 反文旁像手拿着小棍，本来指赶走、放开。左边的“方”提示读音。
+  origin: 反文旁像手拿着小棍，本来指赶走、放开。左边的“方”读起来和它很像。
 - glyph: 进
   pinyin: jìn
   meaning: 从外面到里面，也指往前走
@@ -233,7 +233,7 @@
   parts: [占 sound 1-5, 灬 mark 6-9]
   made: phonetic
   traditional: 點
-  origin: 它本来指小黑点，原来的写法里有个“黑”，现在只剩四点。“占”提示读音。
+  origin: 它本来指小黑点，原来的写法里有个“黑”，现在只剩四点。“占”是管读音的。
 - glyph: 彩
   pinyin: cǎi
   meaning: 好多种漂亮的颜色
@@ -277,7 +277,7 @@
   parts: [门 sound 1-3, 口 meaning 4-6]
   made: phonetic
   traditional: 問
-  origin: 问问题要开口，所以里面是“口”。外面的“门”提示读音。
+  origin: 问问题要开口，所以里面是“口”。外面的“门”读起来和它有点像。
 - glyph: 回
   pinyin: huí
   meaning: 再到原来的地方去
@@ -296,7 +296,7 @@
   write: true
   parts: [⺮ mark 1-6, 合 sound 7-12]
   made: borrowed
-  origin: 它带着竹字头，本来和说话没关系，是借来表示回答的。“合”提示古音。
+  origin: 它本来和说话没关系，是借来表示回答的。“合”古时候和它读音相近。
 - glyph: 方
   pinyin: fāng
   meaning: 有四条边、四个角的形状

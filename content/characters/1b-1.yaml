@@ -9,7 +9,7 @@
   origin: 古人以为霜和雨一样从天而降，就用了雨字头。“相”提示读音。
 - glyph: 吹
   pinyin: chuī
-  meaning: 撅起嘴巴，用力出气
+  meaning: 噘起嘴巴，用力出气
   words: [吹风 chuī fēng @wind-face, 吹气球 chuī qì qiú @balloon]
   topic: actions
   picture: wind-face
@@ -45,7 +45,7 @@
   parts: [票 sound 1-11, 风 meaning 12-15]
   made: phonetic
   traditional: 飄
-  origin: 有了风，东西才飘得起来，所以右边是“风”。“票”提示读音。
+  origin: 有了风，东西才飘得起来，所以右边是“风”。“票”的读音和它差不多。
 - glyph: 游
   pinyin: yóu
   meaning: 在水里划着往前走
@@ -54,7 +54,7 @@
   picture: person-swimming
   alike: 流放旅旗
   write: true
-  parts: [氵 meaning 1-3, '? sound 4-12']
+  parts: [氵 meaning 1-3, 斿 sound 4-12]
   made: phonetic
   origin: 三点水表示在水里。右边像孩子举着飘动的旗子，提示读音。
 - glyph: 池
@@ -98,7 +98,7 @@
 - glyph: 李
   pinyin: lǐ
   meaning: 一种酸甜的果子，也是一个姓
-  words: [李子 lǐ zi, 行李箱 xíng lǐ xiāng @luggage]
+  words: [李子 lǐ zi, 李树 lǐ shù]
   topic: food
   alike: 季杏字孝
   parts: [木 meaning 1-4, 子 sound 5-7]
@@ -146,7 +146,7 @@
   write: true
   parts: [古 sound 1-5, 月=肉 meaning 6-9]
   made: phonetic
-  origin: 它本来指牛脖子下垂着的肉，右边的“月”就是肉。“古”提示读音。
+  origin: 它本来指牛脖子下垂着的肉，右边的“月”就是肉。“古”读起来和它有点像。
 - glyph: 吴
   pinyin: wú
   meaning: 一个姓，也是古时候的国名
@@ -156,7 +156,6 @@
   write: true
   parts: [口 meaning 1-3, 天 mark 4-7]
   made: compound
-  traditional: 吳
   origin: 古字是一个人歪着头、张着口大声说话，后来用作国名和姓。
 - glyph: 言
   pinyin: yán
@@ -188,7 +187,7 @@
   write: true
   parts: [氵 meaning 1-3, 可 sound 4-8]
   made: phonetic
-  origin: 它最早专指黄河。三点水是河水，“可”提示读音。
+  origin: 它最早专指黄河。三点水是河水，“可”能帮我们想起它的读音。
 - glyph: 晴
   pinyin: qíng
   meaning: 太阳出来，天上没什么云
@@ -199,7 +198,7 @@
   write: true
   parts: [日 meaning 1-4, 青 sound 5-12]
   made: phonetic
-  origin: 太阳露脸才是晴天，所以左边是“日”。“青”提示读音。
+  origin: 太阳露脸才是晴天，所以左边是“日”。“青”读起来和它很像。
 - glyph: 眼
   pinyin: yǎn
   meaning: 脸上用来看东西的部分
@@ -241,7 +240,7 @@
   parts: [扌 meaning 1-3, 户 sound 4-7]
   made: phonetic
   traditional: 護
-  origin: 这是后来新造的简单写法：提手旁表示伸手保护，“户”提示读音。
+  origin: 这是后来新造的简单写法：提手旁表示伸手保护，“户”的读音正好和它相同。
 - glyph: 苗
   pinyin: miáo
   meaning: 刚长出来的小植物
@@ -282,7 +281,7 @@
   write: true
   parts: [忄 meaning 1-3, 青 sound 4-11]
   made: phonetic
-  origin: 高兴和难过都在心里，所以用竖心旁。“青”提示读音。
+  origin: 高兴和难过都在心里，所以用竖心旁。“青”读起来和它很像。
 - glyph: 请
   pinyin: qǐng
   meaning: 有礼貌地让别人做事
@@ -293,7 +292,7 @@
   parts: [讠 meaning 1-2, 青 sound 3-10]
   made: phonetic
   traditional: 請
-  origin: 请人帮忙，要开口好好说，所以用言字旁。“青”提示读音。
+  origin: 请人帮忙，要开口好好说，所以用言字旁。“青”告诉我们它的读音。
 - glyph: 让
   pinyin: ràng
   meaning: 把方便、好处留给别人
@@ -313,7 +312,7 @@
   alike: 清情晴猫
   parts: [犭 meaning 1-3, 青 sound 4-11]
   made: phonetic
-  origin: 它本来指起疑心。有人说狗最爱起疑，所以用反犬旁。“青”提示古音。
+  origin: 它本来指起疑心，有人说狗爱起疑，就用了反犬旁。“青”古时候和它读音相近。
 - glyph: 边
   pinyin: biān
   meaning: 靠外的地方，也指身旁
@@ -334,7 +333,7 @@
   parts: [冫 meaning 1-2, 京 sound 3-10]
   made: phonetic
   traditional: 涼
-  origin: 左边原来是三点水，后来写成两点水，像冰一样凉。“京”提示古音。
+  origin: 左边原来是三点水，后来写成两点水，像冰一样凉。“京”古时候和它读音相近。
 - glyph: 喜
   pinyin: xǐ
   meaning: 心里高兴，也指很爱
@@ -471,7 +470,7 @@
 - glyph: 算
   pinyin: suàn
   meaning: 用数字求出答案
-  words: [算数 suàn shù, 算盘 suàn pan @abacus]
+  words: [口算 kǒu suàn, 算盘 suàn pan @abacus]
   topic: numbers
   picture: abacus
   alike: 鼻笔具答
@@ -488,7 +487,7 @@
   parts: [冫 meaning 1-2, 咸 sound 3-11]
   made: phonetic
   traditional: 減
-  origin: 左边原来是三点水，像水慢慢变少。右边的“咸”提示读音。
+  origin: 左边原来是三点水，像水慢慢变少。右边的“咸”读起来和它有点像。
 - glyph: 式
   pinyin: shì
   meaning: 样子，也指算题的写法
@@ -517,7 +516,7 @@
   topic: colours
   alike: 影彩开刑
   write: true
-  parts: [开 sound 1-4, 彡 meaning 5-7]
+  parts: [开 mark 1-4, 彡 meaning 5-7]
   made: phonetic
   origin: 右边三撇像描出来的线条，画出东西的样子。左边是表示读音的部分变来的。
 - glyph: 卡

@@ -47,7 +47,7 @@
   topic: people
   alike: 常堂觉兄
   write: true
-  parts: ['? sound 1-8', 儿 mark 9-10]
+  parts: ['?=尚 sound 1-8', 儿 mark 9-10]
   made: phonetic
   traditional: 黨
   origin: 上面是“尚”变来的，提示读音。下面原来是“黑”，后来换成了“儿”。
@@ -117,7 +117,7 @@
   words: [幸福 xìng fú, 祝福 zhù fú]
   topic: culture
   alike: 富幅视副
-  parts: [礻 meaning 1-4, '? sound 5-13']
+  parts: [礻 meaning 1-4, 畐 both 5-13]
   made: phonetic
   origin: 示字旁是祭台，右边原来是一坛酒。古人捧着酒，求老天带来福气。
 - glyph: 成
@@ -160,7 +160,7 @@
   write: true
   parts: [木 meaning 1-4, 寸 sound 5-7]
   made: phonetic
-  origin: 村子周围常常种着树，所以左边是“木”。“寸”提示读音。
+  origin: 村子周围常常种着树，所以左边是“木”。“寸”告诉我们它的读音。
 - glyph: 毛
   pinyin: máo
   meaning: 动物身上细细软软的丝
@@ -197,13 +197,13 @@
   write: true
   parts: [亻 meaning 1-2, 主 sound 3-7]
   made: phonetic
-  origin: 人停下来安了家，就是住，所以用单人旁。“主”提示读音。
+  origin: 人停下来安了家，就是住，所以用单人旁。“主”的读音和它差不多。
 - glyph: 乡
   pinyin: xiāng
   meaning: 城外有田地的地方；也指老家
   words: [家乡 jiā xiāng, 乡村 xiāng cūn @houses]
   topic: town
-  alike: 多丝幺
+  alike: 多丝
   write: true
   made: compound
   traditional: 鄉
@@ -227,7 +227,7 @@
   parts: [占 sound 1-5, 戈 meaning 6-9]
   made: phonetic
   traditional: 戰
-  origin: 右边的“戈”是古时候打仗的兵器。左边的“占”提示读音。
+  origin: 右边的“戈”是古时候打仗的兵器。左边的“占”读起来和它一模一样。
 - glyph: 士
   pinyin: shì
   meaning: 对某些人的称呼，比如当兵的人
@@ -247,7 +247,7 @@
   write: true
   parts: [相 sound 1-9, 心 meaning 10-13]
   made: phonetic
-  origin: 古人以为想事情用的是心，所以下面是“心”。“相”提示读音。
+  origin: 古人以为想事情用的是心，所以下面是“心”。“相”告诉我们它的读音。
 - glyph: 念
   pinyin: niàn
   meaning: 心里常常想着；也指读出声
@@ -336,7 +336,7 @@
   topic: town
   alike: 杨汤地扬
   write: true
-  parts: [土 meaning 1-3, '? sound 4-6']
+  parts: [土 meaning 1-3, '?=昜 sound 4-6']
   made: phonetic
   traditional: 場
   origin: 场是一块平平的土地，所以用提土旁。右边提示读音，“杨”里也有它。
@@ -390,7 +390,7 @@
   parts: [讠 meaning 1-2, 人 sound 3-4]
   made: phonetic
   traditional: 認
-  origin: 认出来了，就能叫出名字，所以用言字旁。“人”提示读音。
+  origin: 认出来了，就能叫出名字，所以用言字旁。“人”读起来和它很像。
 - glyph: 连
   pinyin: lián
   meaning: 一个接着一个，接在一起
@@ -421,7 +421,7 @@
   alike: 圆图国卷
   parts: [囗 meaning 1-2+11, 卷 sound 3-10]
   made: phonetic
-  origin: 外面的大框表示四周围起来。里面的“卷”提示读音。
+  origin: 外面的大框表示四周围起来。里面的“卷”读起来和它有点像。
 - glyph: 涂
   pinyin: tú
   meaning: 把颜色抹上去
@@ -431,7 +431,7 @@
   parts: [氵 meaning 1-3, 余 sound 4-10]
   made: phonetic
   traditional: 塗
-  origin: 它本来是一条河的名字，也指湿泥，后来指涂抹。“余”提示古音。
+  origin: 它本来是一条河的名字，也指湿泥，后来指涂抹。“余”古时候和它读音相近。
 - glyph: 填
   pinyin: tián
   meaning: 把空的地方补满

@@ -67,7 +67,7 @@
   write: true
   parts: [勿 sound 1-4, 心 meaning 5-8]
   made: phonetic
-  origin: 它本来指没放在心上，所以下面是“心”。上面的“勿”提示读音。
+  origin: 它本来指没放在心上，所以下面是“心”。上面的“勿”是管读音的。
 - glyph: 然
   pinyin: rán
   meaning: 这样，常跟在别的字后面
@@ -166,7 +166,7 @@
   parts: [禾 meaning 1-5, 中 sound 6-9]
   made: phonetic
   traditional: 種
-  origin: 种的是庄稼，所以左边是“禾”。右边的“中”提示读音。
+  origin: 种的是庄稼，所以左边是“禾”。右边的“中”的读音和它差不多。
 - glyph: 每
   pinyin: měi
   meaning: 一个一个，个个都算上
@@ -197,7 +197,7 @@
   parts: [令 sound 1-5, 阝=邑 meaning 6-7]
   made: phonetic
   traditional: 鄰
-  origin: 右耳旁表示人们住的地方，住得近就是邻。“令”提示读音。
+  origin: 右耳旁表示人们住的地方，住得近就是邻。“令”是管读音的。
 - glyph: 居
   pinyin: jū
   meaning: 住在一个地方
@@ -207,7 +207,7 @@
   write: true
   parts: [尸 meaning 1-3, 古 sound 4-8]
   made: phonetic
-  origin: 外面像一个蹲坐着的人，坐下不走，就是住下了。“古”提示古音。
+  origin: 外面像一个蹲坐着的人，坐下不走，就是住下了。“古”古时候和它读音相近。
 - glyph: 叫
   pinyin: jiào
   meaning: 发出大的声音；也指称呼
@@ -215,7 +215,7 @@
   topic: speech
   alike: 叶听吓收
   write: true
-  parts: [口 meaning 1-3, '? sound 4-5']
+  parts: [口 meaning 1-3, 丩 sound 4-5]
   made: phonetic
   origin: 不管是人叫还是鸟叫，都要用嘴，所以左边是“口”。右边提示读音。
 - glyph: 招
@@ -237,7 +237,7 @@
   alike: 乎吓吹坪
   parts: [口 meaning 1-3, 乎 sound 4-8]
   made: phonetic
-  origin: 气是从嘴里呼出来的，所以左边是“口”。“乎”提示读音。
+  origin: 气是从嘴里呼出来的，所以左边是“口”。“乎”读起来和它一模一样。
 - glyph: 乐
   pinyin: lè
   meaning: 心里高兴，想笑
@@ -279,7 +279,7 @@
   write: true
   parts: [足 meaning 1-7, 兆 sound 8-13]
   made: phonetic
-  origin: 蹦蹦跳跳要用脚，所以是足字旁。右边的“兆”提示读音。
+  origin: 蹦蹦跳跳要用脚，所以是足字旁。右边的“兆”是管读音的。
 - glyph: 绳
   pinyin: shéng
   meaning: 几股线拧成的，能捆东西
@@ -330,14 +330,14 @@
   alike: 求救玩理
   parts: [王=玉 meaning 1-4, 求 sound 5-11]
   made: phonetic
-  origin: 它本来指一种美玉，所以用王字旁，后来才指圆圆的球。“求”提示读音。
+  origin: 它本来指一种美玉，所以用王字旁，后来才指圆圆的球。“求”读起来和它一模一样。
 - glyph: 劲
   pinyin: jìn
   meaning: 力气
   words: [用劲 yòng jìn @flexed-biceps, 使劲 shǐ jìn]
   topic: body
   alike: 动轻经幼
-  parts: ['? sound 1-5', 力 meaning 6-7]
+  parts: ['?=巠 sound 1-5', 力 meaning 6-7]
   made: phonetic
   traditional: 勁
   origin: 有劲就是有力气，所以右边是“力”。左边提示读音，“经”里也有它。
@@ -361,7 +361,7 @@
   write: true
   parts: [扌 meaning 1-3, 非 sound 4-11]
   made: phonetic
-  origin: 它本来指用手推开，所以是提手旁，后来指排成行。“非”提示古音。
+  origin: 它本来指用手推开，所以是提手旁，后来指排成行。“非”古时候和它读音相近。
 - glyph: 母
   pinyin: mǔ
   meaning: 妈妈；也指动物里雌的

@@ -7,8 +7,7 @@
   alike: 净睛青争
   parts: [青 sound 1-8, 争 sound 9-14]
   made: phonetic
-  traditional: 靜
-  origin: 可以这样记：右边是“争”，大家不争不吵，就安静了。“青”提示读音。
+  origin: 可以这样记：右边是“争”，大家不争不吵，就安静了。“青”读起来和它有点像。
   aid: true
 - glyph: 思
   pinyin: sī
@@ -60,7 +59,7 @@
   alike: 忘壁塑
   parts: [亡 sound 1-3, 月 meaning 4-7, 王 mark 8-11]
   made: phonetic
-  origin: 古字是一个人站在土堆上，抬头看远处的月亮。“亡”提示读音。
+  origin: 古字是一个人站在土堆上，抬头看远处的月亮。“亡”的读音和它差不多。
 - glyph: 低
   pinyin: dī
   meaning: 离地面近，和“高”相反
@@ -80,7 +79,7 @@
   write: true
   parts: [古 sound 1-5, 攵 meaning 6-9]
   made: phonetic
-  origin: 反文旁表示动手做事，它本来指事情的原因。左边的“古”提示读音。
+  origin: 反文旁表示动手做事，它本来指事情的原因。左边的“古”读起来和它很像。
 - glyph: 胆
   pinyin: dǎn
   meaning: 不害怕的那股勇气
@@ -91,7 +90,7 @@
   parts: [月=肉 meaning 1-4, 旦 sound 5-9]
   made: phonetic
   traditional: 膽
-  origin: 胆长在身体里，所以用表示肉的月字旁。“旦”提示读音。
+  origin: 胆长在身体里，所以用表示肉的月字旁。“旦”告诉我们它的读音。
 - glyph: 敢
   pinyin: gǎn
   meaning: 有胆量去做
@@ -164,7 +163,7 @@
   parts: [木 meaning 1-4, 羊 sound 5-10]
   made: phonetic
   traditional: 樣
-  origin: 它本来是一种树的果实，所以有“木”，后来才指样子。“羊”提示读音。
+  origin: 它本来是一种树的果实，所以有“木”，后来才指样子。“羊”的读音和它差不多。
 - glyph: 笑
   pinyin: xiào
   meaning: 高兴时嘴角往上翘
@@ -205,7 +204,7 @@
   picture: person-in-bed
   alike: 学党览宽
   write: true
-  parts: ['? sound 1-5', 见 meaning 6-9]
+  parts: ['?=学 sound 1-5', 见 meaning 6-9]
   made: phonetic
   traditional: 覺
   origin: 它本来指睡醒，睁眼又看见了，所以下面是“见”。上面取自“学”，提示读音。
@@ -215,7 +214,7 @@
   words: [端午节 duān wǔ jié @zongzi, 端正 duān zhèng]
   topic: actions
   alike: 喘站瑞
-  parts: [立 meaning 1-5, '? sound 6-14']
+  parts: [立 meaning 1-5, 耑 sound 6-14]
   made: phonetic
   origin: 它本来指站得又直又正，所以左边是“立”。右边提示读音。
 - glyph: 粽
@@ -227,7 +226,7 @@
   alike: 踪粮棕
   parts: [米 meaning 1-6, 宗 sound 7-14]
   made: phonetic
-  origin: 粽子是用糯米包的，所以左边是“米”。右边的“宗”提示读音。
+  origin: 粽子是用糯米包的，所以左边是“米”。右边的“宗”读起来和它很像。
 - glyph: 节
   pinyin: jié
   meaning: 大家一起庆祝的日子；也指一段
@@ -235,7 +234,7 @@
   topic: culture
   alike: 爷书艺
   write: true
-  parts: [艹 mark 1-3, '? sound 4-5']
+  parts: [艹 mark 1-3, '?=即 sound 4-5']
   made: phonetic
   traditional: 節
   origin: 它本来指竹子上一段一段的竹节，上面原来是竹字头，后来写简单了。
@@ -269,7 +268,7 @@
   alike: 粉分眼扮
   parts: [目 meaning 1-5, 分 sound 6-9]
   made: phonetic
-  origin: 盼着谁来，就会睁大眼睛望，所以左边是“目”。“分”提示古音。
+  origin: 盼着谁来，就会睁大眼睛望，所以左边是“目”。“分”古时候和它读音相近。
 - glyph: 米
   pinyin: mǐ
   meaning: 稻子去了壳，能煮饭的小粒
@@ -343,7 +342,6 @@
   alike: 朋用删丹
   write: true
   made: pictograph
-  traditional: 冊
   origin: 古人把字写在竹片上，再用绳子串起来。中间的一横就是绳子。
 - glyph: 支
   pinyin: zhī
@@ -394,7 +392,7 @@
   words: [全部 quán bù, 部分 bù fen]
   topic: numbers
   alike: 都邻那陪
-  parts: ['? sound 1-8', 阝=邑 meaning 9-10]
+  parts: [咅 sound 1-8, 阝=邑 meaning 9-10]
   made: phonetic
   origin: 它本来是一个地名，所以用表示地方的右耳旁。左边提示古时候的读音。
 - glyph: 机
@@ -407,7 +405,7 @@
   parts: [木 meaning 1-4, 几 sound 5-6]
   made: phonetic
   traditional: 機
-  origin: 古时候的织布机是木头做的，所以左边是“木”。“几”提示读音。
+  origin: 古时候的织布机是木头做的，所以左边是“木”。“几”告诉我们它的读音。
 - glyph: 衣
   pinyin: yī
   meaning: 穿在身上的东西

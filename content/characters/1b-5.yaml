@@ -7,7 +7,7 @@
   write: true
   parts: [牛 meaning 1-4, 勿 sound 5-8]
   made: phonetic
-  origin: 它最早指毛色很杂的牛，所以用牛字旁，后来指各种东西。“勿”提示读音。
+  origin: 它最早指毛色很杂的牛，所以用牛字旁，后来指各种东西。“勿”读起来和它一模一样。
 - glyph: 捉
   pinyin: zhuō
   meaning: 用手抓住
@@ -25,7 +25,7 @@
   alike: 米送谜述
   parts: [米 sound 1-6, 辶 meaning 7-9]
   made: phonetic
-  origin: 走着走着找不到路了，所以有走之底。里面的“米”提示读音。
+  origin: 走着走着找不到路了，所以有走之底。里面的“米”读起来和它很像。
 - glyph: 藏
   pinyin: cáng
   meaning: 躲起来，不让人看见
@@ -44,7 +44,7 @@
   write: true
   parts: [告 sound 1-7, 辶 meaning 8-10]
   made: phonetic
-  origin: 它本来指走到一个地方，所以有走之底，后来指做东西。“告”提示读音。
+  origin: 它本来指走到一个地方，所以有走之底，后来指做东西。“告”能帮我们想起它的读音。
 - glyph: 蚂
   pinyin: mǎ
   meaning: 和“蚁”连起来，是一种小虫
@@ -77,7 +77,7 @@
   parts: [云 sound 1-4, 辶 meaning 5-7]
   made: phonetic
   traditional: 運
-  origin: 运东西要上路，所以有走之底。里面的“云”提示读音。
+  origin: 运东西要上路，所以有走之底。里面的“云”的读音和它差不多。
 - glyph: 食
   pinyin: shí
   meaning: 吃；也指吃的东西
@@ -109,7 +109,7 @@
   write: true
   parts: [户 meaning 1-4, 方 sound 5-8]
   made: phonetic
-  origin: 上面的“户”是一扇门，每间房都有门。下面的“方”提示读音。
+  origin: 上面的“户”是一扇门，每间房都有门。下面的“方”读起来和它很像。
 - glyph: 结
   pinyin: jié
   meaning: 把绳子系起来；也指连在一起
@@ -120,7 +120,7 @@
   parts: [纟 meaning 1-3, 吉 sound 4-9]
   made: phonetic
   traditional: 結
-  origin: 打结要用丝线和绳子，所以是绞丝旁。“吉”提示读音。
+  origin: 打结要用丝线和绳子，所以是绞丝旁。“吉”是管读音的。
 - glyph: 网
   pinyin: wǎng
   meaning: 用线结成、有许多洞眼的东西
@@ -171,7 +171,7 @@
   alike: 告醋酪
   parts: [酉 meaning 1-7, 告 sound 8-14]
   made: phonetic
-  origin: 左边像一个酒坛子，它本来指酒味很浓，后来表示很厉害。“告”提示古音。
+  origin: 左边像酒坛子，它本来指酒味浓，后来表示厉害。“告”古时候和它读音相近。
 - glyph: 暑
   pinyin: shǔ
   meaning: 夏天的热
@@ -227,7 +227,7 @@
   words: [晚霞 wǎn xiá @sunset, 彩霞 cǎi xiá]
   topic: weather
   alike: 霜露雪假
-  parts: [雨 meaning 1-8, '? sound 9-17']
+  parts: [雨 meaning 1-8, 叚 sound 9-17]
   made: phonetic
   origin: 霞是天上的彩云，云和雨是一家，所以用雨字头。下面提示读音。
 - glyph: 夕
@@ -247,7 +247,7 @@
   topic: plants
   alike: 场汤样扬
   write: true
-  parts: [木 meaning 1-4, '? sound 5-7']
+  parts: [木 meaning 1-4, '?=昜 sound 5-7']
   made: phonetic
   traditional: 楊
   origin: 杨树是树，所以左边是“木”。右边提示读音，“场”和“汤”里也有它。
@@ -267,7 +267,7 @@
   words: [做操 zuò cāo @person-cartwheeling, 操场 cāo chǎng @stadium]
   topic: play
   alike: 澡燥噪
-  parts: [扌 meaning 1-3, '? sound 4-16']
+  parts: [扌 meaning 1-3, 喿 sound 4-16]
   made: phonetic
   origin: 它本来指用手握住，所以是提手旁。右边提示读音，“澡”里也有它。
 - glyph: 拔
@@ -276,7 +276,7 @@
   words: [拔河 bá hé, 拔萝卜 bá luó bo]
   topic: actions
   alike: 拨披找友
-  parts: [扌 meaning 1-3, '? sound 4-8']
+  parts: [扌 meaning 1-3, 犮 sound 4-8]
   made: phonetic
   origin: 拔萝卜要用手使劲，所以是提手旁。右边那部分提示读音。
 - glyph: 拍
@@ -289,7 +289,7 @@
   write: true
   parts: [扌 meaning 1-3, 白 sound 4-8]
   made: phonetic
-  origin: 拍手、拍球都用手，所以是提手旁。右边的“白”提示读音。
+  origin: 拍手、拍球都用手，所以是提手旁。右边的“白”能帮我们想起它的读音。
 - glyph: 跑
   pinyin: pǎo
   meaning: 迈开腿，飞快地往前去
@@ -300,7 +300,7 @@
   write: true
   parts: [足 meaning 1-7, 包 sound 8-12]
   made: phonetic
-  origin: 跑步靠的是两只脚，所以用足字旁。“包”提示读音。
+  origin: 跑步靠的是两只脚，所以用足字旁。“包”是管读音的。
 - glyph: 踢
   pinyin: tī
   meaning: 抬起脚去撞东西
@@ -320,7 +320,7 @@
   parts: [钅 meaning 1-5, 令 sound 6-10]
   made: phonetic
   traditional: 鈴
-  origin: 铃铛是金属做的，所以用金字旁。“令”提示读音。
+  origin: 铃铛是金属做的，所以用金字旁。“令”的读音和它差不多。
 - glyph: 真
   pinyin: zhēn
   meaning: 不是假的；也表示实在、很
@@ -349,7 +349,6 @@
   write: true
   parts: ['? mark 1', 去 meaning 2-6]
   made: compound
-  traditional: 丟
   origin: “去”的上面加一笔。东西一去不回来，就是丢了。
 - glyph: 沙
   pinyin: shā
@@ -419,7 +418,7 @@
   write: true
   parts: [斤 sound 1-4, 辶 meaning 5-7]
   made: phonetic
-  origin: 走几步就到，就是近，所以有走之底。“斤”提示读音。
+  origin: 走几步就到，就是近，所以有走之底。“斤”读起来和它很像。
 - glyph: 习
   pinyin: xí
   meaning: 学过以后，一遍遍地练
@@ -440,7 +439,7 @@
   parts: [元 sound 1-4, 辶 meaning 5-7]
   made: phonetic
   traditional: 遠
-  origin: 要走很久才能到，就是远，所以有走之底。“元”提示读音。
+  origin: 要走很久才能到，就是远，所以有走之底。“元”告诉我们它的读音。
 - glyph: 教
   pinyin: jiào
   meaning: 把知识和道理传给别人
@@ -523,7 +522,7 @@
   parts: [饣 meaning 1-3, 反 sound 4-7]
   made: phonetic
   traditional: 飯
-  origin: 左边的食字旁表示吃的东西。右边的“反”提示读音。
+  origin: 左边的食字旁表示吃的东西。右边的“反”的读音和它差不多。
 - glyph: 饱
   pinyin: bǎo
   meaning: 吃够了，肚子不饿了
@@ -534,7 +533,7 @@
   parts: [饣 meaning 1-3, 包 sound 4-8]
   made: phonetic
   traditional: 飽
-  origin: 吃足了食物才会饱，所以用食字旁。“包”提示读音。
+  origin: 吃足了食物才会饱，所以用食字旁。“包”读起来和它很像。
 - glyph: 茶
   pinyin: chá
   meaning: 用一种叶子泡出来的香香的水
@@ -554,7 +553,7 @@
   alike: 抱跑炮饱
   parts: [氵 meaning 1-3, 包 sound 4-8]
   made: phonetic
-  origin: 泡泡是从水里冒出来的，所以用三点水。“包”提示读音。
+  origin: 泡泡是从水里冒出来的，所以用三点水。“包”能帮我们想起它的读音。
 - glyph: 轻
   pinyin: qīng
   meaning: 不重；也指用的力气小
@@ -562,7 +561,7 @@
   topic: describing
   alike: 经转轮劲
   write: true
-  parts: [车 meaning 1-4, '? sound 5-9']
+  parts: [车 meaning 1-4, '?=巠 sound 5-9']
   made: phonetic
   traditional: 輕
   origin: 它本来指一种轻便的小车，所以左边是“车”。右边提示读音。
@@ -584,7 +583,7 @@
   alike: 抱泡炮被
   parts: [衤 meaning 1-5, 包 sound 6-10]
   made: phonetic
-  origin: 袍子是一种长衣服，所以用衣字旁。“包”提示读音。
+  origin: 袍子是一种长衣服，所以用衣字旁。“包”是管读音的。
 - glyph: 鞭
   pinyin: biān
   meaning: 赶牛马用的细长软条
@@ -593,7 +592,7 @@
   alike: 便鞋靴
   parts: [革 meaning 1-9, 便 sound 10-18]
   made: phonetic
-  origin: 左边的“革”是兽皮，鞭子是用皮条做的。“便”提示读音。
+  origin: 左边的“革”是兽皮，鞭子是用皮条做的。“便”读起来和它很像。
 - glyph: 炮
   pinyin: pào
   meaning: 点着后会砰地炸响的东西
@@ -603,4 +602,4 @@
   alike: 泡抱跑袍
   parts: [火 meaning 1-4, 包 sound 5-9]
   made: phonetic
-  origin: 放炮要先点火，所以左边是“火”。“包”提示读音。
+  origin: 放炮要先点火，所以左边是“火”。“包”读起来和它有点像。

@@ -8,7 +8,7 @@
   parts: [讠 meaning 1-2, 寺 sound 3-8]
   made: phonetic
   traditional: 詩
-  origin: 诗是把心里的话念出来，所以用言字旁。“寺”提示读音。
+  origin: 诗是把心里的话念出来，所以用言字旁。“寺”能帮我们想起它的读音。
 - glyph: 首
   pinyin: shǒu
   meaning: 头；也用来数诗和歌
@@ -83,7 +83,7 @@
   alike: 桑朵矛
   parts: [矛 sound 1-5, 木 meaning 6-9]
   made: phonetic
-  origin: 它本来指树枝软，能弯也能直，所以下面是“木”。“矛”提示古音。
+  origin: 它本来指树枝软，能弯也能直，所以下面是“木”。“矛”古时候和它读音相近。
 - glyph: 荷
   pinyin: hé
   meaning: 长在水里、叶子像大圆盘的花
@@ -122,7 +122,7 @@
   alike: 狼娘粮很
   parts: [氵 meaning 1-3, 良 sound 4-10]
   made: phonetic
-  origin: 风一吹，水就翻起浪，所以用三点水。“良”提示读音。
+  origin: 风一吹，水就翻起浪，所以用三点水。“良”是管读音的。
 - glyph: 迈
   pinyin: mài
   meaning: 抬起脚往前跨
@@ -148,7 +148,7 @@
   words: [眼泪 yǎn lèi @crying-face, 泪水 lèi shuǐ @crying-face]
   topic: body
   picture: crying-face
-  alike: 相目沮汩
+  alike: 相目油
   write: true
   parts: [氵 meaning 1-3, 目 meaning 4-8]
   made: compound
@@ -174,7 +174,7 @@
   parts: [纟 meaning 1-3, 合 sound 4-9]
   made: phonetic
   traditional: 給
-  origin: 它本来指丝很充足，够大家用，所以有绞丝旁。“合”提示古音。
+  origin: 它本来指丝很充足，够大家用，所以有绞丝旁。“合”古时候和它读音相近。
 - glyph: 壳
   pinyin: ké
   meaning: 包在外面的硬皮
@@ -195,7 +195,7 @@
   parts: [虫 meaning 1-6, 下 sound 7-9]
   made: phonetic
   traditional: 蝦
-  origin: 古人把虾看作水里的小虫，所以用虫字旁。“下”提示读音。
+  origin: 古人把虾看作水里的小虫，所以用虫字旁。“下”告诉我们它的读音。
 - glyph: 装
   pinyin: zhuāng
   meaning: 把东西放进去；也指衣服
@@ -205,7 +205,7 @@
   parts: [壮 sound 1-6, 衣 meaning 7-12]
   made: phonetic
   traditional: 裝
-  origin: 它本来指把衣物包起来带上路，所以下面是“衣”。“壮”提示读音。
+  origin: 它本来指把衣物包起来带上路，所以下面是“衣”。“壮”的读音和它差不多。
 - glyph: 像
   pinyin: xiàng
   meaning: 样子差不多
@@ -222,7 +222,7 @@
   words: [淘气 táo qì @winking-face-with-tongue, 淘米 táo mǐ]
   topic: actions
   alike: 萄掏陶
-  parts: [氵 meaning 1-3, '? sound 4-11']
+  parts: [氵 meaning 1-3, 匋 sound 4-11]
   made: phonetic
   origin: 淘米要用水冲洗，所以是三点水。右边提示读音，“葡萄”里也有它。
 - glyph: 娃
@@ -234,7 +234,7 @@
   alike: 蛙挂姓佳
   parts: [女 meaning 1-3, 圭 sound 4-9]
   made: phonetic
-  origin: 它本来指漂亮的女子，所以用女字旁，后来指小孩。右边提示古音。
+  origin: 它本来指漂亮的女子，所以用女字旁，后来指小孩。右边古时候和它读音相近。
 - glyph: 珠
   pinyin: zhū
   meaning: 又小又圆、亮亮的东西
@@ -253,7 +253,6 @@
   alike: 遥谣摆
   parts: [扌 meaning 1-3, '? sound 4-13']
   made: phonetic
-  traditional: 搖
   origin: 摇扇子、摇铃铛都要用手，所以是提手旁。右边提示读音。
 - glyph: 篮
   pinyin: lán
@@ -331,7 +330,7 @@
   alike: 支羽翘
   parts: [支 sound 1-4, 羽 meaning 5-10]
   made: phonetic
-  origin: 翅膀上长满了羽毛，所以有“羽”。“支”提示读音。
+  origin: 翅膀上长满了羽毛，所以有“羽”。“支”能帮我们想起它的读音。
 - glyph: 膀
   pinyin: bǎng
   meaning: 胳膊连着肩的地方；鸟的翅
@@ -340,7 +339,7 @@
   alike: 旁傍脸榜
   parts: [月=肉 meaning 1-4, 旁 sound 5-14]
   made: phonetic
-  origin: 肩膀是身体的一部分，所以用表示肉的月字旁。“旁”提示读音。
+  origin: 肩膀是身体的一部分，所以用表示肉的月字旁。“旁”是管读音的。
 - glyph: 朵
   pinyin: duǒ
   meaning: 数花、数云时用的字
@@ -388,7 +387,7 @@
   topic: nature
   alike: 没沙沈冗
   write: true
-  parts: [氵 meaning 1-3, 冗 sound 4-7]
+  parts: [氵 meaning 1-3, 冗 mark 4-7]
   made: phonetic
   origin: 东西落到水底就是沉，所以用三点水。右边是表示读音的部分变来的。
 - glyph: 呀
@@ -400,7 +399,7 @@
   write: true
   parts: [口 meaning 1-3, 牙 sound 4-7]
   made: phonetic
-  origin: 它是嘴里发出的一个声音，所以用“口”。“牙”提示读音。
+  origin: 它是嘴里发出的一个声音，所以用“口”。“牙”的读音和它差不多。
 - glyph: 忙
   pinyin: máng
   meaning: 事情多，没有空
@@ -410,7 +409,7 @@
   write: true
   parts: [忄 meaning 1-3, 亡 sound 4-6]
   made: phonetic
-  origin: 事情一多，心里就着急，所以用竖心旁。右边的“亡”提示读音。
+  origin: 事情一多，心里就着急，所以用竖心旁。右边的“亡”读起来和它有点像。
 - glyph: 呢
   pinyin: ne
   meaning: 放在话的末尾，常用来提问
@@ -431,7 +430,7 @@
   parts: [口 meaning 1-3, 马 sound 4-6]
   made: phonetic
   traditional: 嗎
-  origin: 这个字出现得很晚。“口”表示开口问，“马”提示读音。
+  origin: 这个字出现得很晚。“口”表示开口问，“马”告诉我们它的读音。
 - glyph: 面
   pinyin: miàn
   meaning: 脸；也指东西的外表或一边
@@ -460,7 +459,7 @@
   write: true
   parts: [口 meaning 1-3, 巴 sound 4-7]
   made: phonetic
-  origin: 说“走吧”“好吧”都要用嘴，所以左边是“口”。“巴”提示读音。
+  origin: 说“走吧”“好吧”都要用嘴，所以左边是“口”。“巴”的读音和它差不多。
 - glyph: 消
   pinyin: xiāo
   meaning: 慢慢变少，不见了
@@ -508,7 +507,7 @@
   topic: food
   picture: bowl-with-spoon
   alike: 场杨池扬
-  parts: [氵 meaning 1-3, '? sound 4-6']
+  parts: [氵 meaning 1-3, '?=昜 sound 4-6']
   made: phonetic
   traditional: 湯
   origin: 它本来指热水，所以用三点水。右边提示读音，“场”里也有它。
@@ -543,7 +542,7 @@
   write: true
   parts: [木 meaning 1-4, 奇 sound 5-12]
   made: phonetic
-  origin: 椅子多用木头做，所以左边是“木”。“奇”提示读音。
+  origin: 椅子多用木头做，所以左边是“木”。“奇”读起来和它有点像。
 - glyph: 牵
   pinyin: qiān
   meaning: 拉着手或绳子往前走
@@ -564,7 +563,7 @@
   parts: [纟 meaning 1-3, 只 sound 4-8]
   made: phonetic
   traditional: 織
-  origin: 织布要用丝线，所以是绞丝旁。右边的“只”提示读音。
+  origin: 织布要用丝线，所以是绞丝旁。右边的“只”的读音和它差不多。
 - glyph: 斗
   pinyin: dǒu
   meaning: 古时候量粮食的大勺子

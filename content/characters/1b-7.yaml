@@ -140,7 +140,7 @@
   parts: [钅 meaning 1-5, 中 sound 6-9]
   made: phonetic
   traditional: 鐘
-  origin: 古时候的钟是铜做的，敲响它来报时，所以用金字旁。“中”提示读音。
+  origin: 古时候的钟是铜做的，敲响它来报时，所以用金字旁。“中”的读音正好和它相同。
 - glyph: 迟
   pinyin: chí
   meaning: 比说好的时间晚
@@ -151,7 +151,7 @@
   parts: [尺 sound 1-4, 辶 meaning 5-7]
   made: phonetic
   traditional: 遲
-  origin: 它本来指走得慢，所以有走之底。走得慢就会迟到。“尺”提示读音。
+  origin: 它本来指走得慢，所以有走之底。走得慢就会迟到。“尺”告诉我们它的读音。
 - glyph: 灯
   pinyin: dēng
   meaning: 天黑时用来照亮的东西
@@ -163,7 +163,7 @@
   parts: [火 meaning 1-4, 丁 sound 5-6]
   made: phonetic
   traditional: 燈
-  origin: 古时候的灯要用火点亮，所以左边是“火”。“丁”提示读音。
+  origin: 古时候的灯要用火点亮，所以左边是“火”。“丁”是管读音的。
 - glyph: 等
   pinyin: děng
   meaning: 待着不走，直到人或事来
@@ -182,7 +182,7 @@
   write: true
   parts: [口 meaning 1-3, 阿 sound 4-10]
   made: phonetic
-  origin: 张大嘴巴就能发出这个声音，所以左边是“口”。“阿”提示读音。
+  origin: 张大嘴巴就能发出这个声音，所以左边是“口”。“阿”读起来和它很像。
 - glyph: 决
   pinyin: jué
   meaning: 拿定主意
@@ -220,7 +220,7 @@
   topic: function
   alike: 轻径劲红
   write: true
-  parts: [纟 meaning 1-3, '? both 4-8']
+  parts: [纟 meaning 1-3, '?=巠 both 4-8']
   made: phonetic
   traditional: 經
   origin: 它本来指织布机上竖着的丝线，右边原来画的就是织布机。
@@ -301,7 +301,7 @@
   alike: 扁通编篇
   parts: [扁 sound 1-9, 辶 meaning 10-12]
   made: phonetic
-  origin: 每个地方都走到了，就是走遍，所以有走之底。“扁”提示读音。
+  origin: 每个地方都走到了，就是走遍，所以有走之底。“扁”告诉我们它的读音。
 - glyph: 百
   pinyin: bǎi
   meaning: 十个十
@@ -312,7 +312,7 @@
   write: true
   parts: [一 meaning 1, 白 sound 2-6]
   made: phonetic
-  origin: 在“白”的上面加一横，表示一百。“白”提示读音。
+  origin: 在“白”的上面加一横，表示一百。“白”的读音和它差不多。
 - glyph: 为
   pinyin: wèi
   meaning: 说明原因，或者是替谁做
@@ -507,7 +507,7 @@
   topic: home
   picture: comb
   alike: 流疏校
-  parts: [木 meaning 1-4, '? sound 5-11']
+  parts: [木 meaning 1-4, '?=疏 sound 5-11']
   made: phonetic
   origin: 梳子常用木头做，所以左边是“木”。右边取自“疏”，提示读音。
 - glyph: 巾
@@ -548,7 +548,7 @@
   topic: home
   picture: person-taking-bath
   alike: 操燥噪
-  parts: [氵 meaning 1-3, '? sound 4-16']
+  parts: [氵 meaning 1-3, 喿 sound 4-16]
   made: phonetic
   origin: 它本来指洗手，后来指洗全身，都离不开水。右边提示读音。
 - glyph: 脸
@@ -571,4 +571,4 @@
   alike: 盒盘分盐
   parts: [分 sound 1-4, 皿 meaning 5-9]
   made: phonetic
-  origin: 下面画的就是一个装东西的盆。上面的“分”提示读音。
+  origin: 下面画的就是一个装东西的盆。上面的“分”读起来和它有点像。

@@ -16,7 +16,7 @@
   alike: 咕故姐估
   parts: [女 meaning 1-3, 古 sound 4-8]
   made: phonetic
-  origin: 姑姑是爸爸的姐妹，所以用女字旁。“古”提示读音。
+  origin: 姑姑是爸爸的姐妹，所以用女字旁。“古”告诉我们它的读音。
 - glyph: 娘
   pinyin: niáng
   meaning: 妈妈；也指年轻的女子
@@ -25,7 +25,7 @@
   alike: 粮浪狼姑
   parts: [女 meaning 1-3, 良 sound 4-10]
   made: phonetic
-  origin: 姑娘、新娘都是女子，所以左边是“女”。“良”提示读音。
+  origin: 姑娘、新娘都是女子，所以左边是“女”。“良”是管读音的。
 - glyph: 病
   pinyin: bìng
   meaning: 身体不舒服了
@@ -36,7 +36,7 @@
   write: true
   parts: [疒 meaning 1-5, 丙 sound 6-10]
   made: phonetic
-  origin: 病字头原来画的是一个人躺在床上。里面的“丙”提示读音。
+  origin: 病字旁原来画的是一个人躺在床上。里面的“丙”读起来和它很像。
 - glyph: 她
   pinyin: tā
   meaning: 用来指一个女孩或女人
@@ -56,7 +56,7 @@
   write: true
   parts: [氵 meaning 1-3, 台 sound 4-8]
   made: phonetic
-  origin: 它本来是一条河的名字，所以用三点水，后来指治水、治病。“台”提示古音。
+  origin: 它本来是一条河的名字，所以用三点水，后来才用来说治水、治病。
 - glyph: 燕
   pinyin: yàn
   meaning: 尾巴像剪刀、春天飞回来的鸟
@@ -96,7 +96,6 @@
   write: true
   parts: [另 mark 1-5, 刂 meaning 6-7]
   made: compound
-  traditional: 別
   origin: 它本来指用刀把骨头和肉分开，所以有立刀旁。人和人分开，也叫别。
 - glyph: 干
   pinyin: gàn
@@ -119,7 +118,7 @@
   parts: [忄 meaning 1-3, 京 sound 4-11]
   made: phonetic
   traditional: 驚
-  origin: 它原来的写法里有“马”，指马受了惊。现在用竖心旁，“京”提示读音。
+  origin: 它原来的写法里有“马”，指马受了惊。现在用竖心旁，“京”的读音正好和它相同。
 - glyph: 奇
   pinyin: qí
   meaning: 很少见，让人想不到
@@ -139,7 +138,7 @@
   alike: 姑古叶估
   parts: [口 meaning 1-3, 古 sound 4-8]
   made: phonetic
-  origin: 它是学声音的字，所以用“口”。右边的“古”提示读音。
+  origin: 它是学声音的字，所以用“口”。右边的“古”的读音和它差不多。
 - glyph: 咚
   pinyin: dōng
   meaning: 敲鼓、重东西落下的声音
@@ -167,7 +166,7 @@
   write: true
   parts: [扌 meaning 1-3, 卓 sound 4-11]
   made: phonetic
-  origin: 它本来指用手摇动，所以是提手旁，后来指落下。右边提示古音。
+  origin: 它本来指用手摇动，所以是提手旁，后来指落下。右边古时候和它读音相近。
 - glyph: 湖
   pinyin: hú
   meaning: 四面都是陆地的一大片水
@@ -269,7 +268,7 @@
   parts: [令 sound 1-5, 页 meaning 6-11]
   made: phonetic
   traditional: 領
-  origin: 右边的“页”原来是人头，它本来指头下面的脖子。“令”提示读音。
+  origin: 右边的“页”原来是人头，它本来指头下面的脖子。“令”告诉我们它的读音。
 - glyph: 壁
   pinyin: bì
   meaning: 墙
@@ -297,7 +296,7 @@
   alike: 校交饺较
   parts: [口 meaning 1-3, 交 sound 4-9]
   made: phonetic
-  origin: 咬东西要用嘴里的牙，所以左边是“口”。“交”提示读音。
+  origin: 咬东西要用嘴里的牙，所以左边是“口”。“交”是管读音的。
 - glyph: 难
   pinyin: nán
   meaning: 不容易做到
@@ -318,7 +317,7 @@
   alike: 爪抓把吧
   parts: [爪 meaning 1-4, 巴 sound 5-8]
   made: phonetic
-  origin: 小动物用爪子抓着地往前爬，所以有“爪”。“巴”提示读音。
+  origin: 小动物用爪子抓着地往前爬，所以有“爪”。“巴”能帮我们想起它的读音。
 - glyph: 您
   pinyin: nín
   meaning: 对长辈客气地说“你”
@@ -350,7 +349,7 @@
   parts: [走 meaning 1-7, 干 sound 8-10]
   made: phonetic
   traditional: 趕
-  origin: 要赶上别人，就得快快走，所以用“走”。“干”提示读音。
+  origin: 要赶上别人，就得快快走，所以用“走”。“干”告诉我们它的读音。
 - glyph: 摆
   pinyin: bǎi
   meaning: 把东西放好；也指来回摇
@@ -393,7 +392,7 @@
   parts: [车 meaning 1-4, 专 sound 5-8]
   made: phonetic
   traditional: 轉
-  origin: 车轮会转，车子会拐弯，所以左边是“车”。“专”提示读音。
+  origin: 车子到了路口要转弯，所以左边是“车”。“专”读起来和它很像。
 - glyph: 吵
   pinyin: chǎo
   meaning: 声音又大又乱，让人心烦
@@ -403,7 +402,7 @@
   write: true
   parts: [口 meaning 1-3, 少 sound 4-7]
   made: phonetic
-  origin: 七嘴八舌才会吵，所以左边是“口”。“少”提示读音。
+  origin: 七嘴八舌才会吵，所以左边是“口”。“少”能帮我们想起它的读音。
 - glyph: 现
   pinyin: xiàn
   meaning: 眼前这个时候；也指露出来
@@ -425,7 +424,7 @@
   parts: [丁 sound 1-2, 页 meaning 3-8]
   made: phonetic
   traditional: 頂
-  origin: 右边的“页”原来是人头，头的最上面就是顶。“丁”提示读音。
+  origin: 右边的“页”原来是人头，头的最上面就是顶。“丁”的读音和它差不多。
 - glyph: 胖
   pinyin: pàng
   meaning: 身上的肉多
@@ -453,7 +452,6 @@
   alike: 护房尺尸
   write: true
   made: pictograph
-  traditional: 戶
   origin: 古时候的“门”有两扇，“户”只画了其中的一扇。
 - glyph: 交
   pinyin: jiāo

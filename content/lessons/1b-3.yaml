@@ -9,6 +9,7 @@
   characters: 听喊快己背很孤单
   sentence: 我/一/喊/，/小狗/很快/就/回来/了/。
   pinyin: wǒ yì hǎn xiǎo gǒu hěn kuài jiù huí lái le
+  readings: [只 只有 zhǐ yǒu]
 - id: 1b-16
   textbook: 阅读5 树和喜鹊
   characters: 种每都邻居叫招呼乐
@@ -21,6 +22,7 @@
   sentence: 小兔子/怎么/还/不会/跳绳/？
   pinyin: xiǎo tù zi zěn me hái bú huì tiào shéng
   orders: [怎么/小兔子/还/不会/跳绳/？]
+  readings: [乐 音乐 yīn yuè, 得 得走了 děi zǒu le]
 - id: 1b-18
   textbook: 阅读6 怎么都快乐
   characters: 羽球劲轮排
