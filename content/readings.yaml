@@ -1,2 +1,132 @@
 # Corrections to the pinyin that the build works out for meanings, origins, library pages and the app's own lines.
 - 长长 cháng cháng
+- 连着 lián zhe
+- 试着 shì zhe
+- 拉着 lā zhe
+- 点着算 diǎn zhe suàn
+- 烧着火 shāo zhe huǒ
+- 东西烧着 dōng xi shāo zháo
+- 一点地堆 yì diǎn de duī
+- 紧紧地 jǐn jǐn de
+- 静静地 jìng jìng de
+- 直直地 zhí zhí de
+- 稳稳地 wěn wěn de
+- 并肩地 bìng jiān de
+- 轻轻地 qīng qīng de
+- 好好地 hǎo hǎo de
+- 礼貌地 lǐ mào de
+- 一遍地做 yí biàn de zuò
+- 大声地 dà shēng de
+- 平平地 píng píng de
+- 飞快地 fēi kuài de
+- 遍遍地 biàn biàn de
+- 砰地 pēng de
+- 来回地 lái huí de
+- 认真地 rèn zhēn de
+- 客气地 kè qi de
+- 软软地 ruǎn ruǎn de
+- 相片 xiàng piàn
+- 刀把它 dāo bǎ tā
+- 刀把骨头 dāo bǎ gǔ tou
+- 数数 shǔ shù
+- 用来数 yòng lái shǔ
+- 数东西 shǔ dōng xi
+- 都能数 dōu néng shǔ
+- 数衣服 shǔ yī fu
+- 数事情 shǔ shì qing
+- 数小鸟 shǔ xiǎo niǎo
+- 数钱 shǔ qián
+- 数花 shǔ huā
+- 数云 shǔ yún
+- 数树 shǔ shù
+- 数草 shǔ cǎo
+- 数人 shǔ rén
+- 多数人 duō shù rén
+- 只用一竖 zhǐ yòng yí shù
+- 只留下 zhǐ liú xià
+- 只写 zhǐ xiě
+- 只剩 zhǐ shèng
+- 只提示 zhǐ tí shì
+- 只放在 zhǐ fàng zài
+- 只封 zhǐ fēng
+- 只画了 zhǐ huà le
+- 一道长线 yí dào cháng xiàn
+- 长着 zhǎng zhe
+- 长在 zhǎng zài
+- 地上长的 dì shàng zhǎng de
+- 刚长出 gāng zhǎng chū
+- 长出来 zhǎng chū lái
+- 长出了 zhǎng chū le
+- 长出像 zhǎng chū xiàng
+- 嘴边长 zuǐ biān zhǎng
+- 长得 zhǎng de
+- 长满 zhǎng mǎn
+- 长好 zhǎng hǎo
+- 种粮食 zhòng liáng shi
+- 种来吃 zhòng lái chī
+- 种下 zhòng xià
+- 种着 zhòng zhe
+- 种的是 zhòng de shì
+- 一种树 yì zhǒng shù
+- 沉得 chén de
+- 跑得 pǎo de
+- 打扮得 dǎ ban de
+- 红得 hóng de
+- 出现得 chū xiàn de
+- 简化得 jiǎn huà de
+- 读得 dú de
+- 做得 zuò de
+- 离得 lí de
+- 飘得 piāo de
+- 照得 zhào de
+- 过得 guò de
+- 看得 kàn de
+- 住得 zhù de
+- 写得 xiě de
+- 笑得 xiào de
+- 站得 zhàn de
+- 下得很 xià de hěn
+- 舍不得 shě bu de
+- 走得 zǒu de
+- 理得一样 lǐ de yí yàng
+- 装得 zhuāng de
+- 多得 duō de
+- 先得站 xiān děi zhàn
+- 东西得用 dōng xi děi yòng
+- 就得快 jiù děi kuài
+- 人背着 rén bēi zhe
+- 孩子背在 hái zi bēi zài
+- 用完要还 yòng wán yào huán
+- 老师教 lǎo shī jiāo
+- 教我们 jiāo wǒ men
+- 教本领 jiāo běn lǐng
+- 动手干 dòng shǒu gàn
+- 结在藤 jiē zài téng
+- 结出 jiē chū
+- 结满 jiē mǎn
+- 结在桃 jiē zài táo
+- 卷卷 juǎn juǎn
+- 排成行 pái chéng háng
+- 扎紧 zā jǐn
+- 扎成 zā chéng
+- 钻出 zuān chū
+- 弯弯曲曲 wān wān qū qū
+- 有多重 yǒu duō zhòng
+- 量长短 liáng cháng duǎn
+- 打着转 dǎ zhe zhuàn
+- 转了一圈 zhuàn le yì quān
+- 会转的 huì zhuàn de
+- 机器转 jī qì zhuàn
+- 在转纺线 zài zhuàn fǎng xiàn
+- 系起来 jì qǐ lái
+- 系裤带 jì kù dài
+- 划着 huá zhe
+- 夹在 jiā zài
+- 夹住 jiā zhù
+- 拧成 níng chéng
+- 北斗星 běi dǒu xīng
+- 倒进 dào jìn
+- 数一数 shǔ yi shǔ
+- 转一转 zhuàn yi zhuàn
+- 相处得 xiāng chǔ de
+- 一十地数 yì shí de shǔ

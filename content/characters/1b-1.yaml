@@ -415,7 +415,7 @@
   parts: [云 mark 1-4, 力 meaning 5-6]
   made: phonetic
   traditional: 動
-  origin: 用了力，东西才会动，所以右边是“力”。左边原来是“重”，简化成了“云”。
+  origin: 用了力，东西才会动，所以右边是“力”。左边原来表示读音，后来简化成了“云”。
 - glyph: 万
   pinyin: wàn
   meaning: 十个一千，很大很大的数

@@ -332,7 +332,7 @@
 - glyph: 场
   pinyin: chǎng
   meaning: 又平又宽、能聚很多人的地方
-  words: [操场 cāo chǎng @stadium, 广场 guǎng chǎng]
+  words: [操场 cāo chǎng, 广场 guǎng chǎng]
   topic: town
   alike: 杨汤地扬
   write: true
@@ -421,7 +421,7 @@
   alike: 圆图国卷
   parts: [囗 meaning 1-2+11, 卷 sound 3-10]
   made: phonetic
-  origin: 外面的大框表示四周围起来。里面的“卷”读起来和它有点像。
+  origin: 外面的大框表示四周围起来。里面那部分提示读音。
 - glyph: 涂
   pinyin: tú
   meaning: 把颜色抹上去

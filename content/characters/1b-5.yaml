@@ -264,7 +264,7 @@
 - glyph: 操
   pinyin: cāo
   meaning: 跟着口令活动身体
-  words: [做操 zuò cāo @person-cartwheeling, 操场 cāo chǎng @stadium]
+  words: [做操 zuò cāo @person-cartwheeling, 操场 cāo chǎng]
   topic: play
   alike: 澡燥噪
   parts: [扌 meaning 1-3, 喿 sound 4-16]
