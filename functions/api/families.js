@@ -60,6 +60,8 @@ export async function deleteFamily(uid) {
   const elsewhere = await Promise.all(FAMILY_COLLECTIONS.map((collection) => documentsOf(uid, collection)));
   await Promise.all([children, ...elsewhere].flatMap(({ docs }) => docs.map(({ ref }) => ref.delete())));
   for (const collection of await parentRef(uid).listCollections()) await db.recursiveDelete(collection);
-  await auth.deleteUser(uid);
+  await auth.deleteUser(uid).catch((error) => {
+    if (error.code !== 'auth/user-not-found') throw error;
+  });
   await db.recursiveDelete(parentRef(uid));
 }

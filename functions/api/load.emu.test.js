@@ -3,7 +3,7 @@ import { attempt, finish, usage } from '../core/testing/events.js';
 import { inUploads, longHistory, madeUpLessons } from '../core/testing/longHistory.js';
 import * as calls from './calls/index.js';
 import { removeChild } from './children.js';
-import { childRef, db } from './firebase.js';
+import { childRef, db, parentRef } from './firebase.js';
 import { newFamily, scanDatabase } from './testing/emulators.js';
 import { serveApi } from './testing/serveApi.js';
 
@@ -84,6 +84,10 @@ test('an erasure that is cut short is finished when the app next opens', async (
   await expect(removeChild(uid, childId)).rejects.toThrow('cut short');
   await call('family');
   expect(await scanDatabase(childId)).toEqual([]);
+
+  await parentRef(uid).update({ deleting: true });
+  await expect(call('family')).rejects.toThrow('familyDeleted');
+  expect(await scanDatabase(uid)).toEqual([]);
 });
 
 test('100 families syncing at once lose nothing', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { emailRule } from '../../functions/core/forms.js';
 import { unitProgress } from '../../functions/core/report/units.js';
 import { characters, units } from '../course';
+import { callApi } from '../services/api';
 import { createUser, sendPasswordReset, signInUser } from '../services/auth';
 import { readClock } from '../stores/clock';
 import { getChild, getUid, updateFamily } from '../stores/family';
@@ -15,37 +16,32 @@ const LONG_CALL = { timeout: 300_000 };
 
 const tidyEmail = (email) => emailRule.safeParse(email).data ?? email;
 
-async function enterFamily({ uid, email }, { parent, ...fields } = {}) {
-  if (getUid() === uid) return;
-  if (getUid()) await closeFamily({ keepUnsynced: true });
-  await updateFamily({
-    ...fields,
-    deviceId: randomUUID(),
-    parent: { uid, email, consentedAt: null, speech: null, messagingLinked: false, ...parent },
-  });
+/** The family appears whole and at once, with the server's first reply about it. */
+async function enterFamily(user, reply) {
+  if (getUid() && getUid() !== user.uid) await closeFamily({ keepUnsynced: true });
+  if (!getUid())
+    updateFamily({
+      deviceId: randomUUID(),
+      parent: { ...user, consentedAt: null, speech: null, messagingLinked: false },
+    });
+  await absorb(reply);
 }
 
 export async function saveParentChoices({ consent, speech }) {
   await request('saveParent', { consent: consent || undefined, speech: speech ?? undefined });
 }
 
-/** The form has the guardian's consent. If the server does not get it, the family stays signed in and is asked again. */
+/** The form has the guardian's consent. If the server does not get it, the account stands and is asked again. */
 export async function signUp({ email, password, speech }) {
   const user = await createUser(tidyEmail(email), password);
-  const entered = enterFamily(user, { parent: { consentedAt: readClock().time, speech }, childrenLoaded: true });
-  try {
-    await Promise.all([saveParentChoices({ consent: true, speech }), entered]);
-  } catch (error) {
-    if (getUid() === user.uid)
-      await updateFamily({ parent: { ...user, consentedAt: null, speech: null, messagingLinked: false } });
-    throw error;
-  }
+  const reply = await callApi('saveParent', { consent: true, speech }).catch(() => ({}));
+  await enterFamily(user, { ...reply, children: [] });
 }
 
 export async function signIn({ email, password }) {
-  await enterFamily(await signInUser(tidyEmail(email), password));
-  await request('family');
-  await uploadQueues();
+  const user = await signInUser(tidyEmail(email), password);
+  await enterFamily(user, await callApi('family'));
+  uploadQueues();
 }
 
 /** An unknown address succeeds too, so that nobody can learn who has an account. */

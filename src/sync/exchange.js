@@ -1,5 +1,5 @@
 import { MAX_EVENTS_PER_UPLOAD } from '../../functions/core/record.js';
-import { getActiveChildId, getChild, getUid, useFamily } from '../stores/family';
+import { getActiveChildId, getChild, useFamily } from '../stores/family';
 import { queuedEvents } from '../stores/queue';
 import { getRecord } from '../stores/records';
 import { request } from './request';

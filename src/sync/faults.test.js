@@ -112,6 +112,7 @@ test('an expired sign-in keeps the child learning, tells the parent, and uploads
   await device.syncNow();
   expect(device.getDataTrouble()).toBe('signInAgain');
   await device.signIn({ email: 'mum@example.com' });
+  await jest.advanceTimersByTimeAsync(0);
   expect(device.getLearner().id).toBe('duoduo');
   expect(storedGlyphs()).toBe('山');
   expect(device.getDataTrouble()).toBeNull();
@@ -174,10 +175,12 @@ test('work unsynced at sign-out waits for its own parent, and the next parent se
   expect(device.getUid()).toBeUndefined();
   await device.signIn({ email: 'neighbour@example.com' });
   await device.selectChild('lele');
+  await device.syncNow();
   expect([device.getReviewItems(), device.getPlace('c1'), storedGlyphs()]).toEqual([{}, null, '']);
 
   await device.signOut();
   await device.signIn({ email: 'mum@example.com' });
+  await jest.advanceTimersByTimeAsync(0);
   expect(storedGlyphs()).toBe('山');
 });
 

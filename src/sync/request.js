@@ -22,7 +22,10 @@ function childrenWith(child) {
   return getChild(child.id) ? children.map((known) => (known.id === child.id ? child : known)) : [...children, child];
 }
 
-function absorb({ parent, entitlements, children, child, changes, refused }, sent) {
+/** Takes whatever a reply says about the family into the stores. */
+export function absorb({ parent, entitlements, children, child, changes, refused }, sent) {
+  setTrouble('unreachable', false);
+  setTrouble('signInAgain', false);
   if (refused?.length > 0) setTrouble('refused', true);
   return Promise.all([
     changes && settleUpload(child.id, sent.events, { child, changes }),
@@ -52,8 +55,6 @@ async function send(uid, name, body, options) {
     throw error;
   });
   if (getUid() !== uid) throw failure('unauthenticated');
-  setTrouble('unreachable', false);
-  setTrouble('signInAgain', false);
   // A reply that waited while the phone slept no longer tells the time.
   if (Math.abs(Date.now() - sentAt) < FRESH_REPLY_MS) setServerTime(reply.serverTime);
   await absorb(reply, sent);
@@ -61,8 +62,8 @@ async function send(uid, name, body, options) {
 }
 
 /**
- * Calls the server for the signed-in family and takes whatever the reply says about it into the stores. Calls take
- * turns, so an older reply never overwrites a newer one. A `body` that is a function is read when its turn comes.
+ * Calls the server for the signed-in family and absorbs the reply. Calls take turns, so an older reply never
+ * overwrites a newer one. A `body` that is a function is read when its turn comes.
  */
 export function request(name, body = {}, options = {}) {
   const uid = getUid();

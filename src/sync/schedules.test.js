@@ -19,6 +19,7 @@ async function reinstall(device, server) {
   await device.openSavedData();
   await device.signIn({ email: 'mum@example.com' });
   await device.selectChild('duoduo');
+  await device.syncNow();
 }
 
 test.each(Array.from({ length: 10 }, (_, index) => index * SEEDS_PER_TEST))(

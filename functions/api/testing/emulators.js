@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 
 const PROJECT = 'demo-ziya';
 export const PASSWORD = 'correct horse';
@@ -29,12 +30,13 @@ export const childProfile = (fields) => ({
   ...fields,
 });
 
-/** A consenting parent with one child. `post` gives `{ status, data }`; `call` gives the data or throws. */
+/** A consenting parent with one child. `post` gives `{ status, data }`; `call` waits out a rate limit. */
 export async function newFamily(url = apiUrl()) {
   const user = await authenticate('signUp');
   const post = (name, body = {}) => postJson(`${url}/${name}`, body, user.token);
   async function call(name, body) {
     const { status, data } = await post(name, body);
+    if (status === 429) return delay(data.error.retryAfterSeconds * 1000).then(() => call(name, body));
     if (status !== 200) throw new Error(`${name} answered ${status} ${JSON.stringify(data)}`);
     return data;
   }

@@ -135,5 +135,6 @@ export async function signedInDevice(server, { email = 'mum@example.com', passwo
   const device = await createDevice(server);
   await device.signIn({ email, password });
   await device.selectChild(childId);
+  await device.syncNow();
   return device;
 }
