@@ -1,22 +1,16 @@
-import { readFileSync } from 'node:fs';
 import { READINGS_KEY } from '../../../src/course/keys.js';
-import { toneOf } from '../../../src/utils/pinyin.js';
+import { soundKey } from '../../../src/utils/pinyin.js';
 import { EFFECT_NAMES, synthesiseEffect } from './effects.js';
+import { makeSyllable } from './makeSyllable.js';
 import { openMp3Codec } from './mp3.js';
-import { sourceOf } from './sources.js';
-import { trim } from './trim.js';
-
-async function makeSyllable(codec, syllable) {
-  const source = sourceOf(syllable);
-  return codec.encode(trim(await codec.decode(readFileSync(source.path))));
-}
 
 export async function buildSounds(build) {
   const codec = await openMp3Codec();
 
-  for (const [index, [syllable, key]] of [...build.syllables].entries()) {
-    if (sourceOf(syllable).tone !== toneOf(syllable)) continue;
-    build.emit(key, await build.cached('sounds', syllable, () => makeSyllable(codec, syllable)));
+  for (const [index, [syllable, at]] of [...build.syllables].entries()) {
+    const clip = await build.cached('sounds', syllable, () => makeSyllable(codec, syllable));
+    if (clip) build.emit(soundKey(syllable), clip);
+    else build.report(at, `no sound clip with the right tone can be made for "${syllable}"`);
     build.progress(index + 1, build.syllables.size);
   }
 

@@ -1,4 +1,5 @@
 import { createRandom } from '../../../src/utils/random.js';
+import { peakOf } from './signal.js';
 
 const RATE = 32000;
 const ATTACK_SECONDS = 0.004;
@@ -77,6 +78,6 @@ export function synthesiseEffect(name) {
       samples[index] += voice(time) * Math.min(1, time / ATTACK_SECONDS, (seconds - start - time) / RELEASE_SECONDS);
     }
   }
-  const highest = samples.reduce((most, sample) => Math.max(most, Math.abs(sample)), 0);
+  const highest = peakOf(samples);
   return { samples: samples.map((sample) => (sample * peak) / highest), rate: RATE };
 }

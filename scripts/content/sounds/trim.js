@@ -1,30 +1,48 @@
-const FRAME_SECONDS = 0.01;
-// Shares of the loudest frame. The start is gentler, to keep a soft f, h or s.
-const START_LEVEL = 0.012;
-const END_LEVEL = 0.03;
-const MARGIN_FRAMES = 1;
-const TARGET_LEVEL = 0.25;
-const HIGHEST_PEAK = 0.95;
+import { loudness, median, peakOf } from './signal.js';
 
-export function loudness(samples) {
-  let energy = 0;
-  for (const sample of samples) energy += sample * sample;
-  return Math.sqrt(energy / samples.length);
+const FRAME_SECONDS = 0.01;
+const QUIETEST_FRAMES = 9;
+const ABOVE_NOISE = 1.6;
+// Shares of the loudest frame: anything above the first is speech, and a vowel has died away below the second.
+const SURELY_SPEECH = 0.08;
+const DIED_AWAY = 0.14;
+const LONGEST_GAP_FRAMES = 6;
+const MARGIN_FRAMES = 2;
+const TARGET_LEVEL = 0.3;
+const HIGHEST_PEAK = 0.9;
+
+const levelsOf = (samples, frame) =>
+  Array.from({ length: Math.floor(samples.length / frame) }, (_, index) => loudness(samples, index * frame, frame));
+
+// Walks out from the loudest frame, so that a click in the silence is left behind.
+function edgeOf(levels, threshold, direction) {
+  let edge = levels.indexOf(Math.max(...levels));
+  for (let at = edge; Math.abs(at - edge) <= LONGEST_GAP_FRAMES; at += direction) {
+    if (levels[at] >= threshold) edge = at;
+  }
+  return edge;
+}
+
+// A soft f or h stands out from the room's noise only in the treble.
+function firstFrame(samples, frame) {
+  const treble = levelsOf(
+    samples.subarray(1).map((sample, at) => sample - samples[at]),
+    frame,
+  );
+  const noise = median([...treble].sort((a, b) => a - b).slice(0, QUIETEST_FRAMES));
+  return edgeOf(treble, Math.min(noise * ABOVE_NOISE, Math.max(...treble) * SURELY_SPEECH + noise), -1);
 }
 
 // Cuts the silence at both ends and evens the loudness, so that clips can be joined into a sentence.
 export function trim({ samples, rate }) {
   const frame = Math.round(rate * FRAME_SECONDS);
-  const levels = Array.from({ length: Math.floor(samples.length / frame) }, (_, index) =>
-    loudness(samples.subarray(index * frame, (index + 1) * frame)),
-  );
+  const levels = levelsOf(samples, frame);
   const loudest = Math.max(...levels);
-  const first = levels.findIndex((level) => level >= loudest * START_LEVEL) - MARGIN_FRAMES;
-  const last = levels.findLastIndex((level) => level >= loudest * END_LEVEL) + MARGIN_FRAMES;
-  const kept = samples.subarray(Math.max(0, first) * frame, (last + 1) * frame);
+  const first = Math.max(0, firstFrame(samples, frame) - MARGIN_FRAMES);
+  const last = edgeOf(levels, loudest * DIED_AWAY, 1) + MARGIN_FRAMES;
+  const kept = samples.subarray(first * frame, (last + 1) * frame);
 
-  const peak = kept.reduce((highest, sample) => Math.max(highest, Math.abs(sample)), 0);
-  const gain = Math.min(TARGET_LEVEL / loudest, HIGHEST_PEAK / peak);
-  const fade = (index) => Math.min(1, index / frame, (kept.length - 1 - index) / frame);
-  return { samples: kept.map((sample, index) => sample * gain * fade(index)), rate };
+  const gain = Math.min(TARGET_LEVEL / loudest, HIGHEST_PEAK / peakOf(kept));
+  const fade = (at) => Math.min(1, at / frame, (kept.length - 1 - at) / (2 * MARGIN_FRAMES * frame));
+  return { samples: kept.map((sample, at) => sample * gain * fade(at)), rate };
 }

@@ -1,6 +1,6 @@
 import { soundKey, stripTone, toneOf, withTone } from '../../../src/utils/pinyin.js';
 import { hanOf, hanRunsOf, syllablesOf } from '../han.js';
-import { sourceOf } from '../sounds/sources.js';
+import { sourcesOf } from '../sounds/sources.js';
 import { createReader } from './reader.js';
 import { openRecordings } from './recordings.js';
 
@@ -20,13 +20,13 @@ export function openSpeech(build) {
   const recordings = openRecordings(build, readings.recordings);
 
   function keysOfSyllable(syllable, at) {
-    if (syllables.has(syllable)) return [syllables.get(syllable)];
+    if (syllables.has(syllable)) return [soundKey(syllable)];
     const spelling = withTone(stripTone(syllable).toLowerCase().replace('v', 'ü'), toneOf(syllable));
     if (spelling !== syllable) build.report(at, `"${syllable}" is spelt "${spelling}"`);
-    else if (!sourceOf(syllable))
+    else if (sourcesOf(syllable).length === 0)
       build.report(at, `no sound clip for "${syllable}"; write one pinyin syllable with its tone mark`);
-    else syllables.set(syllable, soundKey(syllable));
-    return syllables.has(syllable) ? [syllables.get(syllable)] : [];
+    else syllables.set(syllable, at);
+    return syllables.has(syllable) ? [soundKey(syllable)] : [];
   }
 
   function noteReadings(text) {
