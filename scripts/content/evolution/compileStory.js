@@ -1,7 +1,7 @@
 import { boxOf, GRID } from './geometry/lines.js';
 import { morphInks, penInk } from './morph.js';
 import { planStory } from './planStory.js';
-import { fitPicture, placed } from './staging.js';
+import { fitPicture, linesOf } from './staging.js';
 
 const GHOST = 0.26;
 const WAITING = 0.7;
@@ -15,15 +15,20 @@ const poseOf = ([x, y, scale], opacity = 1, turn = 0) => [
   turn,
 ];
 
-function offstage({ shape, pose }) {
-  const side = boxOf(placed(shape.lines, pose)).x < GRID / 2 - 1 ? -1 : 1;
+function offstage(figure) {
+  const { pose } = figure;
+  const side = boxOf(linesOf(figure)).x < GRID / 2 - 1 ? -1 : 1;
   return poseOf([pose[0] + side * ENTRANCE, pose[1], pose[2]], 0);
 }
 
-function pictureActor({ entry, over }, stops) {
-  const { alone, under } = fitPicture(entry, placed(over.shape.lines, over.pose));
-  const poses = [poseOf(alone), poseOf(under, GHOST, entry.turn)];
-  return { picture: entry.picture, flip: entry.flip, poses: stops.map((_, index) => poses[index] ?? null) };
+function pictureActors(stops) {
+  const pictures = (stops[0].pictures ?? []).toSorted((a, b) => boxOf([a.points]).x - boxOf([b.points]).x);
+  return pictures.map((shown, index) => {
+    const { picture, flip, turn } = shown.entry;
+    const { alone, under } = fitPicture(shown, index, pictures.length);
+    const poses = [poseOf(alone), poseOf(under, GHOST, turn)];
+    return { picture, flip, poses: stops.map((_, stop) => poses[stop] ?? null) };
+  });
 }
 
 // The story that the player shows: see docs/evolution.md for its fields.
@@ -55,10 +60,9 @@ export function compileStory(card, shapeOf) {
     return changes.map((ink) => ({ move, ...ink }));
   });
 
-  const pictures = (stops[0].pictures ?? []).map((picture) => pictureActor(picture, stops));
   return {
     stops: stops.map(({ era, of = [card.glyph], captions }) => ({ era, of: [...new Set(of)], captions })),
-    actors: [...pictures, ...actors.values()],
+    actors: [...pictureActors(stops), ...actors.values()],
     inks,
   };
 }

@@ -1,7 +1,8 @@
 import { loadStrokes } from '../strokes/loadStrokes.js';
 import { ERAS } from './forms.js';
+import { pointsByPart } from './geometry/ownership.js';
 import { modernShape, traditionalShape } from './shapes.js';
-import { AS_WRITTEN, AT_CENTRE, inRow, inWings, rowX, scattered } from './staging.js';
+import { AS_WRITTEN, BESIDE_WINGS, apart, inWings, linesOf, scattered, sideBySide } from './staging.js';
 import { findParts } from './traditional.js';
 
 /*
@@ -9,9 +10,12 @@ import { findParts } from './traditional.js';
  * that it turns into, which is how it finds its successor at the next stop.
  */
 
+// Stands in `parts` for whatever simplifying dropped.
+const DROPPED = -1;
 const MOST_LEADS = 3;
 const ROOM_FOR_PARTS = 4;
 
+const partsOf = (card) => (card.parts.length ? card.parts : [{ strokes: [...card.strokes.keys()] }]);
 const givesMeaning = ({ role }) => role === 'meaning' || role === 'both';
 const givesSound = ({ role }) => role === 'sound' || role === 'both';
 const posed = (figures, poseOf) =>
@@ -25,7 +29,7 @@ function toneOf(part, parts) {
 }
 
 function todaysFigures(card, isColoured) {
-  const parts = card.parts.length ? card.parts : [{ strokes: card.strokes.map((_, index) => index) }];
+  const parts = partsOf(card);
   return parts.map((part, index) => ({
     shape: modernShape(card, part.strokes),
     tone: isColoured ? toneOf(part, parts) : 'ink',
@@ -37,13 +41,15 @@ function todaysFigures(card, isColoured) {
 function traditionalFigures(card, today) {
   const strokes = card.traditional && loadStrokes(card.traditional);
   if (!strokes) return [];
-  const found = card.made === 'substituted' ? [] : findParts(card);
+  const found = card.made === 'substituted' ? [] : findParts(card, partsOf(card));
   const shared = today.flatMap((figure, i) =>
     found[i] ? [{ ...figure, shape: traditionalShape(found[i].map((index) => strokes[index])), isShared: true }] : [],
   );
   const rest = strokes.filter((_, index) => !found.flat().includes(index));
   const parts = today.flatMap((figure, i) => (found[i] ? [] : figure.parts));
-  return rest.length ? [...shared, { shape: traditionalShape(rest), tone: 'ink', parts }] : shared;
+  return rest.length
+    ? [...shared, { shape: traditionalShape(rest), tone: 'ink', parts: parts.length ? parts : [DROPPED] }]
+    : shared;
 }
 
 // Left to right as they are written, which for 辶 is not stroke order.
@@ -56,8 +62,9 @@ function readingOrder(card, items, partOf) {
 
 function partsStop(card, figures) {
   const row = readingOrder(card, figures, ({ parts }) => parts[0]);
-  const captions = row.map(({ parts, tone }, i) => ({ part: parts[0], tone, x: Math.round(rowX(i, row.length)) }));
-  return { era: 'parts', figures: posed(row, inRow), captions };
+  const places = apart(row.map(({ shape }) => shape));
+  const captions = row.map(({ parts, tone }, i) => ({ part: parts[0], tone, at: places[i].caption.map(Math.round) }));
+  return { era: 'parts', figures: posed(row, (_, i) => places[i].pose), captions };
 }
 
 // `leads` are the characters or parts whose old forms are shown, side by side if there are several.
@@ -68,10 +75,10 @@ function ancientStops(leads, eras, shapeOf) {
     of,
     figures: posed(
       leads.map(({ entry, ...figure }) => ({ ...figure, shape: shapeOf(entry, era) })),
-      leads.length > 1 ? inRow : () => AT_CENTRE,
+      sideBySide,
     ),
   }));
-  const pictures = leads.map(({ entry }, i) => ({ entry, over: stops[0].figures[i] }));
+  const pictures = leads.map(({ entry }, i) => ({ entry, points: linesOf(stops[0].figures[i]).flat() }));
   return leads.every(({ entry }) => entry.picture) ? [{ era: 'picture', of, figures: [], pictures }, ...stops] : stops;
 }
 
@@ -80,7 +87,27 @@ function traditionalStop(traditional, waiting) {
   const isAwaited = (part) => waiting.some(({ parts }) => parts.includes(part));
   const staying = traditional.map((figure) => ({ ...figure, parts: figure.parts.filter((part) => !isAwaited(part)) }));
   const wings = posed(waiting, inWings).map((figure) => ({ ...figure, isWaiting: true }));
-  return { era: 'traditional', figures: [...written(staying), ...wings] };
+  return {
+    era: 'traditional',
+    figures: [...posed(staying, () => (wings.length ? BESIDE_WINGS : AS_WRITTEN)), ...wings],
+  };
+}
+
+// A compound with no picture of its own opens on those of its meaning parts, each where its lines will be.
+function partPictures(card, oldest, heirs) {
+  if (card.parts.length === 0) return [];
+  const points = pointsByPart(
+    linesOf(oldest),
+    heirs.map(({ shape }) => shape.lines),
+  );
+  const pictures = heirs.flatMap(({ parts, isShared }, i) => {
+    const part = card.parts[parts[0]];
+    const isShown = (isShared || !card.traditional) && givesMeaning(part) && part.entry?.picture && points[i].length;
+    return isShown ? [{ entry: part.entry, points: points[i], isPart: true }] : [];
+  });
+  return pictures.length
+    ? [{ era: 'picture', of: pictures.map(({ entry }) => entry.glyph), figures: [], pictures }]
+    : [];
 }
 
 function wholeStory(card, shapeOf) {
@@ -89,11 +116,13 @@ function wholeStory(card, shapeOf) {
   const showsParts = teachesSound && entry.eras.length + Boolean(card.traditional) < ROOM_FOR_PARTS;
   const today = todaysFigures(card, showsParts);
   const traditional = traditionalFigures(card, today);
-  const stops = ancientStops([{ entry, tone: 'ink', parts: today.flatMap(({ parts }) => parts) }], entry.eras, shapeOf);
+  const stops = ancientStops([{ entry, tone: 'ink', parts: [...today.keys(), DROPPED] }], entry.eras, shapeOf);
   const { headword, after } = entry.byEra[entry.eras.at(-1)];
-  const isStandIn = card.made === 'substituted' && !(headword ?? after).includes(card.traditional);
-  if (traditional.length) stops.push(traditionalStop(traditional, isStandIn ? stops.at(-1).figures : []));
+  const isOfTodaysShape = (headword ?? after).endsWith(card.glyph);
+  if (traditional.length) stops.push(traditionalStop(traditional, isOfTodaysShape ? stops.at(-1).figures : []));
   if (showsParts) stops.push(partsStop(card, today));
+  if (!entry.picture && !card.aid)
+    stops.unshift(...partPictures(card, stops[0].figures[0], traditional.length ? traditional : today));
   return [...stops, { era: 'modern', figures: written(today) }];
 }
 
@@ -119,11 +148,9 @@ function partStory(card, shapeOf) {
   const shownEras = traditional.length ? [eras[0]] : [...new Set([eras[0], eras.at(-1)])];
   const stops = leads.length ? ancientStops(leads, shownEras, shapeOf) : [];
   const isShared = (part) => traditional.some((figure) => figure.isShared && figure.parts.includes(part));
-  const keptItsParts =
-    traditional.every(({ parts }) => parts.length) && card.parts.every(({ role }, i) => role === 'mark' || isShared(i));
+  const keptItsParts = traditional.length === today.length && traditional.every((figure) => figure.isShared);
   if (!traditional.length) stops.push(partsStop(card, today));
-  else if (keptItsParts && traditional.length > 1)
-    stops.push(partsStop(card, traditional), traditionalStop(traditional, []));
+  else if (keptItsParts) stops.push(partsStop(card, traditional), traditionalStop(traditional, []));
   else {
     const waiting = stops.at(-1)?.figures.filter(({ parts }) => !isShared(parts[0])) ?? [];
     stops.push(traditionalStop(traditional, waiting), partsStop(card, today));
@@ -131,7 +158,7 @@ function partStory(card, shapeOf) {
   return [...stops, { era: 'modern', figures: written(today) }];
 }
 
-// With no old form and no parts, all that can truly be shown is the traditional form, or the strokes coming together.
+// With no old form and no telling parts, all that can truly be shown is the traditional form, or the strokes coming together.
 function plainStory(card) {
   const today = todaysFigures(card, false);
   const traditional = traditionalFigures(card, today);
@@ -145,5 +172,6 @@ function plainStory(card) {
 
 export function planStory(card, shapeOf) {
   if (card.entry) return wholeStory(card, shapeOf);
-  return card.parts.length ? partStory(card, shapeOf) : plainStory(card);
+  const onlySimplifies = card.traditional && card.parts.every(({ role }) => role === 'mark');
+  return card.parts.length && !onlySimplifies ? partStory(card, shapeOf) : plainStory(card);
 }

@@ -2,11 +2,11 @@ import { distance } from '../../../src/learning/polyline.js';
 import { loadStrokes } from '../strokes/loadStrokes.js';
 import { boxOf, leastBy, mean, spread } from './geometry/lines.js';
 
-const SAME_SHAPE = 0.115;
+const SAME_SHAPE = 0.15;
 const SAME_PLACE = 230;
 const SLIMMEST = 200;
-// Side forms that are no character of their own, as the opening strokes of one that has them.
-const OLD_SIDE_FORMS = { 讠: ['話', 7], 钅: ['銀', 8], 纟: ['紅', 6], 饣: ['飯', 8] };
+// Older ways of writing a side form, as the opening strokes of a character that has them.
+const OLD_SIDE_FORMS = { 讠: ['話', 7], 钅: ['銀', 8], 纟: ['紅', 6], 饣: ['飯', 8], 艹: ['藍', 4] };
 
 function normalised(medians) {
   const { x, y, width, height } = boxOf(medians);
@@ -33,11 +33,11 @@ function placesFor(length, total) {
 }
 
 // For each of today's parts, its strokes in the traditional form, or null where simplifying brought the part in.
-export function findParts(card) {
+export function findParts(card, parts) {
   const mediansOf = (glyph) => loadStrokes(glyph)?.map(({ median }) => median);
   const old = mediansOf(card.traditional);
   const taken = new Set();
-  return card.parts.map((part) => {
+  return parts.map((part) => {
     const today = part.strokes.map((index) => card.strokes[index].median);
     const home = boxOf(today);
     const [model, length] = OLD_SIDE_FORMS[part.glyph] ?? [part.traditional];

@@ -16,15 +16,19 @@ export function PartCaptions({ captions, index, card, size, position }) {
   }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, shown]}>
-      {captions.map(({ part, tone, x }) => (
-        <View key={part} style={[styles.caption, { left: (x / GRID - 0.5) * size }]}>
+      {captions.map(({ part, tone, at: [x, y] }) => (
+        <View key={part} style={[styles.caption, { left: (x / GRID - 0.5) * size, top: (y / GRID - 0.5) * size }]}>
           <View style={[styles.chip, { backgroundColor: inkTones[tone] }]}>
             <Label size={textSize} color={colors.white} allowFontScaling={false}>
               {t(`role.${card.parts[part].role}`)}
             </Label>
           </View>
           {tone === 'sound' && (
-            <Pinyin size={textSize * 1.4} color={inkTones.sound}>
+            <Pinyin
+              size={textSize * 1.4}
+              color={inkTones.sound}
+              style={[styles.reading, { marginTop: textSize * 0.8 }]}
+            >
               {card.parts[part].pinyin}
             </Pinyin>
           )}
@@ -35,6 +39,7 @@ export function PartCaptions({ captions, index, card, size, position }) {
 }
 
 const styles = StyleSheet.create({
-  caption: { position: 'absolute', top: '76%', width: '100%', alignItems: 'center' },
+  caption: { position: 'absolute', width: '100%', height: '100%', alignItems: 'center', justifyContent: 'center' },
+  reading: { position: 'absolute', top: '50%' },
   chip: { borderRadius: radii.round, paddingHorizontal: spacing.sm, paddingVertical: 2 },
 });

@@ -11,6 +11,7 @@ const PICTURE_TURN = [0.08, 0.34];
 const PICTURE_FADE = [0.3, 0.85];
 const ERASE = [0.2, 0.48];
 const DRAW = [0.32, 0.8];
+const SPARE_OUT = [0.1, 0.8];
 const SOLID_OUT = [0.5, 0.85];
 
 const MOVE_MS = 2100;
@@ -114,5 +115,8 @@ export function inkFrame({ move, kind, lines, widths }, position) {
     else if (kind === 'erase') path = writtenPath(lines, 1 - ramp(along, ERASE));
     else path = travelledPath(lines, share);
   }
-  return { d: path || 'M0 0', opacity, strokeWidth: widths ? blend(widths[0], widths[1], share) : 0 };
+  if (!widths) return { d: path || 'M0 0', opacity };
+  // Ink that the next form has no use for thins away early, before it can clot.
+  const strokeWidth = blend(widths[0], widths[1], widths[1] ? share : ramp(share, SPARE_OUT));
+  return { d: path || 'M0 0', opacity, strokeWidth };
 }

@@ -1,14 +1,16 @@
 import { distance, lengthOf } from '../../../../src/learning/polyline.js';
 import { leastBy, smooth, spreadEvery, sum } from './lines.js';
-import { warpOnto } from './warp.js';
+import { stretchOnto, warpOnto } from './warp.js';
 
 const SAMPLES = 190;
 const FINEST_STEP = 14;
+const FEW_LINES = 4;
 const STRIDE_STEPS = 2.6;
 // Costs are in steps of distance.
-const BEND_COST = 1.6;
-const BREAK_COST = 26;
-const REUSE_COST = 1.3;
+const BEND_COST = 1.4;
+const BREAK_COST = 34;
+const FARTHEST_COST = 7;
+const REUSE_COST = 1;
 const ANCHOR_COST = 3;
 
 function sample(lines) {
@@ -54,7 +56,8 @@ function follow(road, { nodes, xs, ys }, step, anchors = []) {
           from = i;
         }
       }
-      cost += Math.sqrt((xs[j] - x) ** 2 + (ys[j] - y) ** 2) / step;
+      const away = Math.sqrt((xs[j] - x) ** 2 + (ys[j] - y) ** 2) / step;
+      cost += away / (1 + away / FARTHEST_COST);
       if (nodes[j].partner) cost += REUSE_COST;
       if (anchor) cost += (ANCHOR_COST * distance(anchor.at, nodes[j].at)) / step;
       next[j] = cost;
@@ -99,13 +102,20 @@ function unclaimedRuns(road) {
   return runs;
 }
 
-/*
- * Pairs two forms' centre lines. Every new line starts out lying along the old form, running the same way, and
- * old ink that no new line needs merges into the new form. Gives lines of [fromX, fromY, toX, toY].
- */
-export function matchLines(oldLines, newLines) {
-  const [before, after] = [sample(oldLines), sample(newLines)];
-  const oldMap = mapOf(before, warpOnto(before.lines, after.lines));
+function travelsOf(pieces, isSpare) {
+  return pieces
+    .filter((piece) => piece.length > 1)
+    .map((piece) => ({
+      isSpare,
+      points: smooth(
+        piece.map(([from, to]) => [from.at[0], from.at[1], to.at[0], to.at[1]]),
+        3,
+      ),
+    }));
+}
+
+function matchAsSeen(before, seenLines, after) {
+  const oldMap = mapOf(before, seenLines);
   const newMap = mapOf(after, after.lines);
   const growing = newMap.roads
     .toSorted((a, b) => b.length - a.length)
@@ -117,19 +127,23 @@ export function matchLines(oldLines, newLines) {
   const merging = oldMap.roads
     .flatMap(unclaimedRuns)
     .flatMap((run) => piecesOf(run, follow(run, newMap, after.step, [run[0].partner, run.at(-1).partner])));
-  return [...growing, ...merging]
-    .filter((piece) => piece.length > 1)
-    .map((piece) =>
-      smooth(
-        piece.map(([from, to]) => [from.at[0], from.at[1], to.at[0], to.at[1]]),
-        2,
-      ),
-    );
+  return [...travelsOf(growing, false), ...travelsOf(merging, true)];
+}
+
+/*
+ * Pairs two forms' centre lines. Every new line starts out lying along the old form, running the same way, and
+ * old ink that no new line needs merges into the new form. Gives { points: [[fromX, fromY, toX, toY]], isSpare }.
+ */
+export function matchLines(oldLines, newLines) {
+  const [before, after] = [sample(oldLines), sample(newLines)];
+  // A few lines give the warp too little to hold on to, so there a plain stretch may break them less.
+  const overlays = newLines.length <= FEW_LINES ? [warpOnto, stretchOnto] : [warpOnto];
+  const matches = overlays.map((overlay) => matchAsSeen(before, overlay(before.lines, after.lines), after));
+  return leastBy(matches, (travels) => sum(travels.map(({ isSpare }) => (isSpare ? 1 : 2))));
 }
 
 // Carries a solid outline along with its matched lines, thinning it to the ink that it lands on.
-export function carryOutline(rings, pairs, landingLines) {
-  const bones = pairs.flat();
+export function carryOutline(rings, bones, landingLines) {
   const landing = landingLines.flat();
   return rings.map((ring) => {
     const points = spreadEvery(ring, FINEST_STEP);

@@ -4,6 +4,7 @@ import { boxOf, sum, spreadEvery } from './lines.js';
 const PINS = 64;
 const ROUNDS = 12;
 const BALANCINGS = 5;
+const FAIRNESS = 0.8;
 const SLIMMEST = 160;
 // Both narrow from the first round to the last, as shares of the target's size.
 const SEARCH = [0.2, 0.05];
@@ -47,12 +48,12 @@ function pullsOn(sources, targets, search) {
     for (let j = 0; j < columns; j++) {
       let total = slack;
       for (let i = 0; i < supply.length; i++) total += plan[i * columns + j] * supply[i];
-      demand[j] = 1 / total;
+      demand[j] = total ** -FAIRNESS;
     }
     for (let i = 0; i < supply.length; i++) {
       let total = slack;
       for (let j = 0; j < columns; j++) total += plan[i * columns + j] * demand[j];
-      supply[i] = 1 / total;
+      supply[i] = total ** -FAIRNESS;
     }
   }
   return sources.map(({ x, y }, i) => {
@@ -83,16 +84,21 @@ function drift(point, pulls, radius) {
   point[1] += dy / total;
 }
 
-// Bends `lines` smoothly, like a rubber sheet, until they lie over `targetLines`.
-export function warpOnto(lines, targetLines) {
+export function stretchOnto(lines, targetLines) {
   const [from, to] = [boxOf(lines), boxOf(targetLines)];
   const stretch = (side) => Math.max(to[side], SLIMMEST) / Math.max(from[side], SLIMMEST);
   const [wider, taller] = [stretch('width'), stretch('height')];
-  const warped = lines.map((line) => line.map(([x, y]) => [to.x + (x - from.x) * wider, to.y + (y - from.y) * taller]));
+  return lines.map((line) => line.map(([x, y]) => [to.x + (x - from.x) * wider, to.y + (y - from.y) * taller]));
+}
+
+// Bends `lines` smoothly, like a rubber sheet, until they lie over `targetLines`.
+export function warpOnto(lines, targetLines) {
+  const warped = stretchOnto(lines, targetLines);
   const { joints, pieces } = pinsOf(warped);
   const targets = pinsOf(targetLines).pieces.map(describe);
   const moving = [...joints, ...warped.flat()];
-  const size = Math.max(to.width, to.height, SLIMMEST);
+  const { width, height } = boxOf(targetLines);
+  const size = Math.max(width, height, SLIMMEST);
   for (let round = 0; round < ROUNDS; round++) {
     const t = round / (ROUNDS - 1);
     const pulls = pullsOn(pieces.map(describe), targets, size * between(SEARCH, t));
