@@ -1,12 +1,19 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const settings = Object.fromEntries(Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')).sort());
+const settings = Object.fromEntries(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
 
 if (process.env.NODE_ENV === 'production' && !process.env.ZIYA_STAGES) {
-  const missing = ['API_KEY', 'PROJECT_ID', 'APP_ID'].map((name) => `EXPO_PUBLIC_FIREBASE_${name}`).filter((name) => !settings[name]);
+  const missing = ['API_KEY', 'PROJECT_ID', 'APP_ID']
+    .map((name) => `EXPO_PUBLIC_FIREBASE_${name}`)
+    .filter((name) => !settings[name]);
   if (missing.length > 0) throw new Error(`A release needs ${missing.join(', ')}: copy .env.example to .env.`);
-  if (process.env.EXPO_PUBLIC_EMULATOR_HOST) throw new Error('A release cannot use the emulators: unset EXPO_PUBLIC_EMULATOR_HOST.');
+  if (process.env.EXPO_PUBLIC_EMULATOR_HOST)
+    throw new Error('A release cannot use the emulators: unset EXPO_PUBLIC_EMULATOR_HOST.');
 }
 
 const config = getDefaultConfig(__dirname);
@@ -23,7 +30,8 @@ config.resolver.blockList = [
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {
-  const wantsStages = process.env.ZIYA_STAGES && name === './src/navigation/Root';
+  const wantsStages =
+    process.env.ZIYA_STAGES && name === './src/navigation/Root' && context.originModulePath === inProject('App.js');
   return context.resolveRequest(context, wantsStages ? './e2e/support/StagedRoot' : name, platform);
 };
 

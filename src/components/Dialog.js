@@ -3,6 +3,8 @@ import Modal from 'react-native-modal';
 import { colors, spacing } from '../theme';
 import { Panel } from './Panel';
 
+const WIDEST = 420;
+
 export function Dialog({ label, color, onDismiss, testID, children }) {
   const { width, height } = useWindowDimensions();
   return (
@@ -19,7 +21,11 @@ export function Dialog({ label, color, onDismiss, testID, children }) {
       onBackButtonPress={onDismiss}
       style={styles.modal}
     >
-      <Panel color={color} testID={testID} style={styles.panel}>
+      <Panel
+        color={color}
+        testID={testID}
+        style={{ width: Math.min(WIDEST, width - 2 * spacing.lg), maxHeight: height * 0.9 }}
+      >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
@@ -30,6 +36,5 @@ export function Dialog({ label, color, onDismiss, testID, children }) {
 
 const styles = StyleSheet.create({
   modal: { alignItems: 'center', margin: spacing.lg },
-  panel: { width: '100%', maxWidth: 420, maxHeight: '90%' },
   content: { gap: spacing.md, padding: spacing.lg + spacing.xs },
 });

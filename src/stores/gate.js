@@ -12,7 +12,9 @@ const penalty = deviceNote('gate', { misses: 0, waitSeconds: 0 });
 let parentHoldsDevice = false;
 
 /** True from signing in, or from leaving a child through the gate, until a child is chosen. */
-export const setParentHoldsDevice = (holds) => (parentHoldsDevice = holds);
+export function setParentHoldsDevice(holds) {
+  parentHoldsDevice = holds;
+}
 
 export const askGate = async () => parentHoldsDevice || ask();
 export const useGateAsked = () => useQuestion() !== null;

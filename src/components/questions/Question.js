@@ -56,7 +56,7 @@ export function Question({ question, earlierAnswers, onFirstTry, onDone }) {
   const layout = box && layOut(box);
 
   return (
-    <View testID={`question-${question.kind}-${question.gaps.length}`} style={styles.fill}>
+    <View testID={`gaps-left-${question.gaps.length - question.gaps.indexOf(gap)}`} style={styles.fill}>
       <View
         testID={`${moment === 'right' ? 'found' : 'find'}-${gap.card.glyph}`}
         onLayout={onLayout}

@@ -52,7 +52,7 @@ function Hook() {
 
 /** The finale: the whole catch is let go, and dances with its characters. */
 function Shoal({ glyphs, y }) {
-  return arrange(glyphs.length, { y, stepX: 116, stepY: 84, columns: 3 }).map((place, index) => (
+  return arrange(glyphs.length, { y, stepX: 116, stepY: 100, columns: 3 }).map((place, index) => (
     <At key={index} {...place} w={110}>
       <Enter from={{ x: 60 - place.x, y: 90 - place.y, scale: 0.2, turn: 180 }} delay={index * 70} ms={650}>
         <Loop from={{ y: 8, turn: -8 }} to={{ y: -10, turn: 10 }} ms={380} delay={index * 120}>

@@ -36,7 +36,7 @@ export const Piece = memo(function Piece({ piece, strokes, tint, side }) {
       <G clipPath={`url(#${clipId})`}>
         <Artwork strokes={strokes} tint={tint} />
       </G>
-      <Path d={piece.outline} fill="none" strokeWidth={11} />
+      <Path d={piece.outline} fill="none" strokeWidth={14} />
     </Drawing>
   );
 });

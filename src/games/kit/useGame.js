@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useAfterPause } from '../../components/useAfterPause';
 import { line } from '../../locales';
 import { feedback } from '../../services/feedback';
 import { voice } from '../../services/voice';
@@ -11,6 +12,7 @@ import {
   nextRound,
   scoreOf,
 } from '../rules/play.js';
+import { useSound } from './useSound.js';
 
 const SHORTEST_PAUSE_MS = 1100;
 const LONGEST_PAUSE_MS = 1700;
@@ -70,19 +72,13 @@ export function useGame({ kind, rounds, level, savedTally, firstTime, onSave, on
       latest.current.pause = Promise.all([saved, wait(SHORTEST_PAUSE_MS), Promise.race([heard, wait(longest)])]);
   }
 
-  const giveAnswer = useEffectEvent(() => makeMove(best));
   const goOn = useEffectEvent(() => (isLast ? setFinale(true) : setPlay(nextRound(play))));
-  const finish = useEffectEvent(() => onDone({ score: scoreOf(tally) }));
 
   useEffect(() => {
     latest.current.askedAt = Date.now();
   }, [made]);
 
-  useEffect(() => {
-    if (!givingAnswer) return undefined;
-    const timer = setTimeout(() => giveAnswer(), ANSWER_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [givingAnswer]);
+  useAfterPause(givingAnswer, ANSWER_AFTER_MS, () => makeMove(best));
 
   useEffect(() => {
     let showing = true;
@@ -92,12 +88,8 @@ export function useGame({ kind, rounds, level, savedTally, firstTime, onSave, on
     };
   }, [solved]);
 
-  useEffect(() => {
-    if (!finale) return undefined;
-    feedback('win');
-    const timer = setTimeout(() => finish(), FINALE_MS);
-    return () => clearTimeout(timer);
-  }, [finale]);
+  useSound('win', finale);
+  useAfterPause(finale, FINALE_MS, () => onDone({ score: scoreOf(tally) }));
 
   return {
     rounds,

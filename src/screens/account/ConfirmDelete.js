@@ -12,13 +12,7 @@ export function ConfirmDelete({ title, body, onDelete, onCancel }) {
   const { t } = useTranslation('account');
   const { busy, problem, send } = useRequest();
   const [typed, setTyped] = useState('');
-  const [mismatched, setMismatched] = useState(false);
-
-  function submit() {
-    const matches = typed.replace(/[\s“”"。]/g, '') === t('confirmDelete.word');
-    setMismatched(!matches);
-    if (matches) send(onDelete);
-  }
+  const confirmed = typed.replace(/[\s“”"。]/g, '') === t('confirmDelete.word');
 
   return (
     <Dialog label={title} color={colors.paper} onDismiss={onCancel}>
@@ -31,14 +25,15 @@ export function ConfirmDelete({ title, body, onDelete, onCancel }) {
         label={t('confirmDelete.label')}
         value={typed}
         onChangeText={setTyped}
-        problem={mismatched ? t('confirmDelete.mismatch') : problem}
+        problem={problem}
       />
       <Button
         testID="delete-confirm"
         title={t('confirmDelete.submit')}
         color={colors.coral}
         busy={busy}
-        onPress={submit}
+        disabled={!confirmed}
+        onPress={() => send(onDelete)}
       />
       <Button title={t('common:cancel')} disabled={busy} onPress={onCancel} />
     </Dialog>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Hills } from '../../components/Hills';
@@ -14,6 +14,8 @@ import { AccountForm } from './AccountForm';
 export function WelcomeScreen() {
   const { t } = useTranslation('account');
   const [way, setWay] = useState('signUp');
+  // The only way on from here is the parent's password.
+  useEffect(() => setParentHoldsDevice(true), []);
   return (
     <ParentPage testID="welcome">
       <Panel color={colors.mist} style={styles.banner}>
@@ -27,7 +29,7 @@ export function WelcomeScreen() {
         </View>
       </Panel>
       <Switcher choices={['signUp', 'signIn'].map((id) => ({ id, title: t(id) }))} chosen={way} onChoose={setWay} />
-      <AccountForm isNew={way === 'signUp'} onDone={() => setParentHoldsDevice(true)} />
+      <AccountForm isNew={way === 'signUp'} />
     </ParentPage>
   );
 }
