@@ -1,7 +1,8 @@
 import { pinyin as lookUpPinyin } from 'pinyin-pro';
 import { cardKey } from '../../../src/course/keys.js';
-import { toneOf } from '../../../src/utils/pinyin.js';
+import { stripTone, toneOf } from '../../../src/utils/pinyin.js';
 import { loadStrokes } from '../strokes/loadStrokes.js';
+import { findStrokeSwaps } from '../strokes/swaps.js';
 import { createPartReader } from './parts.js';
 import { unitOfFile } from './plan.js';
 import { characterSchema } from './schemas.js';
@@ -35,6 +36,7 @@ function startCard(build, entry, unit) {
     write,
     meaning,
     strokes,
+    strokeSwaps: findStrokeSwaps(glyph),
     made,
     aid,
     traditional: entry.traditional ?? null,
@@ -54,8 +56,10 @@ function attachPicture(build, card, name, field) {
 function readWord(build, card, line) {
   const word = parseWord(line);
   const at = build.at(card, 'words');
+  // Some characters end a word only unstressed: 刺猬, 玻璃.
+  const taught = word.text.startsWith(card.glyph) ? [card.pinyin] : [card.pinyin, stripTone(card.pinyin)];
   if (!word.text.includes(card.glyph)) build.report(at, `the word ${word.text} does not hold ${card.glyph}`);
-  else if (!readingsIn(word, card.glyph).includes(card.pinyin)) {
+  else if (!readingsIn(word, card.glyph).some((reading) => taught.includes(reading))) {
     build.report(at, `the word ${word.text} (${word.pinyin}) does not read ${card.glyph} as ${card.pinyin}`);
   }
   return { ...word, picture: attachPicture(build, card, word.picture, 'words') };

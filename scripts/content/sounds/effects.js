@@ -64,6 +64,12 @@ const EFFECTS = {
   },
   sparkle: { seconds: 0.55, peak: 0.3, voices: () => run(['C6', 'E6', 'G6', 'C7'], 0.055, 0.09, 0.4) },
   stroke: { seconds: 0.25, peak: 0.3, voices: () => run(['A5'], 0, 0.06) },
+  flip: { seconds: 0.14, peak: 0.25, voices: () => [[0, breath(0.12, 1.8)]] },
+  flame: { seconds: 0.6, peak: 0.35, voices: () => [[0, breath(0.3, 9)], ...run(['G5', 'E6'], 0.16, 0.12, 0.3)] },
+  hammer: { seconds: 0.5, peak: 0.4, voices: () => run(['C5', 'C5', 'G5'], 0.14, 0.025, 5) },
+  doorbell: { seconds: 0.8, peak: 0.4, voices: () => run(['E5', 'C5'], 0.2, 0.2, 0.5) },
+  surf: { seconds: 1.3, peak: 0.2, voices: () => [[0, breath(1.3, 4)]] },
+  sow: { seconds: 0.3, peak: 0.4, voices: () => [180, 360].map((pitch, beat) => [beat * 0.1, bubble(pitch, 0.04)]) },
   win: { seconds: 1.4, peak: 0.55, voices: () => run(['C5', 'E5', 'G5', 'C6', 'G5', 'C6', 'E6'], 0.11, 0.18) },
 };
 

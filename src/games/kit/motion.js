@@ -5,9 +5,9 @@ import { useBoard } from './boardContext.js';
 
 const OVERSHOOT = cubicBezier(0.3, 1.3, 0.6, 1);
 
-const styleOf = ({ x = 0, y = 0, turn = 0, scale = 1, opacity = 1 }, unit) => ({
+const styleOf = ({ x = 0, y = 0, turn = 0, scale = 1, scaleX = 1, opacity = 1 }, unit) => ({
   opacity,
-  transform: [{ translateX: x * unit }, { translateY: y * unit }, { rotate: `${turn}deg` }, { scale }],
+  transform: [{ translateX: x * unit }, { translateY: y * unit }, { rotate: `${turn}deg` }, { scale }, { scaleX }],
 });
 
 function Keyframes({ from, to, ms, delay, timing, children }) {
@@ -22,7 +22,7 @@ function Keyframes({ from, to, ms, delay, timing, children }) {
   return <Animated.View style={[styles.centred, animation]}>{children}</Animated.View>;
 }
 
-/** Arrives once from a pose: `{ x, y, turn, scale, opacity }`, in units and degrees. */
+/** Arrives once from a pose: `{ x, y, turn, scale, scaleX, opacity }`, in units and degrees. */
 export function Enter({ from = { scale: 0 }, ms = 420, delay = 0, children }) {
   return (
     <Keyframes from={from} to={{}} ms={ms} delay={delay} timing={{ animationTimingFunction: OVERSHOOT }}>
