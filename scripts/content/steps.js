@@ -4,6 +4,7 @@ import { checkCounts } from './course/counts.js';
 import { readLessons } from './course/lessons.js';
 import { buildPacks } from './course/packs.js';
 import { planGames } from './course/segments.js';
+import { addWordFacts } from './course/wordFacts.js';
 import { buildEvolution } from './evolution/buildEvolution.js';
 import { buildFonts } from './fonts/buildFonts.js';
 import { readInterface } from './interface.js';
@@ -15,6 +16,7 @@ export const steps = [
   ['Characters', readCharacters],
   ['Lessons', readLessons],
   ['Counts', checkCounts],
+  ['Word facts', addWordFacts],
   ['Games', planGames],
   // Further content goes here.
   ['Form evolution', buildEvolution],
