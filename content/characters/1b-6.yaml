@@ -109,6 +109,7 @@
   meaning: 牛羊头上又尖又硬的东西
   words: [牛角 niú jiǎo, 三角形 sān jiǎo xíng @red-triangle]
   topic: animals
+  picture: curved-horn
   alike: 用鱼色解
   write: true
   made: pictograph

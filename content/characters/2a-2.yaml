@@ -343,6 +343,7 @@
   meaning: 春夏秋冬，每一个叫一季
   words: [四季 sì jì, 季节 jì jié]
   topic: time
+  picture: four-seasons
   alike: 李秀
   write: true
   parts: [禾 meaning 1-5, 子 meaning 6-8]

@@ -63,6 +63,7 @@
   meaning: 卖东西的屋子
   words: [商店 shāng diàn @department-store, 书店 shū diàn]
   topic: town
+  picture: convenience-store
   alike: 底占
   write: true
   parts: [广 meaning 1-3, 占 sound 4-8]

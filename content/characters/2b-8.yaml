@@ -13,6 +13,7 @@
   meaning: 叶子可以喂蚕的树
   words: [桑树 sāng shù, 桑叶 sāng yè]
   topic: plants
+  picture: mulberry-tree
   alike: 柔嗓
   parts: [叒 mark 1-6, 木 meaning 7-10]
   made: pictograph
