@@ -35,7 +35,7 @@ export default {
       displayName: 'logic',
       testMatch: ['**/*.test.js'],
       testPathIgnorePatterns: [...ignored, '\\.(ui|emu)\\.test\\.js$'],
-      transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual|mpg123-decoder|@wasm-audio-decoders|simple-yenc)'],
     },
     onPhone('ios'),
     onPhone('android'),

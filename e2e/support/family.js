@@ -66,3 +66,6 @@ export async function secondDevice(browser, email, nickname) {
   await expect(shown(page, 'home')).toBeVisible();
   return page;
 }
+
+/** The app with a made-up learner and no server: see seedLearner. */
+export const seededApp = (learner) => `/?${new URLSearchParams({ stage: 'app', learner: JSON.stringify(learner) })}`;

@@ -1,8 +1,8 @@
-import { writeFileSync } from 'node:fs';
 import { pinyin } from 'pinyin-pro';
+import { writeIfChanged } from './build/files.js';
 
 // Kept with the code, so that the read score loads before any content is built.
-const TABLE_FILE = new URL('../../src/learning/soundTable.js', import.meta.url);
+const TABLE_FILE = 'src/learning/soundTable.js';
 
 /** The 6,763 characters of GB 2312: all that a recogniser is likely to write for a syllable. */
 function commonGlyphs() {
@@ -21,10 +21,8 @@ export function writeSoundTable() {
     }
   }
   const rows = [...glyphsBySound].map(([sound, glyphs]) => `${sound} ${glyphs}`).sort();
-  writeFileSync(
-    TABLE_FILE,
-    `// Written by scripts/content/soundTable.js: each syllable, then the common characters that can be read so.
+  const code = `// Written by scripts/content/soundTable.js: each syllable, then the common characters that can be read so.
 export const SOUND_TABLE = \`${rows.join('\n')}\`;
-`,
-  );
+`;
+  writeIfChanged(TABLE_FILE, Buffer.from(code));
 }

@@ -1,16 +1,8 @@
 import { isMap, isSeq, LineCounter, parseDocument } from 'yaml';
 
-// Notepad saves as UTF-8 with or without a mark, as UTF-16, or as the Chinese Windows code page.
-function encodingsOf(bytes) {
-  if (bytes[0] === 0xff && bytes[1] === 0xfe) return ['utf-16le'];
-  if (bytes[0] === 0xfe && bytes[1] === 0xff) return ['utf-16be'];
-  return ['utf-8', 'gb18030'];
-}
-
 export function decodeText(bytes) {
-  const readings = encodingsOf(bytes).map((encoding) => new TextDecoder(encoding).decode(bytes));
-  const text = readings.find((reading) => !reading.includes('\ufffd')) ?? readings[0];
-  return text
+  return new TextDecoder()
+    .decode(bytes)
     .replace(/\r\n?/g, '\n')
     .replace(/[\u00a0\u3000]/g, ' ')
     .replace(/[\u200b\ufeff]/g, '')

@@ -1,0 +1,71 @@
+import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createBuild } from '../build/createBuild.js';
+import { readCharacters } from './characters.js';
+import { checkCounts } from './counts.js';
+import { readLessons } from './lessons.js';
+
+const CHARACTERS = 'content/characters/1a-1.yaml';
+const LESSONS = 'content/lessons/1a-1.yaml';
+const SHARED = ['content/topics.yaml', 'content/readings.yaml', 'content/part-names.yaml', 'content/forms/parts.yaml'];
+
+const root = mkdtempSync(join(tmpdir(), 'ziya-content-'));
+for (const path of [...SHARED, 'assets/pictures']) cpSync(path, join(root, path), { recursive: true });
+afterAll(() => rmSync(root, { recursive: true }));
+
+/** Builds the first unit alone, after `edit(text, file)` has changed its two files. */
+function buildFirstUnit(edit = (text) => text) {
+  for (const file of [CHARACTERS, LESSONS]) {
+    cpSync(file, join(root, file));
+    writeFileSync(join(root, file), edit(readFileSync(file, 'utf8'), file));
+  }
+  const build = createBuild({ root, cached: (_shelf, _inputs, make) => make() });
+  readCharacters(build);
+  readLessons(build);
+  return build;
+}
+
+const clean = buildFirstUnit();
+
+test('the first unit is sound, and too short to be the course', () => {
+  expect([...clean.problems]).toEqual([]);
+  const build = buildFirstUnit();
+  checkCounts(build);
+  expect([...build.problems].join()).toMatch(/characters and needs 1440.*curriculum lessons and needs 180/);
+});
+
+test.each([
+  [CHARACTERS, /(?<=words: \[)[^,]*/, '大地 dà dì', 'does not hold 天'],
+  [CHARACTERS, /(?<=words: \[)[^,]*/, '天上 tián shàng', 'does not read 天 as tiān'],
+  [CHARACTERS, /(?<=words: \[)[^,]*/, '天上 tian shàng', 'does not read 天 as tiān'],
+  [CHARACTERS, /(?<=words: \[)[^,]*/, '天上 tiān shiàng', 'no sound clip for "shiàng"'],
+  [CHARACTERS, /(?<=words: \[)[^,]*/, '天上 tiān', '2 characters but 1 syllables'],
+  [CHARACTERS, /(?<=picture: ).*/, 'no-such-thing', 'no picture "no-such-thing"'],
+  [CHARACTERS, /(?<=topic: ).*/, 'cosmos', 'cosmos'],
+  [CHARACTERS, /alike(?=:)/, 'alik', 'unknown field "alik"'],
+  [LESSONS, /(?<=characters: )天地/, '地天', 'out of order'],
+  [LESSONS, /(?<=characters: )天/, '龘', '龘 is not in content/characters'],
+  [LESSONS, /(?<=id: )1a-02/, '1a-01', 'already used'],
+  [LESSONS, /(?<=sentence: ).*/, '你/好/。', 'fewer than 2'],
+])('%s: %s as "%s" is refused with its line and cause', (file, pattern, typed, cause) => {
+  const original = readFileSync(file, 'utf8');
+  const line = original.slice(0, original.search(pattern)).split('\n').length;
+  const { problems } = buildFirstUnit((text, edited) => (edited === file ? text.replace(pattern, typed) : text));
+  expect([...problems].filter((problem) => problem.startsWith(`${file}:${line}: `)).join()).toContain(cause);
+});
+
+test.each([
+  ['on Windows', (text) => `\ufeff${text.replaceAll('\n', '\r\n')}`],
+  ['with tone marks as separate accents', (text) => text.normalize('NFD')],
+  ['with Chinese commas and spaces', (text) => text.replace(/(?<=words: .*), /g, '，').replaceAll(': ', ':\u3000')],
+])('files saved %s build the same course', (_how, edit) => {
+  const build = buildFirstUnit(edit);
+  expect([...build.problems]).toEqual([]);
+  expect(build.packs).toEqual(clean.packs);
+});
+
+test('a file in another encoding is refused with the cure', () => {
+  const { problems } = buildFirstUnit((text) => Buffer.from(`\ufeff${text}`, 'utf16le'));
+  expect([...problems]).toContain(`${CHARACTERS}:1: unreadable text; save the file as UTF-8`);
+});
