@@ -3,6 +3,9 @@ const sum = (counters) => Object.values(counters).reduce((total, seconds) => tot
 
 export const secondsUsed = (usageDay = UNUSED_DAY) => sum(usageDay.deviceSeconds);
 
+/** Any use at all shows as a minute, so that a short visit never reads as none. */
+export const minutesShown = (seconds = 0) => (seconds > 0 ? Math.max(1, Math.round(seconds / 60)) : 0);
+
 /** Each device reports its own running total, so a repeated or late report changes nothing. */
 export function addUsage(usageDay = UNUSED_DAY, { deviceId, daySeconds }) {
   const deviceSeconds = {

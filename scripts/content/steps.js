@@ -8,6 +8,7 @@ import { addWordFacts } from './course/wordFacts.js';
 import { buildEvolution } from './evolution/buildEvolution.js';
 import { buildFonts } from './fonts/buildFonts.js';
 import { readInterface } from './interface.js';
+import { buildLicences } from './licences.js';
 import { buildSounds } from './sounds/buildSounds.js';
 import { writeSoundTable } from './soundTable.js';
 
@@ -25,5 +26,6 @@ export const steps = [
   ['Sound table', writeSoundTable],
   ['Lesson packs', buildPacks],
   ['Fonts', buildFonts],
+  ['Licences', buildLicences],
   ['Phone archives', buildArchives],
 ];

@@ -12,6 +12,14 @@ import { RestScreen } from '../screens/learn/RestScreen';
 import { GameReplayScreen } from '../screens/lesson/GameReplayScreen';
 import { LessonScreen } from '../screens/lesson/LessonScreen';
 import { CharacterCardScreen } from '../screens/me/CharacterCardScreen';
+import { AboutScreen } from '../screens/parent/AboutScreen';
+import { ControlsScreen } from '../screens/parent/ControlsScreen';
+import { ParentScreen } from '../screens/parent/ParentScreen';
+import { PrivacyScreen } from '../screens/parent/PrivacyScreen';
+import { ReportScreen } from '../screens/parent/report/ReportScreen';
+import { SheetsScreen } from '../screens/parent/sheets/SheetsScreen';
+import { StartScreen } from '../screens/parent/StartScreen';
+import { WechatScreen } from '../screens/parent/WechatScreen';
 import { ReviewSittingScreen } from '../screens/review/ReviewSittingScreen';
 import { voice } from '../services/voice';
 import { useFamily } from '../stores/family';
@@ -35,6 +43,14 @@ const CHILD_FLOWS = {
 };
 const GATED_FLOWS = {
   ChildForm: ChildFormScreen,
+  Parent: ParentScreen,
+  ParentReport: ReportScreen,
+  ParentControls: ControlsScreen,
+  ParentStart: StartScreen,
+  ParentSheets: SheetsScreen,
+  ParentWechat: WechatScreen,
+  ParentPrivacy: PrivacyScreen,
+  ParentAbout: AboutScreen,
 };
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } };

@@ -4,6 +4,7 @@ import { readSaved, save } from './saved';
 import { CLOCK_KEY } from './savedFormat';
 
 const deviceZone = () => -new Date().getTimezoneOffset();
+export const localDay = (time) => dayOf(time, deviceZone());
 
 function startingClock(saved) {
   const time = Date.now();
@@ -27,7 +28,7 @@ export function readClock() {
   return {
     time,
     allowanceDay: clock.today.day,
-    learningDay: greatest(clock.today.day, dayOf(Date.now(), deviceZone())),
+    learningDay: greatest(clock.today.day, localDay(Date.now())),
   };
 }
 

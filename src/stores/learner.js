@@ -12,8 +12,9 @@ import { newestPage } from './queue';
 import { getRecord, useActiveRecord } from './records';
 
 const selectLearner = ({ child }) => child && learnerOf(child, yearOf(useClock.getState().learningDay));
-const selectCurrentLesson = ({ child, progress }) =>
-  child && currentLesson(lessonsOf(child.mode), progress, child.bookmarks[child.mode]);
+
+export const currentLessonOf = ({ child, progress }, mode = child?.mode) =>
+  child && currentLesson(lessonsOf(mode), progress, child.bookmarks[mode]);
 
 const plannedItems = new WeakMap();
 
@@ -40,8 +41,8 @@ export function useLessonStates(mode) {
   return useMemo(() => lessonStates(lessonsOf(mode), progress, placedLessonIds), [mode, progress, placedLessonIds]);
 }
 
-export const useCurrentLesson = () => useActiveRecord(selectCurrentLesson);
-export const getCurrentLesson = () => selectCurrentLesson(getRecord());
+export const useCurrentLesson = () => useActiveRecord(currentLessonOf);
+export const getCurrentLesson = () => currentLessonOf(getRecord());
 
 export const useReviewItems = () => useActiveRecord(selectReviewItems);
 export const getReviewItems = () => selectReviewItems(getRecord());
@@ -64,14 +65,14 @@ export function getRecentAccuracy() {
 export const getPlace = (lessonId) =>
   newestPage(getActiveChildId()).places.find((entry) => entry.lessonId === lessonId)?.place ?? null;
 
-export function lessonAccess(lessonId) {
-  const { child, progress } = getRecord();
+export function lessonAccess(lessonId, childId = getActiveChildId()) {
+  const { child, progress } = getRecord(childId);
   const lesson = getLesson(lessonId);
   return accessTo({
     lesson,
     progress,
     state: lessonStates(lessonsOf(lesson.mode), progress, child.placedLessonIds)[lessonId],
-    resting: getRestLock() !== null,
+    resting: getRestLock(childId) !== null,
     member: hasMembership(),
     pace: child.controls.pace,
     today: readClock().allowanceDay,

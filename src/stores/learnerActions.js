@@ -69,3 +69,10 @@ export const setMode = (mode) => addEvents(getActiveChildId(), [{ type: 'mode', 
 
 export const savePlacement = (childId, { correctCount = null, startLessonId, startLessonIds }) =>
   addEvents(childId, [{ type: 'placement', correctCount, startLessonId, startLessonIds }]);
+
+/** A parent's choice of where to go on from. Like a placement it opens the earlier lessons and lowers nothing. */
+export const startFrom = (childId, { id, mode }) =>
+  addEvents(childId, [
+    { type: 'mode', mode },
+    { type: 'placement', correctCount: null, startLessonId: id, startLessonIds: { [mode]: id } },
+  ]);

@@ -39,8 +39,13 @@ export function useTimeLeft() {
   });
 }
 
+export function useUsageToday(childId) {
+  const day = useAllowanceDay();
+  return useRecords((records) => records[childId]?.usageDays[day]);
+}
+
 export const useRestLock = () => useActiveRecord(lockOn(useAllowanceDay()));
-export const getRestLock = () => lockOn(readClock().allowanceDay)(getRecord());
+export const getRestLock = (childId) => lockOn(readClock().allowanceDay)(getRecord(childId));
 
 /** Time already overrun is forgiven, so the child really gets the minutes that the parent chose. */
 export function grantMinutes(minutes) {

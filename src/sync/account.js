@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { emailRule } from '../../functions/core/forms.js';
+import { reportFromRecord } from '../../functions/core/report/fromRecord.js';
 import { unitProgress } from '../../functions/core/report/units.js';
 import { characters, units } from '../course';
 import { callApi } from '../services/api';
@@ -110,10 +111,15 @@ export async function exportFamily() {
   return { format: 1, exportedAt: serverTime, ...family };
 }
 
-/** Units are counted here because only the app has the course. */
+// Units are counted here because only the app has the course.
+const withUnits = (report, { reviewItems }) => ({ ...report, units: unitProgress({ units, characters, reviewItems }) });
+
+/** The part of the report that needs no network. */
+export const deviceReport = (record, today) => withUnits(reportFromRecord(record, today), record);
+
 export async function fetchReport(childId) {
   await request('poll', { childId });
   await syncChild(childId);
   const { report } = await request('report', { childId, today: readClock().learningDay });
-  return { ...report, units: unitProgress({ units, characters, reviewItems: getRecord(childId).reviewItems }) };
+  return withUnits(report, getRecord(childId));
 }

@@ -1,5 +1,6 @@
 import { addDays, daysBetween } from '../days.js';
 import { SKILLS, STEPS } from '../progress.js';
+import { minutesShown } from '../usage.js';
 import { describeHardCharacter } from './hardCharacters.js';
 import { EMPTY_SUMMARY } from './summary.js';
 
@@ -17,16 +18,29 @@ const totalUpTo = (countByDay, lastDay) =>
 const daysEnding = (lastDay, count, stride = 1) =>
   Array.from({ length: count }, (_, index) => addDays(lastDay, (index + 1 - count) * stride));
 
-// Any use at all shows as a minute, so that a short visit never reads as none.
-const minutesOf = (seconds = 0) => (seconds > 0 ? Math.max(1, Math.round(seconds / 60)) : 0);
+const figuresOf = ({ asked = 0, right = 0 } = {}) => ({
+  asked,
+  right,
+  accuracy: asked > 0 ? Math.round((100 * right) / asked) : null,
+});
+const accuracies = (names, tallies) => Object.fromEntries(names.map((name) => [name, figuresOf(tallies[name])]));
 
-function accuracies(names, tallies) {
-  const figuresOf = ({ asked = 0, right = 0 } = {}) => ({
-    asked,
-    right,
-    accuracy: asked > 0 ? Math.round((100 * right) / asked) : null,
+function recentReviewsOf({ reviewsByDay = {} }, today) {
+  const tallies = daysEnding(today, DAYS_SHOWN).flatMap((day) => reviewsByDay[day] ?? []);
+  return figuresOf({
+    asked: total(tallies.map(({ asked }) => asked)),
+    right: total(tallies.map(({ right }) => right)),
   });
-  return Object.fromEntries(names.map((name) => [name, figuresOf(tallies[name])]));
+}
+
+/** The minutes are the sum of each day's, so that they agree with the chart. */
+function weekOf({ learnedByDay, secondsByDay }, today) {
+  const week = daysEnding(today, 7);
+  return {
+    learned: total(week.map((day) => learnedByDay[day] ?? 0)),
+    minutes: total(week.map((day) => minutesShown(secondsByDay[day]))),
+    daysUsed: week.filter((day) => secondsByDay[day] > 0).length,
+  };
 }
 
 /** Evenly spaced points, from before the first character up to today. */
@@ -48,7 +62,7 @@ function sessionLog(sessions) {
       id,
       day,
       startedAt,
-      minutes: minutesOf(seconds || 1),
+      minutes: minutesShown(seconds || 1),
       asked,
       right,
       lessonIds,
@@ -66,8 +80,10 @@ export function buildReport({ summary = EMPTY_SUMMARY, hardItems, today }) {
     lessonsCompleted: summary.lessonsCompleted,
     steps: accuracies(STEPS, summary.steps),
     abilities: accuracies(ABILITIES, summary.abilities),
+    recentReviews: recentReviewsOf(summary, today),
+    week: weekOf(summary, today),
     growth: growthOf(summary, today),
-    days: daysEnding(today, DAYS_SHOWN).map((day) => ({ day, minutes: minutesOf(summary.secondsByDay[day]) })),
+    days: daysEnding(today, DAYS_SHOWN).map((day) => ({ day, minutes: minutesShown(summary.secondsByDay[day]) })),
     sessions: sessionLog(summary.sessions),
     hard: Object.entries(hardItems).map(describeHardCharacter),
   };

@@ -11,6 +11,7 @@ export const EMPTY_SUMMARY = {
   masteredByDay: {},
   lessonsCompleted: 0,
   secondsByDay: {},
+  reviewsByDay: {},
   sessions: {},
 };
 
@@ -45,6 +46,8 @@ const newest = (rows, count, timeOf) =>
       .slice(0, count),
   );
 
+const newestDays = (byDay) => newest(byDay, DAYS_KEPT, ([day]) => Date.parse(day));
+
 /** `before` and `after` hold only the rows that the upload touched. */
 export function addToSummary(summary = EMPTY_SUMMARY, { before, after, attempts }) {
   const seconds = Object.fromEntries(
@@ -58,7 +61,10 @@ export function addToSummary(summary = EMPTY_SUMMARY, { before, after, attempts 
     learnedByDay: recount(summary.learnedByDay, 'learnedOn', before, after),
     masteredByDay: recount(summary.masteredByDay, 'masteredOn', before, after),
     lessonsCompleted: summary.lessonsCompleted + completedIn(after) - completedIn(before),
-    secondsByDay: newest({ ...summary.secondsByDay, ...seconds }, DAYS_KEPT, ([day]) => Date.parse(day)),
+    secondsByDay: newestDays({ ...summary.secondsByDay, ...seconds }),
+    reviewsByDay: newestDays(
+      tally(summary.reviewsByDay, attempts, ({ day, source }) => (source === 'review' ? [day] : [])),
+    ),
     sessions: newest({ ...summary.sessions, ...after.sessions }, SESSIONS_KEPT, ([, { startedAt }]) => startedAt),
   };
 }

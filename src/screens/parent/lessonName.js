@@ -1,0 +1,3 @@
+import { i18n } from '../../locales';
+
+export const lessonName = ({ mode, ordinal }) => i18n.t(`mode.${mode}`) + i18n.t('lesson', { ordinal });

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { G, Line, Rect } from 'react-native-svg';
+import { colors } from '../../../theme';
+import { dayName } from '../dates';
+import { Section } from '../Section';
+import { Chart, ChartText } from './charts';
+
+const HEIGHT = 130;
+const [TOP, BASE] = [18, HEIGHT - 24];
+const LOWEST_SCALE_MINUTES = 20;
+
+export function MinutesChart({ report: { days, today } }) {
+  const { t } = useTranslation('parent', { keyPrefix: 'minutes' });
+  const used = days.map((entry, index) => ({ ...entry, index })).filter(({ minutes }) => minutes > 0);
+  if (used.length === 0) return <Section title={t('title')} note={t('none')} />;
+
+  const most = Math.max(LOWEST_SCALE_MINUTES, ...used.map(({ minutes }) => minutes));
+  const label = used.map(({ day, minutes }) => t('day', { day: dayName(day, today), minutes })).join('，');
+
+  function draw(width) {
+    const slot = width / days.length;
+    return (
+      <>
+        {used.map(({ day, minutes, index }) => {
+          const height = ((BASE - TOP) * minutes) / most;
+          return (
+            <G key={day}>
+              <Rect
+                x={(index + 0.16) * slot}
+                y={BASE - height}
+                width={0.68 * slot}
+                height={height}
+                rx={3}
+                fill={day === today ? colors.mustard : colors.water}
+                stroke={colors.ink}
+                strokeWidth={1.5}
+              />
+              <ChartText x={(index + 0.5) * slot} y={BASE - height - 5} fontSize={12}>
+                {minutes}
+              </ChartText>
+            </G>
+          );
+        })}
+        <Line x1={0} x2={width} y1={BASE} y2={BASE} stroke={colors.ink} strokeWidth={1.5} />
+        <ChartText x={0} y={HEIGHT - 4} textAnchor="start">
+          {dayName(days[0].day, today)}
+        </ChartText>
+        <ChartText x={width} y={HEIGHT - 4} textAnchor="end">
+          {dayName(today, today)}
+        </ChartText>
+      </>
+    );
+  }
+
+  return (
+    <Section testID="minutes" title={t('title')} note={t('note')}>
+      <Chart label={label} height={HEIGHT}>
+        {draw}
+      </Chart>
+    </Section>
+  );
+}
