@@ -41,6 +41,12 @@ function breath(seconds, softness) {
   };
 }
 
+// A wobbling pitch: slow and deep it is a spring, and with overtones a bee.
+const warble = (pitch, ring, rate, overtones) => (time) => {
+  const phase = TURN * pitch * time + 3 * Math.sin(TURN * rate * time);
+  return overtones.reduce((sum, overtone) => sum + Math.sin(overtone * phase) / overtone, 0) * Math.exp(-time / ring);
+};
+
 const run = (names, gap, ring, brightness) =>
   names.map((name, index) => [index * gap, bar(NOTES[name], ring, brightness)]);
 
@@ -70,6 +76,21 @@ const EFFECTS = {
   doorbell: { seconds: 0.8, peak: 0.4, voices: () => run(['E5', 'C5'], 0.2, 0.2, 0.5) },
   surf: { seconds: 1.3, peak: 0.2, voices: () => [[0, breath(1.3, 4)]] },
   sow: { seconds: 0.3, peak: 0.4, voices: () => [180, 360].map((pitch, beat) => [beat * 0.1, bubble(pitch, 0.04)]) },
+  boing: { seconds: 0.5, peak: 0.45, voices: () => [[0, warble(NOTES.C5, 0.14, 14, [1])]] },
+  buzz: {
+    seconds: 0.3,
+    peak: 0.3,
+    voices: () => [[0, warble(NOTES.C4, 0.2, 7, [1, 2, 3, 4])], ...run(['E6'], 0, 0.08)],
+  },
+  knock: { seconds: 0.5, peak: 0.5, voices: () => run(['C4', 'C5', 'G5', 'C6'], 0.07, 0.04, 3) },
+  chop: {
+    seconds: 0.3,
+    peak: 0.45,
+    voices: () => [
+      [0, breath(0.07, 1.5)],
+      [0.06, bar(NOTES.E5, 0.03, 4)],
+    ],
+  },
   win: { seconds: 1.4, peak: 0.55, voices: () => run(['C5', 'E5', 'G5', 'C6', 'G5', 'C6', 'E6'], 0.11, 0.18) },
 };
 

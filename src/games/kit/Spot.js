@@ -70,6 +70,10 @@ export function Spot({ id, label, x, y, w, h = w, children, ...options }) {
     feedback('tap');
     if (say) voice.say(say);
   };
+  const hold = (held) => {
+    setDrag({ held });
+    options.onHold?.(held);
+  };
   const onTap = () => tap(id, announce);
   const gesture = useSpotGesture({
     box: { id, x, y, w, h },
@@ -78,12 +82,12 @@ export function Spot({ id, label, x, y, w, h = w, children, ...options }) {
     drags: Boolean(onTrace) || moves.some((move) => move.from === id && move.to),
     onTap,
     onLift() {
-      setDrag({ held: true });
+      hold(true);
       select(onTrace ? null : id);
       announce();
     },
     onDrop: (points) => (onTrace ? onTrace(points) : drop(id, points.at(-1))),
-    onRelease: () => setDrag({ held: false }),
+    onRelease: () => hold(false),
   });
 
   const placed = useAnimatedStyle(() => {
