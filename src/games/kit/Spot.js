@@ -80,7 +80,7 @@ export function Spot({ id, label, x, y, w, h = w, children, ...options }) {
     position,
     stays,
     drags: Boolean(onTrace) || moves.some((move) => move.from === id && move.to),
-    onTap,
+    onTap: options.onTouch ?? onTap,
     onLift() {
       hold(true);
       select(onTrace ? null : id);
@@ -106,7 +106,11 @@ export function Spot({ id, label, x, y, w, h = w, children, ...options }) {
 
   return (
     <GestureDetector gesture={gesture}>
-      <Animated.View testID={`spot-${id}`} style={[styles.spot, frame, !inPlay && styles.inert, placed]} {...access}>
+      <Animated.View
+        testID={`spot-${id}`}
+        style={[styles.spot, frame, !inPlay && !options.onTouch && styles.inert, placed]}
+        {...access}
+      >
         {(hinted || invited || (selected === id && !drag.held)) && (
           <Halo w={w} h={h} radius={radius} strong={!invited} />
         )}

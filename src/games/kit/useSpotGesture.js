@@ -18,7 +18,7 @@ export function useSpotGesture({ box, position, drags, stays, onTap, onLift, onD
 
   const begin = () => palms.down(id, Date.now());
   const end = () => palms.up();
-  const tapUnlessPalm = () => !palms.isPalm(id, Date.now()) && onTap();
+  const tapUnlessPalm = () => !palms.isPalm(id, Date.now()) && onTap(grip.get());
 
   const tap = Gesture.Tap()
     .maxDuration(SLOWEST_TAP_MS)

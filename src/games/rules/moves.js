@@ -1,4 +1,4 @@
-import { pickDistractors, spokenForm } from '../../learning/distractors.js';
+import { isFairPair, pickDistractors, spokenForm } from '../../learning/distractors.js';
 import { shuffle } from '../../utils/random.js';
 
 /** The part of a card that a round shows or speaks. */
@@ -34,3 +34,17 @@ export function spell({ text, pinyin }) {
 }
 
 export const everyCharacter = (pack) => pack.cards.map((card) => card.id);
+
+/** The first `limit` of `characters` that cannot be mistaken for one another by ear. */
+export const soundingApart = (characters, limit = Infinity) =>
+  characters.reduce(
+    (kept, next) =>
+      kept.length < limit && kept.every((other) => isFairPair(next, other, 'sound')) ? [...kept, next] : kept,
+    [],
+  );
+
+/** A card spoken alone and then in a word, which tells it from its homophones. */
+export const inItsWord = ({ glyph, pinyin, words: [word] }) => [
+  { text: glyph, pinyin },
+  { text: word.text, pinyin: word.pinyin },
+];

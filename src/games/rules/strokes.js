@@ -19,3 +19,6 @@ export function greatest(list, valueOf) {
   const values = list.map(valueOf);
   return list[values.indexOf(Math.max(...values))];
 }
+
+/** The strokes' names as one text. A part squeezed to the left ends in 提 or 点, and is still the same part. */
+export const spellStrokes = (strokes) => strokes.map(({ name }) => ({ 提: '横', 捺: '点' })[name] ?? name).join(' ');
