@@ -1,0 +1,61 @@
+import { GRID } from '../../learning/judgeStroke.js';
+import { spaceEvenly } from '../../learning/polyline.js';
+import { faceOf } from '../rules/moves.js';
+import { placeWicks } from './wicks.js';
+
+/** The character's side and a wick's, in board units. */
+export const SIDE = 272;
+export const WICK = 64;
+const FEWEST_STROKES = 3;
+const MOST_STROKES = 12;
+const FEWEST_LANTERNS = 3;
+const STROKES_ASKED_BY_RANK = [4, 6, 8];
+const MOST_WICKS = 4;
+
+const simplestFirst = (cards) => [...cards].sort((a, b) => a.strokes.length - b.strokes.length);
+
+const swipeAlong = (median, at) =>
+  spaceEvenly(median, 4).map((point) => point.map((value, axis) => 0.5 + ((value - at[axis]) * SIDE) / GRID / WICK));
+
+export const lanterns = {
+  id: 'lanterns',
+  group: 'puzzles',
+  age: 3,
+  skill: 'write',
+  texts: 'gamesPuzzles',
+  picture: 'red-paper-lantern',
+  capacity: 3,
+  view: () => require('./View.js').LanternsView,
+
+  practises(pack) {
+    const cards = pack.cards.filter(
+      ({ strokes }) => strokes.length >= FEWEST_STROKES && strokes.length <= MOST_STROKES,
+    );
+    return cards.length < FEWEST_LANTERNS ? [] : simplestFirst(cards).map((card) => card.id);
+  },
+
+  /** A long character begins partly `lit`, so that the child always lights its last stroke. */
+  makeRounds: ({ cards, level, random }) =>
+    simplestFirst(cards).map((card) => {
+      const medians = card.strokes.map((stroke) => stroke.median);
+      const lit = Math.max(0, medians.length - STROKES_ASKED_BY_RANK[level.rank]);
+      const count = Math.min(level.options, MOST_WICKS);
+      const steps = [...medians.keys()].slice(lit).map((next) => placeWicks(medians, next, count, random));
+      return { ...faceOf(card), strokes: card.strokes, lit, steps };
+    }),
+
+  moves({ glyph, strokes, lit, steps }, made) {
+    const next = lit + made.length;
+    return (steps[made.length] ?? []).map(({ stroke, at }) => ({
+      ...(stroke === next ? { result: 'right', effect: 'flame', say: strokes[stroke].name } : { result: 'wrong' }),
+      from: `wick-${stroke}`,
+      trace: { on: `wick-${stroke}`, points: swipeAlong(strokes[stroke].median, at) },
+      question: next,
+      about: [glyph],
+      stroke,
+    }));
+  },
+
+  prompt: ({ sound }) => ({ line: 'light', cue: sound }),
+  recap: ({ sound }) => sound,
+};

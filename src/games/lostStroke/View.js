@@ -1,0 +1,164 @@
+import { useTranslation } from 'react-i18next';
+import { Circle } from 'react-native-svg';
+import { GRID } from '../../learning/judgeStroke.js';
+import { colors } from '../../theme';
+import { beachTints } from '../../theme/puzzles.js';
+import {
+  At,
+  Box,
+  Drawing,
+  Enter,
+  Glide,
+  Letters,
+  Loop,
+  Spot,
+  Sprite,
+  Strokes,
+  Tile,
+  arrange,
+  placeIn,
+  useAfter,
+  useBoard,
+  useSound,
+} from '../kit';
+import { boxOf } from '../rules/strokes.js';
+import { Beach, CASTLE, Sandcastle, Sea, WAVE_MS } from './Beach.js';
+
+const WHOLE_MS = 2200;
+const PLACE = 68;
+
+function Crab({ size, cheering, beat }) {
+  return (
+    <>
+      <Tile w={size} radius={22} />
+      <Loop from={{ x: -5, y: -8, turn: -6 }} to={{ x: 5, y: -8, turn: 6 }} ms={cheering ? 160 : 700 + beat * 110}>
+        <Sprite name="crab" size={size * 0.62} />
+      </Loop>
+    </>
+  );
+}
+
+function Dimple() {
+  return (
+    <Drawing w={34}>
+      <Circle cx={17} cy={17} r={14} fill="none" stroke={colors.coral} strokeWidth={2.5} strokeDasharray={[3, 5.8]} />
+    </Drawing>
+  );
+}
+
+/** The character is whole at first; a wave covers it and leaves it a stroke short. A quick child need not wait. */
+function Tide({ round: { left, lost, offers, places }, begun, solved, frame, shore, crabsY }) {
+  const { t } = useTranslation('gamesPuzzles');
+  const waveCame = useAfter(!begun, WHOLE_MS);
+  const washed = useAfter(true, WHOLE_MS + WAVE_MS) || begun;
+  useSound('surf', waveCame);
+  const size = offers.length > 3 ? 76 : 84;
+  const stands = arrange(offers.length, { y: crabsY, stepX: offers.length > 3 ? 87 : 110 });
+  const gap = placeIn(frame, places.find(({ isGap }) => isGap).at);
+  const arriving = (children) => (
+    <Glide to={washed ? {} : { opacity: 0.35 }}>
+      <Enter from={{ x: 420 }} ms={800}>
+        {children}
+      </Enter>
+    </Glide>
+  );
+
+  return (
+    <>
+      {places.map(({ at }, index) => (
+        <Spot
+          key={index}
+          id={`place-${index}`}
+          label={t('lostStroke.place', { number: index + 1 })}
+          {...placeIn(frame, at)}
+          w={PLACE}
+          radius={PLACE / 2}
+        >
+          {washed && !solved && <Dimple />}
+        </Spot>
+      ))}
+      <At {...frame} w={frame.side} z={2}>
+        <Enter from={{ scale: 0.8, opacity: 0 }}>
+          <Strokes strokes={washed ? left : [...left, lost]} side={frame.side} color={beachTints.groove} />
+        </Enter>
+      </At>
+      <Sea shore={shore} reach={frame.y + frame.side / 2 + 14 - shore} high={waveCame && !washed} />
+      {stands.map(({ x, y }, index) => (
+        <At key={index} x={x} y={y + size * 0.31} w={size} h={size * 1.62} z={5}>
+          {arriving(<Crab size={size} cheering={solved} beat={index} />)}
+        </At>
+      ))}
+      {offers.map((stroke, index) => {
+        const { w, h } = boxOf([stroke]);
+        const home = solved && stroke.name === lost.name;
+        const onSign = Math.min(0.8, (size * 0.78 * GRID) / Math.max(w, h) / frame.side);
+        return (
+          <Spot
+            key={index}
+            id={`stroke-${index}`}
+            label={stroke.name}
+            say={stroke.name}
+            {...(home ? gap : stands[index])}
+            w={size}
+            radius={22}
+            z={6}
+            scale={home ? 1 : onSign}
+            heldScale={Math.min(1, onSign * 1.7)}
+          >
+            {arriving(<Strokes centred strokes={[stroke]} side={frame.side} color={colors.highlight} />)}
+          </Spot>
+        );
+      })}
+    </>
+  );
+}
+
+/** The finale: each mended character gets a sandcastle, out of the waves' reach. */
+function Castles({ glyphs, y }) {
+  return arrange(glyphs.length, { y, stepX: 116, stepY: 164, columns: 3 }).map((place, index) => (
+    <At key={index} {...place} {...CASTLE} z={5}>
+      <Enter from={{ y: 60, scale: 0 }} delay={index * 130}>
+        <Box {...CASTLE}>
+          <Sandcastle />
+          <At x={54} y={84} w={66}>
+            <Letters text={glyphs[index]} size={50} />
+          </At>
+          <At x={54} y={134} w={40}>
+            <Loop from={{ x: -26, turn: -10 }} to={{ x: 26, turn: 10 }} ms={420 + index * 70}>
+              <Sprite name="crab" size={40} />
+            </Loop>
+          </At>
+        </Box>
+      </Enter>
+    </At>
+  ));
+}
+
+export function LostStrokeView({ rounds, round, roundIndex, made, missed, solved, finale }) {
+  const { width, height } = useBoard();
+  const extra = height - 420;
+  const shore = 26 + extra * 0.2;
+  const side = 246 + extra * 0.26;
+  const frame = { x: width / 2, y: shore + 8 + extra * 0.2 + side / 2, side };
+  return (
+    <>
+      <Beach shore={shore} y={frame.y} side={side} />
+      {finale ? (
+        <>
+          <Sea shore={shore} reach={0} />
+          <Castles glyphs={[...new Set(rounds.map(({ glyph }) => glyph))]} y={(shore + height) / 2 - 16} />
+        </>
+      ) : (
+        <Tide
+          key={roundIndex}
+          round={round}
+          begun={made.length + missed.length > 0}
+          solved={solved}
+          frame={frame}
+          shore={shore}
+          crabsY={height - 88 - extra * 0.08}
+        />
+      )}
+    </>
+  );
+}

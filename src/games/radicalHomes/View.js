@@ -1,0 +1,111 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Circle, Path } from 'react-native-svg';
+import { colors } from '../../theme';
+import { villageTints } from '../../theme/puzzles.js';
+import { At, Box, Drawing, Enter, Glide, Letters, Loop, Spot, Sprite, arrange, useBoard } from '../kit';
+import { HOUSE, House, Village, WINDOWS } from './Village.js';
+
+const BALLOON = { w: 84, h: 104 };
+
+function Balloon({ glyph, index }) {
+  return (
+    <Loop from={{ y: 4, turn: -3 }} to={{ y: -4, turn: 3 }} ms={1400 + index * 190}>
+      <Box {...BALLOON}>
+        <Drawing {...BALLOON}>
+          <Path d="M32 80L34 92M52 80L50 92" strokeWidth={2} />
+          <Path d="M31 91H53L50 102H34Z" fill={colors.wood} strokeWidth={2.5} />
+          <Path d="M31 83Q2 64 2 41A40 39 0 0 1 82 41Q82 64 53 83Z" fill={villageTints.balloons[index]} />
+          <Circle cx={42} cy={41} r={32} fill={colors.white} strokeWidth={2} />
+        </Drawing>
+        <At x={42} y={40} w={64}>
+          <Letters text={glyph} size={47} />
+        </At>
+      </Box>
+    </Loop>
+  );
+}
+
+/** The finale: night falls, and every character that got home shines as a star. */
+function Stars({ glyphs, sky }) {
+  return arrange(glyphs.length, { y: sky / 2, stepX: 84, stepY: Math.min(sky / 3, 96), columns: 4 }).map(
+    (place, index) => (
+      <At key={index} {...place} w={70}>
+        <Enter from={{ y: sky - place.y, scale: 0 }} delay={index * 70} ms={600}>
+          <Loop from={{ scale: 0.7, turn: -20 }} to={{ turn: 20 }} ms={300 + (index % 4) * 70}>
+            <Sprite name="star" size={24} />
+          </Loop>
+          <Letters text={glyphs[index]} size={38} color={villageTints.litWindow} />
+        </Enter>
+      </At>
+    ),
+  );
+}
+
+export function RadicalHomesView({ rounds, round: { houses, balloons }, roundIndex, made, solved, finale }) {
+  const { t } = useTranslation('gamesPuzzles');
+  const { height } = useBoard();
+  const lane = height - 4 - (height - 420) * 0.1;
+  const sky = lane - HOUSE.h;
+  const plots = arrange(houses.length, { y: lane - HOUSE.h / 2 + 2, stepX: 119 });
+  const rows = balloons.length > 3 ? 2 : 1;
+  const zoom = Math.min(1.25, (sky - 12) / rows / BALLOON.h);
+  const places = arrange(balloons.length, { y: sky / 2 + 2, stepX: 116, stepY: (sky - 8) / 2.1, columns: 3 });
+
+  const arrivals = (house) => made.filter((move) => move.house === house);
+  function windowOf(arrival) {
+    const pane = WINDOWS[arrivals(arrival.house).indexOf(arrival)];
+    const plot = plots[arrival.house];
+    return { x: plot.x - HOUSE.w / 2 + pane.x, y: plot.y - HOUSE.h / 2 + pane.y };
+  }
+
+  return (
+    <>
+      <Village lane={lane} night={finale} />
+      {finale && (
+        <Stars
+          glyphs={[...new Set(rounds.flatMap((each) => each.balloons.map(({ glyph }) => glyph)))].slice(0, 12)}
+          sky={sky}
+        />
+      )}
+      <Fragment key={roundIndex}>
+        {houses.map((house, index) => (
+          <Spot key={index} id={`house-${index}`} label={t('radicalHomes.house', house)} {...plots[index]} {...HOUSE}>
+            <Enter from={{ y: 90, scale: 0 }} delay={index * 80}>
+              <Loop to={{ y: solved ? -8 : 0 }} ms={260} delay={index * 90}>
+                <House
+                  {...house}
+                  color={villageTints.roofs[index]}
+                  guests={arrivals(index).map((move) => move.question)}
+                />
+              </Loop>
+            </Enter>
+          </Spot>
+        ))}
+        {balloons.map(({ glyph, sound }, index) => {
+          const arrival = made.find((move) => move.balloon === index);
+          return (
+            <Spot
+              key={glyph}
+              id={`balloon-${index}`}
+              label={glyph}
+              say={sound}
+              {...(arrival ? windowOf(arrival) : places[index])}
+              w={BALLOON.w * zoom}
+              h={BALLOON.h * zoom}
+              scale={zoom}
+              radius={40}
+              z={2}
+            >
+              <Glide to={arrival ? { scale: 0.4, opacity: 0 } : {}} ms={320}>
+                <Enter from={{ y: -160, opacity: 0 }} delay={index * 60} ms={700}>
+                  <Balloon glyph={glyph} index={index} />
+                </Enter>
+              </Glide>
+            </Spot>
+          );
+        })}
+      </Fragment>
+    </>
+  );
+}
