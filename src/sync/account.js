@@ -10,7 +10,7 @@ import { getChild, getUid, updateFamily } from '../stores/family';
 import { getRecord } from '../stores/records';
 import { closeFamily } from '../stores/wipe';
 import { syncChild, uploadQueues } from './exchange';
-import { forgetChild, leaveFamily, request } from './request';
+import { absorb, forgetChild, leaveFamily, request } from './request';
 
 const LAST_UPLOAD_MS = 3000;
 const LONG_CALL = { timeout: 300_000 };
