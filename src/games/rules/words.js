@@ -1,0 +1,61 @@
+import { isFairPair } from '../../learning/distractors.js';
+import { sample, shuffle } from '../../utils/random.js';
+import { spell } from './moves.js';
+
+export const soundOf = ({ text, pinyin }) => ({ text, pinyin });
+export const letterOf = ({ glyph, pinyin }) => ({ glyph, pinyin });
+export const isWord = (token) => Boolean(token.pinyin);
+
+const entriesOf = (card) => card.words.map((word) => ({ card, word }));
+
+/** A kind's `practises`: the characters with a word that `fits`, in a lesson that has at `least` so many such words. */
+export const withWords =
+  ({ fits = () => true, least }) =>
+  (pack) => {
+    const entries = pack.cards.flatMap(entriesOf).filter((entry) => fits(entry, pack));
+    const enough = new Set(entries.map(({ word }) => word.text)).size >= least;
+    return enough ? [...new Set(entries.map(({ card }) => card.id))] : [];
+  };
+
+/** A `{ card, word }` for each of a segment's characters and one missed earlier, then others up to `least`. */
+export function chooseWords({ pack, cards, revisit, random }, { fits = () => true, least }) {
+  const chosen = new Map();
+  const take = (card) => {
+    const entry = shuffle(entriesOf(card), random).find((each) => !chosen.has(each.word.text) && fits(each, pack));
+    if (entry) chosen.set(entry.word.text, entry);
+  };
+  shuffle([...cards, ...revisit.slice(0, 1)], random).forEach(take);
+  for (const { card } of shuffle(pack.cards.flatMap(entriesOf), random)) if (chosen.size < least) take(card);
+  return [...chosen.values()];
+}
+
+/** The `candidates` that cannot be taken by ear for one of `heard`, or for one another. */
+export function keepDistinct(candidates, heard) {
+  const kept = [];
+  for (const candidate of candidates) {
+    if ([...heard, ...kept].every((other) => isFairPair(candidate, other, 'sound'))) kept.push(candidate);
+  }
+  return kept;
+}
+
+/** Whether two characters make a word, in either order. At least one must be a card, which lists its `joins`. */
+export const mayJoin = (a, b) => Boolean(a.joins?.includes(b.glyph) || b.joins?.includes(a.glyph));
+
+export const slipsOf = ({ card, word }) => card.alike.filter(({ glyph }) => word.slips.includes(glyph));
+
+/** A word's `letters` and up to `count` `strangers`: a look-alike, then lesson characters that make the fewest words. */
+export function mingle({ card, word }, { pack, random }, count) {
+  const letters = spell(word).map((letter) =>
+    letter.glyph === card.glyph ? { ...letter, joins: card.joins } : letter,
+  );
+  const strangers = keepDistinct(sample(slipsOf({ card, word }), 1, random), letters);
+  const others = shuffle(pack.cards, random);
+  while (strangers.length < count) {
+    const present = [...letters, ...strangers];
+    const wordsMade = (other) => present.filter((each) => mayJoin(other, each)).length;
+    const [next] = keepDistinct(others, present).sort((a, b) => wordsMade(a) - wordsMade(b));
+    if (!next) break;
+    strangers.push(next);
+  }
+  return { letters, strangers };
+}

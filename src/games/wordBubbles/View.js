@@ -1,0 +1,81 @@
+import { At, Enter, Glide, Letters, Loop, Spot, arrange, useAfter, useBoard, useSound } from '../kit';
+import { Bath, TUB_HEIGHT } from './Bath.js';
+import { Bubble, WordBubble } from './Bubble.js';
+
+const MERGE_MS = 280;
+const MERGED_SIZE = 200;
+const HOST_ROOM = 66;
+
+/** A ring, so that no bubble stands between two others. With an odd count, its opening is above 芽芽. */
+function ringOf(count, centre, size) {
+  const first = count % 2 === 1 ? 0 : 0.5;
+  const reach = { x: centre.x - size / 2 - 10, y: Math.min(150, centre.y - size / 2 - 4) };
+  return Array.from({ length: count }, (_, index) => {
+    const angle = (2 * Math.PI * (index + first)) / count;
+    return { x: centre.x + reach.x * Math.sin(angle), y: centre.y - reach.y * Math.cos(angle) };
+  });
+}
+
+/** The finale: every word comes bobbing back. */
+function Froth({ rounds, y }) {
+  const size = rounds.length > 6 ? 98 : 112;
+  return arrange(rounds.length, { y, stepX: 116, stepY: size + 4, columns: 3 }).map((place, index) => (
+    <At key={index} {...place} w={size}>
+      <Enter from={{ x: 180 - place.x, y: 2 * y - place.y, scale: 0 }} delay={index * 90} ms={600}>
+        <Loop from={{ y: 6, turn: -7 }} to={{ y: -8, turn: 7 }} ms={420} delay={index * 130}>
+          <WordBubble round={rounds[index]} size={size} tint={index} />
+        </Loop>
+      </Enter>
+    </At>
+  ));
+}
+
+export function WordBubblesView({ rounds, round, roundIndex, solved, finale }) {
+  const { width, height } = useBoard();
+  const merged = useAfter(solved, MERGE_MS);
+  useSound('sparkle', merged);
+
+  const rim = height - TUB_HEIGHT;
+  const centre = { x: width / 2, y: (rim - HOST_ROOM) / 2 + 8 };
+  const size = Math.min(centre.y * 0.68, 116) + (round.bubbles.length === 3 ? 18 : 0);
+  const ring = ringOf(round.bubbles.length, centre, size);
+  const lastMerged = merged ? roundIndex : roundIndex - 1;
+
+  return (
+    <>
+      <Bath cheering={solved} />
+      {round.bubbles.map(({ glyph }, index) => {
+        const order = solved ? round.word.text.indexOf(glyph) : -1;
+        const place = order < 0 ? ring[index] : { x: centre.x + (order - 0.5) * size * 0.7, y: centre.y };
+        const gone = order < 0 ? solved && { scale: 1.4, opacity: 0 } : merged && { opacity: 0 };
+        return (
+          <Spot key={`${roundIndex}-${index}`} id={`bubble-${index}`} label={glyph} {...place} w={size} radius={size}>
+            <Glide to={gone || {}} ms={160}>
+              <Enter
+                from={{ x: centre.x - ring[index].x, y: rim - ring[index].y, scale: 0 }}
+                ms={620}
+                delay={index * 70}
+              >
+                <Loop from={{ y: 5, scaleX: 1.03 }} to={{ y: -5, scaleX: 0.97 }} ms={1200 + index * 190}>
+                  <Bubble size={size} tint={index + roundIndex}>
+                    <Letters text={glyph} size={size * 0.56} />
+                  </Bubble>
+                </Loop>
+              </Enter>
+            </Glide>
+          </Spot>
+        );
+      })}
+      {lastMerged >= 0 && (
+        <At key={lastMerged} {...centre} w={MERGED_SIZE} z={2}>
+          <Glide to={merged && !finale ? {} : { y: -centre.y, scale: 0.5, opacity: 0 }} ms={600}>
+            <Enter from={{ scale: 0.6, scaleX: 1.6 }}>
+              <WordBubble round={rounds[lastMerged]} size={MERGED_SIZE} tint={lastMerged} />
+            </Enter>
+          </Glide>
+        </At>
+      )}
+      {finale && <Froth rounds={rounds} y={centre.y} />}
+    </>
+  );
+}

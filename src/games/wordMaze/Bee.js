@@ -1,0 +1,52 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Loop, Spot, Sprite } from '../kit';
+
+// Shares of a cell's width. Only the heart of a cell counts in passing, so a wobbly finger takes no wrong turn.
+const HEART = 0.28;
+const WHOLE = 0.55;
+
+function cellAt(point, centres, reach) {
+  'worklet';
+  return centres.findIndex(({ x, y }) => Math.hypot(x - point.x, y - point.y) < reach);
+}
+
+/** One drag may lead the bee through many cells. It ends at a wrong turn, so that it costs one miss at most. */
+export function Bee({ cell, centres, size, moves, makeMove }) {
+  const { t } = useTranslation('gamesWords');
+  const position = useSharedValue(centres[cell]);
+  const flight = useRef({ steering: false, stepped: false });
+
+  function enter(entered) {
+    const move = moves.find((each) => each.cell === entered);
+    if (!move || !flight.current.steering) return;
+    flight.current = { steering: move.result === 'right', stepped: true };
+    makeMove(move);
+  }
+
+  useAnimatedReaction(
+    () => cellAt(position.get(), centres, HEART * size),
+    (entered, before) => entered !== before && scheduleOnRN(enter, entered),
+  );
+
+  return (
+    <Spot
+      id="bee"
+      label={t('wordMaze.bee')}
+      {...centres[cell]}
+      w={size}
+      radius={size}
+      z={3}
+      position={position}
+      stays={false}
+      onHold={(held) => (flight.current = { steering: held, stepped: false })}
+      onTrace={(points) => !flight.current.stepped && enter(cellAt(points.at(-1), centres, WHOLE * size))}
+    >
+      <Loop from={{ y: 2, turn: -6 }} to={{ y: -4, turn: 6 }} ms={420}>
+        <Sprite name="honeybee" size={size * 0.86} />
+      </Loop>
+    </Spot>
+  );
+}

@@ -1,0 +1,82 @@
+import { memo } from 'react';
+import { Path } from 'react-native-svg';
+import { colors } from '../../theme';
+import { hiveTints } from '../../theme/gamesWords.js';
+import { At, Backdrop, Drawing, Loop, Sprite, groundPath, useBoard } from '../kit';
+
+const CORNERS = [0, 1, 2, 3, 4, 5].map((corner) => (corner * Math.PI) / 3);
+const FLOWERS = [
+  { name: 'sunflower', x: 20, size: 46 },
+  { name: 'tulip', x: 342, size: 40 },
+];
+
+/** The outline of a cell `size` wide. */
+export function hexagon({ x, y }, size) {
+  const radius = size / Math.sqrt(3);
+  return `M${CORNERS.map((angle) => `${x + radius * Math.sin(angle)} ${y - radius * Math.cos(angle)}`).join('L')}Z`;
+}
+
+function sideBetween(a, b) {
+  const [dx, dy] = [b.y - a.y, a.x - b.x].map((length) => length / Math.sqrt(3));
+  return `M${(a.x + b.x - dx) / 2} ${(a.y + b.y - dy) / 2}l${dx} ${dy}`;
+}
+
+function OverBoard({ z, children }) {
+  const { width, height } = useBoard();
+  return (
+    <At x={width / 2} y={height / 2} w={width} h={height} z={z}>
+      <Drawing w={width} h={height}>
+        {children}
+      </Drawing>
+    </At>
+  );
+}
+
+/** The wax under the cells, and the walls over them. */
+export const Comb = memo(function Comb({ centres, size, walls }) {
+  const cells = centres.map((centre) => hexagon(centre, size)).join('');
+  return (
+    <>
+      <OverBoard>
+        <Path d={cells} strokeWidth={15} />
+        <Path d={cells} stroke={hiveTints.seam} strokeWidth={9} />
+        <Path d={cells} fill={hiveTints.wax} stroke={hiveTints.seam} />
+      </OverBoard>
+      <OverBoard z={2}>
+        <Path
+          d={walls.map(([a, b]) => sideBetween(centres[a], centres[b])).join('')}
+          stroke={hiveTints.wall}
+          strokeWidth={7}
+        />
+      </OverBoard>
+    </>
+  );
+});
+
+export const Glade = memo(function Glade() {
+  const { edges, height } = useBoard();
+  return (
+    <>
+      <Backdrop color={colors.mist}>
+        <Path d={groundPath(edges, height - 110, { rise: 20, length: 190 })} fill={colors.meadow} />
+        <Path d={groundPath(edges, height - 26, { rise: 6, length: 150 })} fill={colors.grass} />
+        <Path
+          d={`M104 ${edges.top - 9}V${height - 70}q0 50 -40 62H296q-40 -12 -40 -62V${edges.top - 9}Z`}
+          fill={colors.wood}
+        />
+        <Path
+          d={`M134 ${edges.top}V${height - 30}M182 ${edges.top - 50}V${height - 24}M228 ${edges.top - 20}V${height - 30}`}
+          stroke={hiveTints.bark}
+          strokeDasharray="64 38"
+        />
+      </Backdrop>
+      {FLOWERS.map(({ name, x, size }) => (
+        <At key={name} x={x} y={height - size / 2 + 2} w={size}>
+          <Loop from={{ turn: -5 }} to={{ turn: 5 }} ms={size * 40}>
+            <Sprite name={name} size={size} />
+          </Loop>
+        </At>
+      ))}
+    </>
+  );
+});

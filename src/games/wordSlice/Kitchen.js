@@ -1,0 +1,67 @@
+import { memo } from 'react';
+import { Circle, Path, Rect } from 'react-native-svg';
+import { colors } from '../../theme';
+import { kitchenTints } from '../../theme/gamesWords.js';
+import { At, Backdrop, Drawing, Loop, Sprite, groundPath, useBoard } from '../kit';
+
+export const KNIFE = { w: 34, h: 120 };
+const STEAM = [-18, 2, 20];
+
+export const potAbove = (top) => ({ x: 180, y: top - 42 });
+
+export function Knife() {
+  return (
+    <Drawing {...KNIFE}>
+      <Path d="M17 42H32V84Q30 106 17 118Z" fill={kitchenTints.steel} />
+      <Rect x={20} y={2} width={12} height={42} rx={5} fill={colors.teal} />
+    </Drawing>
+  );
+}
+
+/** A table with a chopping board from `top` down, and behind it the cook and the pot. */
+export const Kitchen = memo(function Kitchen({ top, cheering }) {
+  const { edges, width, height } = useBoard();
+  const pot = potAbove(top);
+  const table = top - 22;
+  const checks = { stroke: kitchenTints.cloth, strokeDasharray: '26 26', strokeLinecap: 'butt', opacity: 0.6 };
+  return (
+    <>
+      <Backdrop color={colors.cream}>
+        <Path d={groundPath(edges, table)} fill={colors.white} />
+        <Path
+          d={`M${edges.left} ${(table + edges.bottom) / 2}H${edges.right}`}
+          strokeWidth={edges.bottom - table - 3}
+          {...checks}
+        />
+        <Path d={`M${width / 2} ${table + 2}V${edges.bottom}`} strokeWidth={edges.right - edges.left} {...checks} />
+        <Rect x={2} y={top + 6} width={width - 4} height={height - top - 10} rx={26} fill={kitchenTints.grain} />
+        <Rect x={2} y={top} width={width - 4} height={height - top - 12} rx={26} fill={colors.wood} />
+        <Path d={`M70 ${top + 16}h90m24 0h30M170 ${height - 28}h40m22 0h86`} stroke={kitchenTints.grain} />
+        <Circle cx={26} cy={top + 22} r={7} fill={kitchenTints.cloth} />
+      </Backdrop>
+      <At x={62} y={table - 28} w={70}>
+        <Loop from={{ turn: -4 }} to={{ turn: 4, y: cheering ? -10 : 0 }} ms={cheering ? 240 : 1400}>
+          <Sprite name="panda" size={70} />
+        </Loop>
+      </At>
+      {STEAM.map((offset, puff) => (
+        <At key={offset} x={pot.x + offset} y={pot.y - 24} w={16}>
+          <Loop oneWay to={{ y: -26, scale: 1.5, opacity: 0 }} ms={1500 + puff * 330}>
+            <Drawing w={16}>
+              <Circle cx={8} cy={8} r={7} fill={colors.white} stroke={colors.faint} strokeWidth={1.5} />
+            </Drawing>
+          </Loop>
+        </At>
+      ))}
+      <At {...pot} w={78}>
+        <Sprite name="pot-of-food" size={78} />
+      </At>
+      <At x={272} y={table - 6} w={38}>
+        <Sprite name="tomato" size={38} />
+      </At>
+      <At x={318} y={table - 10} w={46}>
+        <Sprite name="carrot" size={46} />
+      </At>
+    </>
+  );
+});

@@ -1,0 +1,134 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { Path, Rect } from 'react-native-svg';
+import { colors } from '../../theme';
+import { At, Box, Drawing, Enter, Glide, Letters, Spot, useAfter, useBoard } from '../kit';
+import { KNIFE, Knife } from './Kitchen.js';
+import { layPieces, seamSwiped } from './pieces.js';
+
+const CHOP_MS = 260;
+const SKIN = 7;
+
+function Piece({ cells, w, size, food, done }) {
+  const h = size + 22;
+  const leftOf = (cell) => cell.left - cells[0].left;
+  const seams = cells.slice(1).filter(({ seam }) => seam);
+  return (
+    <Box w={w + 4} h={h + 4}>
+      <Drawing w={w + 4} h={h + 4} viewBox={`-2 -2 ${w + 4} ${h + 4}`}>
+        <Rect width={w} height={h} rx={18} fill={food.skin} />
+        <Rect
+          x={4}
+          y={SKIN + 2}
+          width={w - 8}
+          height={h - 2 * SKIN - 4}
+          rx={12}
+          fill={done ? colors.white : food.flesh}
+          stroke="none"
+        />
+        {seams.map((cell) => (
+          <Path
+            key={cell.cut}
+            d={`M${leftOf(cell)} ${SKIN}V${h - SKIN}`}
+            stroke={food.skin}
+            strokeWidth={2}
+            strokeDasharray="3 6"
+          />
+        ))}
+      </Drawing>
+      {cells.map((cell) => (
+        <At key={cell.cut} x={2 + leftOf(cell) + size * (cell.mark ? 0.28 : 0.5)} y={2 + h / 2} w={size}>
+          <Letters text={cell.glyph} size={size * 0.74} />
+        </At>
+      ))}
+      {done && (
+        <At x={w / 2 + 2} y={2} w={22}>
+          <Enter>
+            <Drawing w={22}>
+              <Rect x={1} y={1} width={20} height={20} rx={10} fill={colors.teal} strokeWidth={2} />
+              <Path d="M6.5 11.5l3 3l6 -7" fill="none" stroke={colors.white} strokeWidth={2.5} />
+            </Drawing>
+          </Enter>
+        </At>
+      )}
+    </Box>
+  );
+}
+
+/** Where a swipe may start. The knife appears under the finger and follows it. */
+function Seam({ x, y, ...spot }) {
+  const { unit } = useBoard();
+  const [held, setHeld] = useState(false);
+  const finger = useSharedValue({ x, y });
+  const following = useAnimatedStyle(() => ({
+    transform: [{ translateX: (finger.get().x - x) * unit }, { translateY: (finger.get().y - y) * unit }],
+  }));
+  return (
+    <Spot {...spot} x={x} y={y} z={3} position={finger} onHold={setHeld}>
+      <Animated.View style={following}>{held && <Knife />}</Animated.View>
+    </Spot>
+  );
+}
+
+function Chop({ x, y }) {
+  const lifted = useAfter(true, CHOP_MS);
+  return (
+    <At x={x} y={y - 18} {...KNIFE} z={5}>
+      <Glide to={lifted ? { y: -30, opacity: 0 } : {}} ms={200}>
+        <Enter from={{ y: -50, turn: 14 }} ms={CHOP_MS}>
+          <Knife />
+        </Enter>
+      </Glide>
+    </At>
+  );
+}
+
+/** One line of food, `reach` tall to the finger. Once it is `served`, its words jump into the `pot`. */
+export function Strip({ cells, y, size, reach, food, made, moves, makeMove, solved, served, pot }) {
+  const { t } = useTranslation('gamesWords');
+  const cuts = made.filter(({ result }) => result === 'right').map(({ cut }) => cut);
+  const pieces = layPieces(cells, cuts, { x: useBoard().width / 2, size });
+  const laid = pieces.flat();
+  const seams = moves.map((move) => ({ move, left: laid[move.cut].left }));
+
+  function swipe(points) {
+    const seam = seamSwiped(points, seams, { y, size });
+    if (seam) makeMove(seam.move);
+  }
+
+  return (
+    <>
+      {pieces.map((piece, index) => {
+        const w = piece.reduce((sum, cell) => sum + cell.w, 0);
+        const x = piece[0].left + w / 2;
+        const done = !piece[0].scrap && !piece.slice(1).some(({ seam }) => seam === 'right');
+        const leaving = done
+          ? served && { x: pot.x - x, y: pot.y - y, turn: 120, scale: 0 }
+          : solved && { y: 50, opacity: 0 };
+        return (
+          <At key={`${piece[0].cut}-${piece.length}`} x={x} y={y} w={w} h={size} z={4}>
+            <Glide to={leaving || {}} ms={420} delay={served ? index * 60 : 0}>
+              <Enter from={cuts.length > 0 ? { y: -10, turn: index % 2 ? 7 : -7 } : { x: 380 }}>
+                <Piece cells={piece} w={w} size={size} food={food} done={done} />
+              </Enter>
+            </Glide>
+          </At>
+        );
+      })}
+      {seams.map(({ move: { from, cut }, left }) => (
+        <Seam
+          key={from}
+          id={from}
+          label={t('wordSlice.seam', { before: cells[cut - 1].glyph, after: cells[cut].glyph })}
+          x={left}
+          y={y}
+          w={size * 0.84}
+          h={reach}
+          onTrace={swipe}
+        />
+      ))}
+      {cuts.length > 0 && <Chop key={cuts.length} x={laid[cuts.at(-1)].left - 4} y={y} />}
+    </>
+  );
+}

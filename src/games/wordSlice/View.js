@@ -1,0 +1,54 @@
+import { kitchenTints } from '../../theme/gamesWords.js';
+import { At, Box, Enter, Loop, Sprite, Tile, arrange, useAfter, useBoard, useSound } from '../kit';
+import { Kitchen, potAbove } from './Kitchen.js';
+import { cellSizeFor } from './pieces.js';
+import { Strip } from './Strip.js';
+
+const SERVE_MS = 650;
+const DISHES = ['steaming-bowl', 'dumpling', 'green-salad', 'curry-rice', 'shallow-pan-of-food'];
+
+/** The finale: out of the pot comes a dish for each word. */
+function Feast({ words, y, pot }) {
+  return arrange(words.length, { y, stepX: 112, stepY: 136, columns: 3 }).map((place, index) => (
+    <At key={index} {...place} w={104} h={124} z={5}>
+      <Enter from={{ x: pot.x - place.x, y: pot.y - place.y, scale: 0 }} delay={450 + index * 110} ms={520}>
+        <Loop from={{ turn: -4 }} to={{ turn: 4, y: -6 }} ms={340} delay={index * 90}>
+          <Box w={104} h={124}>
+            <Sprite name={DISHES[index % DISHES.length]} size={78} />
+            <Tile text={words[index]} w={96} h={44} radius={12} />
+          </Box>
+        </Loop>
+      </Enter>
+    </At>
+  ));
+}
+
+export function WordSliceView({ rounds, round, roundIndex, made, moves, makeMove, solved, finale }) {
+  const { width, height } = useBoard();
+  const top = 96 + (height - 420) * 0.35;
+  const pot = potAbove(top);
+  const middle = (top + height - 12) / 2;
+  const reach = Math.min(220, (height - top - 24) / round.strips.length);
+  const size = cellSizeFor(round.strips, width - 20);
+  // The sentence stays on the board while it is read out.
+  const served = useAfter(solved && round.line === 'word', SERVE_MS) || finale;
+  useSound('splash', served);
+
+  return (
+    <>
+      <Kitchen top={top} cheering={solved} />
+      {round.strips.map((cells, strip) => (
+        <Strip
+          key={`${roundIndex}-${strip}`}
+          cells={cells}
+          y={middle + (strip - (round.strips.length - 1) / 2) * reach}
+          food={kitchenTints.foods[(roundIndex + strip) % kitchenTints.foods.length]}
+          made={made.filter((move) => move.strip === strip)}
+          moves={moves.filter((move) => move.strip === strip)}
+          {...{ size, reach, makeMove, solved, served, pot }}
+        />
+      ))}
+      {finale && <Feast words={rounds.slice(0, -1).map(({ sound }) => sound.text)} y={middle} pot={pot} />}
+    </>
+  );
+}

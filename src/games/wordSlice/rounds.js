@@ -1,0 +1,85 @@
+import { shuffle } from '../../utils/random.js';
+import { spell } from '../rules/moves.js';
+import { chooseWords, isWord, keepDistinct, mayJoin, mingle, soundOf, withWords } from '../rules/words.js';
+import { wrapTokens } from '../rules/wrapTokens.js';
+
+const LONGEST_STRIP = 6;
+const FEWEST_STRANGERS = 2;
+
+const fits = ({ word }, pack) => keepDistinct(pack.cards, spell(word)).length >= FEWEST_STRANGERS;
+const WORDS = { fits, least: 4 };
+
+// A strip is a list of cells, each `{ glyph, seam }`: the result of a cut just before it, if one can be made there.
+
+/** One word to cut out of a run of strangers. A cut beside two that happen to make another word is no miss. */
+function wordRound(entry, context) {
+  const { word } = entry;
+  const length = LONGEST_STRIP - Number(context.level.rank < 2);
+  const { letters, strangers } = mingle(entry, context, Math.max(FEWEST_STRANGERS, length - word.text.length));
+  const run = shuffle(strangers, context.random);
+  const start = Math.floor(context.random() * (run.length + 1));
+  const end = start + letters.length;
+  run.splice(start, 0, ...letters);
+
+  const joined = (cut) => cut > 0 && cut < run.length && mayJoin(run[cut - 1], run[cut]);
+  function seamAt(cut) {
+    if (cut === start || cut === end) return 'right';
+    const inWord = cut > start && cut < end;
+    return !inWord && (joined(cut - 1) || joined(cut + 1)) ? 'explore' : 'wrong';
+  }
+  const cells = run.map(({ glyph }, cut) => ({ glyph, seam: seamAt(cut), scrap: cut < start || cut >= end }));
+  return { line: 'word', sound: soundOf(word), about: [...word.text], strips: [cells] };
+}
+
+/** The sentence. Only a cut through an undoubted word is a miss: 小|鸭子 is allowed, though not asked for. */
+function sentenceRound({ sentence }) {
+  const cellsOf = (token) =>
+    [...token.text].map((glyph, cut) => {
+      if (!isWord(token)) return { glyph, mark: true };
+      if (cut === 0) return { glyph, seam: 'right' };
+      return { glyph, seam: token.bonds.includes(cut) ? 'wrong' : 'explore' };
+    });
+  const rows = wrapTokens(sentence.tokens, LONGEST_STRIP + 0.5, (token) => (isWord(token) ? token.text.length : 0.5));
+  return { line: 'sentence', sound: soundOf(sentence), strips: rows.map((row) => row.tokens.flatMap(cellsOf)) };
+}
+
+export const wordSlice = {
+  id: 'wordSlice',
+  group: 'words',
+  age: 6,
+  skill: 'use',
+  texts: 'gamesWords',
+  picture: 'cucumber',
+  capacity: 4,
+  seconds: { round: 6, right: 3 },
+  practises: withWords(WORDS),
+  view: () => require('./View.js').WordSliceView,
+
+  makeRounds: (context) => [
+    ...chooseWords(context, WORDS).map((entry) => wordRound(entry, context)),
+    sentenceRound(context.pack),
+  ],
+
+  moves(round, made) {
+    const question = `cut-${made.filter(({ result }) => result === 'right').length}`;
+    return round.strips.flatMap((cells, strip) =>
+      cells.flatMap(({ glyph, seam }, cut) => {
+        const from = `text-seam-${strip}-${cut}`;
+        if (cut === 0 || !seam || made.some((move) => move.from === from)) return [];
+        return {
+          result: seam,
+          from,
+          trace: { on: from, points: [0.1, 0.9].map((down) => [0.5, down]) },
+          question,
+          about: round.about ?? [cells[cut - 1].glyph, glyph],
+          effect: seam === 'right' ? 'chop' : undefined,
+          strip,
+          cut,
+        };
+      }),
+    );
+  },
+
+  prompt: (round, made) => ({ line: made.at(-1)?.result === 'explore' ? 'needless' : round.line, cue: round.sound }),
+  recap: (round) => round.sound,
+};
