@@ -12,7 +12,7 @@ const FAMILY_PATHS = [
   'parents/mum',
   'parents/mum/entitlements/monthly',
   CHILD,
-  ...[...RECORD_TABLES, 'summaries'].map((table) => `${CHILD}/${table}/one`),
+  ...[...RECORD_TABLES, 'summaries', 'signals'].map((table) => `${CHILD}/${table}/one`),
 ];
 const SERVER_PATHS = [...FAMILY_COLLECTIONS, 'anyOtherCollection'].map((collection) => `${collection}/mum`);
 const SAVED = { uid: 'mum', nickname: '朵朵', birthYear: YEAR - 9, avatarId: 'panda', controls: { dailyMinutes: 20 } };

@@ -6,6 +6,7 @@ import { controlFieldsRule } from '../core/events.js';
 import { childForm, MAX_CHILDREN } from '../core/forms.js';
 import { parentOf } from './families.js';
 import { childRef, db, parentRef } from './firebase.js';
+import { forgetConversations } from './guardians.js';
 import { parseOrRefuse, Refusal } from './refusal.js';
 
 const yearAt = (now) => yearOf(dayOf(now, CHINA_ZONE));
@@ -23,11 +24,22 @@ export async function listChildren(uid) {
   return docs.map(childOf);
 }
 
+/** The `push` function watches the lock's own document: the child's changes with every upload. */
+export function saveChild(transaction, ref, before, after) {
+  const { forceClosedAt } = after.controls;
+  transaction.set(ref, after);
+  if (forceClosedAt !== before.controls.forceClosedAt)
+    transaction.set(ref.collection('signals').doc('lock'), { forceClosedAt });
+}
+
+// Each change below can join its caller's transaction.
+const within = (outer, work) => (outer ? work(outer) : db.runTransaction(work));
+
 /** Repeating a `childId` gives the child already made, so a lost reply cannot make twins. */
-export function addChild(uid, { childId = randomUUID(), ...fields }, now) {
+export function addChild(uid, { childId = randomUUID(), ...fields }, now, outer) {
   const thisYear = yearAt(now);
   const profile = parseOrRefuse(childForm({ thisYear }), fields);
-  return db.runTransaction(async (transaction) => {
+  return within(outer, async (transaction) => {
     const [parentDocument, existing] = await transaction.getAll(parentRef(uid), childRef(uid, childId));
     const { consentedAt, childIds } = parentOf(parentDocument);
     if (existing.exists) return existing.data();
@@ -39,31 +51,31 @@ export function addChild(uid, { childId = randomUUID(), ...fields }, now) {
   });
 }
 
-function changeChild(uid, childId, change) {
-  return db.runTransaction(async (transaction) => {
+function changeChild(outer, uid, childId, change) {
+  return within(outer, async (transaction) => {
     const child = childOf(await transaction.get(childRef(uid, childId)));
     const changed = { ...change(child), revision: child.revision + 1 };
-    transaction.set(childRef(uid, childId), changed);
+    saveChild(transaction, childRef(uid, childId), child, changed);
     return changed;
   });
 }
 
-export const editChild = (uid, childId, fields, now) =>
-  changeChild(uid, childId, (child) => ({
+export const editChild = (uid, childId, fields, now, outer) =>
+  changeChild(outer, uid, childId, (child) => ({
     ...child,
     ...parseOrRefuse(childForm({ thisYear: yearAt(now), savedBirthYear: child.birthYear }), { ...child, ...fields }),
   }));
 
-export const changeControls = (uid, childId, fields, now) =>
-  changeChild(uid, childId, (child) =>
+export const changeControls = (uid, childId, fields, now, outer) =>
+  changeChild(outer, uid, childId, (child) =>
     withControls(child, {
       fields: parseOrRefuse(controlFieldsRule, fields),
       at: Math.max(now, child.controls.updatedAt),
     }),
   );
 
-export const setForceClose = (uid, childId, closed, now) =>
-  changeChild(uid, childId, (child) => ({
+export const setForceClose = (uid, childId, closed, now, outer) =>
+  changeChild(outer, uid, childId, (child) => ({
     ...child,
     controls: {
       ...child.controls,
@@ -76,6 +88,7 @@ export const setForceClose = (uid, childId, closed, now) =>
 export async function eraseRecords(uid, childIds) {
   for (const childId of childIds) {
     await db.recursiveDelete(childRef(uid, childId));
+    await forgetConversations(uid);
     await parentRef(uid).update({ erasingChildIds: FieldValue.arrayRemove(childId) });
   }
 }

@@ -2,7 +2,7 @@ import { auth, db, parentRef } from './firebase.js';
 import { Refusal } from './refusal.js';
 
 /** Top-level collections whose documents name their family in a `uid` field. Export and deletion cover each. */
-export const FAMILY_COLLECTIONS = [];
+export const FAMILY_COLLECTIONS = ['linkCodes', 'wechatSenders', 'pushTokens'];
 
 export const documentsOf = (uid, collection) => db.collection(collection).where('uid', '==', uid).get();
 
@@ -15,11 +15,20 @@ export function parentOf(document) {
     consentedAt: null,
     speech: null,
     messagingLinked: false,
+    linkCode: null,
+    guardianIds: [],
     childIds: [],
     erasingChildIds: [],
     ...document.data(),
   };
   if (parent.deleting) throw new Refusal('deletionUnfinished');
+  return parent;
+}
+
+/** Read in the transaction that adds something for the family, so that nothing is added after its deletion. */
+export async function consentingParent(transaction, uid) {
+  const parent = parentOf(await transaction.get(parentRef(uid)));
+  if (!parent.consentedAt) throw new Refusal('consentNeeded');
   return parent;
 }
 

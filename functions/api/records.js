@@ -1,7 +1,7 @@
 import { HARD_CHARACTERS_SHOWN } from '../core/report/hardCharacters.js';
 import { buildReport } from '../core/report/index.js';
 import { acceptUpload } from '../core/upload.js';
-import { childOf } from './children.js';
+import { childOf, saveChild } from './children.js';
 import { childRef, db, rowsOf } from './firebase.js';
 
 // The summary is kept as JSON text: as a map, Firestore would index each of its hundreds of days on every upload.
@@ -17,7 +17,7 @@ function recordStore(transaction, child) {
       rowsOf((await child.collection(table).where('revision', '>', since).get()).docs),
     readSummary: async () => summaryOf(await transaction.get(summaryRef(child))),
     write: (table, id, row) => transaction.set(child.collection(table).doc(id), row),
-    writeChild: (fields) => transaction.set(child, fields),
+    writeChild: (after, before) => saveChild(transaction, child, before, after),
     writeSummary: (summary) => transaction.set(summaryRef(child), { json: JSON.stringify(summary) }),
   };
 }

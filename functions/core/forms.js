@@ -18,7 +18,7 @@ export const MIN_AGE = 3;
 export const MAX_AGE = 8;
 export const MAX_CHILDREN = 6;
 export const MAX_GUARDIANS = 2;
-const MAX_NICKNAME_LENGTH = 12;
+export const MAX_NICKNAME_LENGTH = 12;
 
 // Hermes has no Intl.Segmenter, so the pieces that join an emoji or a letter are dropped before counting.
 const JOINED_PIECES = /\u200d\p{Extended_Pictographic}|[\p{M}\p{Cf}]|[\u{1f3fb}-\u{1f3ff}]/gu;

@@ -79,7 +79,7 @@ function commit(store, { before, events, summary, now }) {
     for (const [id, row] of changedRows) store.write(table, id, { ...row, revision });
   }
   const child = { ...after.child, revision, lastSeenAt: now };
-  store.writeChild(child);
+  store.writeChild(child, before.child);
   store.writeSummary(addToSummary(summary, { before, after, attempts: events.filter(isAttempt) }));
   return { ...after, child };
 }

@@ -65,7 +65,7 @@ export function getRecentAccuracy() {
 export const getPlace = (lessonId) =>
   newestPage(getActiveChildId()).places.find((entry) => entry.lessonId === lessonId)?.place ?? null;
 
-export function lessonAccess(lessonId, childId = getActiveChildId()) {
+export function lessonAccessOf(childId, lessonId) {
   const { child, progress } = getRecord(childId);
   const lesson = getLesson(lessonId);
   return accessTo({
@@ -78,3 +78,5 @@ export function lessonAccess(lessonId, childId = getActiveChildId()) {
     today: readClock().allowanceDay,
   });
 }
+
+export const lessonAccess = (lessonId) => lessonAccessOf(getActiveChildId(), lessonId);

@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { onUserChange } from '../services/auth';
+import { onPush } from '../services/push';
 import { openClock, saveClock, useClock } from '../stores/clock';
 import { getUid, openFamily, useFamily } from '../stores/family';
 import { useCounting } from '../stores/limits';
@@ -10,6 +11,7 @@ import { setTrouble } from '../stores/trouble';
 import { keepLessonsReady } from './downloads';
 import { poll, syncNow, uploadQueues } from './exchange';
 import { createMeter } from './meter';
+import { sharePushToken } from './pushToken';
 
 export { syncNow };
 
@@ -56,7 +58,7 @@ export function startSync() {
   const meter = createMeter();
   const inForeground = () => AppState.currentState !== 'background';
   const measure = () => meter(inForeground());
-  const catchUp = () => syncNow().then(keepLessonsReady);
+  const catchUp = () => syncNow().then((reached) => Promise.all([keepLessonsReady(), reached && sharePushToken()]));
 
   function followAppState(state) {
     measure();
@@ -78,6 +80,7 @@ export function startSync() {
     startUploads(),
     every(1000, measure),
     every(POLL_EVERY_MS, () => inForeground() && poll().then(keepLessonsReady)),
+    onPush(syncNow),
     useCounting.subscribe(measure),
     onChange(useFamily, ({ activeChildId }) => activeChildId, catchUp),
     // The server confirms each new day at once, or takes it back if only a turned clock began it.

@@ -196,6 +196,22 @@ test('a late offline unlock does not clear a newer force close, and a remote unl
   expect(device.getRestLock()).toBeNull();
 });
 
+test('a push brings a force close at once, and the token is sent again only after a failure', async () => {
+  device.pushAddress = { platform: 'android', token: 'from-fcm' };
+  device.network = (deliver) => (device.calls.at(-1) === 'savePushToken' ? offline() : deliver());
+  await reopen();
+  device.network = online;
+  for (const state of ['background', 'active', 'background', 'active']) {
+    device.setAppState(state);
+    await wait();
+  }
+  expect(server.pushTokens).toEqual(['from-fcm']);
+
+  server.changeControls('duoduo', { forceClosedAt: server.now() });
+  await device.receivePush();
+  expect(device.getRestLock()).toBe('forced');
+});
+
 test('pace counts only new lessons, outranks sequence, and resets at midnight', async () => {
   device.network = offline;
   await device.setControls('duoduo', { pace: 1 });

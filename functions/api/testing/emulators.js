@@ -3,7 +3,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 const PROJECT = 'demo-ziya';
 export const PASSWORD = 'correct horse';
-export const apiUrl = () => `http://${process.env.FUNCTIONS_EMULATOR_HOST}/${PROJECT}/asia-east2/api`;
+export const functionUrl = (name) => `http://${process.env.FUNCTIONS_EMULATOR_HOST}/${PROJECT}/asia-east2/${name}`;
+export const apiUrl = () => functionUrl('api');
 
 export async function postJson(url, body, token) {
   const response = await fetch(url, {

@@ -1,7 +1,10 @@
 import { createRandom, shuffle } from '../../../src/utils/random.js';
+import { applyEvents, EMPTY_TABLES } from '../record.js';
 import { attempt, finish, noonOf, review, usage } from '../testing/events.js';
 import { memoryRecords } from '../testing/memoryRecords.js';
+import { reportFromRecord } from './fromRecord.js';
 import { unitProgress } from './units.js';
+import { verdictOf } from './verdict.js';
 
 const [FIRST, SECOND] = ['2026-03-01', '2026-03-02'];
 const seen = { step: 'recognise' };
@@ -87,6 +90,23 @@ describe.each([
     ]);
   });
 
+  test('the last seven days, and the reviews of the last fourteen', () => {
+    expect(report('2026-03-07')).toMatchObject({
+      week: { learned: 3, minutes: 18, daysUsed: 2 },
+      recentReviews: { asked: 3, right: 2, accuracy: 67 },
+    });
+    expect(report('2026-03-08').week).toEqual({ learned: 0, minutes: 8, daysUsed: 1 });
+    expect(report('2026-03-26').recentReviews.accuracy).toBeNull();
+  });
+
+  test("a device's own figures agree with the server's", () => {
+    const { hard, ...figures } = reportFromRecord(
+      applyEvents({ child: records.child, ...EMPTY_TABLES }, HISTORY),
+      '2026-03-28',
+    );
+    expect(report()).toMatchObject({ ...figures, hard: hard.map(({ miss, ...character }) => character) });
+  });
+
   test('hard characters with their commonest reason and next review', () => {
     expect(report().hard).toMatchObject([
       { characterId: '日', wrongCount: 3, box: 1, dueAt: '2026-03-03', miss: { picked: '目', count: 2 } },
@@ -113,4 +133,18 @@ test('a later mistake takes a character out of the mastered count', async () => 
   await records.upload(HISTORY);
   await records.upload([attempt('2026-03-28', '月', false)]);
   expect(records.report('2026-03-28')).toMatchObject({ learned: 3, mastered: 0 });
+});
+
+test.each([
+  ['notStarted', 0, 0, SECOND],
+  ['tooEarly', 9, 0, SECOND],
+  ['firm', 8, 2, SECOND],
+  ['shaky', 6, 4, SECOND],
+  ['struggling', 5, 5, SECOND],
+  ['paused', 10, 0, '2026-03-08'],
+])('the verdict is %s after %i right and %i wrong reviews, read on %s', async (verdict, right, wrong, today) => {
+  const records = memoryRecords();
+  const reviews = Array.from({ length: right + wrong }, (_, index) => review(FIRST, '日', index < right));
+  await records.upload([...reviews, usage(FIRST, 'phone', 60)]);
+  expect(verdictOf(records.report(today))).toBe(verdict);
 });

@@ -51,6 +51,13 @@ function mockSurroundings(device) {
     onUserChange: () => () => {},
     getToken: async () => device.user?.token,
   }));
+  jest.doMock('../../services/push', () => ({
+    pushAddress: async () => device.pushAddress,
+    onPush(listener) {
+      device.receivePush = listener;
+      return () => {};
+    },
+  }));
   jest.doMock('../../course', () => ({
     units: [],
     characters: [],

@@ -12,9 +12,10 @@ export function memoryServer() {
   const server = {
     records,
     entitlements: [],
+    pushTokens: [],
     now: () => Date.now(),
     authenticate: async (_action, email) => ({ email, uid: email.split('@')[0], token: email.split('@')[0] }),
-    async post(name, { childId, events, since }, uid) {
+    async post(name, { childId, events, since, token }, uid) {
       if (uid === 'expired') return refusal(401, 'unauthenticated');
       if (childId && records[childId]?.child.parentId !== uid) return refusal(410, 'childDeleted');
       const children = Object.values(records)
@@ -27,6 +28,7 @@ export function memoryServer() {
       const calls = {
         family: () => ({ ...account, children }),
         poll: () => ({ ...account, childIds: children.map(({ id }) => id), child: records[childId].child }),
+        savePushToken: () => void server.pushTokens.push(token),
         sync: () => records[childId].upload(events, since, server.now()),
       };
       return { status: 200, data: JSON.parse(JSON.stringify({ ...(await calls[name]()), serverTime: server.now() })) };

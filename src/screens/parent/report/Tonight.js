@@ -4,7 +4,7 @@ import { dueReviews } from '../../../../functions/core/reviewPlan';
 import { Button } from '../../../components/Button';
 import { Label } from '../../../components/Label';
 import { Picture } from '../../../components/Picture';
-import { currentLessonOf, lessonAccess } from '../../../stores/learner';
+import { currentLessonOf, lessonAccessOf } from '../../../stores/learner';
 import { colors, spacing } from '../../../theme';
 import { lessonName } from '../lessonName';
 import { Section } from '../Section';
@@ -19,7 +19,7 @@ export function Tonight({ record, report: { hard, today } }) {
   const { t } = useTranslation('parent', { keyPrefix: 'tonight' });
   const count = dueReviews(record.reviewItems, today).length;
   const lesson = currentLessonOf(record);
-  const access = lessonAccess(lesson.id, record.child.id);
+  const access = lessonAccessOf(record.child.id, lesson.id);
   const suggestions = [
     count > 0 && access !== 'rest' && ['droplet', t('review', { count })],
     ...hard.slice(0, MOST_TIPS).map((character) => ['pencil', explainMiss(character).tip]),

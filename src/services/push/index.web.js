@@ -1,0 +1,3 @@
+// A browser gets no pushes and relies on polling.
+export const onPush = () => () => {};
+export const pushAddress = async () => null;
