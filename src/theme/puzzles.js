@@ -16,8 +16,8 @@ export const festivalTints = {
   darkRib: '#6E3651',
   bright: '#D8402F',
   brightRib: '#E4573F',
-  unlitStroke: '#9C6F86',
-  openStroke: '#E9D3DC',
+  unlitStroke: '#8D6079',
+  openStroke: '#CDA9BC',
   light: '#FFD84D',
   glow: 'rgba(255, 216, 77, 0.16)',
 };
@@ -49,7 +49,7 @@ export const beachTints = {
 };
 
 export const allotmentTints = {
-  beds: ['#B98A5E', '#9C6F49'],
+  beds: ['#C4976A', '#93673F'],
   hole: '#5C3D29',
   focus: '#FFE14D',
 };

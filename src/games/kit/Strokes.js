@@ -14,13 +14,13 @@ export const placeIn = ({ x, y, side }, [across, down]) => ({
 });
 
 /** Strokes as they stand in a character `side` units wide, or at that size but `centred` on themselves. */
-export function Strokes({ strokes, side, color = colors.ink, centred = false }) {
+export function Strokes({ strokes, side, color = colors.ink, edge = 'none', centred = false }) {
   const box = centred ? boxOf(strokes) : WHOLE_GRID;
   const [w, h] = [box.w + OVERHANG, box.h + OVERHANG];
   return (
     <Drawing w={(w * side) / GRID} h={(h * side) / GRID} viewBox={`${box.x - w / 2} ${box.y - h / 2} ${w} ${h}`}>
       {strokes.map(({ path }) => (
-        <Path key={path} d={path} fill={color} stroke="none" />
+        <Path key={path} d={path} fill={color} stroke={edge} strokeWidth={7} />
       ))}
     </Drawing>
   );

@@ -43,13 +43,13 @@ export function Firework({ x, y, color, delay }) {
   );
 }
 
-/** A starry night over tiled roofs, with a rope across it at `rope`. */
-export const Festival = memo(function Festival({ rope }) {
+/** A starry night over tiled roofs, with a rope across it at `rope` and a cord that hangs down to `cordTo`. */
+export const Festival = memo(function Festival({ rope, cordTo }) {
   const { edges, height } = useBoard();
   const span = edges.right - edges.left;
   const houses = Array.from({ length: Math.ceil(span / HOUSE) }, (_, index) => ({
     x: edges.left + index * HOUSE,
-    y: height - 16 - (index % 2) * 22,
+    y: height - 30 + (index % 2) * 24,
   }));
   return (
     <>
@@ -75,9 +75,10 @@ export const Festival = memo(function Festival({ rope }) {
           ))}
         </G>
         <Path d={`M${edges.left} ${rope}H${edges.right}`} stroke={colors.wood} />
+        <Path d={`M180 ${rope}V${cordTo}`} stroke={colors.mustard} />
       </Backdrop>
-      <At x={326} y={rope + 34} w={46}>
-        <Sprite name="full-moon" size={46} />
+      <At x={318} y={rope - 28} w={40}>
+        <Sprite name="full-moon" size={40} />
       </At>
     </>
   );

@@ -25,6 +25,7 @@ import { SIDE, WICK } from './rounds.js';
 import { moveTouched } from './wicks.js';
 
 const ROPE = 8;
+const HOOKS = [52, 126, 234, 308];
 const LANTERN = 360;
 const ARRIVAL_MS = 700;
 const BURN_MS = 380;
@@ -87,7 +88,7 @@ function GreatLantern({ round, made, missed, moves, solved, makeMove, frame }) {
   );
   const ink = (shown, color, delay) => (
     <Enter from={{ opacity: 0 }} delay={delay}>
-      <Strokes strokes={shown} side={SIDE} color={color} />
+      <Strokes strokes={shown} side={SIDE} color={color} edge={bright ? color : festivalTints.dark} />
     </Enter>
   );
 
@@ -142,8 +143,11 @@ function GreatLantern({ round, made, missed, moves, solved, makeMove, frame }) {
 
 /** One small lantern for each character. In the finale they come forward among the fireworks. */
 function LanternString({ rounds, litCount, finale, y }) {
-  const w = finale ? 116 : 56;
-  return arrange(rounds.length, { y: finale ? y : ROPE + 30, stepX: finale ? 118 : 76 }).map((place, index) => (
+  const w = finale ? 150 : 60;
+  const places = finale
+    ? arrange(rounds.length, { y, stepX: 166, stepY: 172, columns: 2 })
+    : rounds.map((_, index) => ({ x: HOOKS[index], y: ROPE + 33 }));
+  return places.map((place, index) => (
     <At key={`${finale} ${index}`} {...place} w={w}>
       <Enter from={{ y: ROPE - place.y, scale: 0.4 }} delay={index * 90} ms={600}>
         <Loop from={{ turn: -4 }} to={{ turn: 4, y: finale ? -14 : 0 }} ms={(finale ? 480 : 1500) + index * 130}>
@@ -166,7 +170,7 @@ export function LanternsView({ rounds, roundIndex, finale, ...game }) {
   const frame = { x: width / 2, y: 236 + (height - 420) * 0.4, side: SIDE };
   return (
     <>
-      <Festival rope={ROPE} />
+      <Festival rope={ROPE} cordTo={finale ? ROPE : frame.y} />
       {finale &&
         FIREWORKS.map((burst, index) => (
           <Firework key={index} {...burst} y={(burst.y * height) / 420} delay={index * 210} />

@@ -9,9 +9,10 @@ export const WICK = 64;
 const FEWEST_STROKES = 3;
 const MOST_STROKES = 12;
 const FEWEST_LANTERNS = 3;
-const STROKES_ASKED_BY_RANK = [4, 6, 8];
+const STROKES_ASKED_BY_RANK = [12, 18, 24];
 const MOST_WICKS = 4;
 
+const fitsALantern = ({ strokes }) => strokes.length >= FEWEST_STROKES && strokes.length <= MOST_STROKES;
 const simplestFirst = (cards) => [...cards].sort((a, b) => a.strokes.length - b.strokes.length);
 
 const swipeAlong = (median, at) =>
@@ -25,20 +26,19 @@ export const lanterns = {
   texts: 'gamesPuzzles',
   picture: 'red-paper-lantern',
   capacity: 3,
+  seconds: { round: 9, right: 2 },
   view: () => require('./View.js').LanternsView,
 
   practises(pack) {
-    const cards = pack.cards.filter(
-      ({ strokes }) => strokes.length >= FEWEST_STROKES && strokes.length <= MOST_STROKES,
-    );
+    const cards = pack.cards.filter(fitsALantern);
     return cards.length < FEWEST_LANTERNS ? [] : simplestFirst(cards).map((card) => card.id);
   },
 
   /** A long character begins partly `lit`, so that the child always lights its last stroke. */
-  makeRounds: ({ cards, level, random }) =>
-    simplestFirst(cards).map((card) => {
+  makeRounds: ({ cards, revisit, level, random }) =>
+    simplestFirst([...cards, ...revisit.filter(fitsALantern).slice(0, 1)]).map((card, _, all) => {
       const medians = card.strokes.map((stroke) => stroke.median);
-      const lit = Math.max(0, medians.length - STROKES_ASKED_BY_RANK[level.rank]);
+      const lit = Math.max(0, medians.length - Math.floor(STROKES_ASKED_BY_RANK[level.rank] / all.length));
       const count = Math.min(level.options, MOST_WICKS);
       const steps = [...medians.keys()].slice(lit).map((next) => placeWicks(medians, next, count, random));
       return { ...faceOf(card), strokes: card.strokes, lit, steps };

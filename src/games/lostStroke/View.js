@@ -38,11 +38,21 @@ function Crab({ size, cheering, beat }) {
   );
 }
 
-function Dimple() {
+function Dimple({ x, y }) {
   return (
-    <Drawing w={34}>
-      <Circle cx={17} cy={17} r={14} fill="none" stroke={colors.coral} strokeWidth={2.5} strokeDasharray={[3, 5.8]} />
-    </Drawing>
+    <At x={x} y={y} w={34} z={3}>
+      <Drawing w={34}>
+        <Circle
+          cx={17}
+          cy={17}
+          r={14}
+          fill={colors.white}
+          fillOpacity={0.5}
+          stroke={colors.teal}
+          strokeDasharray={[3, 5.8]}
+        />
+      </Drawing>
+    </At>
   );
 }
 
@@ -73,15 +83,14 @@ function Tide({ round: { left, lost, offers, places }, begun, solved, frame, sho
           {...placeIn(frame, at)}
           w={PLACE}
           radius={PLACE / 2}
-        >
-          {washed && !solved && <Dimple />}
-        </Spot>
+        />
       ))}
       <At {...frame} w={frame.side} z={2}>
         <Enter from={{ scale: 0.8, opacity: 0 }}>
           <Strokes strokes={washed ? left : [...left, lost]} side={frame.side} color={beachTints.groove} />
         </Enter>
       </At>
+      {washed && !solved && places.map(({ at }) => <Dimple key={at.join()} {...placeIn(frame, at)} />)}
       <Sea shore={shore} reach={frame.y + frame.side / 2 + 14 - shore} high={waveCame && !washed} />
       {stands.map(({ x, y }, index) => (
         <At key={index} x={x} y={y + size * 0.31} w={size} h={size * 1.62} z={5}>

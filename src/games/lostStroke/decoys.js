@@ -2,8 +2,8 @@ import { centreOf, distance, lengthOf, meanGap, spaceEvenly } from '../../learni
 import { apart, boxOf, greatest } from '../rules/strokes.js';
 
 const SAMPLES = 8;
-/** As a share of a stroke's length: two straight strokes differ by this much at about thirty degrees. */
-const LOOKS_DIFFERENT_FROM = 0.15;
+/** As a share of a stroke's length: two straight strokes differ by this much at about forty degrees. */
+const LOOKS_DIFFERENT_FROM = 0.19;
 /** A character is still itself with one of these for another of its group. */
 const NEAR_TWINS = ['点 捺', '横 提', '竖 竖钩 弯钩', '横折 横折钩'].map((group) => group.split(' '));
 export const PLACES_APART = 290;

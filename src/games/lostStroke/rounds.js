@@ -55,6 +55,7 @@ export const lostStroke = {
   texts: 'gamesPuzzles',
   picture: 'crab',
   capacity: WAVES,
+  seconds: { round: 7, right: 6 },
   view: () => require('./View.js').LostStrokeView,
 
   practises({ cards }) {

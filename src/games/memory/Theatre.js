@@ -44,13 +44,17 @@ export const Theatre = memo(function Theatre({ floor }) {
   );
 });
 
-/** The rabbit shows only its ears until it is `awake`, and jumps out when `cheering`. */
+/** The rabbit shows only its ears until it is `awake`, and dances when `cheering`. */
 export function Hat({ awake, cheering }) {
   return (
     <Box {...HAT}>
       <At x={HAT.w / 2} y={60} w={68}>
-        <Glide to={{ y: awake ? -34 : 0 }} ms={260}>
-          <Loop from={{ turn: -5 }} to={{ turn: 5, y: cheering ? -14 : 0 }} ms={cheering ? 240 : 1300}>
+        <Glide to={{ y: awake ? -28 : 0 }} ms={260}>
+          <Loop
+            from={{ turn: -5 }}
+            to={cheering ? { turn: 14, scale: 1.15, y: -4 } : { turn: 5 }}
+            ms={cheering ? 240 : 1300}
+          >
             <Sprite name="rabbit-face" size={68} />
           </Loop>
         </Glide>

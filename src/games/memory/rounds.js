@@ -5,14 +5,14 @@ import { answerMoves, faceOf, makeQuestion, soundingApart } from '../rules/moves
 const PAIRS_BY_RANK = [
   [2, 3],
   [3, 4],
-  [4, 6],
+  [3, 6],
 ];
 const MOST_ON_SHOW = 4;
 
 /** A table of pairs, then the hat's question about each of the lesson's characters that was on it. */
 function actOf(own, pairs, context) {
-  const { revisit, known, spare, random } = context;
-  const guests = [...revisit, ...shuffle(known, random), ...spare].filter(({ tone }) => tone !== 5);
+  const { known, spare, random } = context;
+  const guests = [...shuffle(known, random), ...spare].filter(({ tone }) => tone !== 5);
   const players = soundingApart([...own, ...guests], pairs);
   const cards = players.flatMap((player, pair) => {
     const pictureIsItsOwn = players.every((other) => other === player || isFairPair(player, other, 'picture'));
@@ -44,12 +44,13 @@ export const memory = {
   skill: 'recognise',
   texts: 'gamesPuzzles',
   picture: 'top-hat',
-  capacity: 5,
+  capacity: 4,
   practises: (pack) => soundingApart(pack.cards).map((card) => card.id),
   view: () => require('./View.js').MemoryView,
 
   makeRounds(context) {
-    const cards = shuffle(context.cards, context.random);
+    const withOneRevisit = soundingApart([...context.cards, ...context.revisit], context.cards.length + 1);
+    const cards = shuffle(withOneRevisit, context.random);
     const half = Math.floor(cards.length / 2);
     return [cards.slice(0, half), cards.slice(half)].flatMap((own, act) =>
       actOf(own, PAIRS_BY_RANK[context.level.rank][act], context),

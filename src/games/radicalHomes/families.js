@@ -2,7 +2,7 @@ import { spellStrokes } from '../rules/strokes.js';
 
 // A radical, how it is spoken, its picture, the strokes that give it away, and two easy characters with no other.
 const ROWS = [
-  ['氵', '三点水', 'droplet', '点 点 横', '池 chí', '沙 shā'],
+  ['氵', '三点水', 'droplet', '点 点 横', '池 chí', '泡 pào'],
   ['口', '口', 'mouth', '竖 横折', '吃 chī', '叫 jiào'],
   ['扌', '提手旁', 'raised-hand', '横 竖钩 横', '打 dǎ', '拉 lā'],
   ['木', '木', 'deciduous-tree', '横 竖钩? 撇 点', '树 shù', '桃 táo'],

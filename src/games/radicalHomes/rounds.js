@@ -66,7 +66,8 @@ export const radicalHomes = {
   skill: 'recognise',
   texts: 'gamesPuzzles',
   picture: 'house',
-  capacity: 5,
+  capacity: 4,
+  seconds: { right: 5 },
   view: () => require('./View.js').RadicalHomesView,
 
   practises(pack) {

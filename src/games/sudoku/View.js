@@ -35,10 +35,11 @@ function Field({ round, made, lastMiss, solved, size, cells, packets, basket }) 
   function plant(crop, cell) {
     const sown = round.grid[cell] === null;
     const pulled = solved && crop === round.wanted;
+    const inBasket = { x: basket.x + (columnOf(cell) - 1.5) * 20, y: basket.y - 12 };
     const wave = (rowOf(cell) + columnOf(cell)) * 50;
     const resting = solved && round.solution ? { scale: 1.12, y: -4 } : {};
     return (
-      <Glide to={pulled ? { ...offset(cells[cell], basket), scale: 0.5, turn: cell * 9 - 70 } : resting} delay={wave}>
+      <Glide to={pulled ? { ...offset(cells[cell], inBasket), scale: 0.55 } : resting} delay={wave}>
         <Enter from={sown ? { y: size / 3, scale: 0.2 } : { scale: 0 }} delay={sown ? 0 : wave}>
           <Radish glyph={round.crops[crop].glyph} size={size} fresh={sown} />
         </Enter>
@@ -67,7 +68,7 @@ function Field({ round, made, lastMiss, solved, size, cells, packets, basket }) 
           label={round.crops[crop]?.glyph ?? t('sudoku.hole', { row: rowOf(cell) + 1, column: columnOf(cell) + 1 })}
           {...cells[cell]}
           w={size}
-          z={crop === round.wanted && solved ? 3 : 1}
+          z={crop === round.wanted && solved ? 5 : 1}
         >
           {crop === null ? <Hole size={size} /> : plant(crop, cell)}
         </Spot>

@@ -4,7 +4,7 @@ import { CROPS, clashes, digHoles, fullGrid, groupLackingOnly, holesIn, takesOne
 
 const FIELDS = [
   { guided: true, canTell: groupLackingOnly, holesByRank: [3, 4, 4] },
-  { guided: false, canTell: takesOneCrop, holesByRank: [4, 6, 8] },
+  { guided: false, canTell: takesOneCrop, holesByRank: [4, 6, 7] },
 ];
 const HARVESTS_A_FIELD = 2;
 

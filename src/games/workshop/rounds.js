@@ -1,7 +1,7 @@
 import { soundAlike } from '../../learning/distractors.js';
 import { shuffle } from '../../utils/random.js';
 import { faceOf, inItsWord } from '../rules/moves.js';
-import { boxOf, spellStrokes } from '../rules/strokes.js';
+import { spellStrokes } from '../rules/strokes.js';
 import { divideFrame } from './slots.js';
 
 const FEWEST_ORDERS = 3;
@@ -42,7 +42,7 @@ function orderFor(card, { pack, revisit, level, random }) {
     ...faceOf(card),
     cue: inItsWord(card),
     parts,
-    slots: divideFrame(parts.map((part) => boxOf(part.strokes))),
+    slots: divideFrame(parts),
     crates: shuffle(crates, random),
   };
 }
@@ -54,7 +54,8 @@ export const workshop = {
   skill: 'recognise',
   texts: 'gamesPuzzles',
   picture: 'hammer',
-  capacity: 5,
+  capacity: 4,
+  seconds: { round: 7 },
   view: () => require('./View.js').WorkshopView,
 
   practises(pack) {

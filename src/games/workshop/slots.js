@@ -1,4 +1,6 @@
 import { GRID } from '../../learning/judgeStroke.js';
+import { spaceEvenly } from '../../learning/polyline.js';
+import { boxOf } from '../rules/strokes.js';
 
 const AXES = [
   { centre: 'x', size: 'w' },
@@ -6,6 +8,11 @@ const AXES = [
 ];
 /** Parts that share this much of both their width and height lie one inside the other, as in 国, 进 and 病. */
 const NESTED_FROM = 0.6;
+
+/** A part's box without the tips of its strokes, which reach under its neighbour as the 撇 of 月 does in 明. */
+const bodyOf = ({ strokes }) => boxOf(strokes.map(({ median }) => ({ median: spaceEvenly(median, 7).slice(1, -1) })));
+
+const areaOf = (part) => bodyOf(part).w * bodyOf(part).h;
 
 function overlapOn({ centre, size }, a, b) {
   const shared = (a[size] + b[size]) / 2 - Math.abs(a[centre] - b[centre]);
@@ -30,11 +37,13 @@ function roomFor(box, others) {
   return { x, y, w, h };
 }
 
-/** Divides the frame among the parts with these boxes. Nested parts share one slot, which shows its `inner` box. */
-export function divideFrame(boxes) {
+/** Divides the frame among the parts. Nested parts share one slot, which shows its `inner` box. */
+export function divideFrame(parts) {
+  const boxes = parts.map(bodyOf);
   const othersThan = (box) => boxes.filter((other) => other !== box);
   const nested = boxes.some((a) => othersThan(a).some((b) => overlapOn(partingAxis(a, b), a, b) >= NESTED_FROM));
   if (!nested) return boxes.map((box, part) => ({ ...roomFor(box, othersThan(box)), parts: [part] }));
-  const [inner] = [...boxes].sort((a, b) => a.w * a.h - b.w * b.h);
+  const [, ...inside] = [...parts].sort((a, b) => areaOf(b) - areaOf(a));
+  const inner = boxOf(inside.flatMap((part) => part.strokes));
   return [{ ...roomFor(inner, []), parts: [...boxes.keys()], inner }];
 }
