@@ -33,6 +33,8 @@ export default {
     {
       ...inNode,
       displayName: 'logic',
+      // Reading a global through Jest's sandbox is many times slower than the simulations' own work.
+      sandboxInjectedGlobals: ['Math', 'Number', 'Array', 'Object', 'JSON'],
       testMatch: ['**/*.test.js'],
       testPathIgnorePatterns: [...ignored, '\\.(ui|emu)\\.test\\.js$'],
       transformIgnorePatterns: ['/node_modules/(?!expo/virtual|mpg123-decoder|@wasm-audio-decoders|simple-yenc)'],

@@ -1,13 +1,16 @@
 import { readFileSync } from 'node:fs';
 import { NEUTRAL_TONE, toneOf } from '../../../src/utils/pinyin.js';
 import { removeHum } from './hum.js';
+import { openMp3Codec } from './mp3.js';
 import { retone } from './retone.js';
 import { sourcesOf } from './sources.js';
 import { measureTone, TONES } from './tones.js';
 import { trim } from './trim.js';
 
+const codec = await openMp3Codec();
+
 // A syllable's clip, whose measured pitch is that of its tone, or null where none can be made.
-export async function makeSyllable(codec, syllable) {
+export default async function makeSyllable(syllable) {
   const tone = toneOf(syllable);
   for (const source of sourcesOf(syllable)) {
     const { samples, rate } = trim(removeHum(await codec.decode(readFileSync(source.path))));
