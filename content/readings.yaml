@@ -130,3 +130,6 @@
 - 转一转 zhuàn yi zhuàn
 - 相处得 xiāng chǔ de
 - 一十地数 yì shí de shǔ
+- 一下子 yí xià zi
+- 看看 kàn kan
+- 谁 shéi

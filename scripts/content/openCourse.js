@@ -7,5 +7,6 @@ const parseFile = (path) => JSON.parse(readFileSync(path, 'utf8'));
 // The app's course, for Node: the same code, reading the built files from disk.
 export function openCourse() {
   const readJson = async (key) => parseFile(`${MEDIA}/${key}`);
-  return { ...createCourse(parseFile(`${GENERATED}/course.json`), { readJson }), readJson };
+  const media = { readJson, isDownloaded: async () => false };
+  return { ...createCourse(parseFile(`${GENERATED}/course.json`), media), readJson };
 }

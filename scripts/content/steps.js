@@ -9,6 +9,7 @@ import { buildEvolution } from './evolution/buildEvolution.js';
 import { buildFonts } from './fonts/buildFonts.js';
 import { readInterface } from './interface.js';
 import { buildLicences } from './licences.js';
+import { buildLibrary } from './library/buildLibrary.js';
 import { buildSounds } from './sounds/buildSounds.js';
 import { writeSoundTable } from './soundTable.js';
 
@@ -21,6 +22,7 @@ export const steps = [
   ['Games', planGames],
   // Further content goes here.
   ['Form evolution', buildEvolution],
+  ['Library', buildLibrary],
   ['Interface', readInterface],
   ['Sounds', buildSounds],
   ['Sound table', writeSoundTable],

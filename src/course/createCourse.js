@@ -1,4 +1,5 @@
 import { toneOf } from '../utils/pinyin.js';
+import { createLibrary } from './createLibrary.js';
 import { unpackIndex } from './indexFormat.js';
 import { cardKey, glyphKey, packKey, SHARED_MEDIA_KEY } from './keys.js';
 
@@ -53,5 +54,6 @@ export function createCourse(index, media) {
     loadLessonPack,
     loadEvolution: (id) => media.readJson(glyphKey('evolution', id)),
     keepDownloaded,
+    library: createLibrary(media),
   };
 }

@@ -14,4 +14,5 @@ export const {
   loadLessonPack,
   loadEvolution,
   keepDownloaded,
+  library,
 } = createCourse(index, mediaStore);

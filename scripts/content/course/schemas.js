@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const text = z.string('expected text').trim().min(1, 'is empty');
+export const text = z.string('expected text').trim().min(1, 'is empty');
 const upTo = (length) => text.max(length, `is longer than ${length} characters`);
 const glyphs = (least, most) =>
   text.regex(
@@ -11,7 +11,8 @@ const glyphs = (least, most) =>
 const items = z
   .array(text, 'expected a list in [ ]')
   .transform((list) => list.flatMap((item) => item.split(/\s*[，、]\s*/)));
-const flag = z.boolean('expected true or false').default(false);
+export const flag = z.boolean('expected true or false').default(false);
+export const id = text.regex(/^[a-z0-9-]{1,32}$/, 'expected up to 32 lower-case letters, digits and hyphens');
 // YAML reads `? mark 1-2` as a key with no value.
 const unnamedPart = (part) => (part && typeof part === 'object' ? `? ${Object.keys(part)[0]}` : part);
 
@@ -34,7 +35,7 @@ export const characterSchema = z.strictObject({
 });
 
 const lessonFields = {
-  id: text.regex(/^[a-z0-9-]{1,32}$/, 'expected up to 32 lower-case letters, digits and hyphens'),
+  id,
   sentence: text,
   pinyin: text,
   orders: z.array(text, 'expected a list in [ ]').default([]),

@@ -11,9 +11,8 @@ export function openPictures(build) {
   );
   const drawings = new Map(build.list('assets/pictures', '.svg').map((file) => [basename(file, '.svg'), file]));
 
-  function pictureBody(name) {
-    if (!drawings.has(name)) return icons[aliases[name]?.parent ?? name]?.body ?? null;
-    const svg = decodeText(readFileSync(join(build.root, drawings.get(name))));
+  function readDrawing(file) {
+    const svg = decodeText(readFileSync(join(build.root, file)));
     return (
       svg
         .match(/<svg[^>]*>(.*)<\/svg>/s)?.[1]
@@ -21,6 +20,9 @@ export function openPictures(build) {
         .trim() ?? null
     );
   }
+
+  const pictureBody = (name) =>
+    drawings.has(name) ? readDrawing(drawings.get(name)) : (icons[aliases[name]?.parent ?? name]?.body ?? null);
 
   function usePicture(name, at) {
     const key = pictureKey(name);
@@ -35,5 +37,5 @@ export function openPictures(build) {
     return null;
   }
 
-  return { pictureBody, usePicture };
+  return { readDrawing, pictureBody, usePicture };
 }

@@ -1,0 +1,36 @@
+import { libraryKey, pictureKey, SHELVES_KEY } from './keys.js';
+
+export function createLibrary(media) {
+  const loadShelves = () => media.readJson(SHELVES_KEY);
+  const isDownloaded = (id) => media.isDownloaded(libraryKey(id));
+
+  async function loadItem(id) {
+    const [shelves, contents] = await Promise.all([loadShelves(), media.readJson(libraryKey(id))]);
+    return { ...shelves.find((item) => item.id === id), ...contents };
+  }
+
+  // An item's own file is saved last, so having it means having everything that it names.
+  async function download(id) {
+    const { mediaKeys } = await media.readJson(libraryKey(id));
+    await media.download([SHELVES_KEY, ...mediaKeys]);
+    await media.download(libraryKey(id));
+  }
+
+  const downloadCovers = (items) =>
+    media.download([SHELVES_KEY, ...new Set(items.flatMap(({ cover }) => cover.map(([name]) => pictureKey(name))))]);
+
+  async function loadExtraItem({ id, kind, title, premium }) {
+    const { pages } = await media.readJson(libraryKey(id));
+    return {
+      id,
+      kind,
+      title: title.text,
+      pages: pages.map(({ text, audioKey, imageKey }) => ({ text, audioKey, imageKey })),
+      premium,
+      downloaded: await isDownloaded(id),
+    };
+  }
+  const loadExtraItems = async () => Promise.all((await loadShelves()).map(loadExtraItem));
+
+  return { loadShelves, loadItem, loadExtraItems, loadScene: media.readJson, isDownloaded, download, downloadCovers };
+}
