@@ -8,9 +8,9 @@ import { Tap } from './Tap';
 import { usePrompt } from './usePrompt';
 
 /** The foot of a child's screen: 芽芽, the spoken instruction with its replay, and room for one action. */
-export function PromptBar({ text, speech, mood, action, hideHost, style }) {
+export function PromptBar({ text, speech, mood, action, hideHost, quiet, style }) {
   const { t } = useTranslation();
-  const replay = usePrompt(speech ?? text);
+  const replay = usePrompt(speech ?? text, quiet);
   const narrow = useWindowDimensions().width < 360;
   return (
     <View style={[styles.bar, style]}>

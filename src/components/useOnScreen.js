@@ -1,7 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useSyncExternalStore } from 'react';
+import { useMessage } from '../stores/message';
 
-/** Whether this component's screen is the one showing. True outside the navigator, as in a dialog. */
+/** Whether this component's screen is showing, with no message over it. True outside the navigator, as in a dialog. */
 export function useOnScreen() {
   const navigation = use(NavigationContext);
   const subscribe = useCallback(
@@ -11,5 +12,6 @@ export function useOnScreen() {
     },
     [navigation],
   );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  const covered = useMessage((message) => Boolean(navigation && message));
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true) && !covered;
 }

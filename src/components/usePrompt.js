@@ -9,16 +9,16 @@ const wordsOf = (utterance) =>
     .map((part) => part.text ?? part.glyph ?? part)
     .join(' ');
 
-/** Speaks when the words change or their screen comes into view, and returns a function that says them again. */
-export function usePrompt(utterance) {
+/** Unless `quiet`, speaks when the words change or their screen comes into view. Returns a function that says them. */
+export function usePrompt(utterance, quiet = false) {
   const onScreen = useOnScreen();
   const words = wordsOf(utterance);
   const latest = useRef(utterance);
   latest.current = utterance;
 
   useEffect(() => {
-    if (onScreen && words) return voice.announce(latest.current);
-  }, [onScreen, words]);
+    if (onScreen && words && !quiet) return voice.announce(latest.current);
+  }, [onScreen, quiet, words]);
 
   return () => voice.say(latest.current);
 }
