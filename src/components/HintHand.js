@@ -6,18 +6,19 @@ import { useLoop } from './useLoop';
 const SIZE = 56;
 const FINGERTIP = { x: SIZE * 0.4, y: SIZE * 0.08 };
 
-/** A hand that taps at `from`, or drags from there to `to`; both are `{ x, y }` in its parent. */
-export function HintHand({ from, to }) {
+/** A hand that taps at `from`, or drags from there by way of `via` to `to`; all are `{ x, y }` in its parent. */
+export function HintHand({ from, via = [], to }) {
   const phase = useLoop(to ? 2000 : 1100);
-  const { x: startX, y: startY } = from;
-  const { x: endX, y: endY } = to ?? from;
+  const route = [from, ...via, to ?? from];
+  const stops = route.map((_, index) => index / (route.length - 1));
+  const [xs, ys] = ['x', 'y'].map((axis) => route.map((point) => point[axis]));
 
   const motion = useAnimatedStyle(() => {
     const along = interpolate(phase.get(), [0, 0.25, 0.8, 1], [0, 0, 1, 1]);
     return {
       transform: [
-        { translateX: startX + (endX - startX) * along - FINGERTIP.x },
-        { translateY: startY + (endY - startY) * along - FINGERTIP.y },
+        { translateX: interpolate(along, stops, xs) - FINGERTIP.x },
+        { translateY: interpolate(along, stops, ys) - FINGERTIP.y },
         { scale: interpolate(phase.get(), [0, 0.2, 0.8, 1], [1.1, 0.88, 0.88, 1.1]) },
       ],
     };

@@ -69,7 +69,12 @@ const EFFECTS = {
     ],
   },
   sparkle: { seconds: 0.55, peak: 0.3, voices: () => run(['C6', 'E6', 'G6', 'C7'], 0.055, 0.09, 0.4) },
-  stroke: { seconds: 0.25, peak: 0.3, voices: () => run(['A5'], 0, 0.06) },
+  ...Object.fromEntries(
+    ['C5', 'E5', 'G5', 'A5', 'C6'].map((note, step) => [
+      `stroke${step}`,
+      { seconds: 0.3, peak: 0.35, voices: () => run([note], 0, 0.08) },
+    ]),
+  ),
   flip: { seconds: 0.14, peak: 0.25, voices: () => [[0, breath(0.12, 1.8)]] },
   flame: { seconds: 0.6, peak: 0.35, voices: () => [[0, breath(0.3, 9)], ...run(['G5', 'E6'], 0.16, 0.12, 0.3)] },
   hammer: { seconds: 0.5, peak: 0.4, voices: () => run(['C5', 'C5', 'G5'], 0.14, 0.025, 5) },
@@ -90,6 +95,28 @@ const EFFECTS = {
       [0, breath(0.07, 1.5)],
       [0.06, bar(NOTES.E5, 0.03, 4)],
     ],
+  },
+  hoot: {
+    seconds: 0.7,
+    peak: 0.35,
+    voices: () => [392, 330].map((pitch, beat) => [beat * 0.24, warble(pitch, 0.12, 4, [1])]),
+  },
+  zap: {
+    seconds: 0.5,
+    peak: 0.35,
+    voices: () => [[0, warble(NOTES.A3, 0.05, 60, [1, 3, 5])], ...run(['G5', 'C6', 'G6'], 0.07, 0.08)],
+  },
+  bleat: { seconds: 0.6, peak: 0.3, voices: () => [[0, warble(440, 0.3, 11, [1, 2, 3, 4, 5])]] },
+  horn: {
+    seconds: 0.45,
+    peak: 0.3,
+    voices: () =>
+      [0, 0.16].flatMap((start) => [415, NOTES.C5].map((pitch) => [start, warble(pitch, 0.06, 0, [1, 2, 3])])),
+  },
+  whistle: {
+    seconds: 0.9,
+    peak: 0.3,
+    voices: () => [[0, breath(0.6, 2)], ...['C5', 'E5', 'A5'].map((note) => [0, warble(NOTES[note], 0.35, 1, [1])])],
   },
   win: { seconds: 1.4, peak: 0.55, voices: () => run(['C5', 'E5', 'G5', 'C6', 'G5', 'C6', 'E6'], 0.11, 0.18) },
 };

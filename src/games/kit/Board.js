@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStillness } from '../../components/useStillness';
 import { HINT_AT_MISSES } from '../rules/play.js';
@@ -8,45 +8,56 @@ import { GuideHand } from './GuideHand.js';
 import { createPalmWatch, readTap } from './touches.js';
 
 const gestureOf = (move) => move && { from: move.from, to: move.to, trace: move.trace };
+const selectedIn = ({ turn }, selection) => (selection?.turn === turn ? selection.id : null);
 
 /** Turns taps and drops on a view's Spots into the game's moves, and shows the hand. */
 export function Board({ screen, above, below, game, children }) {
   const board = useMemo(() => fitBoard(screen, above, below), [screen, above, below]);
-  const { moves, best, missed, turn, demonstrating, makeMove } = game;
+  const { moves, best, missed, turn, demonstrating } = game;
   const [boxes] = useState(() => new Map());
   const [palms] = useState(createPalmWatch);
   const [selection, setSelection] = useState(null);
-  const selected = selection?.turn === turn ? selection.id : null;
-  const select = (id) => setSelection({ id, turn });
+  const selected = selectedIn(game, selection);
   const still = useStillness(`${turn} ${selected}`);
+  // A gesture gets its new callbacks a moment after a render, and a quick second tap can come sooner.
+  const latest = useRef({}).current;
+  latest.game = game;
+
+  function select(id) {
+    latest.selection = { id, turn: latest.game.turn };
+    setSelection(latest.selection);
+  }
 
   function tap(id, onSelected) {
-    const meaning = readTap(id, selected, moves);
-    if (meaning.move) return makeMove(meaning.move);
+    const meaning = readTap(id, selectedIn(latest.game, latest.selection), latest.game.moves);
+    if (meaning.move) return latest.game.makeMove(meaning.move);
     if (meaning.select) onSelected();
     return select(meaning.select);
   }
 
   function drop(id, point) {
-    const places = [...boxes.values()].filter((box) => box.id !== id && moves.some((move) => move.to === box.id));
+    const open = latest.game.moves;
+    const places = [...boxes.values()].filter((box) => box.id !== id && open.some((move) => move.to === box.id));
     const place = boxUnder(point, places);
-    const move = place && moves.find(({ from, to }) => from === id && to === place.id);
+    const move = place && open.find(({ from, to }) => from === id && to === place.id);
     select(null);
-    if (move) makeMove(move);
+    if (move) latest.game.makeMove(move);
   }
 
   const hint = missed.length >= HINT_AT_MISSES ? best : undefined;
   // Waiting must not win the answer, so after stillness the hand visits every choice.
-  const choices = best?.result === 'right' ? moves.filter((move) => move.question === best.question) : [best];
+  const choices = best?.question === undefined ? [best] : moves.filter((move) => move.question === best.question);
   const showsAnswer = Boolean(hint) || demonstrating;
-  const wrong = choices.find((move) => move?.result === 'wrong');
+  const [wrong, explore] = ['wrong', 'explore'].map((result) =>
+    gestureOf(choices.find((move) => move?.result === result)),
+  );
   const touch = { boxes, palms, moves, selected, hint, lastMiss: missed.at(-1), tap, drop, select };
 
   return (
     <BoardContext value={board}>
       <TouchContext value={touch}>
         <View
-          testID={`game-board ${JSON.stringify({ turn, best: gestureOf(best), wrong: gestureOf(wrong) })}`}
+          testID={`game-board ${JSON.stringify({ turn, best: gestureOf(best), wrong, explore })}`}
           style={[styles.board, board.frame]}
         >
           {children}

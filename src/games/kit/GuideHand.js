@@ -7,10 +7,10 @@ import { useAfter } from './motion.js';
 const SETTLE_MS = 600;
 const EACH_MOVE_MS = 2000;
 
-function endsOf({ from, to, trace }, boxes) {
-  if (!trace) return [boxes.get(from), boxes.get(to)];
+function routeOf({ from, to, trace }, boxes) {
+  if (!trace) return [from, to].filter(Boolean).map((id) => boxes.get(id));
   const { x, y, w, h } = boxes.get(trace.on);
-  return [trace.points[0], trace.points.at(-1)].map(([across, down]) => ({
+  return trace.points.map(([across, down]) => ({
     x: x + (across - 0.5) * w,
     y: y + (down - 0.5) * h,
   }));
@@ -28,10 +28,10 @@ export function GuideHand({ moves }) {
   if (!useAfter(true, SETTLE_MS)) return null;
 
   const index = shown % moves.length;
-  const [from, to] = endsOf(moves[index], boxes).map((end) => end && { x: end.x * unit, y: end.y * unit });
+  const [from, ...onward] = routeOf(moves[index], boxes).map(({ x, y }) => ({ x: x * unit, y: y * unit }));
   return (
     <View testID="game-hand" style={[StyleSheet.absoluteFill, styles.layer]}>
-      <HintHand key={index} from={from} to={to} />
+      <HintHand key={index} from={from} via={onward.slice(0, -1)} to={onward.at(-1)} />
     </View>
   );
 }

@@ -69,7 +69,11 @@ export function useGame({ kind, rounds, level, savedTally, firstTime, onSave, on
     const heard = say(givingAnswer && line('games:say.answer'), recap || move.say, praised && line('games:say.praise'));
     const longest = LONGEST_PAUSE_MS * (givingAnswer ? 2 : 1) + PAUSE_PER_CHARACTER_MS * (recap?.text?.length ?? 0);
     if (ends)
-      latest.current.pause = Promise.all([saved, wait(SHORTEST_PAUSE_MS), Promise.race([heard, wait(longest)])]);
+      latest.current.pause = Promise.all([
+        saved,
+        wait(kind.pauseMs ?? SHORTEST_PAUSE_MS),
+        Promise.race([heard, wait(longest)]),
+      ]);
   }
 
   const goOn = useEffectEvent(() => (isLast ? setFinale(true) : setPlay(nextRound(play))));

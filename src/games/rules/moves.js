@@ -48,3 +48,15 @@ export const inItsWord = ({ glyph, pinyin, words: [word] }) => [
   { text: glyph, pinyin },
   { text: word.text, pinyin: word.pinyin },
 ];
+
+/** A card for each round: the segment's own and those missed earlier, shuffled, and round again up to `fewest`. */
+export function cardsInTurn({ cards, revisit, random }, fewest) {
+  const shuffled = shuffle([...cards, ...revisit], random);
+  return Array.from({ length: Math.max(shuffled.length, fewest) }, (_, index) => shuffled[index % shuffled.length]);
+}
+
+/** The prompt that asks for a character by its sound. */
+export const askByEar = ({ target: { glyph, sound } }) => ({
+  line: sound.text === glyph ? 'ask' : 'askInWord',
+  cue: sound,
+});

@@ -20,13 +20,14 @@ export function bestMove(moves, { missed }) {
 
 /**
  * The play after `move`, and its first tries. A move with no wrong rival proves nothing, and nor does one that the
- * hand `demonstrated`, so neither is scored.
+ * hand `demonstrated`, so neither is scored. A kind that opens one answer at a time marks it `rivalsHidden`.
  */
 export function applyMove(play, move, moves, { demonstrated = false } = {}) {
   const { tally } = play;
   const correct = move.result === 'right';
   const isFirstTry = (correct || move.result === 'wrong') && !tally.tried.includes(move.question);
-  const hasRival = moves.some((other) => other.result === 'wrong' && other.question === move.question);
+  const hasRival =
+    move.rivalsHidden || moves.some((other) => other.result === 'wrong' && other.question === move.question);
   const scored = isFirstTry && hasRival && !demonstrated;
   const about = scored ? [...new Set(move.about)].filter((id) => !tally.recorded.includes(id)) : [];
 
