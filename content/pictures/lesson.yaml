@@ -2,3 +2,7 @@
 - pencil
 - puzzle-piece
 - trophy
+- sun
+- cloud
+- tulip
+- sunflower

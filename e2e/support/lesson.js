@@ -50,7 +50,7 @@ export async function writeCharacter(page) {
 export const askedGlyph = (page) => nameAfter(page, 'find-');
 
 // A slow tap, as a child's is; tiles ignore one that ends in the instant after they appear.
-const tapTile = (tile) => tile.click({ delay: 300 });
+const tapTile = (tile) => tile.click({ delay: 420 });
 
 export async function pickWrong(page) {
   const glyph = await askedGlyph(page);

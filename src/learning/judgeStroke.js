@@ -2,7 +2,7 @@ import { centreOf, distance, lengthOf, meanGap, spaceEvenly, thin, turningOf } f
 
 export const GRID = 1024;
 
-const MAX_START_GAP = 0.15 * GRID;
+export const MAX_START_GAP = 0.15 * GRID;
 const MAX_MEAN_GAP = 0.12 * GRID;
 
 const SAMPLES = 16;

@@ -41,14 +41,18 @@ export const matchQuestion = (cards, pool) => ({
   ),
 });
 
-/** Read a character that is not spoken, and find its picture. Null where there are too few pictures. */
+/**
+ * Read a character that is not spoken, and find its picture. Null where there are too few pictures.
+ * The others come from other topics, or a watermelon could be the wrong picture for 果.
+ */
 export function meaningQuestion(card, { known, spare, optionCount, random }) {
   if (!card.picture) return null;
+  const unrelated = ({ themeTag }) => themeTag !== card.themeTag;
   const others = pickDistractors({
     target: card,
     count: optionCount - 1,
-    known,
-    spare,
+    known: known.filter(unrelated),
+    spare: spare.filter(unrelated),
     by: ['picture', 'sound'],
     random,
   });

@@ -1,25 +1,29 @@
-import { judgeStroke } from './judgeStroke.js';
-import { spaceEvenly } from './polyline.js';
+import { judgeStroke, MAX_START_GAP } from './judgeStroke.js';
+import { distance, spaceEvenly } from './polyline.js';
 import { PASS_SCORE } from '../../functions/core/progress.js';
 
 export const MISSES_BEFORE_HINT = 3;
 const MISSES_BEFORE_HELP = MISSES_BEFORE_HINT + 2;
-const KEPT_POINTS = 12;
+const KEPT_POINTS = 16;
+/** A touch that gets no further than this from where it landed, in grid units, is a slip or a resting palm. */
+export const SLIP_REACH = 50;
 
 /** `ink` has an entry for each finished stroke: the child's line, or null where it was drawn for them. */
 export const BLANK_PAGE = { ink: [], accepted: 0, misses: 0, tries: 0, reason: null, worst: null };
 
 const keep = (points) => spaceEvenly(points, KEPT_POINTS).map((point) => point.map(Math.round));
 
-/** The page after one more line. A mere touch is a slip of the finger and counts as no miss. */
+/** The page after one more line. A slip is no miss, and gets a word of advice only if it is on the stroke's start. */
 export function addLine(page, points, medians) {
   const strokeIndex = page.ink.length;
   const { accepted, reason } = judgeStroke({ points, medians, index: strokeIndex });
   const tried = { ...page, tries: page.tries + 1, reason };
-  if (reason === 'tap') return tried;
   if (accepted) {
     const unaided = page.misses < MISSES_BEFORE_HINT;
     return { ...tried, ink: [...page.ink, keep(points)], accepted: page.accepted + Number(unaided), misses: 0 };
+  }
+  if (reason === 'tap' || points.every((point) => distance(point, points[0]) <= SLIP_REACH)) {
+    return distance(points[0], medians[strokeIndex][0]) <= MAX_START_GAP ? { ...tried, reason: 'tap' } : page;
   }
   const misses = page.misses + 1;
   const worst = misses > (page.worst?.misses ?? 0) ? { misses, reason, strokeIndex } : page.worst;

@@ -28,3 +28,8 @@ test('two misses after the hint, the stroke is drawn for the child and is not sh
 test('a touch is no miss', () => {
   expect(write([first[0]], [first[0]], [first[0]]).misses).toBe(0);
 });
+
+test('a palm that lands alone and smears a little changes nothing', () => {
+  const smear = [900, 915, 940].map((x) => [x, 950]);
+  expect(write(smear)).toBe(BLANK_PAGE);
+});

@@ -8,7 +8,7 @@ import { Tap } from '../Tap';
 import { useBox } from '../useBox';
 import { useLine } from '../useLine';
 import { AnswerTiles, tileSizeIn } from './AnswerTiles';
-import { CUES } from './cues';
+import { CUES, Speaker } from './cues';
 import { useAnswering } from './useAnswering';
 
 function lineFor({ kind }, moment) {
@@ -66,6 +66,11 @@ export function Question({ question, earlierAnswers, onFirstTry, onDone }) {
           <>
             <Tap quiet label={t('hearQuestion')} color={colors.mist} onPress={hearCue} style={[styles.cue, layout.cue]}>
               <Cue question={question} stateOf={stateOfGap} room={layout.room} showPinyin={showPinyin} />
+              {(question.phrase || gap.picture) && (
+                <View style={styles.hear}>
+                  <Speaker size={38} />
+                </View>
+              )}
             </Tap>
             <AnswerTiles
               key={gap.card.id}
@@ -87,4 +92,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   board: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly' },
   cue: { borderRadius: radii.large, paddingHorizontal: spacing.sm },
+  hear: { position: 'absolute', top: -14, right: -10 },
 });

@@ -11,7 +11,7 @@ import { Gap } from './Gap';
 
 const CHARACTER_AND_MARKS = /([^\u3400-\u9fff]*)([\u3400-\u9fff])([^\u3400-\u9fff“]*)/g;
 
-function Speaker({ size }) {
+export function Speaker({ size }) {
   return (
     <View style={[styles.speaker, { width: size, height: size }]}>
       <Icon name="volume-2" size={size * 0.5} />
@@ -43,7 +43,7 @@ function MeaningCue({ question, room }) {
   return <Glyph glyph={question.gaps[0].card.glyph} size={Math.min(room.width, room.height) * 0.7} />;
 }
 
-function GappedText({ question: { phrase, gaps }, stateOf, size, showPinyin }) {
+export function GappedText({ question: { phrase, gaps }, stateOf, size, showPinyin }) {
   const syllables = phrase.pinyin.split(' ').filter(Boolean);
   return (
     <View style={styles.text}>

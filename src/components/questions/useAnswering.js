@@ -6,7 +6,7 @@ import { useStopwatch } from '../useStopwatch';
 
 const ENJOY_MS = 900;
 /** A tap this soon after the tiles appear was aimed at whatever was there before. */
-const STRAY_TAP_MS = 250;
+const STRAY_TAP_MS = 400;
 
 const openGap = (index) => ({ index, wrong: [], solved: false, since: performance.now() });
 

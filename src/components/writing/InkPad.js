@@ -5,38 +5,37 @@ import { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reani
 import { scheduleOnRN } from 'react-native-worklets';
 import { GRID } from '../../learning/judgeStroke';
 import { colors } from '../../theme';
-import { lift, penOf, press, slide } from './fingers';
+import { isWriting, lift, penOf, press, slide } from './fingers';
 import { AnimatedPath, Layer } from './Layer';
 import { pathThrough, PEN } from './paths';
 
 const FADE_MS = 260;
 
-/** Ink that follows the finger on the UI thread. React hears only of a finished line; a cancelled one just goes. */
-export function InkPad({ size, label, enabled, onTouch, onLine }) {
+/** Ink that follows the finger on the UI thread. React hears that a line has begun or ended; a cancelled one just goes. */
+export function InkPad({ size, label, enabled, onBegin, onLine }) {
   const trails = useSharedValue([]);
   const lifted = useSharedValue([]);
   const wetness = useSharedValue(0);
 
   const handlers = useRef(null);
-  handlers.current = { onTouch, onLine };
-  const reportTouch = useCallback(() => handlers.current.onTouch(), []);
+  handlers.current = { onBegin, onLine };
+  const reportBegin = useCallback(() => handlers.current.onBegin(), []);
   const reportLine = useCallback((line) => handlers.current.onLine(line), []);
 
   const gesture = useMemo(() => {
     const follow = (touches, change) => {
       'worklet';
+      const wasWriting = isWriting(trails.get());
       for (const { id, x, y } of touches) {
         trails.set(change(trails.get(), id, [Math.round((x * GRID) / size), Math.round((y * GRID) / size)]));
       }
+      if (!wasWriting && isWriting(trails.get())) scheduleOnRN(reportBegin);
     };
     return Gesture.Pan()
       .withTestId('ink')
       .enabled(enabled)
       .minDistance(0)
-      .onTouchesDown(({ changedTouches }) => {
-        follow(changedTouches, press);
-        scheduleOnRN(reportTouch);
-      })
+      .onTouchesDown(({ changedTouches }) => follow(changedTouches, press))
       .onTouchesMove(({ changedTouches }) => follow(changedTouches, slide))
       .onTouchesUp(({ changedTouches }) => {
         follow(changedTouches, slide);
@@ -53,7 +52,7 @@ export function InkPad({ size, label, enabled, onTouch, onLine }) {
       .onTouchesCancelled(({ changedTouches }) => {
         trails.set(trails.get().filter((trail) => !changedTouches.some(({ id }) => id === trail.id)));
       });
-  }, [enabled, lifted, reportLine, reportTouch, size, trails, wetness]);
+  }, [enabled, lifted, reportBegin, reportLine, size, trails, wetness]);
 
   const ink = useAnimatedProps(() => {
     const pen = penOf(trails.get());
@@ -62,7 +61,14 @@ export function InkPad({ size, label, enabled, onTouch, onLine }) {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="ink-pad" role="img" aria-label={label} collapsable={false} style={StyleSheet.absoluteFill}>
+      <View
+        accessible
+        testID="ink-pad"
+        role="img"
+        aria-label={label}
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      >
         <Layer>
           <AnimatedPath {...PEN} stroke={colors.host} animatedProps={ink} />
         </Layer>

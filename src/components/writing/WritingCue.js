@@ -1,26 +1,42 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { voice } from '../../services/voice';
+import { useLearner } from '../../stores/learner';
 import { colors, spacing } from '../../theme';
 import { Glyph } from '../Glyph';
 import { Picture } from '../Picture';
 import { Pinyin } from '../Pinyin';
+import { GappedText } from '../questions/cues';
 import { RoundButton } from '../RoundButton';
 import { Tap } from '../Tap';
 
 /** Which character to write. From memory it is named by its sound and a word with a gap, and never shown. */
-export function WritingCue({ card, fromMemory, showPinyin, onDemonstrate }) {
+export function WritingCue({ card, fromMemory, height, onDemonstrate }) {
   const { t } = useTranslation('write');
+  const { showPinyin } = useLearner();
   const [word] = card.words;
   return (
     <View style={styles.row}>
-      <Tap quiet label={t('hear')} onPress={() => voice.say([card, word])} style={styles.cue}>
-        {card.picture && <Picture name={card.picture} size={40} />}
-        <Glyph
-          glyph={fromMemory ? word.text.replaceAll(card.glyph, t('gap')) : card.glyph}
-          size={fromMemory ? 26 : 36}
-        />
-        {showPinyin && <Pinyin size={24}>{card.pinyin}</Pinyin>}
+      <Tap
+        quiet
+        label={t('hear')}
+        onPress={() => voice.say([card, word])}
+        style={[styles.cue, { height, minWidth: height }]}
+      >
+        {card.picture && <Picture name={card.picture} size={height * 0.62} />}
+        {fromMemory ? (
+          <GappedText
+            question={{ phrase: word, gaps: [{ card }] }}
+            stateOf={() => 'open'}
+            size={height * 0.42}
+            showPinyin={showPinyin}
+          />
+        ) : (
+          <>
+            <Glyph glyph={card.glyph} size={height * 0.58} />
+            {showPinyin && <Pinyin size={12 + height * 0.17}>{card.pinyin}</Pinyin>}
+          </>
+        )}
       </Tap>
       {!fromMemory && (
         <RoundButton

@@ -17,12 +17,12 @@ function Strokes({ strokes, color, testID }) {
   );
 }
 
-export function DemonstrationSheet({ strokes, shown }) {
+export function DemonstrationSheet({ strokes, shown, size }) {
   return (
     <>
       <Strokes strokes={strokes} color={colors.faint} />
-      <Strokes strokes={strokes.slice(0, shown)} color={colors.ink} />
-      <BrushStroke key={shown} testID="stroke-demonstration" stroke={strokes[shown]} />
+      <Strokes strokes={strokes.slice(0, Math.max(0, shown))} color={colors.ink} />
+      {strokes[shown] && <BrushStroke key={shown} testID="stroke-demonstration" stroke={strokes[shown]} size={size} />}
     </>
   );
 }
@@ -41,10 +41,10 @@ export function WritingSheet({ strokes, page, guide, size }) {
   return (
     <>
       {outlined && <Strokes testID="stroke-outline" strokes={strokes} color={colors.faint} />}
-      {next && led && <Strokes strokes={[next]} color={colors.blush} />}
+      {next && (led || hinted) && <Strokes strokes={[next]} color={colors.blush} />}
       <Strokes strokes={strokes.slice(0, lastLine ? written - 1 : written)} color={colors.ink} />
       {lastLine && <SettlingStroke key={`settling${written}`} line={lastLine} stroke={strokes[written - 1]} />}
-      {hinted && <BrushStroke repeat testID="stroke-hint" stroke={next} />}
+      {hinted && <BrushStroke repeat testID="stroke-hint" stroke={next} size={size} />}
       {next && dotted && <StrokeGuide key={`guide${written}`} stroke={next} size={size} moving={led && !hinted} />}
     </>
   );

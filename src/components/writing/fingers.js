@@ -1,7 +1,17 @@
-// Every touch leaves a trail, and the one that has travelled furthest is the pen. A resting palm travels nowhere.
+import { SLIP_REACH } from '../../learning/writing';
 
-/** How far, in grid units, a touch must reach to be writing while something else is also on the glass. */
-const PALM_DRIFT = 45;
+// Every touch leaves a trail. A palm comes down before the finger and mostly stays put, so the pen is the newest
+// touch that has travelled.
+
+function hasTravelled(trail) {
+  'worklet';
+  return trail.reach > SLIP_REACH;
+}
+
+export function isWriting(trails) {
+  'worklet';
+  return trails.some(hasTravelled);
+}
 
 export function press(trails, id, point) {
   'worklet';
@@ -20,13 +30,13 @@ export function slide(trails, id, point) {
 
 export function penOf(trails) {
   'worklet';
-  return trails.reduce((pen, trail) => (pen && pen.reach > trail.reach ? pen : trail), null);
+  return (isWriting(trails) ? trails.filter(hasTravelled) : trails).at(-1);
 }
 
 /** The trails that remain, and the finished `line` if it was the pen that lifted. What rested meanwhile is forgotten. */
 export function lift(trails, id) {
   'worklet';
   const pen = penOf(trails);
-  if (pen?.id === id && (trails.length === 1 || pen.reach > PALM_DRIFT)) return { trails: [], line: pen.points };
+  if (pen?.id === id && (trails.length === 1 || hasTravelled(pen))) return { trails: [], line: pen.points };
   return { trails: trails.filter((trail) => trail.id !== id), line: null };
 }

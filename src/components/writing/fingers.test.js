@@ -19,3 +19,7 @@ test('a palm that lifts first does not end the line', () => {
   expect(line).toBeNull();
   expect(lift(trails, FINGER).line).toHaveLength(2);
 });
+
+test('a palm that drags further than the finger is still not the pen', () => {
+  expect(lift(slide(bothDown, PALM, [100, 900]), FINGER).line).toHaveLength(2);
+});

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { GameSegment } from '../../games/GameSegment';
 import { RESULTS } from '../../learning/lessonFlow';
+import { colors } from '../../theme';
 import { ITEM_VIEWS } from './lessonItems';
 import { Results } from './results/Results';
 import { StepBreak } from './StepBreak';
@@ -10,12 +11,13 @@ import { useAskToLeave } from './useAskToLeave';
 import { useLessonRun } from './useLessonRun';
 
 const BREAK = 'break';
+const GROUNDS = { recognise: colors.paper, read: colors.mist, write: colors.cream, test: colors.apricot };
 
 export function LessonPlayer({ pack, navigation }) {
   const run = useLessonRun(pack);
   const { place, item } = run;
   const kind = run.betweenSteps ? BREAK : item.kind;
-  const leave = useAskToLeave(navigation, kind !== BREAK && kind !== RESULTS);
+  const leave = useAskToLeave(navigation, kind !== RESULTS);
   const header = <StepHeader step={place.step} shareDone={run.shareDone} onClose={leave} />;
   const position = `${place.step} ${place.item} ${kind}`;
 
@@ -34,15 +36,12 @@ export function LessonPlayer({ pack, navigation }) {
         />
       );
     }
+    if (kind === BREAK) return <StepBreak header={header} nextStep={place.step} onContinue={run.enterStep} />;
     const Item = ITEM_VIEWS[kind];
     return (
-      <Screen>
+      <Screen color={GROUNDS[place.step]}>
         {header}
-        {kind === BREAK ? (
-          <StepBreak nextStep={place.step} onContinue={run.enterStep} />
-        ) : (
-          <Item key={position} pack={pack} run={run} />
-        )}
+        <Item key={position} pack={pack} run={run} />
       </Screen>
     );
   }

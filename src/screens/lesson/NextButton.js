@@ -1,21 +1,26 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Beckon } from '../../components/Beckon';
 import { RoundButton } from '../../components/RoundButton';
-import { useAfterPause } from '../../components/useAfterPause';
 import { colors } from '../../theme';
 
 const SIZE = 60;
-/** Each page has this button in the same place, so it waits a moment, or hammering it would turn several. */
+/** Each page has this button in the same place, so it stays away until any hammering there has stopped. */
 const LEAST_WAIT_MS = 500;
 
 export function NextButton({ icon = 'arrow-right', label, wait = LEAST_WAIT_MS, testID = 'next', onPress }) {
   const { t } = useTranslation();
   const [offered, setOffered] = useState(false);
-  useAfterPause(true, wait, () => setOffered(true));
+  const [knocks, setKnocks] = useState(0);
+  const knock = () => setKnocks(knocks + 1);
+  useEffect(() => {
+    const timer = setTimeout(setOffered, wait, true);
+    return () => clearTimeout(timer);
+  }, [knocks, wait]);
+
   return (
-    <View style={styles.place}>
+    <View onStartShouldSetResponder={() => !offered} onResponderGrant={knock} style={styles.place}>
       {offered && (
         <Beckon>
           <RoundButton

@@ -8,29 +8,34 @@ import { Host } from '../../components/Host';
 import { Icon } from '../../components/Icon';
 import { Picture } from '../../components/Picture';
 import { PromptBar } from '../../components/PromptBar';
+import { Screen } from '../../components/Screen';
 import { Tap } from '../../components/Tap';
 import { useBox } from '../../components/useBox';
 import { useLine } from '../../components/useLine';
 import { feedback } from '../../services/feedback';
+import { useLearner } from '../../stores/learner';
 import { colors, radii, spacing } from '../../theme';
+import { Meadow } from './Meadow';
 import { TaskArea } from './TaskArea';
 
 const PICTURES = { read: 'microphone', write: 'pencil', practise: 'puzzle-piece', test: 'trophy' };
 
 /** The pause between two steps: a place to stop, or to start the next. */
-export function StepBreak({ nextStep, onContinue }) {
+export function StepBreak({ header, nextStep, onContinue }) {
   const { t } = useTranslation('lesson');
+  const { band } = useLearner();
   const [box, onLayout] = useBox();
   const praise = useLine('lesson:say.stepDone');
   const invitation = t(`say.begin.${nextStep}`);
   const name = t(`step.${nextStep}.name`);
-  const size = box && Math.min(box.width * 0.62, box.height * 0.45, 340);
+  const size = box && Math.min(box.width * 0.62, box.height * 0.45, 400);
   useEffect(() => {
     feedback('sparkle');
   }, []);
 
   return (
-    <>
+    <Screen color={colors.mist} backdrop={<Meadow horizon="49%" />}>
+      {header}
       <TaskArea testID="step-break" onLayout={onLayout} style={styles.area}>
         {box && (
           <>
@@ -46,8 +51,8 @@ export function StepBreak({ nextStep, onContinue }) {
         )}
         <Confetti />
       </TaskArea>
-      <PromptBar hideHost text={invitation} speech={[praise, invitation]} />
-    </>
+      <PromptBar hideHost text={invitation} speech={[band !== 'older' && praise, invitation]} />
+    </Screen>
   );
 }
 

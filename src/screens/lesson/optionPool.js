@@ -2,15 +2,22 @@ import { characters } from '../../course';
 import { spareOf } from '../../games/rules/setUp';
 import { FULL_OPTION_COUNT } from '../../learning/questions';
 import { getReviewItems } from '../../stores/learner';
-import { createRandom } from '../../utils/random';
+import { createRandom, sample } from '../../utils/random';
+
+/** Each is checked for fairness against every answer, so a few dozen keep a question quick to make. */
+const ENOUGH_LEARNED = 60;
 
 /** Wrong options come from the cards in hand and from what the child has learned. */
 export function optionPool(cards, seed, optionCount = FULL_OPTION_COUNT) {
   const reviewItems = getReviewItems();
-  const learned = characters.filter(({ id }) => reviewItems[id]?.learnedOn && !cards.some((card) => card.id === id));
+  const learned = characters.filter(({ id }) => reviewItems[id]?.learnedOn);
+  const spare =
+    learned.length < ENOUGH_LEARNED
+      ? [...new Set([...learned, ...spareOf(characters)])]
+      : sample(learned, ENOUGH_LEARNED, createRandom(seed));
   return {
     known: cards,
-    spare: [...new Set([...learned, ...spareOf(characters)])],
+    spare: spare.filter(({ id }) => !cards.some((card) => card.id === id)),
     optionCount,
     random: createRandom(seed),
   };

@@ -1,15 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PASS_SCORE } from '../../../../functions/core/progress.js';
-import { Beckon } from '../../../components/Beckon';
-import { Button } from '../../../components/Button';
 import { Confetti } from '../../../components/Confetti';
-import { Icon } from '../../../components/Icon';
-import { Label } from '../../../components/Label';
-import { PopIn } from '../../../components/PopIn';
 import { PromptBar } from '../../../components/PromptBar';
-import { Stars } from '../../../components/Stars';
 import { useAfterPause } from '../../../components/useAfterPause';
 import { useLine } from '../../../components/useLine';
 import { useStopwatch } from '../../../components/useStopwatch';
@@ -19,52 +12,16 @@ import { bestTry } from '../../../learning/scores';
 import { feedback } from '../../../services/feedback';
 import { voice } from '../../../services/voice';
 import { useLearner } from '../../../stores/learner';
-import { colors, sizes, spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { CharacterFace } from '../CharacterFace';
 import { NextButton } from '../NextButton';
 import { TaskArea } from '../TaskArea';
-import { MicrophoneButton } from './MicrophoneButton';
+import { Assessed, NotAssessed } from './ReadControls';
 import { useListening } from './useListening';
 
 const ENJOY_MS = 1400;
-const VERDICTS = {
-  [MATCH]: { line: 'match', stars: 3 },
-  [WRONG_TONE]: { line: 'wrongTone', stars: 2 },
-  0: { line: 'other', stars: 0 },
-};
-
-function Score({ score }) {
-  const { t } = useTranslation('read');
-  return (
-    <PopIn testID="read-score" style={styles.centred}>
-      <Stars count={VERDICTS[score].stars} size={28} />
-      <Label size={20}>{t('score', { score })}</Label>
-    </PopIn>
-  );
-}
-
-function NotAssessed({ reason, onSkip }) {
-  const { t } = useTranslation('read');
-  const denied = reason === 'denied';
-  const skip = (
-    <Button
-      testID="skip"
-      icon="skip-forward"
-      title={t('skip')}
-      color={denied ? colors.teal : colors.white}
-      onPress={onSkip}
-    />
-  );
-  return (
-    <>
-      <Icon name="mic-off" size={36} color={colors.muted} />
-      <Label testID={`read-${reason}`} size={16} color={colors.muted} style={styles.notice}>
-        {t(reason)}
-      </Label>
-      {denied ? <Beckon>{skip}</Beckon> : skip}
-    </>
-  );
-}
+const VERDICTS = { [MATCH]: 'match', [WRONG_TONE]: 'wrongTone', 0: 'other' };
+const MOODS = { match: 'cheer', ready: 'point', listening: 'idle', unavailable: 'point' };
 
 /**
  * Reading one character aloud. `onTry` and `onDone` get the best attempt so far, or null where nothing was assessed.
@@ -87,44 +44,36 @@ export function ReadTask({ card, earlierBest = null, unaided, fallback, footer, 
     setBest(attempt);
     onTry?.(attempt);
   });
-  useAfterPause(score === MATCH, ENJOY_MS, () => onDone(best));
+  const matched = score === MATCH;
+  useAfterPause(matched, ENJOY_MS, () => onDone(best));
 
-  const helped = !unaided || best !== null;
-  const moment = VERDICTS[score]?.line ?? (status === 'checking' ? 'ready' : status);
-  const text = useLine(`read:say.${moment === 'ready' && !helped ? 'unaided' : moment}`);
-  const model = helped && moment !== 'denied' && moment !== 'match' && spokenForm(card);
+  const checking = status === 'checking';
+  const listening = status === 'listening';
   const deaf = status === 'denied' || status === 'unavailable';
-  const mayGoOn =
-    score !== MATCH && status !== 'listening' && (best || status === 'silent' || status === 'unavailable');
-  if (deaf && fallback) return fallback;
+  const helped = !unaided || best !== null;
+  const moment = VERDICTS[score] ?? (checking ? 'ready' : status);
+  const text = useLine(`read:say.${moment === 'ready' && !helped ? 'unaided' : moment}`);
+  const model = helped && moment !== 'denied' && !matched && spokenForm(card);
+  const mayGoOn = !matched && !listening && (best || deaf || status === 'silent');
+  const hear = () => voice.say(helped ? spokenForm(card) : text);
+  if (fallback && (checking || deaf)) return deaf && fallback;
 
   return (
     <>
       <TaskArea testID={`read-${card.glyph}`}>
-        <CharacterFace
-          card={card}
-          showPinyin={showPinyin}
-          bare={!helped}
-          onPress={() => voice.say(helped ? spokenForm(card) : text)}
-        />
+        <CharacterFace card={card} showPinyin={showPinyin} bare={!helped} onPress={hear} />
         <View style={styles.controls}>
-          {deaf && <NotAssessed reason={status} onSkip={() => onSkip(best)} />}
-          {!deaf && status !== 'checking' && (
-            <>
-              <View style={styles.side} />
-              <MicrophoneButton listening={status === 'listening'} onPress={listen} />
-              <View style={styles.side}>{status === 'scored' && <Score score={score} />}</View>
-            </>
-          )}
+          {deaf && <NotAssessed reason={status} onHear={hear} onSkip={() => onSkip(best)} />}
+          {!deaf && !checking && <Assessed listening={listening} score={score} onListen={matched ? null : listen} />}
         </View>
-        {score === MATCH && <Confetti />}
+        {matched && <Confetti />}
       </TaskArea>
       {footer}
       <PromptBar
-        quiet={status === 'checking' || status === 'listening'}
+        quiet={checking || listening}
         text={text}
         speech={band === 'older' && moment === 'ready' && model ? model : [text, model]}
-        mood={{ match: 'cheer', ready: 'point', listening: 'idle', unavailable: 'point' }[moment] ?? 'encourage'}
+        mood={MOODS[moment] ?? 'encourage'}
         action={mayGoOn && <NextButton onPress={() => onDone(best)} />}
       />
     </>
@@ -132,15 +81,5 @@ export function ReadTask({ card, earlierBest = null, unaided, fallback, footer, 
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    height: '24%',
-    minHeight: sizes.tile + spacing.sm,
-    gap: spacing.sm,
-  },
-  side: { flex: 1 },
-  centred: { alignItems: 'center' },
-  notice: { flexShrink: 1 },
+  controls: { justifyContent: 'center', height: '26%', minHeight: sizes.tile + 2 * spacing.lg, gap: spacing.sm },
 });
