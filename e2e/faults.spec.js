@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { shown, startFamily } from './support/family.js';
+import { BACKEND } from './support/history.js';
 
-const BACKEND = /identitytoolkit|securetoken|asia-east2/;
 const headers = { 'Access-Control-Allow-Origin': '*' };
 
 const FAULTS = {

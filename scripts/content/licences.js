@@ -30,6 +30,7 @@ const sources = () => [
   { use: 'strokeNames', ...ofPackage('cnchar-order') },
   { use: 'syllables', ...ofPackage('cnchar-data') },
   { use: 'pinyin', ...ofPackage('pinyin-pro') },
+  { use: 'words', ...ofPackage('@pinyin-pro/data') },
   { use: 'oldForms', name: 'chinese-lexicon', ...standard('ISC', 'Copyright (c) Peter Olson') },
   { use: 'pictures', name: 'Fluent Emoji', ...standard('MIT', 'Copyright (c) Microsoft Corporation') },
   {

@@ -15,8 +15,8 @@ function Report({ record }) {
   return (
     <>
       {whole ? <Verdict report={report} /> : <NoVerdict error={error} onRetry={retry} />}
-      <Tonight record={record} report={report} />
       <Totals report={report} />
+      <Tonight record={record} report={report} />
       {report.growth.length > 0 && <GrowthChart report={report} />}
       {whole && <Accuracies name="steps" figures={report.steps} />}
       {report.hard.length > 0 && <HardCharacters report={report} />}

@@ -12,7 +12,12 @@ import { printHardCharacters } from '../sheets/printSheet';
 import { explainMiss } from './explainMiss';
 
 const MOST_SUGGESTIONS = 3;
-const MOST_TIPS = 2;
+
+/** A tip for the hardest character, and one for the hardest that needs another kind of help. */
+function tipsFor(hard) {
+  const [first, ...others] = hard.map(explainMiss);
+  return [first, others.find(({ kind }) => kind !== first.kind)].filter(Boolean).map(({ tip }) => tip);
+}
 
 /** A few things to do, the most useful first. Nothing is suggested that a limit would refuse. */
 export function Tonight({ record, report: { hard, today } }) {
@@ -22,7 +27,7 @@ export function Tonight({ record, report: { hard, today } }) {
   const access = lessonAccessOf(record.child.id, lesson.id);
   const suggestions = [
     count > 0 && access !== 'rest' && ['droplet', t('review', { count })],
-    ...hard.slice(0, MOST_TIPS).map((character) => ['pencil', explainMiss(character).tip]),
+    ...tipsFor(hard).map((tip) => ['pencil', tip]),
     access !== 'open' && ['speech-balloon', t('offScreen')],
     access === 'open' && [
       'open-book',

@@ -17,7 +17,7 @@ export function Chart({ label, height, children }) {
   return (
     <View accessible role="img" aria-label={label} onLayout={onLayout} style={{ height }}>
       {box && (
-        <Svg width={box.width} height={height}>
+        <Svg aria-hidden width={box.width} height={height}>
           {children(box.width)}
         </Svg>
       )}

@@ -17,5 +17,5 @@ export function explainMiss({ characterId: glyph, miss }) {
     stroke: miss.strokeIndex + 1,
     fault: t([`fault.${miss.reason}`, 'fault.astray']),
   };
-  return { reason: t(`${kind}.reason`, values), tip: t(`${kind}.tip`, values) };
+  return { kind, reason: t(`${kind}.reason`, values), tip: t(`${kind}.tip`, values) };
 }
