@@ -1,5 +1,11 @@
 // The registry: one line a kind.
 export { fishing } from './fishing/rounds.js';
+export { torch } from './torch/rounds.js';
+export { fog } from './fog/rounds.js';
+export { wires } from './wires/rounds.js';
+export { oddSheep } from './oddSheep/rounds.js';
+export { toneCar } from './toneCar/rounds.js';
+export { pinyinTrain } from './pinyinTrain/rounds.js';
 export { jigsaw } from './jigsaw/rounds.js';
 export { sentenceBus } from './sentenceBus/rounds.js';
 export { memory } from './memory/rounds.js';

@@ -49,7 +49,10 @@ export function Spot({ id, label, x, y, w, h = w, children, ...options }) {
   const inPlay = moves.some((move) => [move.from, move.to, move.trace?.on].includes(id));
   const raised = drag.held || selected === id;
   const hinted = hint?.from === id || hint?.to === id;
-  const invited = !hint && moves.some((move) => move.from === selected && move.to === id && move.result !== 'step');
+  const invited =
+    options.invites !== false &&
+    !hint &&
+    moves.some((move) => move.from === selected && move.to === id && move.result !== 'step');
 
   useEffect(() => {
     boxes.set(id, { id, x, y, w, h });

@@ -7,4 +7,5 @@ export { At, Backdrop, Box, Drawing, Letters, Sprite, Tile } from './scenery.js'
 export { Spot } from './Spot.js';
 export { Strokes, placeIn } from './Strokes.js';
 export { Thread } from './Thread.js';
+export { Trail } from './Trail.js';
 export { useSound } from './useSound.js';

@@ -1,0 +1,147 @@
+import { useTranslation } from 'react-i18next';
+import { useSharedValue } from 'react-native-reanimated';
+import { At, Box, CueTile, Enter, Glide, Loop, Spot, Sprite, arrange, useAfter, useBoard, useSound } from '../kit';
+import { Airfield } from './Airfield.js';
+import { BALLOON, Balloon } from './Balloon.js';
+import { Cloud } from './Cloud.js';
+
+const ANIMALS = ['dog-face', 'hamster', 'cat-face', 'pig-face', 'cow-face', 'panda', 'frog'];
+const PASSENGER = { w: 80, h: 108 };
+const CLIMB_IN_MS = 300;
+const animalOf = (number, index) => ANIMALS[(number * 3 + index) % ANIMALS.length];
+const answerOf = ({ target, options }) => options.findIndex(({ glyph }) => glyph === target.glyph);
+
+function Passenger({ animal, index, ...cue }) {
+  return (
+    <Box {...PASSENGER}>
+      <At x={40} y={22} w={48}>
+        <Loop from={{ turn: -6 }} to={{ turn: 6 }} ms={1000 + index * 170}>
+          <Sprite name={animal} size={48} />
+        </Loop>
+      </At>
+      <At x={39} y={72} w={72}>
+        <CueTile {...cue} size={72} index={index} />
+      </At>
+    </Box>
+  );
+}
+
+function Flight({ round, roundIndex, made, moves, makeMove, solved, ground }) {
+  const { t } = useTranslation('gamesCharacters');
+  const { width, height } = useBoard();
+  const zoom = Math.min(1.36, (ground - 26) / BALLOON.h);
+  const middle = { x: width / 2, y: ground - (BALLOON.h * zoom) / 2 };
+  const cloud = { x: middle.x, y: middle.y + BALLOON.glyphY * zoom };
+  const basket = { x: middle.x, y: middle.y + BALLOON.basketY * zoom };
+  const places = arrange(round.options.length, { y: (ground + height) / 2 + 4, stepX: 348 / round.options.length });
+  const answer = answerOf(round);
+
+  const finger = useSharedValue(cloud);
+  const rubbing = useSharedValue(false);
+  const aboard = useAfter(solved, CLIMB_IN_MS);
+  useSound('flame', aboard);
+
+  function onRubbed() {
+    const rub = moves.find(({ from }) => from === 'cloud');
+    if (rub) makeMove({ ...rub, rubbed: true });
+  }
+
+  return (
+    <>
+      <At {...middle} w={BALLOON.w} h={BALLOON.h} z={2}>
+        <Glide to={aboard ? { x: 70, y: -ground - 120, scale: zoom * 0.6 } : { scale: zoom }} ms={1300}>
+          <Enter from={{ scale: 0.8, opacity: 0 }}>
+            <Balloon
+              glyph={round.target.glyph}
+              number={roundIndex}
+              passenger={aboard && animalOf(roundIndex, answer)}
+            />
+          </Enter>
+        </Glide>
+      </At>
+      <Cloud
+        {...cloud}
+        zoom={zoom}
+        finger={finger}
+        rubbing={rubbing}
+        taps={made.filter(({ from, rubbed }) => from === 'cloud' && !rubbed).length}
+        cleared={solved}
+      />
+      <Spot
+        id="cloud"
+        label={made.length > 0 ? round.target.glyph : t('fog.cloud')}
+        {...cloud}
+        w={260 * zoom}
+        h={200 * zoom}
+        position={finger}
+        onHold={(held) => rubbing.set(held)}
+        onTrace={onRubbed}
+      />
+      <Spot id="basket" label={t('fog.basket')} {...basket} w={120 * zoom} h={80 * zoom} />
+      {round.options.map(
+        (option, index) =>
+          !(aboard && index === answer) && (
+            <Spot
+              key={index}
+              id={`passenger-${index}`}
+              label={t('games:listen', { number: index + 1 })}
+              say={option.sound}
+              {...(solved && index === answer ? basket : places[index])}
+              {...PASSENGER}
+              z={4}
+            >
+              <Glide to={made.length > 0 ? {} : { scale: 0.8, opacity: 0.55 }} ms={250}>
+                <Enter from={{ x: 200, opacity: 0 }} delay={index * 60}>
+                  <Passenger
+                    animal={animalOf(roundIndex, index)}
+                    index={index}
+                    picture={round.target.picture && option.picture}
+                    pinyin={option.pinyin}
+                  />
+                </Enter>
+              </Glide>
+            </Spot>
+          ),
+      )}
+    </>
+  );
+}
+
+/** The finale: every balloon is in the air at once. */
+function Flotilla({ rounds, ground }) {
+  return arrange(rounds.length, {
+    y: ground / 2,
+    stepX: rounds.length > 6 ? 88 : 116,
+    stepY: ground / 2,
+    columns: 4,
+  }).map((place, index) => (
+    <At key={index} {...place} w={BALLOON.w} h={BALLOON.h}>
+      <Enter from={{ y: 260, opacity: 0 }} ms={800} delay={index * 70}>
+        <Loop from={{ y: 6, turn: -3 }} to={{ y: -8, turn: 3 }} ms={700 + index * 90}>
+          <Glide to={{ scale: 0.5 }}>
+            <Balloon
+              glyph={rounds[index].target.glyph}
+              number={index}
+              passenger={animalOf(index, answerOf(rounds[index]))}
+            />
+          </Glide>
+        </Loop>
+      </Enter>
+    </At>
+  ));
+}
+
+export function FogView(game) {
+  const { height } = useBoard();
+  const ground = height - 128 - (height - 420) * 0.2;
+  return (
+    <>
+      <Airfield ground={ground} />
+      {game.finale ? (
+        <Flotilla rounds={game.rounds} ground={ground} />
+      ) : (
+        <Flight key={game.roundIndex} {...game} ground={ground} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { answerMoves, cardsInTurn, everyCharacter, makeQuestion } from '../rules/moves.js';
+
+const FEWEST_FLIGHTS = 5;
+const MOST_PASSENGERS = 4;
+const ZIGZAG = [
+  [0.25, 0.25],
+  [0.75, 0.35],
+  [0.25, 0.55],
+  [0.75, 0.75],
+];
+const RUB = { from: 'cloud', trace: { on: 'cloud', points: ZIGZAG }, effect: 'whoosh' };
+
+export const fog = {
+  id: 'fog',
+  group: 'characters',
+  age: 3,
+  skill: 'recognise',
+  texts: 'gamesCharacters',
+  picture: 'cloud',
+  capacity: 5,
+  seconds: { step: 3, right: 5 },
+  practises: everyCharacter,
+  view: () => require('./View.js').FogView,
+
+  makeRounds(context) {
+    const passengers = Math.min(context.level.options, MOST_PASSENGERS);
+    return cardsInTurn(context, FEWEST_FLIGHTS).map((card) =>
+      makeQuestion(card, card.picture ? ['picture', 'sound'] : ['sound'], context, passengers),
+    );
+  },
+
+  /** After one rub the child may guess, or rub on until sure. */
+  moves(round, made) {
+    if (made.length === 0) return [{ ...RUB, result: 'step' }];
+    if (made.at(-1).result === 'right') return [];
+    const answers = answerMoves(round, (option, index) => ({ from: `passenger-${index}`, to: 'basket' }));
+    return [...answers, { ...RUB, result: 'explore', question: round.target.glyph }];
+  },
+
+  prompt({ target }, made) {
+    if (made.length === 0) return { line: 'rub' };
+    return { line: target.picture ? 'askPicture' : 'askSound' };
+  },
+};

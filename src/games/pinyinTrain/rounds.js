@@ -1,0 +1,48 @@
+import { cardsInTurn } from '../rules/moves.js';
+import { soundAsked, withFullTone } from '../rules/sounding.js';
+import { wagonsFor } from './wagons.js';
+
+const FEWEST_TRAINS = 4;
+const MOST_IN_THE_YARD = 4;
+
+export const pinyinTrain = {
+  id: 'pinyinTrain',
+  group: 'characters',
+  age: 6,
+  needsPinyin: true,
+  skill: 'pronounce',
+  texts: 'gamesCharacters',
+  picture: 'locomotive',
+  capacity: 4,
+  pauseMs: 1600,
+  seconds: { round: 5, right: 3 },
+  practises: (pack) => withFullTone(pack.cards).map((card) => card.id),
+  view: () => require('./View.js').PinyinTrainView,
+
+  makeRounds(context) {
+    const { level, random } = context;
+    return cardsInTurn({ ...context, revisit: withFullTone(context.revisit) }, FEWEST_TRAINS).map((card, index) => ({
+      ...soundAsked(card, index, level),
+      wagons: wagonsFor(card.pinyin, Math.min(level.options, MOST_IN_THE_YARD), random),
+    }));
+  },
+
+  moves({ target, wagons }, made) {
+    if (made.length === wagons.length) return [];
+    const { part, answer, texts } = wagons[made.length];
+    return texts.map((text, index) => {
+      const move = { from: `${part}-${index}`, to: 'coupling', question: part };
+      if (text !== answer) return { ...move, result: 'wrong', about: [target.glyph], say: target.sound };
+      // The character counts as known only once its whole syllable is spelt.
+      return {
+        ...move,
+        result: 'right',
+        about: part === 'tone' ? [target.glyph] : [],
+        effect: part === 'tone' ? 'right' : 'snap',
+      };
+    });
+  },
+
+  prompt: ({ target, heard, wagons }, made) => ({ line: wagons[made.length].part, cue: heard && target.sound }),
+  recap: ({ target }) => target.sound,
+};

@@ -1,0 +1,62 @@
+import { splitSyllable, withTone } from '../../utils/pinyin.js';
+import { shuffle } from '../../utils/random.js';
+import { TONES } from '../rules/sounding.js';
+
+const familiesOf = (...lists) => lists.map((list) => list.split(' '));
+
+// Children mix up the members of a family. The sixteen `whole` syllables (整体认读音节) are never spelt out at school.
+const FAMILIES = {
+  initial: familiesOf(
+    'b p d q',
+    'd t b',
+    'm n f',
+    'n l r',
+    'f h t',
+    'g k h',
+    'j q x',
+    'z zh c',
+    'c ch s',
+    's sh x',
+    'zh ch sh r',
+    'y w r',
+  ),
+  final: familiesOf(
+    'a o e',
+    'i u ü',
+    'ai ei ui',
+    'ao ou iu',
+    'ie ue ei',
+    'üe ie ü',
+    'er e en',
+    'an ang en',
+    'en eng ong',
+    'in ing un',
+    'ia ua iao',
+    'ian iang uan',
+    'uan uang uai',
+    'uo ou ua',
+    'ong iong ing',
+    'ui iu un',
+  ),
+  whole: familiesOf('zhi chi shi ri', 'zi zhi ci', 'ci chi si', 'si shi zi', 'yi wu yu', 'ye yue yuan', 'yin yun ying'),
+};
+
+function choose(part, answer, count, random) {
+  const relatives = FAMILIES[part].filter((family) => family.includes(answer)).flat();
+  const texts = new Set([answer, ...shuffle(relatives, random), ...shuffle(FAMILIES[part].flat(), random)]);
+  return { part, answer, texts: shuffle([...texts].slice(0, count), random) };
+}
+
+/** The wagons that spell a syllable, in order: each with its `answer` and the `texts` to choose it from. */
+export function wagonsFor(pinyin, count, random) {
+  const { initial, final, tone } = splitSyllable(pinyin);
+  const whole = initial + final;
+  const parts = Object.entries(FAMILIES.whole.flat().includes(whole) ? { whole } : { initial, final }).filter(
+    ([, text]) => text,
+  );
+  const [, marked] = parts.at(-1);
+  return [
+    ...parts.map(([part, answer]) => choose(part, answer, count, random)),
+    { part: 'tone', answer: withTone(marked, tone), texts: TONES.map((each) => withTone(marked, each)) },
+  ];
+}

@@ -1,0 +1,205 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSharedValue } from 'react-native-reanimated';
+import { Path, Rect } from 'react-native-svg';
+import { feedback } from '../../services/feedback';
+import { colors, fonts } from '../../theme';
+import { desertTints } from '../../theme/characterGames.js';
+import { stripTone, toneOf } from '../../utils/pinyin.js';
+import {
+  At,
+  Drawing,
+  Enter,
+  Glide,
+  Letters,
+  Loop,
+  Spot,
+  Sprite,
+  Tile,
+  Trail,
+  arrange,
+  useAfter,
+  useBoard,
+  useSound,
+} from '../kit';
+import { TONES } from '../rules/sounding.js';
+import { Car, Drive } from './Car.js';
+import { Desert, ROAD, Road } from './Desert.js';
+import { TONE_SHAPES, lineThrough, toneDrawn } from './toneShapes.js';
+
+const LIFT_MS = 320;
+const LIFTS_X = [38, 322];
+const SIGN_TINTS = [colors.mustard, colors.grass, colors.water, colors.lavender];
+
+function Placard({ glyph, pinyin, size, color }) {
+  return (
+    <Tile w={size} color={color}>
+      <Letters text={pinyin} size={size * 0.22} font={fonts.pinyin} />
+      <Letters text={glyph} size={size * 0.52} />
+    </Tile>
+  );
+}
+
+/** A lift on either side takes the car to the height at which the tone starts, and meets it where the tone ends. */
+function Bridge({ canyon, tone, built }) {
+  const { width, height, edges } = useBoard();
+  const [top, ground] = [canyon.y - canyon.h / 2, canyon.y + canyon.h / 2];
+  const road = TONE_SHAPES[tone].map(([across, down]) => [across * width, top + down * canyon.h]);
+  const ends = [road[0][1], road.at(-1)[1]];
+  const rest = top + canyon.h * 0.58;
+  const route = [[LIFTS_X[0], ends[0]], ...road, [edges.right + 50, ends[1]]].map(([x, y]) => [x, y - ROAD / 2]);
+  const driving = useAfter(built, LIFT_MS);
+  useSound('horn', driving);
+
+  return (
+    <>
+      <At x={width / 2} y={height / 2} w={width} h={height}>
+        <Drawing w={width} h={height}>
+          {LIFTS_X.map((x) => (
+            <Rect
+              key={x}
+              x={x - 7}
+              y={top + canyon.h * 0.24}
+              width={14}
+              height={ground - top - canyon.h * 0.22}
+              rx={5}
+              fill={colors.coral}
+            />
+          ))}
+          {built ? (
+            <Road d={lineThrough(road)} />
+          ) : (
+            <Rect
+              x={84}
+              y={top + 14}
+              width={192}
+              height={canyon.h - 28}
+              rx={20}
+              fill={colors.white}
+              fillOpacity={0.55}
+              stroke={colors.coral}
+              strokeDasharray="8 9"
+            />
+          )}
+        </Drawing>
+      </At>
+      {LIFTS_X.map((x, side) => (
+        <At key={x} x={x} y={rest} w={76} h={ROAD}>
+          <Glide to={{ y: built ? ends[side] - rest : 0 }} ms={LIFT_MS}>
+            <Drawing w={76} h={ROAD}>
+              <Road d={`M8 ${ROAD / 2}H68`} />
+            </Drawing>
+            {side === 0 && !driving && (
+              <At x={38} y={0} w={120}>
+                <Enter from={{ x: -120 }}>
+                  <Car />
+                </Enter>
+              </At>
+            )}
+          </Glide>
+        </At>
+      ))}
+      {driving && <Drive route={route} />}
+    </>
+  );
+}
+
+function Crossing({ round: { target }, moves, makeMove, solved, ground }) {
+  const { t } = useTranslation('gamesCharacters');
+  const { width, height } = useBoard();
+  const size = 116 + (height - 420) * 0.25;
+  const canyon = { x: width / 2, y: (size + 14 + ground) / 2, w: width, h: ground - size - 14 };
+  const signs = arrange(TONES.length, { y: (ground + height) / 2 + 2, stepX: 87 });
+  const finger = useSharedValue(signs[0]);
+  const [drawing, setDrawing] = useState(false);
+  const answer = toneOf(target.pinyin);
+
+  function onTrace(points) {
+    const move = moves.find(({ tone }) => tone === toneDrawn(points));
+    return move ? makeMove(move) : feedback('whoosh');
+  }
+
+  return (
+    <>
+      <At x={width / 2} y={size / 2 + 12} w={size}>
+        <Enter from={{ y: -60, opacity: 0 }}>
+          <Placard
+            glyph={target.glyph}
+            pinyin={solved ? target.pinyin : stripTone(target.pinyin)}
+            size={size}
+            color={solved ? SIGN_TINTS[answer - 1] : colors.white}
+          />
+        </Enter>
+      </At>
+      <Bridge canyon={canyon} tone={answer} built={solved} />
+      <Spot
+        id="canyon"
+        label={t('toneCar.canyon', { glyph: target.glyph })}
+        {...canyon}
+        position={finger}
+        onHold={setDrawing}
+        onTrace={onTrace}
+      />
+      {drawing && <Trail position={finger} color={desertTints.road} thickness={ROAD - 2} />}
+      {TONES.map((tone, index) => (
+        <Spot key={tone} id={`sign-${tone}`} label={t('tone', { tone })} {...signs[index]} w={78} radius={39}>
+          <Glide to={solved && tone !== answer ? { scale: 0.8, opacity: 0.4 } : {}} ms={LIFT_MS}>
+            <Tile w={72} radius={36} color={SIGN_TINTS[index]}>
+              <Drawing w={56} viewBox={tone === 1 ? '0 -0.2 1 1' : '0 0.06 1 1'}>
+                <Path d={lineThrough(TONE_SHAPES[tone])} fill="none" strokeWidth={0.12} />
+              </Drawing>
+            </Tile>
+          </Glide>
+        </Spot>
+      ))}
+    </>
+  );
+}
+
+/** The finale: the car takes the cup, under every character in the colour of its tone. */
+function Podium({ rounds, ground }) {
+  return (
+    <>
+      {arrange(rounds.length, { y: ground / 2 - 12, stepX: 92, stepY: 88, columns: 3 }).map((place, index) => (
+        <At key={index} {...place} w={80}>
+          <Enter delay={index * 70}>
+            <Loop from={{ turn: -5 }} to={{ turn: 5 }} ms={420} delay={index * 90}>
+              <Placard
+                {...rounds[index].target}
+                size={78}
+                color={SIGN_TINTS[toneOf(rounds[index].target.pinyin) - 1]}
+              />
+            </Loop>
+          </Enter>
+        </At>
+      ))}
+      <At x={140} y={ground + 64} w={120}>
+        <Enter from={{ x: -260 }} ms={700}>
+          <Loop from={{ scale: 1.5 }} to={{ scale: 1.5, turn: -16, y: -12 }} ms={300}>
+            <Car />
+          </Loop>
+        </Enter>
+      </At>
+      <At x={256} y={ground + 28} w={76}>
+        <Enter delay={400}>
+          <Sprite name="trophy" size={76} />
+        </Enter>
+      </At>
+    </>
+  );
+}
+
+export function ToneCarView(game) {
+  const { height } = useBoard();
+  const ground = height - 96 - (height - 420) * 0.25;
+  return (
+    <>
+      <Desert ground={ground} />
+      {game.finale ? (
+        <Podium rounds={game.rounds} ground={ground} />
+      ) : (
+        <Crossing key={game.roundIndex} {...game} ground={ground} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { memo } from 'react';
+import { Path } from 'react-native-svg';
+import { Backdrop, groundPath, useBoard } from '../kit';
+
+const TREE_STEP = 58;
+
+function treePath(x, foot, index) {
+  const tall = 21 + ((index * 7) % 3) * 5;
+  return `M${x - 34} ${foot}l20 ${-tall}h-11l17 ${-tall}h-9l17 ${-tall}l17 ${tall}h-9l17 ${tall}h-11l20 ${tall}Z`;
+}
+
+const bushPath = ({ x, y }) =>
+  `M${x - 42} ${y + 44}a22 22 0 0 1 -3 -42a25 25 0 0 1 22 -32a25 25 0 0 1 46 0a25 25 0 0 1 22 32a22 22 0 0 1 -3 42Z`;
+
+/** The same wood is drawn twice, in the `tints` of the night and of the torchlight. */
+export const Forest = memo(function Forest({ horizon, bushes, tints }) {
+  const { edges } = useBoard();
+  const trees = Array.from({ length: Math.ceil((edges.right - edges.left) / TREE_STEP) + 1 }, (_, index) =>
+    treePath(edges.left + index * TREE_STEP, horizon + 12, index),
+  );
+  const tufts = bushes.map(({ x, y }) => `M${x + 56} ${y + 58}l-5 -9m10 9v-13m5 13l5 -9`);
+  return (
+    <Backdrop color={tints.sky}>
+      {trees.map((tree) => (
+        <Path key={tree} d={tree} fill={tints.trees} />
+      ))}
+      <Path d={groundPath(edges, horizon, { rise: 7, length: 170 })} fill={tints.ground} />
+      <Path d={tufts.join('')} stroke={tints.bush} />
+      <Path d={bushes.map(bushPath).join('')} fill={tints.bush} />
+    </Backdrop>
+  );
+});
