@@ -132,4 +132,8 @@
 - 一十地数 yì shí de shǔ
 - 一下子 yí xià zi
 - 看看 kàn kan
-- 谁 shéi
+- 宝盖头 bǎo gài tóu
+- 一笔一笔 yì bǐ yì bǐ
+- 换个地方 huàn ge dì fang
+- 背一背 bèi yi bèi
+- 听一听 tīng yi tīng

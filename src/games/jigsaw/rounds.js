@@ -16,12 +16,12 @@ export const jigsaw = {
   view: () => require('./View.js').JigsawView,
 
   makeRounds(context) {
-    const { cards, level, random } = context;
+    const { cards, revisit, level, random } = context;
     const stickers = Math.min(level.options, MOST_STICKERS);
-    return shuffle(cards, random).map((card, index) => ({
+    return [...shuffle(cards, random), ...revisit.slice(0, 1)].map((card, index) => ({
       strokes: card.strokes.map((stroke) => stroke.path),
-      // The puzzles grow, so that three of them fit one short game.
-      pieces: shuffle(cutPieces(Math.min(level.rank, index), random), random),
+      // The puzzles grow, and a revisit is small again, so that they fit one short game.
+      pieces: shuffle(cutPieces(Math.min(level.rank, index % cards.length), random), random),
       question: makeQuestion(card, card.picture ? ['picture', 'sound'] : ['sound'], context, stickers),
     }));
   },

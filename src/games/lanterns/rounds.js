@@ -15,8 +15,14 @@ const MOST_WICKS = 4;
 const fitsALantern = ({ strokes }) => strokes.length >= FEWEST_STROKES && strokes.length <= MOST_STROKES;
 const simplestFirst = (cards) => [...cards].sort((a, b) => a.strokes.length - b.strokes.length);
 
+// Never 0 or 1: a browser gives a touch on the very edge of a spot to no gesture.
+const offTheEdge = (share) => (Math.floor(share * 25) + 0.5) / 25;
+
+/** A stroke's line in shares of the spot of its wick, which is `at` a point of it. */
 const swipeAlong = (median, at) =>
-  spaceEvenly(median, 4).map((point) => point.map((value, axis) => 0.5 + ((value - at[axis]) * SIDE) / GRID / WICK));
+  spaceEvenly(median, 5).map((point) =>
+    point.map((value, axis) => offTheEdge(0.5 + ((value - at[axis]) * SIDE) / GRID / WICK)),
+  );
 
 export const lanterns = {
   id: 'lanterns',
@@ -26,6 +32,7 @@ export const lanterns = {
   texts: 'gamesPuzzles',
   picture: 'red-paper-lantern',
   capacity: 3,
+  pauseMs: 1600,
   seconds: { round: 9, right: 2 },
   view: () => require('./View.js').LanternsView,
 

@@ -56,21 +56,19 @@ function Pairs({ cards, made, table, hat }) {
 
   return cards.map((card, index) => {
     const paired = isPaired(card, made);
+    const faceUp = paired || turned.some((move) => move.card === index);
+    const face = card.isCue ? card.pinyin : card.glyph;
     return (
       <Spot
         key={index}
         id={`card-${index}`}
-        label={t('memory.card', { number: index + 1 })}
+        label={faceUp ? face : t('memory.card', { number: index + 1 })}
         {...places[index]}
         w={size}
         scale={paired ? 0.88 : 1}
       >
         <OutOfHat hat={hat} place={places[index]} order={index}>
-          <Flip
-            faceUp={paired || turned.some((move) => move.card === index)}
-            w={size}
-            back={<Back isCue={card.isCue} size={size} />}
-          >
+          <Flip faceUp={faceUp} w={size} back={<Back isCue={card.isCue} size={size} />}>
             {card.isCue ? <CueTile {...card} size={size} index={card.pair} /> : <Tile text={card.glyph} w={size} />}
           </Flip>
           {paired && (

@@ -45,6 +45,7 @@ export const memory = {
   texts: 'gamesPuzzles',
   picture: 'top-hat',
   capacity: 4,
+  pauseMs: 1500,
   practises: (pack) => soundingApart(pack.cards).map((card) => card.id),
   view: () => require('./View.js').MemoryView,
 

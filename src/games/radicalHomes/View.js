@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Path } from 'react-native-svg';
 import { colors } from '../../theme';
@@ -8,7 +8,7 @@ import { HOUSE, House, Village, WINDOWS } from './Village.js';
 
 const BALLOON = { w: 84, h: 104 };
 
-function Balloon({ glyph, index }) {
+const Balloon = memo(function Balloon({ glyph, index }) {
   return (
     <Loop from={{ y: 4, turn: -3 }} to={{ y: -4, turn: 3 }} ms={1400 + index * 190}>
       <Box {...BALLOON}>
@@ -24,7 +24,7 @@ function Balloon({ glyph, index }) {
       </Box>
     </Loop>
   );
-}
+});
 
 /** The finale: night falls, and every character that got home shines as a star. */
 function Stars({ glyphs, sky }) {
@@ -76,7 +76,9 @@ export function RadicalHomesView({ rounds, round: { houses, balloons }, roundInd
                 <House
                   {...house}
                   color={villageTints.roofs[index]}
-                  guests={arrivals(index).map((move) => move.question)}
+                  guests={arrivals(index)
+                    .map((move) => move.question)
+                    .join('')}
                 />
               </Loop>
             </Enter>

@@ -20,8 +20,8 @@ function Smoke() {
   ));
 }
 
-/** A radical's house: its sign on the roof, its meaning on the door, and a lit window for each of the `guests`. */
-export function House({ radical, picture, color, guests }) {
+/** A radical's house: its sign on the roof, its meaning on the door, and a lit window for each character of `guests`. */
+export const House = memo(function House({ radical, picture, color, guests }) {
   return (
     <Box {...HOUSE}>
       {guests.length > 0 && <Smoke />}
@@ -53,7 +53,7 @@ export function House({ radical, picture, color, guests }) {
       <At x={59} y={167} w={32}>
         <Sprite name={picture} size={32} />
       </At>
-      {guests.map((glyph, index) => (
+      {[...guests].map((glyph, index) => (
         <At key={glyph} {...WINDOWS[index]} w={PANE}>
           <Enter delay={180}>
             <Letters text={glyph} size={37} />
@@ -62,7 +62,7 @@ export function House({ radical, picture, color, guests }) {
       ))}
     </Box>
   );
-}
+});
 
 /** Hills at sunset, and a lane that the houses stand on at `lane`. At `night` the moon is up. */
 export const Village = memo(function Village({ lane, night }) {

@@ -35,7 +35,7 @@ export function Hole({ size }) {
   );
 }
 
-export function Packet({ glyph }) {
+export const Packet = memo(function Packet({ glyph }) {
   return (
     <Box {...PACKET}>
       <Drawing {...PACKET}>
@@ -47,7 +47,7 @@ export function Packet({ glyph }) {
       </At>
     </Box>
   );
-}
+});
 
 /** A lawn behind a fence, and four beds in a square `side` wide whose top is at `top`. */
 export const Allotment = memo(function Allotment({ top, side }) {

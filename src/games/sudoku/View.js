@@ -47,6 +47,34 @@ function Field({ round, made, lastMiss, solved, size, cells, packets, basket }) 
     );
   }
 
+  // Only the cells in play are Spots: sixteen gestures are slow to renew at every touch.
+  function plot(crop, cell) {
+    const isHole = crop === null;
+    const content = isHole ? <Hole size={size} /> : plant(crop, cell);
+    const inPlay = round.solution ? isHole : !isHole;
+    if (!inPlay)
+      return (
+        <At key={cell} {...cells[cell]} w={size}>
+          {content}
+        </At>
+      );
+    const label = isHole
+      ? t('sudoku.hole', { row: rowOf(cell) + 1, column: columnOf(cell) + 1 })
+      : round.crops[crop].glyph;
+    return (
+      <Spot
+        key={cell}
+        id={`cell-${cell}`}
+        label={label}
+        {...cells[cell]}
+        w={size}
+        z={solved && crop === round.wanted ? 5 : 1}
+      >
+        {content}
+      </Spot>
+    );
+  }
+
   return (
     <>
       {focus && (
@@ -61,18 +89,7 @@ function Field({ round, made, lastMiss, solved, size, cells, packets, basket }) 
       {twins.map((cell) => (
         <Marker key={cell} first={cells[cell]} size={size} color={colors.coral} />
       ))}
-      {grid.map((crop, cell) => (
-        <Spot
-          key={cell}
-          id={`cell-${cell}`}
-          label={round.crops[crop]?.glyph ?? t('sudoku.hole', { row: rowOf(cell) + 1, column: columnOf(cell) + 1 })}
-          {...cells[cell]}
-          w={size}
-          z={crop === round.wanted && solved ? 5 : 1}
-        >
-          {crop === null ? <Hole size={size} /> : plant(crop, cell)}
-        </Spot>
-      ))}
+      {grid.map(plot)}
       {round.solution &&
         round.crops.map(({ glyph, sound }, crop) => (
           <Spot key={glyph} id={`packet-${crop}`} label={glyph} say={sound} {...packets[crop]} {...PACKET} z={2}>

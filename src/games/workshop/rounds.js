@@ -55,6 +55,7 @@ export const workshop = {
   texts: 'gamesPuzzles',
   picture: 'hammer',
   capacity: 4,
+  pauseMs: 1600,
   seconds: { round: 7 },
   view: () => require('./View.js').WorkshopView,
 
