@@ -5,7 +5,7 @@
 - bug
 - duck
 - lotion-bottle
-- rainbow
+- deciduous-tree
 - baby-chick
 - triangular-flag
 - evergreen-tree

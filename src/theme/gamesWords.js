@@ -6,9 +6,18 @@ export const bathTints = {
   bubbles: [colors.mist, colors.blush, colors.cream, '#D8F2E3', colors.apricot],
 };
 
-export const gorgeTints = { rock: '#C49A74', crack: '#A67C57', farRock: '#BFD8CB', fall: '#C6E4F5', plank: '#F7DDAE' };
+export const gorgeTints = {
+  rock: '#C49A74',
+  crack: '#A67C57',
+  farRock: '#BFD8CB',
+  fall: '#C6E4F5',
+  plank: '#F7DDAE',
+  river: '#62C2BC',
+  ripple: '#B5E6E0',
+  rainbow: [colors.coral, colors.peach, colors.mustard, colors.leaf, colors.sky, colors.lavender],
+};
 
-export const hiveTints = { wax: '#F6DFA0', seam: '#D9A845', honey: '#FFC233', wall: colors.soil, bark: '#C6965C' };
+export const hiveTints = { wax: '#F9E8B8', seam: '#D9A845', honey: '#FFB92E', wall: colors.soil, bark: '#C6965C' };
 
 export const kitchenTints = {
   cloth: '#F6BDB2',
@@ -23,4 +32,9 @@ export const kitchenTints = {
   ],
 };
 
-export const orchardTints = { apple: '#F8917B', bruised: '#C9AE7C', glass: 'rgba(255, 255, 255, 0.6)' };
+export const orchardTints = {
+  apple: colors.coral,
+  bark: '#A9774B',
+  bruised: '#C9AE7C',
+  glass: 'rgba(255, 255, 255, 0.6)',
+};

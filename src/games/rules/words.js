@@ -1,6 +1,6 @@
 import { isFairPair } from '../../learning/distractors.js';
 import { sample, shuffle } from '../../utils/random.js';
-import { spell } from './moves.js';
+import { soundingApart, spell } from './moves.js';
 
 export const soundOf = ({ text, pinyin }) => ({ text, pinyin });
 export const letterOf = ({ glyph, pinyin }) => ({ glyph, pinyin });
@@ -30,13 +30,8 @@ export function chooseWords({ pack, cards, revisit, random }, { fits = () => tru
 }
 
 /** The `candidates` that cannot be taken by ear for one of `heard`, or for one another. */
-export function keepDistinct(candidates, heard) {
-  const kept = [];
-  for (const candidate of candidates) {
-    if ([...heard, ...kept].every((other) => isFairPair(candidate, other, 'sound'))) kept.push(candidate);
-  }
-  return kept;
-}
+export const keepDistinct = (candidates, heard) =>
+  soundingApart(candidates.filter((candidate) => heard.every((other) => isFairPair(candidate, other, 'sound'))));
 
 /** Whether two characters make a word, in either order. At least one must be a card, which lists its `joins`. */
 export const mayJoin = (a, b) => Boolean(a.joins?.includes(b.glyph) || b.joins?.includes(a.glyph));

@@ -6,6 +6,7 @@ import { At, Backdrop, Box, Drawing, Enter, Letters, Loop, Sprite, groundPath, u
 
 export const JAR = { w: 100, h: 104 };
 const SCALLOP = 64;
+const LEAVES_AT = [12, 44, 300, 332];
 
 export const Apple = memo(function Apple({ glyph, size, color = orchardTints.apple }) {
   return (
@@ -38,7 +39,7 @@ export function Jar({ grubs }) {
       </Drawing>
       {Array.from({ length: grubs }, (_, grub) => (
         <At key={grub} x={32 + (grub % 2) * 36} y={76 - grub * 10} w={38}>
-          <Enter from={{ x: -80, y: -50, scale: 2, turn: -90 }} ms={700}>
+          <Enter from={{ x: 80, y: -50, scale: 2, turn: -90 }} ms={700}>
             <Loop from={{ turn: -10 }} to={{ turn: 10 }} ms={500 + grub * 90}>
               <Sprite name="bug" size={38} />
             </Loop>
@@ -56,17 +57,22 @@ export const Orchard = memo(function Orchard({ hem, boughs }) {
   const crown = (y, shift) =>
     `M${edges.left - shift} ${edges.top - 9}V${y}${`q${SCALLOP / 2} 30 ${SCALLOP} 0`.repeat(scallops)}V${edges.top - 9}Z`;
   const wood = boughs.map((y) => `M8 ${y + 2}Q${width / 2} ${y - 6} ${width - 8} ${y + 2}`).join('');
+  const leaves = boughs.flatMap((y) => LEAVES_AT.map((x) => `M${x} ${y}q-2 -20 20 -22q2 20 -20 22`)).join('');
   return (
     <>
       <Backdrop color={colors.mist}>
         <Path d={groundPath(edges, hem + 62, { rise: 8, length: 200 })} fill={colors.meadow} />
-        <Path d={`M34 ${hem}q4 60 -16 84H98q-20 -24 -16 -84Z`} fill={colors.soil} />
         <Path d={crown(hem - 6, 20)} fill={colors.grass} />
         <Path d={crown(-14, 44)} fill={colors.meadow} stroke="none" />
-        <Path d={wood} fill="none" strokeWidth={11} />
-        <Path d={wood} fill="none" stroke={colors.soil} strokeWidth={6} />
+        <Path d={leaves} fill={colors.leaf} strokeWidth={2} />
+        <Path d={wood} fill="none" strokeWidth={12} />
+        <Path
+          d={`M172 ${boughs[0]}L158 ${hem + 50}q-2 26 -22 36H224q-20 -10 -22 -36L188 ${boughs[0]}Z`}
+          fill={orchardTints.bark}
+        />
+        <Path d={wood} fill="none" stroke={orchardTints.bark} strokeWidth={7} />
       </Backdrop>
-      <At x={24} y={hem + 74} w={30}>
+      <At x={236} y={hem + 76} w={30}>
         <Sprite name="mushroom" size={30} />
       </At>
     </>

@@ -43,7 +43,7 @@ export function TypoHuntView({ rounds, round, roundIndex, made, solved, finale }
   const { apples, size, boughs } = useMemo(() => hangApples(round, { width, hem }), [round, width, hem]);
   const spoiled = apples.find(({ place, index }) => place === round.slip.place && index === round.slip.index);
   const caught = made.length > 0;
-  const jar = caught ? { x: 296, y: hem + 56 } : { x: width / 2, y: (hem + height) / 2 + 14 };
+  const jar = caught ? { x: 62, y: hem + 58 } : { x: 76, y: (hem + height) / 2 + 14 };
   const { options, target } = round.mend;
   useSound('whoosh', finale);
 
@@ -76,7 +76,7 @@ export function TypoHuntView({ rounds, round, roundIndex, made, solved, finale }
               key={id}
               id={id}
               label={apple.glyph}
-              {...(fallen ? { x: jar.x - 80, y: jar.y + 20 } : apple.at)}
+              {...(fallen ? { x: jar.x + 76, y: jar.y + 20 } : apple.at)}
               w={size}
               radius={size}
               z={2}

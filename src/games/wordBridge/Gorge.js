@@ -1,10 +1,17 @@
 import { memo } from 'react';
-import { G, Path } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { gorgeTints } from '../../theme/gamesWords.js';
 import { At, Backdrop, Drawing, Loop, Sprite, groundPath, useBoard } from '../kit';
 
 const BRINK = 40;
+const SPRAY = [13, 18, 14, 19, 13];
+const WOODS = [
+  { name: 'evergreen-tree', x: 34, size: 46 },
+  { name: 'deciduous-tree', x: 84, size: 56 },
+  { name: 'evergreen-tree', x: 286, size: 56 },
+  { name: 'evergreen-tree', x: 326, size: 42 },
+];
 const STREAKS = [
   { x: 152, ms: 1900 },
   { x: 182, ms: 1400 },
@@ -42,7 +49,18 @@ export const Gorge = memo(function Gorge({ spans, river }) {
             <Ledge edge={edges.right} tip={right} deck={deck} river={river} />
           </G>
         ))}
-        <Path d={groundPath(edges, river, { rise: 4, length: 44 })} fill={colors.teal} />
+        {SPRAY.map((r, puff) => (
+          <Circle key={puff} cx={128 + puff * 26} cy={river - 2} r={r} fill={colors.white} stroke="none" />
+        ))}
+        <Path d={groundPath(edges, river, { rise: 4, length: 44 })} fill={gorgeTints.river} />
+        {[26, 78, 130, 182].map((down) => (
+          <Path
+            key={down}
+            d={`M${edges.left - down * 2} ${river + down}H${edges.right}`}
+            stroke={gorgeTints.ripple}
+            strokeDasharray="34 10 8 96"
+          />
+        ))}
       </Backdrop>
       {STREAKS.map(({ x, ms }) => (
         <At key={x} x={x} y={BRINK + 30} w={6} h={30}>
@@ -53,11 +71,12 @@ export const Gorge = memo(function Gorge({ spans, river }) {
           </Loop>
         </At>
       ))}
-      {spans[0].deck > 110 && (
-        <At x={290} y={BRINK - 14} w={52}>
-          <Sprite name="evergreen-tree" size={52} />
-        </At>
-      )}
+      {spans[0].deck > BRINK + 80 &&
+        WOODS.map(({ name, x, size }) => (
+          <At key={x} x={x} y={BRINK + 8 - size / 2} w={size}>
+            <Sprite name={name} size={size} />
+          </At>
+        ))}
     </>
   );
 });

@@ -39,7 +39,7 @@ export const Bath = memo(function Bath({ cheering }) {
           </Loop>
         </At>
       ))}
-      <At x={180} y={rim - 38} w={84}>
+      <At x={180} y={rim - 48} w={84}>
         <Host size={84 * unit} mood={cheering ? 'cheer' : 'idle'} />
       </At>
       <At x={180} y={rim + 14} w={344} h={92}>

@@ -8,7 +8,7 @@ export function Bubble({ size, tint, children }) {
     <Box w={size}>
       <Drawing w={size} viewBox="0 0 104 104">
         <Circle cx={52} cy={52} r={50} fill={bathTints.bubbles[tint % bathTints.bubbles.length]} />
-        <Path d="M92 62A41 41 0 0 1 60 93" fill="none" stroke={colors.lavender} strokeWidth={4} />
+        <Path d="M95 63A44.5 44.5 0 0 1 63 95" fill="none" stroke={colors.lavender} strokeWidth={3} />
         <Path d="M13 40A41 41 0 0 1 30 17M41 12h1" fill="none" stroke={colors.white} strokeWidth={7} />
       </Drawing>
       <At x={size / 2} y={size / 2} w={size}>
@@ -23,7 +23,7 @@ export function WordBubble({ round: { word, picture }, size, tint }) {
   return (
     <Bubble size={size} tint={tint}>
       {picture && <Sprite name={picture} size={size * 0.36} />}
-      <Letters text={word.text} size={size * (picture ? 0.29 : 0.36)} />
+      <Letters text={word.text} size={size * (picture ? 0.27 : 0.36)} />
     </Bubble>
   );
 }

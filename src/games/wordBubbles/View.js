@@ -4,7 +4,7 @@ import { Bubble, WordBubble } from './Bubble.js';
 
 const MERGE_MS = 280;
 const MERGED_SIZE = 200;
-const HOST_ROOM = 66;
+const HOST_ROOM = 72;
 
 /** A ring, so that no bubble stands between two others. With an odd count, its opening is above 芽芽. */
 function ringOf(count, centre, size) {

@@ -53,6 +53,19 @@ export const Comb = memo(function Comb({ centres, size, walls }) {
   );
 });
 
+/** Honey that has run from each walked cell into the next. */
+export function Trail({ points, size }) {
+  const links = points.slice(1).map((to, index) => {
+    const [dx, dy] = [to.x - points[index].x, to.y - points[index].y];
+    return `M${to.x - dx * 0.62} ${to.y - dy * 0.62}l${dx * 0.24} ${dy * 0.24}`;
+  });
+  return (
+    <OverBoard z={1}>
+      <Path d={links.join('')} stroke={hiveTints.honey} strokeWidth={size * 0.42} strokeLinecap="butt" />
+    </OverBoard>
+  );
+}
+
 export const Glade = memo(function Glade() {
   const { edges, height } = useBoard();
   return (

@@ -6,15 +6,15 @@ import { At, Drawing, Enter, Letters, Loop, Spot, Sprite, useBoard, useSound } f
 import { BANNER_HEIGHT, Banner } from './Banner.js';
 import { Bee } from './Bee.js';
 import { makeComb } from './comb.js';
-import { Comb, Glade, hexagon } from './Hive.js';
+import { Comb, Glade, Trail, hexagon } from './Hive.js';
 
 const SWARM = [0, 1, 2, 3, 4];
 
-const Filling = memo(function Filling({ size, color }) {
+const Filling = memo(function Filling({ size, ...paint }) {
   return (
     <Enter from={{ scale: 0.5, opacity: 0 }} ms={300}>
       <Drawing w={size} h={size * 1.2}>
-        <Path d={hexagon({ x: size / 2, y: size * 0.6 }, size - 9)} fill={color} strokeWidth={2.5} />
+        <Path d={hexagon({ x: size / 2, y: size * 0.6 }, size - 9)} strokeWidth={2.5} {...paint} />
       </Drawing>
     </Enter>
   );
@@ -67,6 +67,7 @@ export function WordMazeView({ round, roundIndex, made, moves, makeMove, solved,
     () => makeComb(rows).map(({ x, y }) => ({ x: width / 2 + x * size, y: middle + y * size })),
     [middle, rows, size, width],
   );
+  const walked = path.slice(0, made.length + 1);
   useSound('sparkle', solved);
 
   return (
@@ -75,17 +76,18 @@ export function WordMazeView({ round, roundIndex, made, moves, makeMove, solved,
       <Fragment key={roundIndex}>
         <Banner round={round} walked={made.length} y={bannerY} />
         <Comb centres={centres} size={size} walls={walls} />
-        {path.slice(0, made.length + 1).map((cell) => (
+        {walked.map((cell) => (
           <At key={cell} {...centres[cell]} w={size}>
-            <Filling size={size} color={hiveTints.honey} />
+            <Filling size={size} fill={hiveTints.honey} stroke="none" />
           </At>
         ))}
         {steps[made.length]?.ways.map((cell) => (
           <Spot key={cell} id={`cell-${cell}`} label={faces[cell].glyph} {...centres[cell]} w={size} radius={size}>
-            <Filling size={size} color={colors.white} />
+            <Filling size={size} fill={colors.white} />
           </Spot>
         ))}
-        <Faces faces={faces} centres={centres} size={size} only={solved && path} />
+        <Trail points={walked.map((cell) => centres[cell])} size={size} />
+        {!finale && <Faces faces={faces} centres={centres} size={size} only={solved && path} />}
         {!finale && <Bee cell={path[made.length]} centres={centres} size={size} moves={moves} makeMove={makeMove} />}
       </Fragment>
       {finale && <Harvest x={width / 2} y={middle} />}

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
 import { kitchenTints } from '../../theme/gamesWords.js';
-import { At, Backdrop, Drawing, Loop, Sprite, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Box, Drawing, Loop, Sprite, groundPath, useBoard } from '../kit';
 
 export const KNIFE = { w: 34, h: 120 };
 const STEAM = [-18, 2, 20];
@@ -18,6 +18,26 @@ export function Knife() {
   );
 }
 
+function Cook() {
+  return (
+    <Box w={72} h={96}>
+      <At x={36} y={62} w={64}>
+        <Sprite name="panda" size={64} />
+      </At>
+      <At x={36} y={48} w={72} h={96}>
+        <Drawing w={72} h={96}>
+          <Path
+            d="M23 41V29C8 28 13 8 26 14C28 2 44 2 46 14C59 8 64 28 49 29V41Z"
+            fill={colors.white}
+            strokeWidth={2.5}
+          />
+          <Path d="M6 89h8M58 89h8" strokeWidth={12} />
+        </Drawing>
+      </At>
+    </Box>
+  );
+}
+
 /** A table with a chopping board from `top` down, and behind it the cook and the pot. */
 export const Kitchen = memo(function Kitchen({ top, cheering }) {
   const { edges, width, height } = useBoard();
@@ -27,6 +47,8 @@ export const Kitchen = memo(function Kitchen({ top, cheering }) {
   return (
     <>
       <Backdrop color={colors.cream}>
+        <Rect x={262} y={table - 96} width={84} height={62} rx={12} fill={colors.mist} />
+        <Path d={`M304 ${table - 96}v62M262 ${table - 65}h84`} />
         <Path d={groundPath(edges, table)} fill={colors.white} />
         <Path
           d={`M${edges.left} ${(table + edges.bottom) / 2}H${edges.right}`}
@@ -39,9 +61,9 @@ export const Kitchen = memo(function Kitchen({ top, cheering }) {
         <Path d={`M70 ${top + 16}h90m24 0h30M170 ${height - 28}h40m22 0h86`} stroke={kitchenTints.grain} />
         <Circle cx={26} cy={top + 22} r={7} fill={kitchenTints.cloth} />
       </Backdrop>
-      <At x={62} y={table - 28} w={70}>
+      <At x={66} y={table - 44} w={72} h={96}>
         <Loop from={{ turn: -4 }} to={{ turn: 4, y: cheering ? -10 : 0 }} ms={cheering ? 240 : 1400}>
-          <Sprite name="panda" size={70} />
+          <Cook />
         </Loop>
       </At>
       {STEAM.map((offset, puff) => (

@@ -1,60 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { Path, Rect } from 'react-native-svg';
-import { colors } from '../../theme';
-import { At, Box, Drawing, Enter, Glide, Letters, Spot, useAfter, useBoard } from '../kit';
+import { At, Enter, Glide, Spot, useAfter, useBoard } from '../kit';
 import { KNIFE, Knife } from './Kitchen.js';
+import { Piece } from './Piece.js';
 import { layPieces, seamSwiped } from './pieces.js';
 
 const CHOP_MS = 260;
-const SKIN = 7;
-
-function Piece({ cells, w, size, food, done }) {
-  const h = size + 22;
-  const leftOf = (cell) => cell.left - cells[0].left;
-  const seams = cells.slice(1).filter(({ seam }) => seam);
-  return (
-    <Box w={w + 4} h={h + 4}>
-      <Drawing w={w + 4} h={h + 4} viewBox={`-2 -2 ${w + 4} ${h + 4}`}>
-        <Rect width={w} height={h} rx={18} fill={food.skin} />
-        <Rect
-          x={4}
-          y={SKIN + 2}
-          width={w - 8}
-          height={h - 2 * SKIN - 4}
-          rx={12}
-          fill={done ? colors.white : food.flesh}
-          stroke="none"
-        />
-        {seams.map((cell) => (
-          <Path
-            key={cell.cut}
-            d={`M${leftOf(cell)} ${SKIN}V${h - SKIN}`}
-            stroke={food.skin}
-            strokeWidth={2}
-            strokeDasharray="3 6"
-          />
-        ))}
-      </Drawing>
-      {cells.map((cell) => (
-        <At key={cell.cut} x={2 + leftOf(cell) + size * (cell.mark ? 0.28 : 0.5)} y={2 + h / 2} w={size}>
-          <Letters text={cell.glyph} size={size * 0.74} />
-        </At>
-      ))}
-      {done && (
-        <At x={w / 2 + 2} y={2} w={22}>
-          <Enter>
-            <Drawing w={22}>
-              <Rect x={1} y={1} width={20} height={20} rx={10} fill={colors.teal} strokeWidth={2} />
-              <Path d="M6.5 11.5l3 3l6 -7" fill="none" stroke={colors.white} strokeWidth={2.5} />
-            </Drawing>
-          </Enter>
-        </At>
-      )}
-    </Box>
-  );
-}
 
 /** Where a swipe may start. The knife appears under the finger and follows it. */
 function Seam({ x, y, ...spot }) {
@@ -65,7 +17,7 @@ function Seam({ x, y, ...spot }) {
     transform: [{ translateX: (finger.get().x - x) * unit }, { translateY: (finger.get().y - y) * unit }],
   }));
   return (
-    <Spot {...spot} x={x} y={y} z={3} position={finger} onHold={setHeld}>
+    <Spot {...spot} x={x} y={y} z={5} position={finger} onHold={setHeld}>
       <Animated.View style={following}>{held && <Knife />}</Animated.View>
     </Spot>
   );
@@ -110,7 +62,14 @@ export function Strip({ cells, y, size, reach, food, made, moves, makeMove, solv
           <At key={`${piece[0].cut}-${piece.length}`} x={x} y={y} w={w} h={size} z={4}>
             <Glide to={leaving || {}} ms={420} delay={served ? index * 60 : 0}>
               <Enter from={cuts.length > 0 ? { y: -10, turn: index % 2 ? 7 : -7 } : { x: 380 }}>
-                <Piece cells={piece} w={w} size={size} food={food} done={done} />
+                <Piece
+                  cells={piece}
+                  ends={[index === 0, index === pieces.length - 1]}
+                  w={w}
+                  size={size}
+                  food={food}
+                  done={done}
+                />
               </Enter>
             </Glide>
           </At>

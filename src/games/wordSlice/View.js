@@ -27,8 +27,8 @@ export function WordSliceView({ rounds, round, roundIndex, made, moves, makeMove
   const { width, height } = useBoard();
   const top = 96 + (height - 420) * 0.35;
   const pot = potAbove(top);
-  const middle = (top + height - 12) / 2;
-  const reach = Math.min(220, (height - top - 24) / round.strips.length);
+  const middle = (top + height) / 2;
+  const reach = Math.min(round.strips.length === 1 ? 240 : 150, (height - top - 30) / round.strips.length);
   const size = cellSizeFor(round.strips, width - 20);
   // The sentence stays on the board while it is read out.
   const served = useAfter(solved && round.line === 'word', SERVE_MS) || finale;
@@ -48,7 +48,9 @@ export function WordSliceView({ rounds, round, roundIndex, made, moves, makeMove
           {...{ size, reach, makeMove, solved, served, pot }}
         />
       ))}
-      {finale && <Feast words={rounds.slice(0, -1).map(({ sound }) => sound.text)} y={middle} pot={pot} />}
+      {finale && (
+        <Feast words={rounds.flatMap(({ line, sound }) => (line === 'word' ? sound.text : []))} y={middle} pot={pot} />
+      )}
     </>
   );
 }

@@ -32,7 +32,7 @@ function wordRound(entry, context) {
 }
 
 /** The sentence. Only a cut through an undoubted word is a miss: 小|鸭子 is allowed, though not asked for. */
-function sentenceRound({ sentence }) {
+function sentenceRounds({ sentence }) {
   const cellsOf = (token) =>
     [...token.text].map((glyph, cut) => {
       if (!isWord(token)) return { glyph, mark: true };
@@ -40,7 +40,9 @@ function sentenceRound({ sentence }) {
       return { glyph, seam: token.bonds.includes(cut) ? 'wrong' : 'explore' };
     });
   const rows = wrapTokens(sentence.tokens, LONGEST_STRIP + 0.5, (token) => (isWord(token) ? token.text.length : 0.5));
-  return { line: 'sentence', sound: soundOf(sentence), strips: rows.map((row) => row.tokens.flatMap(cellsOf)) };
+  const strips = rows.map((row) => row.tokens.flatMap(cellsOf));
+  const needsCutting = rows.some((row) => row.tokens.filter(isWord).length > 1);
+  return needsCutting ? [{ line: 'sentence', sound: soundOf(sentence), strips }] : [];
 }
 
 export const wordSlice = {
@@ -57,7 +59,7 @@ export const wordSlice = {
 
   makeRounds: (context) => [
     ...chooseWords(context, WORDS).map((entry) => wordRound(entry, context)),
-    sentenceRound(context.pack),
+    ...sentenceRounds(context.pack),
   ],
 
   moves(round, made) {
