@@ -500,7 +500,7 @@
   meaning: 房前屋后用墙围起来的地方
   words: [院子 yuàn zi @house-with-garden, 医院 yī yuàn @hospital]
   topic: town
-  picture: house-with-garden
+  picture: fenced-yard
   alike: 完园阳玩
   parts: [阝=阜 meaning 1-2, 完 sound 3-9]
   made: phonetic

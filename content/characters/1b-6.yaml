@@ -50,7 +50,7 @@
   meaning: 从地下冒出来的水
   words: [泉水 quán shuǐ, 喷泉 pēn quán @fountain]
   topic: nature
-  picture: fountain
+  picture: spring-from-rock
   alike: 白原皂录
   write: true
   parts: [白 mark 1-5, 水 meaning 6-9]
@@ -109,7 +109,7 @@
   meaning: 牛羊头上又尖又硬的东西
   words: [牛角 niú jiǎo, 三角形 sān jiǎo xíng @red-triangle]
   topic: animals
-  picture: curved-horn
+  picture: horns
   alike: 用鱼色解
   write: true
   made: pictograph
@@ -506,7 +506,7 @@
   meaning: 煮菜煮肉时多放水做成的
   words: [喝汤 hē tāng @bowl-with-spoon, 汤圆 tāng yuán]
   topic: food
-  picture: bowl-with-spoon
+  picture: bowl-of-soup
   alike: 场杨池扬
   parts: [氵 meaning 1-3, '?=昜 sound 4-6']
   made: phonetic

@@ -445,7 +445,7 @@
   meaning: 飘在地面上的白茫茫的水汽
   words: [大雾 dà wù @fog, 云雾 yún wù]
   topic: weather
-  picture: fog
+  picture: misty-trees
   alike: 雷雪
   parts: [雨 meaning 1-8, 务 sound 9-13]
   made: phonetic

@@ -74,7 +74,7 @@
   meaning: 用线织成、能做衣服的料子
   words: [花布 huā bù, 布娃娃 bù wá wa]
   topic: clothes
-  picture: draped-cloth
+  picture: cloth-roll
   alike: 市有在
   parts: ['? sound 1-2', 巾 meaning 3-5]
   made: phonetic

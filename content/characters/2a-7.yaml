@@ -231,7 +231,7 @@
   meaning: 用来烧火的树枝和木头
   words: [木柴 mù chái @wood, 火柴 huǒ chái]
   topic: home
-  picture: wood
+  picture: firewood
   alike: 紫些架
   parts: [此 sound 1-6, 木 meaning 7-10]
   made: phonetic

@@ -25,7 +25,7 @@
   meaning: 蚕吐出来的又细又长的线
   words: [蚕丝 cán sī, 丝带 sī dài @ribbon]
   topic: clothes
-  picture: silk-skein
+  picture: silk-cocoon
   alike: 丛经系
   write: true
   made: pictograph
@@ -95,7 +95,7 @@
   meaning: 植物刚长出来的小尖尖
   words: [发芽 fā yá @seedling, 豆芽 dòu yá]
   topic: plants
-  picture: sprout-from-ground
+  picture: sprouting-seed
   alike: 牙茅
   parts: [艹 meaning 1-3, 牙 sound 4-7]
   made: phonetic

@@ -297,7 +297,7 @@
   meaning: 凹进去或穿透的窟窿
   words: [山洞 shān dòng, 洞口 dòng kǒu @hole]
   topic: nature
-  picture: hole
+  picture: cave-mouth
   alike: 同铜
   write: true
   parts: [氵 meaning 1-3, 同 sound 4-9]

@@ -26,9 +26,9 @@
 - id: people-1
   topic: people
   title: 大人和小孩
-  characters: 人儿女男老
-  sentence: 女儿/堆了/一个雪人/。
-  pinyin: nǚ ér duī le yí gè xuě rén
+  characters: 人子女男老
+  sentence: 女孩/堆了/一个雪人/。
+  pinyin: nǚ hái duī le yí gè xuě rén
 - id: animals-1
   topic: animals
   title: 小动物

@@ -34,10 +34,10 @@
 - id: family-2
   topic: family
   title: 一家老小
-  characters: 父母子婆翁
-  sentence: 外婆/给我/蒸了/大包子/。
-  pinyin: wài pó gěi wǒ zhēng le dà bāo zi
-  orders: [外婆/蒸了/大包子/给我/。]
+  characters: 父母儿婆翁
+  sentence: 外婆/教/我/唱儿歌/。
+  pinyin: wài pó jiāo wǒ chàng ér gē
+  orders: [我/教/外婆/唱儿歌/。]
 - id: play-1
   topic: play
   title: 一起玩
