@@ -37,7 +37,7 @@ export default {
       sandboxInjectedGlobals: ['Math', 'Number', 'Array', 'Object', 'JSON'],
       testMatch: ['**/*.test.js'],
       testPathIgnorePatterns: [...ignored, '\\.(ui|emu)\\.test\\.js$'],
-      transformIgnorePatterns: ['/node_modules/(?!expo/virtual|mpg123-decoder|@wasm-audio-decoders|simple-yenc)'],
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual|three|mpg123-decoder|@wasm-audio-decoders|simple-yenc)'],
     },
     onPhone('ios'),
     onPhone('android'),

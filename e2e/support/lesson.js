@@ -84,7 +84,9 @@ export async function readAloud(page, text) {
 const next = (page) => shown(page, 'next').click();
 
 const PLAYERS = {
-  async teach(page) {
+  async teach(page, _options, { lessonId }) {
+    if (course.getLesson(lessonId).mode === 'themed')
+      await shown(page, `figure-${await nameAfter(page, 'scene-')}`).click();
     await shown(page, 'evolution-stop-modern').click();
     await shown(page, 'hear-character').click();
     await next(page);

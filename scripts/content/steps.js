@@ -10,6 +10,7 @@ import { buildFonts } from './fonts/buildFonts.js';
 import { readInterface } from './interface.js';
 import { buildLicences } from './licences.js';
 import { buildLibrary } from './library/buildLibrary.js';
+import { buildScenes } from './scenes/buildScenes.js';
 import { buildSounds } from './sounds/buildSounds.js';
 import { writeSoundTable } from './soundTable.js';
 
@@ -21,6 +22,7 @@ export const steps = [
   ['Word facts', addWordFacts],
   ['Games', planGames],
   // Further content goes here.
+  ['Scenes', buildScenes],
   ['Form evolution', buildEvolution],
   ['Library', buildLibrary],
   ['Interface', readInterface],

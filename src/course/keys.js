@@ -9,3 +9,4 @@ export const cardKey = (characterId) => glyphKey('cards', characterId);
 export const packKey = (lessonId) => `packs/${lessonId}.json`;
 export const libraryKey = (name) => `library/${name}.json`;
 export const pictureKey = (name) => `pictures/${name}.svg`;
+export const meshKey = (picture) => `meshes/${picture}.json`;

@@ -12,6 +12,7 @@ import { CharacterStrip } from './CharacterStrip';
 import { optionPool } from './optionPool';
 import { ReadTask } from './read/ReadTask';
 import { MeetByEvolution } from './recognise/MeetByEvolution';
+import { MeetInScene } from './recognise/MeetInScene';
 import { Refresher } from './recognise/Refresher';
 import { SentencePage } from './recognise/SentencePage';
 import { WordCards } from './recognise/WordCards';
@@ -20,7 +21,12 @@ import { WordCards } from './recognise/WordCards';
 
 const YOUNG_OPTION_COUNT = 3;
 
-const Teach = ({ run }) => <MeetByEvolution card={run.item.card} onDone={run.moveOn} />;
+const Teach = ({ pack, run }) =>
+  pack.scene ? (
+    <MeetInScene pack={pack} card={run.item.card} known={run.place.known} onDone={run.moveOn} />
+  ) : (
+    <MeetByEvolution card={run.item.card} onDone={run.moveOn} />
+  );
 const Reteach = ({ run }) => <MeetByEvolution seen card={run.item.card} onDone={run.moveOn} />;
 const Refresh = ({ run }) => <Refresher card={run.item.card} onDone={run.moveOn} />;
 const Sentence = ({ pack, run }) => <SentencePage pack={pack} onDone={run.moveOn} />;

@@ -1,0 +1,18 @@
+# Pictures that hover above their stands.
+- blue-sky
+- bubbles
+- butterfly
+- cloud
+- cloud-with-lightning
+- cloud-with-rain
+- crescent-moon
+- dove
+- honeybee
+- kite
+- mosquito
+- musical-notes
+- person-fairy
+- star
+- sun
+- sun-behind-small-cloud
+- swallow

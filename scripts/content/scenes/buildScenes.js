@@ -1,0 +1,74 @@
+import { readFileSync } from 'node:fs';
+import { SPOTS } from '../../../src/components/scene/view.js';
+import { meshKey } from '../../../src/course/keys.js';
+import { digest } from '../build/files.js';
+import { arrange } from './arrange.js';
+import { pictureMesh } from './pictureMesh.js';
+import { drawPoster } from './poster.js';
+import { propSchema, settingSchema } from './schemas.js';
+
+const PROPS = 'content/scenes/props.yaml';
+const SETTINGS = 'content/scenes/settings.yaml';
+const FLOATING = 'content/scenes/floating.yaml';
+
+// The cache watches only this folder's code.
+const BORROWED_CODE = digest(
+  [
+    'src/components/scene/meshFormat.js',
+    'src/components/scene/solids.js',
+    'src/components/scene/view.js',
+    'scripts/content/evolution/geometry/lines.js',
+  ].map((path) => readFileSync(path)),
+);
+const cached = (build, make, input) => build.cached('scenes', [BORROWED_CODE, input], () => make(input));
+
+function buildSettings(build) {
+  const blocks = new Map(build.readEntries(PROPS, propSchema).map((prop) => [prop.id, prop.blocks]));
+  return build.readEntries(SETTINGS, settingSchema).map((entry) => {
+    const known = entry.props.filter(
+      ({ head }, index) =>
+        blocks.has(head) || build.report(build.at(entry, 'props', index), `no prop "${head}" in ${PROPS}`),
+    );
+    const props = arrange({ ...entry, props: known }, (id) => blocks.get(id));
+    const { topic, sky, motif } = entry;
+    return {
+      topic,
+      sky,
+      motif,
+      propsKey: build.emit(`scenes/${topic}.json`, props),
+      posterKey: build.emit(`scenes/${topic}.svg`, cached(build, drawPoster, props)),
+    };
+  });
+}
+
+// What floats takes the back row.
+function figuresOf(build, cards, floating) {
+  return cards
+    .filter(({ picture }) => build.pictureBody(picture))
+    .map(({ glyph, picture }) => {
+      const body = build.pictureBody(picture);
+      const { mesh, foot, height } = cached(build, pictureMesh, body);
+      build.emit(meshKey(picture), mesh);
+      return { glyph, picture, foot, height, floats: floating.includes(picture) };
+    })
+    .sort((a, b) => b.floats - a.floats)
+    .map((figure, index) => ({ ...figure, ...SPOTS[index] }));
+}
+
+export function buildScenes(build) {
+  const packs = build.packs.filter(({ lesson }) => lesson.mode === 'themed');
+  if (packs.length === 0) return;
+  const settings = buildSettings(build);
+  const floating = build.readList(FLOATING);
+  for (const pack of packs) {
+    const { lesson, cards } = pack;
+    const setting = settings.find(({ topic }) => topic === lesson.topic);
+    if (!setting) {
+      build.report(build.at(lesson, 'topic'), `no setting for the topic "${lesson.topic}" in ${SETTINGS}`);
+      continue;
+    }
+    const figures = figuresOf(build, cards, floating);
+    pack.scene = { ...setting, figures };
+    lesson.mediaKeys.push(setting.propsKey, setting.posterKey, ...figures.map(({ picture }) => meshKey(picture)));
+  }
+}
