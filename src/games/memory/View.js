@@ -145,7 +145,7 @@ export function MemoryView({ rounds, round, roundIndex, made, solved, finale }) 
       {finale && <Doves glyphs={rounds.flatMap(({ question }) => question?.target.glyph ?? [])} {...stage} />}
       {round.cards && <Pairs key={roundIndex} cards={round.cards} made={made} {...stage} />}
       {round.question && !finale && <Trick key={roundIndex} question={round.question} solved={solved} {...stage} />}
-      <Spot id="hat" label={t('memory.hat')} {...hat} {...HAT} z={2} radius={40}>
+      <Spot id="hat" label={t('memory.hat')} {...hat} {...HAT} z={round.cards ? 0 : 2} radius={40}>
         <Hat awake={Boolean(round.question) || made.at(-1)?.paired !== undefined} cheering={solved} />
       </Spot>
     </>

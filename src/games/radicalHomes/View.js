@@ -63,10 +63,7 @@ export function RadicalHomesView({ rounds, round: { houses, balloons }, roundInd
     <>
       <Village lane={lane} night={finale} />
       {finale && (
-        <Stars
-          glyphs={[...new Set(rounds.flatMap((each) => each.balloons.map(({ glyph }) => glyph)))].slice(0, 12)}
-          sky={sky}
-        />
+        <Stars glyphs={[...new Set(rounds.flatMap((each) => each.balloons.map(({ glyph }) => glyph)))]} sky={sky} />
       )}
       <Fragment key={roundIndex}>
         {houses.map((house, index) => (

@@ -78,7 +78,7 @@ export const radicalHomes = {
   makeRounds(context) {
     const { cards, revisit, level, random } = context;
     const lanes = groupIntoLanes([...shuffle(cards, random), ...revisit.filter(familyOf).slice(0, 1)]);
-    const count = Math.max(HOUSES, Math.round(BALLOONS_BY_RANK[level.rank] / lanes.length));
+    const count = Math.round(BALLOONS_BY_RANK[level.rank] / lanes.length);
     return lanes.map((lane) => laneOf(lane, count, context));
   },
 
