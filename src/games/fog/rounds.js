@@ -17,6 +17,7 @@ export const fog = {
   skill: 'recognise',
   texts: 'gamesCharacters',
   picture: 'cloud',
+  movesShown: 2,
   capacity: 5,
   seconds: { step: 3, right: 5 },
   practises: everyCharacter,

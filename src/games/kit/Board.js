@@ -57,7 +57,7 @@ export function Board({ screen, above, below, game, children }) {
     <BoardContext value={board}>
       <TouchContext value={touch}>
         <View
-          testID={`game-board ${JSON.stringify({ turn, best: gestureOf(best), wrong, explore })}`}
+          testID={`game-board ${JSON.stringify({ turn, demonstrating, best: gestureOf(best), wrong, explore })}`}
           style={[styles.board, board.frame]}
         >
           {children}

@@ -7,5 +7,6 @@ export { At, Backdrop, Box, Drawing, Letters, Sprite, Tile } from './scenery.js'
 export { Spot } from './Spot.js';
 export { Strokes, placeIn } from './Strokes.js';
 export { Thread } from './Thread.js';
+export { ToneMark } from './ToneMark.js';
 export { Trail } from './Trail.js';
 export { useSound } from './useSound.js';

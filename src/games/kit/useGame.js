@@ -6,6 +6,7 @@ import { voice } from '../../services/voice';
 import {
   ANSWER_AT_MISSES,
   HINT_AT_MISSES,
+  advances,
   applyMove,
   beginRound,
   bestMove,
@@ -47,7 +48,7 @@ export function useGame({ kind, rounds, level, savedTally, firstTime, onSave, on
   const solved = !best;
   const givingAnswer = missed.length >= ANSWER_AT_MISSES;
   const waiting = solved || givingAnswer;
-  const demonstrating = firstTime && tally.round === 0 && made.length === 0;
+  const demonstrating = firstTime && tally.round === 0 && made.filter(advances).length < (kind.movesShown ?? 1);
   const prompt = kind.prompt(round, solved ? made.slice(0, -1) : made);
 
   function makeMove(move) {

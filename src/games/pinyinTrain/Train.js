@@ -1,6 +1,6 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors, fonts } from '../../theme';
-import { At, Box, Drawing, Letters, Loop } from '../kit';
+import { At, Box, Drawing, Letters, Loop, ToneMark } from '../kit';
 
 export const ENGINE = { w: 118, h: 124 };
 export const WAGON = { w: 78, h: 76 };
@@ -48,7 +48,7 @@ export function Engine({ glyph, steaming }) {
   );
 }
 
-export function Wagon({ text, color, font = fonts.pinyin }) {
+export function Wagon({ text, tone, color, font = fonts.pinyin }) {
   return (
     <Box {...WAGON}>
       <Drawing {...WAGON}>
@@ -58,7 +58,11 @@ export function Wagon({ text, color, font = fonts.pinyin }) {
         <Wheels xs={[22, 56]} y={65} r={9} />
       </Drawing>
       <At x={WAGON.w / 2} y={29} w={WAGON.w}>
-        <Letters text={text} size={Math.min(34, 100 / text.length)} font={font} />
+        {tone ? (
+          <ToneMark tone={tone} size={44} />
+        ) : (
+          <Letters text={text} size={Math.min(34, 100 / text.length)} font={font} />
+        )}
       </At>
     </Box>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { fonts } from '../../theme';
 import { railTints } from '../../theme/characterGames.js';
+import { withTone } from '../../utils/pinyin.js';
 import { At, Box, Enter, Glide, Letters, Loop, Spot, Tile, useAfter, useBoard, useSound } from '../kit';
 import { Railway, tracksOf } from './Railway.js';
 import { ENGINE, Engine, MissingWagon, WAGON, Wagon } from './Train.js';
@@ -32,6 +33,10 @@ function Train({ y, glyph, steaming, leaving, delay, children }) {
   );
 }
 
+function Spelling({ part, load }) {
+  return <Wagon {...(part === 'tone' ? { tone: load } : { text: load })} color={railTints.wagons[part]} />;
+}
+
 function Shunting({ round: { target, wagons }, made, solved }) {
   const { t } = useTranslation('gamesCharacters');
   const [main, ...sidings] = tracksOf(useBoard().height);
@@ -50,7 +55,10 @@ function Shunting({ round: { target, wagons }, made, solved }) {
         {wagons.map(({ part, answer }, index) =>
           index < made.length ? (
             <Enter key={part} from={{ x: 30, y: 40, scale: YARD_ZOOM }} ms={300}>
-              <Wagon text={answer} color={railTints.wagons[part]} />
+              <Spelling
+                part={part}
+                load={solved && index === wagons.length - 2 ? withTone(answer, wagons.at(-1).answer) : answer}
+              />
             </Enter>
           ) : (
             <MissingWagon key={part} color={railTints.wagons[part]} />
@@ -75,19 +83,19 @@ function Shunting({ round: { target, wagons }, made, solved }) {
           h={WAGON.h + 20}
         />
       )}
-      {next?.texts.map((text, index) => (
+      {next?.loads.map((load, index) => (
         <Spot
           key={`${next.part}-${index}`}
           id={`${next.part}-${index}`}
-          label={text}
-          {...inYard(index, next.texts)}
+          label={next.part === 'tone' ? t('tone', { tone: load }) : load}
+          {...inYard(index, next.loads)}
           w={WAGON.w * YARD_ZOOM + 8}
           h={WAGON.h * YARD_ZOOM + 8}
           scale={YARD_ZOOM}
           z={3}
         >
           <Enter from={{ x: index < 2 ? 260 : -260 }} ms={480}>
-            <Wagon text={text} color={railTints.wagons[next.part]} />
+            <Spelling part={next.part} load={load} />
           </Enter>
         </Spot>
       ))}

@@ -29,10 +29,10 @@ export const pinyinTrain = {
 
   moves({ target, wagons }, made) {
     if (made.length === wagons.length) return [];
-    const { part, answer, texts } = wagons[made.length];
-    return texts.map((text, index) => {
+    const { part, answer, loads } = wagons[made.length];
+    return loads.map((load, index) => {
       const move = { from: `${part}-${index}`, to: 'coupling', question: part };
-      if (text !== answer) return { ...move, result: 'wrong', about: [target.glyph], say: target.sound };
+      if (load !== answer) return { ...move, result: 'wrong', about: [target.glyph], say: target.sound };
       // The character counts as known only once its whole syllable is spelt.
       return {
         ...move,

@@ -1,4 +1,4 @@
-import { splitSyllable, withTone } from '../../utils/pinyin.js';
+import { splitSyllable } from '../../utils/pinyin.js';
 import { shuffle } from '../../utils/random.js';
 import { TONES } from '../rules/sounding.js';
 
@@ -43,20 +43,19 @@ const FAMILIES = {
 
 function choose(part, answer, count, random) {
   const relatives = FAMILIES[part].filter((family) => family.includes(answer)).flat();
-  const texts = new Set([answer, ...shuffle(relatives, random), ...shuffle(FAMILIES[part].flat(), random)]);
-  return { part, answer, texts: shuffle([...texts].slice(0, count), random) };
+  const loads = new Set([answer, ...shuffle(relatives, random), ...shuffle(FAMILIES[part].flat(), random)]);
+  return { part, answer, loads: shuffle([...loads].slice(0, count), random) };
 }
 
-/** The wagons that spell a syllable, in order: each with its `answer` and the `texts` to choose it from. */
+/** The wagons that spell a syllable, in order: each with its `answer` and the `loads` to choose it from. */
 export function wagonsFor(pinyin, count, random) {
   const { initial, final, tone } = splitSyllable(pinyin);
   const whole = initial + final;
   const parts = Object.entries(FAMILIES.whole.flat().includes(whole) ? { whole } : { initial, final }).filter(
     ([, text]) => text,
   );
-  const [, marked] = parts.at(-1);
   return [
     ...parts.map(([part, answer]) => choose(part, answer, count, random)),
-    { part: 'tone', answer: withTone(marked, tone), texts: TONES.map((each) => withTone(marked, each)) },
+    { part: 'tone', answer: tone, loads: TONES },
   ];
 }

@@ -16,6 +16,7 @@ import {
   Spot,
   Sprite,
   Tile,
+  ToneMark,
   Trail,
   arrange,
   useAfter,
@@ -145,9 +146,7 @@ function Crossing({ round: { target }, moves, makeMove, solved, ground }) {
         <Spot key={tone} id={`sign-${tone}`} label={t('tone', { tone })} {...signs[index]} w={78} radius={39}>
           <Glide to={solved && tone !== answer ? { scale: 0.8, opacity: 0.4 } : {}} ms={LIFT_MS}>
             <Tile w={72} radius={36} color={SIGN_TINTS[index]}>
-              <Drawing w={56} viewBox={tone === 1 ? '0 -0.2 1 1' : '0 0.06 1 1'}>
-                <Path d={lineThrough(TONE_SHAPES[tone])} fill="none" strokeWidth={0.12} />
-              </Drawing>
+              <ToneMark tone={tone} size={56} />
             </Tile>
           </Glide>
         </Spot>
@@ -180,7 +179,7 @@ function Podium({ rounds, ground }) {
           </Loop>
         </Enter>
       </At>
-      <At x={256} y={ground + 28} w={76}>
+      <At x={250} y={ground + 48} w={76}>
         <Enter delay={400}>
           <Sprite name="trophy" size={76} />
         </Enter>

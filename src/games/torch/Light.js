@@ -8,19 +8,23 @@ import { At, Drawing, useBoard } from '../kit';
 export const LIGHT = 132;
 const BEAM = 200;
 
+function shiftedBy({ x, y }, unit) {
+  'worklet';
+  return { transform: [{ translateX: (x - LIGHT / 2) * unit }, { translateY: (y - LIGHT / 2) * unit }] };
+}
+
 /** A round window that follows `position`. Its children are laid out on the board, and show only inside it. */
 export function Light({ position, children }) {
   const { unit } = useBoard();
   const size = LIGHT * unit;
-  const shift = (sign) => {
-    'worklet';
-    const { x, y } = position.get();
-    return { transform: [{ translateX: sign * (x * unit - size / 2) }, { translateY: sign * (y * unit - size / 2) }] };
-  };
-  const following = useAnimatedStyle(() => shift(1), [position, size]);
-  const staying = useAnimatedStyle(() => shift(-1), [position, size]);
+  const following = useAnimatedStyle(() => shiftedBy(position.get(), unit));
+  const staying = useAnimatedStyle(() => shiftedBy(position.get(), -unit));
   return (
-    <Animated.View style={[styles.window, { width: size, height: size, borderRadius: size / 2 }, following]}>
+    <Animated.View
+      aria-hidden
+      testID="torchlight"
+      style={[styles.window, { width: size, height: size, borderRadius: size / 2 }, following]}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, staying]}>{children}</Animated.View>
     </Animated.View>
   );

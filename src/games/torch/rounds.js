@@ -13,6 +13,7 @@ export const torch = {
   texts: 'gamesCharacters',
   picture: 'flashlight',
   hostInScene: true,
+  movesShown: 2,
   capacity: 6,
   seconds: { step: 4, right: 2 },
   practises: everyCharacter,

@@ -151,7 +151,13 @@ function Dancers({ rounds }) {
             <Box w={170}>
               <Waving x={85} y={92} reach={52} size={70} fast />
               <Head number={number} power={WIRES} zoom={0.85} />
-              <Tile text={rounds[number].questions.map(({ target }) => target.glyph).join('')} w={116} h={62} />
+              <Tile w={126} h={62} color={paintOf(number)}>
+                {rounds[number].questions.map(({ target }, index) => (
+                  <At key={index} x={21 + index * 38} y={27} w={36} h={44}>
+                    <Tile text={target.glyph} w={36} h={44} radius={8} />
+                  </At>
+                ))}
+              </Tile>
               <Drawing w={100} h={28}>
                 {[26, 74].map((x) => (
                   <Circle key={x} cx={x} cy={14} r={12} fill={paintOf(number)} />
