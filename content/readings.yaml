@@ -137,3 +137,8 @@
 - 换个地方 huàn ge dì fang
 - 背一背 bèi yi bèi
 - 听一听 tīng yi tīng
+- 切出来 qiē chū lái
+- 切成 qiē chéng
+- 不用切 bú yòng qiē
+- 断啦 duàn la
+- 捉到啦 zhuō dào la

@@ -5,8 +5,9 @@ export function createLibrary(media) {
   const isDownloaded = (id) => media.isDownloaded(libraryKey(id));
 
   async function loadItem(id) {
-    const [shelves, contents] = await Promise.all([loadShelves(), media.readJson(libraryKey(id))]);
-    return { ...shelves.find((item) => item.id === id), ...contents };
+    const [shelves, { pages }] = await Promise.all([loadShelves(), media.readJson(libraryKey(id))]);
+    const withScene = async (page) => ({ ...page, layers: await media.readJson(page.imageKey) });
+    return { ...shelves.find((item) => item.id === id), pages: await Promise.all(pages.map(withScene)) };
   }
 
   // An item's own file is saved last, so having it means having everything that it names.
@@ -32,5 +33,5 @@ export function createLibrary(media) {
   }
   const loadExtraItems = async () => Promise.all((await loadShelves()).map(loadExtraItem));
 
-  return { loadShelves, loadItem, loadExtraItems, loadScene: media.readJson, isDownloaded, download, downloadCovers };
+  return { loadShelves, loadItem, loadExtraItems, isDownloaded, download, downloadCovers };
 }

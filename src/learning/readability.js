@@ -2,3 +2,7 @@ export const READABLE_SHARE = 0.9;
 
 /** The share of a running text, repeats included, that is in the set `known`. */
 export const knownShare = (glyphs, known) => [...glyphs].filter((glyph) => known.has(glyph)).length / glyphs.length;
+
+/** A book suits a child who has finished its lesson, or has met enough of its characters in either mode. */
+export const canRead = ({ lessonId, glyphs }, { progress, known }) =>
+  progress[lessonId]?.state === 'complete' || knownShare(glyphs, known) >= READABLE_SHARE;

@@ -11,6 +11,7 @@ import { PlacementScreen } from '../screens/learn/PlacementScreen';
 import { RestScreen } from '../screens/learn/RestScreen';
 import { GameReplayScreen } from '../screens/lesson/GameReplayScreen';
 import { LessonScreen } from '../screens/lesson/LessonScreen';
+import { ReaderScreen } from '../screens/library/ReaderScreen';
 import { CharacterCardScreen } from '../screens/me/CharacterCardScreen';
 import { AboutScreen } from '../screens/parent/AboutScreen';
 import { ControlsScreen } from '../screens/parent/ControlsScreen';
@@ -40,6 +41,7 @@ const CHILD_FLOWS = {
   GameReplay: GameReplayScreen,
   ReviewSitting: ReviewSittingScreen,
   CharacterCard: CharacterCardScreen,
+  Reader: ReaderScreen,
 };
 const GATED_FLOWS = {
   ChildForm: ChildFormScreen,

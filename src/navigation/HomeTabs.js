@@ -5,6 +5,7 @@ import { Label } from '../components/Label';
 import { Picture } from '../components/Picture';
 import { Tap } from '../components/Tap';
 import { LearnScreen } from '../screens/learn/LearnScreen';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { MeScreen } from '../screens/me/MeScreen';
 import { GardenScreen } from '../screens/review/GardenScreen';
 import { colors, outline, spacing } from '../theme';
@@ -44,6 +45,7 @@ export function HomeTabs({ learner }) {
     >
       <Tabs.Screen name="Learn" component={LearnScreen} />
       <Tabs.Screen name="Review" component={GardenScreen} />
+      <Tabs.Screen name="Library" component={LibraryScreen} />
       <Tabs.Screen name="Me" component={MeScreen} />
     </Tabs.Navigator>
   );
