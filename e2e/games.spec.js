@@ -1,12 +1,14 @@
 import { expect, test } from '@playwright/test';
 import * as kinds from '../src/games/kinds.js';
-import { findLayoutFaults, gameOnScreen, makeMove, nextTurn, playSegment } from './support/games.js';
+import { seededApp, shown } from './support/family.js';
+import { boxOf, gameOnScreen, makeMove, nextTurn, playSegment } from './support/games.js';
+import { findLayoutFaults } from './support/layout.js';
 
 const outcomeOf = async (page) => JSON.parse(await page.getByTestId('outcome').textContent());
 
 /** Opens a game, and returns a function that taps its 'best' or 'wrong' move and gives the turn that follows. */
-async function openGame(page, kind, age) {
-  await page.goto(`/?stage=game&kind=${kind}&age=${age}`);
+async function openGame(page, kind, age, more) {
+  await page.goto(`/?${new URLSearchParams({ stage: 'game', kind, age, ...more })}`);
   const gameId = await gameOnScreen(page);
   let state = await nextTurn(page, gameId);
   return async (which) => {
@@ -16,27 +18,53 @@ async function openGame(page, kind, age) {
   };
 }
 
-for (const kind of Object.values(kinds)) {
-  const plays = [
-    { gesture: 'drag', age: kind.age, viewport: { width: 390, height: 844 } },
-    { gesture: 'tap', age: 8, viewport: { width: 320, height: 568 } },
-  ];
-  for (const { gesture, age, viewport } of plays) {
-    test(`${kind.id} is played to its end by ${gesture} at age ${age}, with a miss`, async ({ page }) => {
-      const errors = [];
-      page.on('pageerror', (error) => errors.push(error.message));
-      await page.setViewportSize(viewport);
-      await openGame(page, kind.id, age);
-      await expect.poll(() => findLayoutFaults(page)).toEqual([]);
+async function playWithAMiss(page, kind, gesture, age) {
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error.message));
+  await openGame(page, kind.id, age);
+  await expect.poll(() => findLayoutFaults(page)).toEqual([]);
 
-      expect(await playSegment(page, { miss: true, gesture })).toEqual({ missed: true });
-      const { score, attempts } = await outcomeOf(page);
-      expect(score).toBeLessThan(100);
-      expect(attempts).toContainEqual(expect.objectContaining({ step: 'practise', skill: kind.skill, correct: true }));
-      expect(errors).toEqual([]);
-    });
-  }
+  expect(await playSegment(page, { miss: true, gesture })).toEqual({ missed: true });
+  const { score, attempts } = await outcomeOf(page);
+  expect(score).toBeLessThan(100);
+  expect(attempts).toContainEqual(expect.objectContaining({ step: 'practise', skill: kind.skill, correct: true }));
+  expect(errors).toEqual([]);
 }
+
+for (const kind of Object.values(kinds)) {
+  // A game is mostly pauses, so its two plays run side by side.
+  test(`${kind.id} is played to its end with a miss, by dragging and by tapping`, async ({ page, browser }) => {
+    const small = await browser.newPage({ viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' });
+    await Promise.all([playWithAMiss(page, kind, 'drag', kind.age), playWithAMiss(small, kind, 'tap', 8)]);
+    await small.close();
+  });
+}
+
+test('the torchlight goes where it is dragged', async ({ page }) => {
+  await openGame(page, 'torch', 3);
+  await makeMove(page, { from: 'light', to: 'bush-0' });
+  const middleOf = ({ y, height }) => Math.round(y + height / 2);
+  const bush = middleOf(await boxOf(page, 'bush-0'));
+  await expect.poll(async () => middleOf(await page.getByTestId('torchlight').boundingBox())).toBeCloseTo(bush, -1);
+});
+
+test("a finished lesson's game is replayed from the map, and brings back a character missed elsewhere", async ({
+  page,
+}) => {
+  const gamesLoaded = page.waitForResponse(/SegmentPlayer/);
+  await page.goto(seededApp({ age: 6, completed: 1, due: ['鸟'] }));
+  await (await gamesLoaded).finished();
+  await shown(page, 'open-map').click();
+  await shown(page, 'lesson-1a-01').click();
+  await shown(page, 'replay-game-1').click();
+
+  const game = page.getByTestId(await gameOnScreen(page));
+  const seen = [];
+  await playSegment(page, { onTurn: async () => seen.push(await game.textContent()) });
+  expect(seen.join()).toContain('鸟');
+  await page.getByLabel('回去', { exact: true }).click();
+  await expect(shown(page, 'lesson-1a-01')).toBeVisible();
+});
 
 test('the hand demonstrates first; misses bring encouragement, the hand, then the answer', async ({ page }) => {
   const tap = await openGame(page, 'fishing', 3);
@@ -71,7 +99,7 @@ test.describe('on a touch screen', () => {
   test('a palm resting on one piece does not stop a finger dragging another', async ({ page }) => {
     await openGame(page, 'jigsaw', 3);
     const centreOf = async (spot, id) => {
-      const { x, y, width, height } = await page.getByTestId(`spot-${spot}`).boundingBox();
+      const { x, y, width, height } = await boxOf(page, spot);
       return { x: x + width / 2, y: y + height / 2, id };
     };
     const [palm, from, to] = [await centreOf('piece-0', 0), await centreOf('piece-1', 1), await centreOf('gap-1', 1)];

@@ -45,8 +45,6 @@
 - ear
 - trophy
 - wrapped-gift
-- fishing-pole
-- puzzle-piece
 - speech-balloon
 - swan
 - snowman

@@ -1,14 +1,12 @@
 import { createRandom, shuffle } from '../utils/random.js';
-import * as registry from './kinds.js';
+import * as kinds from './kinds.js';
 import { charactersFor, kindFor, suits } from './rules/setUp.js';
 
 export const GROUPS = ['characters', 'puzzles', 'words'];
 const THEMED_LEARNER = { age: 4, showPinyin: false };
 const YOUNGEST_LEARNER = { age: 3, showPinyin: false };
 export const LEARNERS = [3, 4, 5, 6].flatMap((age) => [true, false].map((showPinyin) => ({ age, showPinyin })));
-const REPEAT_COST = 1000;
 
-const preferring = (list, test) => (list.some(test) ? list.filter(test) : list);
 const sortBy = (list, valueOf) => [...list].sort((a, b) => valueOf(a) - valueOf(b));
 
 /** Gives each character to one kind, the hardest to place first, then fills each kind up with the least practised. */
@@ -29,30 +27,27 @@ function shareOut(trio, ids, practisedBy) {
   return shares;
 }
 
-function coversLesson(segments, pack, kinds) {
+function coversLesson(segments, pack) {
   return LEARNERS.every((learner) => {
     const practised = segments.flatMap((segment) => charactersFor(kindFor(segment, learner, kinds), segment, pack));
     return pack.cards.every((card) => practised.includes(card.id));
   });
 }
 
-function planLesson(pack, earlier, kinds) {
+/** The least used three kinds, and stand-ins, that practise all of a lesson without the `resting` ones. */
+function planLesson(pack, earlier, resting) {
   const { lesson } = pack;
-  const inOrder = Object.keys(kinds).sort();
+  const inOrder = Object.keys(kinds)
+    .filter((id) => !resting.includes(id))
+    .sort();
   const shuffled = shuffle(inOrder, createRandom(lesson.id)).map((id) => kinds[id]);
   const practisedBy = new Map(shuffled.map((kind) => [kind, kind.practises(pack)]));
   const playable = shuffled.filter(
     (kind) => practisedBy.get(kind).length > 0 && (lesson.mode !== 'themed' || suits(kind, THEMED_LEARNER)),
   );
 
-  // The least used kind is the cheapest, and one from the lesson before is a last resort.
   const costsBy = (isUse) =>
-    new Map(
-      playable.map((kind) => {
-        const uses = (segments) => segments.filter((segment) => isUse(segment, kind.id)).length;
-        return [kind, uses(earlier) + REPEAT_COST * uses(earlier.slice(-GROUPS.length))];
-      }),
-    );
+    new Map(playable.map((kind) => [kind, earlier.filter((segment) => isUse(segment, kind.id)).length]));
   const cost = costsBy((segment, id) => segment.kind === id);
   const standInCost = costsBy((segment, id) => (segment.standIn ?? segment.kind) === id);
 
@@ -61,17 +56,20 @@ function planLesson(pack, earlier, kinds) {
       first.flatMap((a) => second.flatMap((b) => third.map((c) => [a, b, c]))),
       (trio) => trio.reduce((sum, kind) => sum + (costs.get(kind) ?? 0), 0),
     );
-  const ofGroup = (list, group) => preferring(list, (kind) => kind.group === group);
+  const ofGroup = (list, group) => list.filter((kind) => kind.group === group);
   const forAnyone = playable.filter((kind) => suits(kind, YOUNGEST_LEARNER));
+  const standInsFor = ({ group }) => (ofGroup(forAnyone, group).length > 0 ? ofGroup(forAnyone, group) : forAnyone);
   const candidates = GROUPS.map((group) => ofGroup(playable, group));
   const ids = pack.cards.map((card) => card.id);
 
   for (const trio of trios(candidates, cost)) {
     const shares = shareOut(trio, ids, practisedBy);
     if (!ids.every((id) => shares.some((share) => share.ids.includes(id)))) continue;
-    const understudies = trio.map((kind) => (forAnyone.includes(kind) ? [null] : ofGroup(forAnyone, kind.group)));
+    const understudies = trio.map((kind) => (forAnyone.includes(kind) ? [null] : standInsFor(kind)));
 
     for (const standIns of trios(understudies, standInCost)) {
+      const cast = [...trio, ...standIns.filter(Boolean)];
+      if (new Set(cast).size < cast.length) continue;
       const segments = trio.map((kind, index) => ({
         id: `${lesson.id}-${index + 1}`,
         lessonId: lesson.id,
@@ -80,18 +78,19 @@ function planLesson(pack, earlier, kinds) {
         puzzle: kind.group === 'puzzles',
         characterIds: shares[index].ids,
       }));
-      if (coversLesson(segments, pack, kinds)) return segments;
+      if (coversLesson(segments, pack)) return segments;
     }
   }
-  throw new Error(`No three games practise every character of lesson ${lesson.id} (${ids.join('')})`);
+  return null;
 }
 
-/** Three segments for each pack. Packs come in lesson order, and the same packs always give the same plan. */
-export function planSegments(packs, kinds = registry) {
+/** Three segments for each pack that three can cover. Packs come in lesson order, and the same packs always give the same plan. */
+export function planSegments(packs) {
   const plannedByMode = { themed: [], curriculum: [] };
   return packs.flatMap((pack) => {
     const earlier = plannedByMode[pack.lesson.mode];
-    const segments = planLesson(pack, earlier, kinds);
+    const justPlayed = earlier.slice(-GROUPS.length).flatMap(({ kind, standIn }) => [kind, standIn]);
+    const segments = planLesson(pack, earlier, justPlayed) ?? planLesson(pack, earlier, []) ?? [];
     earlier.push(...segments);
     return segments;
   });

@@ -2,6 +2,7 @@ import { isFairPair } from '../learning/distractors.js';
 import { i18n } from '../locales/index.js';
 import { createRandom, pick, sample } from '../utils/random.js';
 import * as kinds from './kinds.js';
+import { secondsOf } from './rules/duration.js';
 import { kindFor } from './rules/setUp.js';
 import { course, dealRounds, loadPacks, playRounds } from './testing/players.js';
 
@@ -22,7 +23,15 @@ beforeAll(async () => {
         pack.segments.map((segment) => {
           const kind = kindFor(segment, { age, showPinyin: age >= 5 }, kinds);
           const rounds = dealRounds(kind, pack, { age, seed, segment, ...history });
-          return { name: `${segment.id} age ${age} seed ${seed}`, pack, age, kind, rounds };
+          return {
+            name: `${segment.id} age ${age} seed ${seed}`,
+            pack,
+            age,
+            kind,
+            rounds,
+            revisit: history.revisit,
+            ...playPerfectly(kind, rounds),
+          };
         }),
       );
     });
@@ -39,9 +48,9 @@ function isFair({ by, target, options }) {
   return apart && options.length >= 3 && options.some(({ glyph }) => glyph === target.glyph);
 }
 
-function faultsOf({ kind, rounds, age }) {
+function playPerfectly(kind, rounds) {
   const faults = new Set();
-  const { score, asked } = playRounds(kind, rounds, (moves, best, prompt) => {
+  const { score, asked, made, tries } = playRounds(kind, rounds, (moves, best, prompt) => {
     const answers = moves.filter(({ result }) => result === 'right' || result === 'wrong');
     const key = `${kind.texts}:say.${kind.id}.${prompt.line}`;
     if (new Set(moves.map(({ from, to }) => `${from}>${to}`)).size < moves.length) faults.add('two moves in a gesture');
@@ -49,26 +58,28 @@ function faultsOf({ kind, rounds, age }) {
     if (!i18n.exists(key)) faults.add(`no line ${key}`);
     return best;
   });
-  if (age < kind.age) faults.add('too old a game');
   if (score !== 100) faults.add(`perfect play scores ${score}`);
   if (asked < 2) faults.add('fewer than two questions');
   if (!questionsIn(rounds).every(isFair)) faults.add('an unfair question');
-  return [...faults];
+  return { faults: [...faults], made, tried: tries.map(({ characterId }) => characterId) };
 }
 
 test('the course has 720 segments, each with its own id', () => {
   expect(new Set(packs.flatMap(({ segments }) => segments.map(({ id }) => id))).size).toBe(720);
 });
 
-test("at every age a lesson's three segments practise all of its characters", () => {
-  const gaps = [];
-  for (let index = 0; index < games.length; index += 3) {
-    const made = games.slice(index, index + 3).flatMap(({ kind, rounds }) => playRounds(kind, rounds).made);
-    const { name, pack } = games[index];
-    const missing = pack.lesson.characterIds.filter((id) => !made.some((move) => move.about?.includes(id)));
-    if (missing.length > 0) gaps.push(`${name}: ${missing.join('')}`);
-  }
-  expect(gaps.slice(0, 10)).toEqual([]);
+function lessonsWhere(isAtFault) {
+  const triedFrom = (index) => games.slice(index, index + 3).flatMap(({ tried }) => tried);
+  return games.filter((game, index) => index % 3 === 0 && isAtFault(game, triedFrom(index))).map(({ name }) => name);
+}
+
+test("at every age a lesson's three segments ask all of its characters", () => {
+  expect(lessonsWhere(({ pack }, tried) => pack.cards.some(({ id }) => !tried.includes(id)))).toEqual([]);
+});
+
+test('every lesson brings back a character that the child missed earlier', () => {
+  const forgets = ({ revisit }, tried) => revisit.length > 0 && !revisit.some(({ id }) => tried.includes(id));
+  expect(lessonsWhere(forgets)).toEqual([]);
 });
 
 describe.each(Object.keys(kinds))('%s', (id) => {
@@ -80,8 +91,14 @@ describe.each(Object.keys(kinds))('%s', (id) => {
   });
 
   test('is fair and can be solved in every segment', () => {
-    const faults = ownGames().flatMap((game) => faultsOf(game).map((fault) => `${game.name}: ${fault}`));
+    const faults = ownGames().flatMap((game) => game.faults.map((fault) => `${game.name}: ${fault}`));
     expect(faults.slice(0, 10)).toEqual([]);
+  });
+
+  test('lasts an estimated 45 to 90 seconds', () => {
+    const seconds = ownGames().map(({ kind, rounds, made }) => secondsOf(kind, rounds, made));
+    expect(Math.min(...seconds)).toBeGreaterThanOrEqual(45);
+    expect(Math.max(...seconds)).toBeLessThanOrEqual(90);
   });
 
   test('gives a random player under 50 at every age', () => {

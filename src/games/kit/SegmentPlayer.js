@@ -11,7 +11,7 @@ import { Board } from './Board.js';
 import { Pips } from './Pips.js';
 import { useGame } from './useGame.js';
 
-export { prepareSegment } from './prepareSegment.js';
+export { kindPlayed, prepareSegment } from './prepareSegment.js';
 
 const playedKinds = childNote('playedKinds', []);
 

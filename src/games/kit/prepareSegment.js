@@ -9,6 +9,8 @@ const REVISITS = 2;
 const SHAKY_UP_TO_BOX = 2;
 const REVISIT_WAIT_MS = 1200;
 
+export const kindPlayed = (segment) => kindFor(segment, getLearner(), kinds);
+
 /** All that the rounds follow from. It is saved with the place, so a resumed game is the same game. */
 function deal(pack, segment) {
   const learner = getLearner();
@@ -17,7 +19,7 @@ function deal(pack, segment) {
   const shaky = earlier.filter((id) => items[id].wrongCount > 0 && items[id].box <= SHAKY_UP_TO_BOX);
   return {
     segmentId: segment.id,
-    kindId: kindFor(segment, learner, kinds).id,
+    kindId: kindPlayed(segment).id,
     seed: Math.floor(Math.random() * 1e9),
     level: levelFor({ ...learner, accuracy: getRecentAccuracy() }),
     learnedIds: sample(earlier, LEARNED_IN_PLAY, Math.random),

@@ -41,10 +41,10 @@ const FAMILIES = {
   whole: familiesOf('zhi chi shi ri', 'zi zhi ci', 'ci chi si', 'si shi zi', 'yi wu yu', 'ye yue yuan', 'yin yun ying'),
 };
 
-function choose(part, answer, count, random) {
+function choose(part, answer, { count, random, isFair }) {
   const relatives = FAMILIES[part].filter((family) => family.includes(answer)).flat();
   const loads = new Set([answer, ...shuffle(relatives, random), ...shuffle(FAMILIES[part].flat(), random)]);
-  return { part, answer, loads: shuffle([...loads].slice(0, count), random) };
+  return { part, answer, loads: shuffle([...loads].filter(isFair).slice(0, count), random) };
 }
 
 /** The wagons that spell a syllable, in order: each with its `answer` and the `loads` to choose it from. */
@@ -54,8 +54,10 @@ export function wagonsFor(pinyin, count, random) {
   const parts = Object.entries(FAMILIES.whole.flat().includes(whole) ? { whole } : { initial, final }).filter(
     ([, text]) => text,
   );
+  // After j, q and x a written u is the final ü, so a child who chose ü would not be wrong.
+  const isFair = (load) => !(/^[jqx]u/.test(whole) && load.includes('ü'));
   return [
-    ...parts.map(([part, answer]) => choose(part, answer, count, random)),
+    ...parts.map(([part, answer]) => choose(part, answer, { count, random, isFair })),
     { part: 'tone', answer: tone, loads: TONES },
   ];
 }

@@ -7,6 +7,7 @@ import { Picture } from '../../components/Picture';
 import { Screen } from '../../components/Screen';
 import { Switcher } from '../../components/Switcher';
 import { Tap } from '../../components/Tap';
+import { useGamesReady } from '../../games/loadGames';
 import { nextStep } from '../../learning/nextStep';
 import { useMembership } from '../../stores/family';
 import {
@@ -45,6 +46,7 @@ export function LearnScreen({ navigation }) {
   const reviewedToday = Object.values(useReviewItems()).some(({ reviewDays }) => reviewDays.at(-1) === today);
   const step = nextStep({ state: useProgress()[lesson.id]?.state, access, dueCount, reviewedToday });
   const openLesson = useOpenLesson();
+  useGamesReady();
 
   function go() {
     if (step === 'review') navigation.navigate('ReviewSitting');

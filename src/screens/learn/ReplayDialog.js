@@ -6,14 +6,21 @@ import { Label } from '../../components/Label';
 import { Picture } from '../../components/Picture';
 import { RoundButton } from '../../components/RoundButton';
 import { Tap } from '../../components/Tap';
+import { useLoaded } from '../../components/useLoaded';
 import { usePrompt } from '../../components/usePrompt';
+import { loadLessonPack } from '../../course';
+import { loadGames } from '../../games/loadGames';
 import { colors, spacing } from '../../theme';
 
-const GAME_PICTURES = ['fishing-pole', 'puzzle-piece', 'speech-balloon'];
+async function loadKinds(lessonId) {
+  const [{ segments }, { kindPlayed }] = await Promise.all([loadLessonPack(lessonId), loadGames()]);
+  return segments.map(kindPlayed);
+}
 
 export function ReplayDialog({ lesson, onChoose, onClose }) {
   const { t } = useTranslation('home');
   const title = t('common:lesson', { ordinal: lesson.ordinal });
+  const { value: kinds = [], failed } = useLoaded(() => loadKinds(lesson.id), lesson.id);
   usePrompt(t('say.replay'));
   return (
     <Dialog testID="replay" label={title} color={colors.cream} onDismiss={onClose}>
@@ -26,16 +33,16 @@ export function ReplayDialog({ lesson, onChoose, onClose }) {
       <Label center size={28}>
         {lesson.characterIds.join(' ')}
       </Label>
-      <View style={styles.row}>
-        {lesson.segmentIds.map((segmentId, index) => (
+      <View style={[styles.row, !failed && styles.games]}>
+        {kinds.map(({ id, texts, picture }, index) => (
           <Tap
-            key={segmentId}
+            key={id}
             testID={`replay-game-${index + 1}`}
-            label={t(`replay.games.${index}`)}
-            onPress={() => onChoose(segmentId)}
+            label={t(`${texts}:name.${id}`)}
+            onPress={() => onChoose(lesson.segmentIds[index])}
             style={styles.game}
           >
-            <Picture name={GAME_PICTURES[index]} size={52} />
+            <Picture name={picture} size={52} />
           </Tap>
         ))}
       </View>
@@ -53,5 +60,6 @@ export function ReplayDialog({ lesson, onChoose, onClose }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  game: { flex: 1, height: 88 },
+  games: { height: 88 },
+  game: { flex: 1, height: '100%' },
 });
