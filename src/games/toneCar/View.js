@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
-import { Path, Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 import { feedback } from '../../services/feedback';
 import { colors, fonts } from '../../theme';
 import { desertTints } from '../../theme/characterGames.js';

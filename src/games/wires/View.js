@@ -50,7 +50,7 @@ function Waving({ x, y, reach, size, fast }) {
 
 function Circuit({ round: { questions }, roundIndex, made, solved }) {
   const { t } = useTranslation('games');
-  const { width, height } = useBoard();
+  const { width, height, unit } = useBoard();
   const [{ options }] = questions;
   const zoom = 0.92 + (height - 420) / 280;
   const neck = HEAD.h * zoom;
@@ -74,7 +74,7 @@ function Circuit({ round: { questions }, roundIndex, made, solved }) {
       </At>
       <At {...body}>
         <Tile w={body.w} h={body.h} radius={28} color={paintOf(roundIndex)}>
-          <Box w={body.w - 18} h={body.h - 18} style={{ backgroundColor: labTints.panel, borderRadius: '6%' }} />
+          <Box w={body.w - 18} h={body.h - 18} style={{ backgroundColor: labTints.panel, borderRadius: 20 * unit }} />
         </Tile>
       </At>
       <At x={width / 2} y={height / 2} w={width} h={height}>
