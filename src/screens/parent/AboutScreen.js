@@ -1,7 +1,7 @@
-import Constants from 'expo-constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import app from '../../../app.json';
 import { Host } from '../../components/Host';
 import { Label } from '../../components/Label';
 import { ParentPage } from '../../components/ParentPage';
@@ -37,7 +37,7 @@ export function AboutScreen({ navigation }) {
       <View style={styles.name}>
         <Host size={96} />
         <Label size={26}>{t('common:appName')}</Label>
-        <Note>{t('about.version', { version: Constants.expoConfig.version })}</Note>
+        <Note>{t('about.version', { version: app.expo.version })}</Note>
       </View>
       <Section title={t('about.content')}>
         <Label size={16}>{t('about.contentBody', { joinArrays: '\n\n' })}</Label>

@@ -82,7 +82,7 @@ export function WechatScreen({ navigation }) {
         <Label size={16}>{t('wechat.steps', { joinArrays: '\n' })}</Label>
         {code && (
           <View style={styles.ticket}>
-            <Pinyin testID="link-code" selectable size={38} style={styles.code}>
+            <Pinyin testID="link-code" selectable size={32} style={styles.code}>
               {code}
             </Pinyin>
             <Note>{t('wechat.codeNote', { count: minutesLeft })}</Note>

@@ -35,7 +35,7 @@ export function MinutesChart({ report: { days, today } }) {
                 stroke={colors.ink}
                 strokeWidth={1.5}
               />
-              <ChartText x={(index + 0.5) * slot} y={BASE - height - 5} fontSize={12}>
+              <ChartText x={(index + 0.5) * slot} y={BASE - height - 5} fontSize={minutes < 100 ? 12 : 9}>
                 {minutes}
               </ChartText>
             </G>

@@ -2,10 +2,11 @@ import escapeHtml from 'escape-html';
 import { GRID } from '../../../learning/judgeStroke.js';
 import { colors } from '../../../theme/index.js';
 
-const SQUARES_A_ROW = 10;
-const TRACED_SQUARES = 4;
-const STEPS_A_ROW = 20;
-const STEP_SCALE = 0.42;
+// That makes them 15 mm, as in a school exercise book, and fits ten rows on a page.
+const SQUARES_A_ROW = 12;
+const TRACED_SQUARES = 5;
+const STEPS_A_ROW = 22;
+const STEP_SCALE = 0.48;
 const HEADING = 0.55 * GRID;
 const WIDTH = SQUARES_A_ROW * GRID;
 
@@ -14,7 +15,7 @@ const STYLE = `
 body { margin: 0; font-family: 'Kaiti SC', KaiTi, STKaiti, sans-serif; color: ${colors.ink} }
 header { display: flex; justify-content: space-between; align-items: baseline; gap: 8mm; font-size: 11pt }
 h1 { flex: 1; margin: 0; font-size: 17pt; font-weight: normal }
-svg { display: block; width: 100%; margin-top: 3mm; overflow: visible; break-inside: avoid; page-break-inside: avoid }`;
+svg { display: block; width: 100%; margin-top: 1.8mm; overflow: visible; break-inside: avoid; page-break-inside: avoid }`;
 
 const times = (count, draw) => Array.from({ length: count }, (_, index) => draw(index)).join('');
 const placed = (x, y, scale, drawing) => `<g transform="translate(${x} ${y}) scale(${scale})">${drawing}</g>`;
@@ -29,7 +30,7 @@ function strokeOrder(strokes) {
   const scale = STEP_SCALE * Math.min(1, STEPS_A_ROW / strokes.length);
   return times(strokes.length, (step) => {
     const soFar = inked(strokes.slice(0, step + 1), (index) => (index === step ? colors.danger : colors.wood));
-    return placed((1.3 + step * scale) * GRID, 0.06 * GRID, scale, `<g class="step">${soFar}</g>`);
+    return placed((1.3 + step * scale) * GRID, 0.03 * GRID, scale, `<g class="step">${soFar}</g>`);
   });
 }
 
