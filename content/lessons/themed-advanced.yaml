@@ -62,7 +62,7 @@
   characters: 鸦鸽燕鹰窝
   sentence: 小鸽子/来/燕子的/窝里/做客/。
   pinyin: xiǎo gē zi lái yàn zi de wō lǐ zuò kè
-- id: town-3
+- id: town-2
   topic: town
   title: 去买东西
   characters: 币卡钱袋购

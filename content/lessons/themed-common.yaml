@@ -63,7 +63,7 @@
 - id: position-1
   topic: position
   title: 在哪里
-  characters: 上下左右里
+  characters: 上下里左右
   sentence: 小猴/跳上/又/跳下/。
   pinyin: xiǎo hóu tiào shàng yòu tiào xià
   orders: [小猴/跳下/又/跳上/。]

@@ -71,8 +71,8 @@
   characters: 皂盆刷梳澡
   sentence: 小鸭/在/盆里/洗澡/。
   pinyin: xiǎo yā zài pén lǐ xǐ zǎo
-- id: town-1
-  topic: town
+- id: farm-3
+  topic: farm
   title: 小村庄
   characters: 村井院屋柴
   sentence: 爷爷的/院子里/有/一口井/。
@@ -123,7 +123,7 @@
   characters: 勺杯壶盘碗
   sentence: 小勺/把/碗/敲得/叮当响/。
   pinyin: xiǎo sháo bǎ wǎn qiāo de dīng dāng xiǎng
-- id: town-2
+- id: town-1
   topic: town
   title: 热闹的城市
   characters: 城楼厂店校

@@ -30,17 +30,17 @@
     - ball paint 1.3 1.2 1.2 at 0.7 0 0.3
 - id: tuft
   blocks:
-    - cone leaf 0.5 1 0.5 at -0.2 0 0 lean -20
-    - cone leaf 0.5 1.2 0.5 at 0.2 0 0.1 lean 15
+    - dome leaf 1 0.8 0.8 at -0.3 0 0
+    - dome leaf 0.7 0.5 0.6 at 0.4 0 0.2
 - id: rock
   blocks:
     - dome stone 1.9 1.1 1.5
     - dome stone 1 0.6 0.9 at 1 0 0.6
 - id: flower
   blocks:
-    - drum pine 0.16 1.1 0.16
-    - wheel paint 1.1 1.2 0.2 at 0 0.8 0.1
-    - wheel gold 0.36 0.4 0.1 at 0 1.2 0.3
+    - ball leaf 1.5 1.1 1.3 at 0 0.1 0
+    - patch paint 0.45 0.1 0.5 at -0.3 1.05 0.15
+    - patch paint 0.4 0.1 0.45 at 0.3 1 0.3
 - id: toadstool
   blocks:
     - drum cream 0.6 0.9 0.6
@@ -120,10 +120,11 @@
   blocks:
     - box coral 6 4.4 3.6
     - roof timber 7.2 2.8 4 at 0 4.4 0
+    - roof coral 5.2 2 0.1 at 0 4.4 2.02
     - box cream 2.6 3 0.15 at 0 0 1.9
     - box coral 0.2 3.7 0.1 at -1.15 0.1 2.05 lean 39
     - box coral 0.2 3.7 0.1 at 1.15 0.1 2.05 lean -39
-    - wheel cream 1.2 1.3 0.15 at 0 4.9 2.1
+    - wheel cream 1.2 1.3 0.15 at 0 4.6 2.15
 - id: silo
   blocks:
     - drum cream 3 6.4 3
@@ -141,10 +142,11 @@
   blocks:
     - box cream 5 4 3.4
     - roof paint 6.2 2.8 3.9 at 0 4 0
+    - roof cream 4.2 1.9 0.1 at 0 4 1.97
     - box stone 0.8 1.5 0.8 at 1.7 5.3 0
     - arch timber 1.5 2.7 0.15 at -1 0 1.8
     - box azure 1.3 1.3 0.15 at 1.2 1.5 1.8
-    - wheel white 1 1.1 0.15 at 0 4.6 2
+    - wheel azure 0.9 1 0.15 at 0 4.2 2.1
 - id: swing
   blocks:
     - box timber 0.35 5 0.35 at -1.7 0 0
@@ -355,7 +357,7 @@
     - box paint 1 1 1
 - id: bead
   blocks:
-    - ball paint 0.9 0.9 0.9
+    - ball paint 0.9 0.9 0.9 at 0 0.15 0
 - id: signpost
   blocks:
     - drum timber 0.6 8.4 0.6
@@ -435,15 +437,15 @@
     - wheel cream 1.3 1.3 0.1 at 0 1.85 0.5
 - id: pagoda
   blocks:
-    - box stone 6 0.6 4.6
-    - box red 4.2 2.8 3.2 at 0 0.6 0
-    - arch gold 1.4 1.9 0.1 at 0 0.6 1.65
-    - pyramid mustard 6.8 1.8 4.6 at 0 3.4 0
-    - box red 2.9 2.2 2.1 at 0 4.3 0
-    - pyramid mustard 5.2 1.6 3.5 at 0 6.5 0
-    - box red 1.8 1.8 1.3 at 0 7.5 0
-    - pyramid mustard 3.6 1.8 2.5 at 0 9.3 0
-    - ball gold 0.6 0.6 0.6 at 0 11 0
+    - drum white 6.4 0.6 5.2
+    - drum red 4.4 3.4 3.4 at 0 0.6 0
+    - arch gold 1.4 1.9 0.3 at 0 0.6 1.7
+    - cone teal 6.6 1.8 4.6 at 0 4 0
+    - drum red 3 2.5 2.1 at 0 4.9 0
+    - cone teal 4.8 1.5 3.2 at 0 7.4 0
+    - drum red 1.9 1.9 1.3 at 0 8.3 0
+    - cone teal 3.4 1.8 2.3 at 0 10.2 0
+    - ball gold 0.8 0.8 0.8 at 0 11.8 0
 - id: lantern
   blocks:
     - drum timber 0.25 5 0.25

@@ -35,9 +35,9 @@
     - tree at 0 -9 size 1.2 paint leaf
     - tree at -6 -7.4 paint rose
     - tree at 6.2 -7.4 paint mustard
-    - toadstool at -8.4 5
-    - toadstool at 8.2 5.2 size 1.2 paint peach
-    - flower round 12 turn 15 paint white
+    - toadstool at -8.6 4.4
+    - toadstool at 8.6 4.4 size 1.2 paint peach
+    - flower round 8 paint rose
 - topic: animals
   sky: [azure, apricot]
   motif: clouds
@@ -88,7 +88,7 @@
     - stall at 5.8 -7 turn -25 paint lavender
     - pot-plant round 8 size 0.8
 - topic: town
-  sky: [sky, apricot]
+  sky: [azure, apricot]
   motif: clouds
   island: [stone, slate, host]
   stands: white
@@ -105,10 +105,10 @@
   island: [water, sky, host]
   stands: white
   props:
-    - spot size 7 paint sand
+    - spot at 0 -1.2 size 7.2 paint sand
     - lighthouse at -6.4 -6.2
-    - train at 0.4 -6.4 size 1.05
-    - air-balloon at 6.4 -7 size 0.9 paint lavender
+    - train at 0 -8.6 size 1.1
+    - air-balloon at 7.2 -7 size 0.9 paint lavender
     - rock at -8 5.6
     - puff round 12 turn 15 size 0.45
 - topic: home

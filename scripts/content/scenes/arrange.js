@@ -1,6 +1,7 @@
 import { ISLAND_RADIUS, SPOTS } from '../../../src/components/scene/view.js';
 
 const RIM = ISLAND_RADIUS - 0.8;
+const CLEAR_OF_A_STAND = 3.15;
 const LIES_FLAT = 0.3;
 const HIDES_A_FIGURE = 3;
 
@@ -20,7 +21,7 @@ function placesOf({ at: [x, z], turn, round }) {
   return Array.from({ length: round }, (_, index) => {
     const angle = turn + (2 * Math.PI * index) / round;
     return { x: rounded(RIM * Math.sin(angle)), z: rounded(RIM * Math.cos(angle)), turn: rounded(angle) };
-  });
+  }).filter((place) => SPOTS.every((spot) => Math.hypot(place.x - spot.x, place.z - spot.z) > CLEAR_OF_A_STAND));
 }
 
 /** Every prop of a setting in painting order: the island, what lies flat on it, and then the rest from back to front. */

@@ -57,7 +57,6 @@ function figuresOf(build, cards, floating) {
 
 export function buildScenes(build) {
   const packs = build.packs.filter(({ lesson }) => lesson.mode === 'themed');
-  if (packs.length === 0) return;
   const settings = buildSettings(build);
   const floating = build.readList(FLOATING);
   for (const pack of packs) {

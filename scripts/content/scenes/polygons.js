@@ -6,6 +6,8 @@ const { Clipper, ClipperOffset, ClipType, EndType, JoinType, JS, PolyFillType, P
 const ARC_TOLERANCE = 1;
 
 const toPath = (ring) => ring.map(([x, y]) => ({ X: Math.round(x), Y: Math.round(y) }));
+// Rounding leaves hairline slivers where shapes meet.
+const isVisible = (path) => Math.abs(Clipper.Area(path)) > JS.PerimeterOfPath(path, true, 1) / 2;
 const toRing = (path) => path.map(({ X, Y }) => [X, Y]);
 
 /** What the rings cover, as separate pieces: each is its outer ring followed by its holes. */
@@ -15,7 +17,9 @@ export function piecesOf(rings, rule = 'nonzero') {
   const fill = rule === 'evenodd' ? PolyFillType.pftEvenOdd : PolyFillType.pftNonZero;
   clipper.AddPaths(rings.map(toPath), PolyType.ptSubject, true);
   clipper.Execute(ClipType.ctUnion, tree, fill, fill);
-  return JS.PolyTreeToExPolygons(tree).map(({ outer, holes }) => [outer, ...holes].map(toRing));
+  return JS.PolyTreeToExPolygons(tree)
+    .filter(({ outer }) => isVisible(outer))
+    .map(({ outer, holes }) => [outer, ...holes.filter(isVisible)].map(toRing));
 }
 
 function offset(rings, distance, ends) {

@@ -4,16 +4,15 @@ import { POSTER, TILT } from '../../../src/components/scene/view.js';
 import { colors } from '../../../src/theme/index.js';
 import { piecesOf } from './polygons.js';
 
-const GRID = 60;
+const GRID = 50;
 const FACES = Object.fromEntries(Object.keys(SHAPES).map((shape) => [shape, facesOf(shape)]));
 
 const facesCamera = ([[ax, ay], [bx, by], [cx, cy]]) => (bx - ax) * (cy - ay) < (by - ay) * (cx - ax);
+const stepsRound = (ring) => ring.slice(1).map(([x, y], index) => [x - ring[index][0], y - ring[index][1]]);
 const pathOf = (faces) =>
   piecesOf(faces.map(({ corners }) => corners))
     .flat()
-    .map(
-      (ring) => `m${ring.map(([x, y], index) => (index ? [x - ring[index - 1][0], y - ring[index - 1][1]] : [x, y]))}z`,
-    )
+    .map((ring) => `M${ring[0]}l${stepsRound(ring)}z`)
     .join('')
     .replaceAll(',-', '-');
 
@@ -28,10 +27,14 @@ function drawSolid(solid, prop) {
     .filter(({ corners }) => facesCamera(corners));
   if (SHAPES[solid.shape].painted) return `<path fill="${solid.color}" d="${pathOf(seen)}"/>`;
 
-  const shaded = seen.filter(({ tone }) => tone < 1);
-  const shade = shaded.length ? `<path fill-opacity="${(1 - shaded[0].tone).toFixed(2)}" d="${pathOf(shaded)}"/>` : '';
+  const shades = [...new Set(seen.map(({ tone }) => tone))]
+    .filter((tone) => tone < 1)
+    .map(
+      (tone) =>
+        `<path fill-opacity="${(1 - tone).toFixed(2)}" d="${pathOf(seen.filter((face) => face.tone === tone))}"/>`,
+    );
   const outline = `stroke="${colors.ink}" stroke-width="${Math.round(OUTLINE * prop.size * GRID)}"`;
-  return `<path fill="${solid.color}" ${outline} d="${pathOf(seen)}"/>${shade}`;
+  return `<path fill="${solid.color}" ${outline} d="${pathOf(seen)}"/>${shades.join('')}`;
 }
 
 /** The unturned island as an SVG picture. Props, and the blocks of each, are painted in the order given. */

@@ -24,7 +24,7 @@ const phrase = (clauses) =>
 
 const solid = phrase({
   head: z.tuple([
-    z.enum(Object.keys(SHAPES)),
+    z.enum(Object.keys(SHAPES), { error: ({ input }) => `no shape "${input}"; docs/scenes.md lists them` }),
     z.preprocess((name) => (name === 'paint' ? null : name), tint.nullable()),
     length,
     length,

@@ -33,7 +33,7 @@ export function Figure({ figure, index, frame, motion, label, flat, starred, nam
     <Animated.View style={[styles.figure, { left: frame.x - side / 2, top: frame.y - side }, standing]}>
       <Animated.View style={[styles.untouchable, styles.ripple, square, spreading]} />
       <Tap bare quiet testID={`figure-${figure.glyph}`} label={label} onPress={onPress} style={square}>
-        <Animated.View style={[styles.untouchable, square, lifted]}>
+        <Animated.View style={[square, lifted]}>
           {flat && <Picture name={figure.picture} size={side} style={{ top: figure.foot * side }} />}
           {starred && (
             <PopIn delay={300} style={[styles.star, { bottom: figure.height * side + 2 }]}>

@@ -43,7 +43,10 @@ export const SHAPES = {
   strip: { make: () => new BoxGeometry(), painted: true },
 };
 
-const toneOf = (facing) => (facing > 0.3 ? 1 : 0.84);
+function toneOf(facing) {
+  if (facing > 0.57) return 1;
+  return facing > 0.2 ? 0.93 : 0.83;
+}
 
 /** A shape's triangles, standing on y = 0. A `tone` is the share of its colour that a face keeps. */
 export function facesOf(shape) {
