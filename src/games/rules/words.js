@@ -6,6 +6,15 @@ export const soundOf = ({ text, pinyin }) => ({ text, pinyin });
 export const letterOf = ({ glyph, pinyin }) => ({ glyph, pinyin });
 export const isWord = (token) => Boolean(token.pinyin);
 
+// A family would not want to see these chopped up or misspelt.
+const SOLEMN = /主席|党|邓小平|[中祖]国|[国红]旗/;
+export const isSolemn = ({ text }) => SOLEMN.test(text);
+
+/** A lesson's words, each once. */
+export const wordsOf = ({ cards }) => [
+  ...new Map(cards.flatMap((card) => card.words).map((word) => [word.text, word])).values(),
+];
+
 const entriesOf = (card) => card.words.map((word) => ({ card, word }));
 
 /** A kind's `practises`: the characters with a word that `fits`, in a lesson that has at `least` so many such words. */

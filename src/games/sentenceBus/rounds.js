@@ -78,7 +78,8 @@ export const sentenceBus = {
   makeRounds(context) {
     const warmUps = new Map();
     for (const card of [...context.cards, ...context.revisit.slice(0, 1)]) {
-      const word = shuffle(card.words, context.random).find(({ text }) => !warmUps.has(text));
+      const shortestFirst = shuffle(card.words, context.random).sort((a, b) => a.text.length - b.text.length);
+      const word = shortestFirst.find(({ text }) => !warmUps.has(text));
       if (word) warmUps.set(word.text, wordRound(card, word, context));
     }
     return [...warmUps.values(), sentenceRound(context)];

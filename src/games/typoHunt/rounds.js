@@ -1,6 +1,17 @@
 import { pick, sample, shuffle } from '../../utils/random.js';
 import { answerMoves, spell } from '../rules/moves.js';
-import { chooseWords, isWord, keepDistinct, letterOf, mayJoin, slipsOf, soundOf, withWords } from '../rules/words.js';
+import {
+  chooseWords,
+  isSolemn,
+  isWord,
+  keepDistinct,
+  letterOf,
+  mayJoin,
+  slipsOf,
+  soundOf,
+  withWords,
+  wordsOf,
+} from '../rules/words.js';
 
 const FEWEST_RIVALS = 2;
 const MOST_OPTIONS = 4;
@@ -14,7 +25,7 @@ function misfitsOf({ card, word }, cards, order = (list) => list) {
   return slips.length > 0 ? keepDistinct([...slips, ...strangers], letters) : [];
 }
 
-const fits = (entry, pack) => misfitsOf(entry, pack.cards).length > FEWEST_RIVALS;
+const fits = (entry, pack) => !isSolemn(entry.word) && misfitsOf(entry, pack.cards).length > FEWEST_RIVALS;
 const WORDS = { fits, least: 4 };
 
 /** Spoils the character at `index` of the token at `place`. */
@@ -33,8 +44,7 @@ function plant(tokens, { card, word, place, index }, { pack, level, random }) {
 function wordsRound({ card, word }, context) {
   const { pack, level, random } = context;
   const telling = [...word.text, ...word.slips];
-  const words = new Map(pack.cards.flatMap((other) => other.words).map((each) => [each.text, each]));
-  const sound = [...words.values()].filter(({ text }) => !telling.some((glyph) => text.includes(glyph)));
+  const sound = wordsOf(pack).filter(({ text }) => !telling.some((glyph) => text.includes(glyph)));
   const tokens = shuffle([word, ...sample(sound, level.rank === 2 ? 2 : 1, random)], random);
   const spot = { card, word, place: tokens.indexOf(word), index: word.text.indexOf(card.glyph) };
   return plant(tokens, spot, context);

@@ -1,7 +1,7 @@
 import { soundAlike } from '../../learning/distractors.js';
 import { sample, shuffle } from '../../utils/random.js';
 import { spell } from '../rules/moves.js';
-import { chooseWords, isWord, soundOf, withWords } from '../rules/words.js';
+import { chooseWords, isWord, soundOf, withWords, wordsOf } from '../rules/words.js';
 
 const PLANKS_A_SPAN = 3;
 const WORDS = { least: 2 * PLANKS_A_SPAN };
@@ -19,10 +19,11 @@ export function isHeardIn(word, phrase) {
 const couldPassFor = (word, missing) =>
   [...word.text].some((glyph) => missing.text.includes(glyph)) || (word.picture && word.picture === missing.picture);
 
+/** The other planks are as long as the missing word where they can be, so that counting does not find it. */
 function makeGap(missing, place, heard, { pack, level, random }) {
   const lengthApart = ({ text }) => Math.abs(text.length - missing.text.length);
-  const words = new Map(pack.cards.flatMap((card) => card.words).map((word) => [word.text, word]));
-  const others = shuffle([...words.values()], random)
+  const singles = pack.cards.map(({ glyph, pinyin }) => ({ text: glyph, pinyin }));
+  const others = shuffle([...wordsOf(pack), ...singles], random)
     .filter((word) => !isHeardIn(word, heard) && !couldPassFor(word, missing))
     .sort((a, b) => lengthApart(a) - lengthApart(b))
     .slice(0, level.options - 1);

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+import { View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { bathTints } from '../../theme/gamesWords.js';
@@ -19,11 +21,13 @@ export function Bubble({ size, tint, children }) {
 }
 
 /** Two bubbles become one, which holds their word and its picture if it has one. */
-export function WordBubble({ round: { word, picture }, size, tint }) {
+export const WordBubble = memo(function WordBubble({ round: { word, picture }, size, tint }) {
   return (
-    <Bubble size={size} tint={tint}>
-      {picture && <Sprite name={picture} size={size * 0.36} />}
-      <Letters text={word.text} size={size * (picture ? 0.27 : 0.36)} />
-    </Bubble>
+    <View aria-hidden>
+      <Bubble size={size} tint={tint}>
+        {picture && <Sprite name={picture} size={size * 0.36} />}
+        <Letters text={word.text} size={size * (picture ? 0.27 : 0.36)} />
+      </Bubble>
+    </View>
   );
-}
+});

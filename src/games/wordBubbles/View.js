@@ -9,7 +9,7 @@ const HOST_ROOM = 72;
 /** A ring, so that no bubble stands between two others. With an odd count, its opening is above 芽芽. */
 function ringOf(count, centre, size) {
   const first = count % 2 === 1 ? 0 : 0.5;
-  const reach = { x: centre.x - size / 2 - 10, y: Math.min(150, centre.y - size / 2 - 4) };
+  const reach = { x: centre.x - size / 2 - 10, y: Math.min(150, centre.y - size / 2 - 12) };
   return Array.from({ length: count }, (_, index) => {
     const angle = (2 * Math.PI * (index + first)) / count;
     return { x: centre.x + reach.x * Math.sin(angle), y: centre.y - reach.y * Math.cos(angle) };
@@ -37,9 +37,14 @@ export function WordBubblesView({ rounds, round, roundIndex, solved, finale }) {
 
   const rim = height - TUB_HEIGHT;
   const centre = { x: width / 2, y: (rim - HOST_ROOM) / 2 + 8 };
-  const size = Math.min(centre.y * 0.68, 116) + (round.bubbles.length === 3 ? 18 : 0);
+  const size = Math.min(centre.y * 0.65, 116) + (round.bubbles.length === 3 ? 18 : 0);
   const ring = ringOf(round.bubbles.length, centre, size);
-  const lastMerged = merged ? roundIndex : roundIndex - 1;
+
+  // A word's bubble waits unseen from the start of its round, so that its picture has loaded when it shows.
+  function poseOfWord(index) {
+    if (index < roundIndex || finale) return { y: -centre.y, scale: 0.5, opacity: 0 };
+    return merged ? {} : { scale: 0.6, scaleX: 1.6, opacity: 0 };
+  }
 
   return (
     <>
@@ -66,15 +71,13 @@ export function WordBubblesView({ rounds, round, roundIndex, solved, finale }) {
           </Spot>
         );
       })}
-      {lastMerged >= 0 && (
-        <At key={lastMerged} {...centre} w={MERGED_SIZE} z={2}>
-          <Glide to={merged && !finale ? {} : { y: -centre.y, scale: 0.5, opacity: 0 }} ms={600}>
-            <Enter from={{ scale: 0.6, scaleX: 1.6 }}>
-              <WordBubble round={rounds[lastMerged]} size={MERGED_SIZE} tint={lastMerged} />
-            </Enter>
+      {rounds.slice(0, roundIndex + 1).map((each, index) => (
+        <At key={index} {...centre} w={MERGED_SIZE} z={2}>
+          <Glide to={poseOfWord(index)} ms={index < roundIndex ? 600 : 220}>
+            <WordBubble round={each} size={MERGED_SIZE} tint={index} />
           </Glide>
         </At>
-      )}
+      ))}
       {finale && <Froth rounds={rounds} y={centre.y} />}
     </>
   );

@@ -44,6 +44,7 @@ export const wordBubbles = {
   picture: 'bubbles',
   hostInScene: true,
   capacity: 6,
+  pauseMs: 1400,
   practises: withWords(WORDS),
   view: () => require('./View.js').WordBubblesView,
 

@@ -1,12 +1,12 @@
 import { shuffle } from '../../utils/random.js';
 import { spell } from '../rules/moves.js';
-import { chooseWords, isWord, keepDistinct, mayJoin, mingle, soundOf, withWords } from '../rules/words.js';
+import { chooseWords, isSolemn, isWord, keepDistinct, mayJoin, mingle, soundOf, withWords } from '../rules/words.js';
 import { wrapTokens } from '../rules/wrapTokens.js';
 
 const LONGEST_STRIP = 6;
 const FEWEST_STRANGERS = 2;
 
-const fits = ({ word }, pack) => keepDistinct(pack.cards, spell(word)).length >= FEWEST_STRANGERS;
+const fits = ({ word }, pack) => !isSolemn(word) && keepDistinct(pack.cards, spell(word)).length >= FEWEST_STRANGERS;
 const WORDS = { fits, least: 4 };
 
 // A strip is a list of cells, each `{ glyph, seam }`: the result of a cut just before it, if one can be made there.
@@ -42,7 +42,7 @@ function sentenceRounds({ sentence }) {
   const rows = wrapTokens(sentence.tokens, LONGEST_STRIP + 0.5, (token) => (isWord(token) ? token.text.length : 0.5));
   const strips = rows.map((row) => row.tokens.flatMap(cellsOf));
   const needsCutting = rows.some((row) => row.tokens.filter(isWord).length > 1);
-  return needsCutting ? [{ line: 'sentence', sound: soundOf(sentence), strips }] : [];
+  return needsCutting && !isSolemn(sentence) ? [{ line: 'sentence', sound: soundOf(sentence), strips }] : [];
 }
 
 export const wordSlice = {
@@ -54,7 +54,7 @@ export const wordSlice = {
   picture: 'cucumber',
   capacity: 4,
   seconds: { round: 6, right: 3 },
-  practises: withWords(WORDS),
+  practises: (pack) => (sentenceRounds(pack).length > 0 ? withWords(WORDS)(pack) : []),
   view: () => require('./View.js').WordSliceView,
 
   makeRounds: (context) => [

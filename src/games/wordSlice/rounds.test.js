@@ -13,7 +13,8 @@ test('a cut between words is right, one through a word is wrong, and a finer one
 });
 
 test('every sentence fits the board in three strips', async () => {
-  const strips = (await loadPacks()).map((pack) => dealRounds(wordSlice, pack).at(-1).strips.length);
+  const packs = (await loadPacks()).filter((pack) => wordSlice.practises(pack).length > 0);
+  const strips = packs.map((pack) => dealRounds(wordSlice, pack).at(-1).strips.length);
   expect(Math.max(...strips)).toBeLessThanOrEqual(3);
 });
 
