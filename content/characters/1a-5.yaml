@@ -393,9 +393,9 @@
   alike: 看羊春差
   write: true
   parts: ['? mark 1-6', 目 mark 7-11]
-  made: substituted
+  made: borrowed
   traditional: 著
-  origin: 它是从“著名”的“著”变来的。人们写着写着，就变成了另一个字。
+  origin: 它本来借用了“著名”的“著”。人们写着写着，就变成了另一个字。
 - glyph: 皮
   pinyin: pí
   meaning: 包在身体或果子外面的一层

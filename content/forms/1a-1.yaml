@@ -38,6 +38,11 @@
       - M52 20 L30 48
   bronze: lexicon
   seal: lexicon
+  clerical:
+    after: 曹全碑 人
+    lines:
+      - M24 31 Q19 47 6 52
+    flared: M21 44 Q51 58 71 65 Q83 69 94 65
 - glyph: 我
   picture: toothed-weapon
   oracle: lexicon
@@ -64,6 +69,11 @@
     lines:
       - M20 28 L80 28
       - M18 72 L82 72
+  clerical:
+    after: 曹全碑 二
+    lines:
+      - M16 39 Q43 36 71 37
+    flared: M6 64 Q28 53 62 57 Q81 60 94 55
 - glyph: 三
   picture: three-sticks
   oracle:
@@ -78,8 +88,15 @@
       - M20 20 L80 20
       - M20 50 L80 50
       - M19 80 L81 80
+  clerical:
+    after: 曹全碑 三
+    lines:
+      - M21 38 L59 37
+      - M20 49 L59 48
+    flared: M6 61 Q36 56 67 61 Q83 63 94 59
 - glyph: 四
   picture: four-sticks
+  replaced: [oracle]
   oracle:
     after: 甲骨文 四
     lines:
@@ -114,10 +131,22 @@
   picture: mark-above-line
   oracle: lexicon
   bronze: lexicon
+  clerical:
+    after: 曹全碑 上
+    lines:
+      - M35 34 L35 59
+      - M36 47 L53 46
+    flared: M6 62 Q37 57 68 62 Q83 66 94 61
 - glyph: 下
   picture: mark-below-line
   oracle: lexicon
   bronze: lexicon
+  clerical:
+    after: 曹全碑 下
+    lines:
+      - M37 33 L36 72
+      - M42 40 Q50 42 57 48
+    flared: M6 35 Q36 28 67 33 Q82 35 94 28
 - glyph: 口
   picture: open-mouth
   oracle: lexicon
@@ -167,14 +196,30 @@
   seal:
     after: 说文小篆 月
     lines:
-      - M50 93 Q47 84 50 76 C53 68 62 66 66 58 C71 47 74 37 70 26 C67 18 61 11 52 10 C43 9 37 17 32 24 Q25 34 25 48
-      - M41 15 Q50 28 47 40 Q44 54 28 62
-      - M46 28 Q56 36 55 56
+      - M25 68 Q26 33 37 18 Q48 6 62 14 Q75 25 70 51 Q66 63 53 73 Q46 81 50 94
+      - M37 22 Q53 31 59 48
+      - M30 39 Q42 47 47 61
+  clerical:
+    after: 曹全碑 月
+    lines:
+      - M56 24 Q56 55 39 65 Q23 73 6 71
+      - M56 24 L94 22 L94 78
+      - M57 39 L93 39
+    flared: M53 55 L93 55
 - glyph: 山
   picture: three-peaks
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
+  clerical:
+    after: 曹全碑 山
+    lines:
+      - M48 24 L48 54
+      - M48 51 L35 70
+      - M48 51 L61 70
+      - M10 54 L11 73
+      - M94 56 L86 76
+      - M6 74 Q47 68 86 76
 - glyph: 川
   picture: river-between-banks
   oracle: lexicon
@@ -198,6 +243,14 @@
       - M34 54 Q37 63 35 72 Q33 82 26 90
       - M74 14 Q68 19 66 26 Q64 33 66 40
       - M68 54 Q66 64 68 74 Q70 83 76 90
+  clerical:
+    after: 曹全碑 水
+    lines:
+      - M38 28 L37 72
+      - M18 38 L28 44
+      - M28 47 Q24 61 6 66
+      - M58 37 L46 47
+    flared: M44 47 Q59 59 72 64 Q83 67 94 63
 - glyph: 火
   picture: three-flames
   oracle: lexicon
@@ -245,6 +298,13 @@
       - M50 24 Q63 20 70 27 C75 31 77 38 74 44 Q71 51 60 52
       - M46 25 Q46 41 42 56 Q37 75 28 92
       - M54 25 Q54 41 58 56 Q63 75 72 92
+  clerical:
+    after: 曹全碑 六
+    lines:
+      - M47 35 L47 44
+      - M40 57 L36 65
+      - M55 57 L61 65
+    flared: M6 50 Q37 43 68 48 Q83 50 94 45
 - glyph: 七
   picture: cut-stick
   oracle:

@@ -10,21 +10,46 @@
       - M50 26 Q59 28 66 34 Q75 41 81 52
       - M50 48 Q42 56 36 66 Q29 78 25 92
       - M50 48 Q58 56 64 66 Q71 78 75 92
+  clerical:
+    after: 曹全碑 大
+    lines:
+      - M22 44 L66 42
+      - M45 32 Q44 55 28 62 Q14 67 6 60
+    flared: M46 46 Q60 60 74 65 Q85 68 94 63
 - glyph: 马
-  picture: horse
-  turn: 90
+  picture: rearing-horse
   oracle: lexicon 馬
   bronze: lexicon 馬
   seal: lexicon 馬
+  clerical:
+    after: 曹全碑 馬
+    lines:
+      - M12 19 L12 55
+      - M12 19 L67 19
+      - M13 31 L64 31
+      - M13 42 L64 42
+      - M40 19 L40 55
+      - M12 55 L85 55 Q94 56 92 68 Q91 78 82 81
+      - M13 64 L6 75
+      - M31 66 L29 75
+      - M50 66 L50 75
+      - M69 66 L71 75
 - glyph: 土
   picture: clod-on-ground
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
+  clerical:
+    after: 曹全碑 土
+    lines:
+      - M48 31 L48 58
+      - M34 45 L65 44
+    flared: M6 69 Q24 55 61 61 Q80 66 94 61
 - glyph: 本
   picture: marked-roots
   seal: lexicon
 - glyph: 学
+  picture: sticks-over-schoolhouse
   oracle: lexicon 學
   bronze: lexicon 學
   seal: lexicon 學
@@ -92,3 +117,10 @@
       - M23 40 L77 40
       - M19 86 L81 86
       - M50 16 L50 86
+  clerical:
+    after: 曹全碑 王
+    lines:
+      - M20 30 L78 28
+      - M20 48 L77 47
+      - M48 30 L48 68
+      - M6 72 Q47 67 94 70

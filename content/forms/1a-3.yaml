@@ -59,6 +59,12 @@
   picture: swaddled-baby
   bronze: lexicon
   seal: lexicon
+  clerical:
+    after: 曹全碑 子
+    lines:
+      - M38 25 Q50 19 62 22 L49 33
+      - M47 32 Q60 50 48 66 Q33 81 6 74
+    flared: M26 43 Q56 39 73 45 Q84 48 94 44
 - glyph: 书
   picture: hand-with-brush
   seal:
@@ -114,6 +120,13 @@
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
+  clerical:
+    after: 曹全碑 文
+    lines:
+      - M42 24 L44 33
+      - M12 37 L77 34
+      - M55 38 Q40 67 6 69
+    flared: M29 41 Q53 61 70 71 Q81 76 94 72
 - glyph: 会
   picture: lid-over-pot
   bronze: lexicon 會

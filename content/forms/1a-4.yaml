@@ -6,6 +6,14 @@
       - M50 10 L50 28
       - M50 28 L40 28 Q23 28 23 45 L23 73 Q23 90 40 90 L60 90 Q77 90 77 73 L77 45 Q77 28 60 28 L50 28 Z
       - M23 58 L77 58
+  clerical:
+    after: 曹全碑 白
+    lines:
+      - M51 25 L47 35
+      - M6 35 L13 75
+      - M27 39 L94 36 L89 73
+      - M27 55 L89 55
+      - M13 75 L89 73
 - glyph: 西
   picture: empty-nest
   oracle: lexicon
@@ -124,6 +132,7 @@
       - M39 72 L61 72
       - M50 72 L50 96
 - glyph: 冰
+  mirrored: [bronze]
   bronze: lexicon
   seal:
     after: 说文小篆 冰

@@ -7,8 +7,20 @@
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
+  clerical:
+    after: 曹全碑 雨
+    lines:
+      - M26 48 L25 66
+      - M26 48 L67 48 L66 68
+      - M46 36 L46 70
+      - M33 55 L39 55
+      - M33 64 L39 64
+      - M53 55 L59 55
+      - M53 64 L59 64
+    flared: M6 44 Q28 30 64 37 Q82 43 94 39
 - glyph: 风
   picture: peacock
+  replaced: [oracle]
   oracle: lexicon 風
   seal: lexicon 風
 - glyph: 虫
@@ -182,6 +194,13 @@
       - M77 61 L61 50
   bronze: lexicon
   seal: lexicon
+  clerical:
+    after: 曹全碑 心
+    lines:
+      - M15 48 L6 61
+      - M33 39 L37 41
+      - M49 38 L56 41
+    flared: M21 42 Q42 57 67 61 Q82 62 94 58
 - glyph: 金
   picture: bronze-and-ingots
   bronze: lexicon
@@ -327,6 +346,13 @@
       - M50 8 L50 94
       - M26 20 L26 46 Q26 54 34 54 L66 54 Q74 54 74 46 L74 20
       - M26 30 L74 30
+  clerical:
+    after: 曹全碑 中
+    lines:
+      - M49 10 L49 90
+      - M6 29 L10 59
+      - M6 29 L94 29 L88 57
+      - M10 59 L88 57
 - glyph: 声
   seal:
     after: 说文小篆 聲
@@ -403,6 +429,12 @@
       - M21 22 L79 22
       - M50 22 L50 78
       - M19 78 L81 78
+  clerical:
+    after: 曹全碑 工
+    lines:
+      - M22 33 Q44 30 66 33
+      - M41 36 L31 45 Q45 43 42 58
+    flared: M6 64 Q34 55 64 64 Q82 70 94 59
 - glyph: 厂
   picture: overhanging-cliff
   seal:
@@ -414,12 +446,48 @@
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
+  clerical:
+    after: 曹全碑 生
+    lines:
+      - M24 35 L18 43
+      - M23 39 L69 38
+      - M19 54 L67 53
+      - M43 29 L43 67
+    flared: M6 71 Q36 64 68 69 Q83 71 94 65
 - glyph: 门
   picture: double-doors
   oracle: lexicon 門
   bronze: lexicon 門
   seal: lexicon 門
+  clerical:
+    after: 曹全碑 門
+    lines:
+      - M6 16 L6 83
+      - M6 16 L44 16 L43 42
+      - M7 28 L43 28
+      - M7 44 L43 42
+      - M61 16 L61 41
+      - M61 16 L94 16 L93 84
+      - M61 28 L93 28
+      - M61 41 L93 41
 - glyph: 卫
   oracle: lexicon 衛
   bronze: lexicon 衛
   seal: lexicon 衛
+- glyph: 医
+  seal:
+    after: 说文小篆 醫
+    lines:
+      - M50 7 L23 8 L22 44 L49 44
+      - M30 16 L47 14
+      - M37 9 L37 26 Q36 34 29 38
+      - M29 25 L46 24
+      - M37 28 Q44 32 45 38
+      - M55 22 L56 7 L74 6 Q66 14 75 17 L75 22
+      - M54 27 Q72 23 71 33 Q68 42 54 43
+      - M54 35 Q72 32 80 47
+      - M20 54 L78 53
+      - M28 63 Q26 94 34 94 L68 94 Q75 94 73 62 Z
+      - M43 55 Q45 73 29 78
+      - M58 55 Q56 73 73 77
+      - M36 93 Q50 73 65 93

@@ -117,6 +117,7 @@
   bronze: lexicon
 - glyph: 好
   picture: mother-and-baby
+  mirrored: [oracle]
   oracle:
     after: 甲骨文 好
     lines:
@@ -167,6 +168,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 和
+  mirrored: [seal]
   seal:
     after: 说文小篆 和
     lines:
@@ -228,6 +230,7 @@
       - M56 26 L72 26 Q80 26 80 34 L80 48 Q80 56 72 56 L56 56
       - M56 41 Q70 35 80 42 C86 47 86 55 87 62 Q90 78 88 94
 - glyph: 妹
+  mirrored: [oracle]
   oracle:
     after: 甲骨文 妹
     lines:

@@ -116,7 +116,7 @@
       - M59 46 Q61 76 70 92
 - glyph: 处
   seal:
-    after: 说文小篆 処
+    after: 说文小篆 処，即 处
     lines:
       - M44 10 L44 52 Q44 60 43 68 L38 92
       - M14 28 L17 26 Q24 22 32 22 L44 22
@@ -124,6 +124,7 @@
       - M54 92 L56 30 Q56 22 64 22 L68 22 Q76 22 76 30 L76 58 Q76 66 78 74 L82 92
 - glyph: 石
   picture: rock-under-cliff
+  mirrored: [oracle]
   oracle:
     after: 甲骨文 石
     lines:
@@ -146,6 +147,14 @@
       - M52 8 Q49 24 48 40 Q47 64 50 88
       - M34 24 Q27 40 36 48 C43 54 55 54 62 48 Q74 39 70 20
       - M22 46 Q14 66 24 80 C30 88 40 89 50 89 C59 89 66 86 72 80 Q81 70 80 54
+  clerical:
+    after: 曹全碑 出
+    lines:
+      - M47 18 L45 78
+      - M22 32 L24 48 L67 47 L70 32
+      - M9 66 L6 82
+      - M6 82 Q49 75 90 82
+      - M94 66 L90 82
 - glyph: 放
   seal:
     after: 说文小篆 放
@@ -234,6 +243,13 @@
       - M52 36 L26 58
   bronze: lexicon
   seal: lexicon
+  clerical:
+    after: 曹全碑 方
+    lines:
+      - M51 25 L55 33
+      - M51 40 Q38 63 6 69
+      - M49 48 L70 51 Q66 67 51 75
+    flared: M16 38 Q46 32 68 35 Q82 38 94 33
 - glyph: 久
   seal:
     after: 说文小篆 久
@@ -281,3 +297,5 @@
 - glyph: 音
   picture: words-from-mouth
   seal: lexicon
+- glyph: 伞
+  picture: umbrella

@@ -102,6 +102,13 @@
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
+  clerical:
+    after: 曹全碑 之
+    lines:
+      - M14 28 L20 29
+      - M40 22 L35 30
+      - M59 31 Q35 33 12 41
+    flared: M6 43 Q39 60 63 72 Q80 78 94 74
 - glyph: 初
   oracle:
     after: 甲骨文 初

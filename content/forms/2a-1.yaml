@@ -94,3 +94,17 @@
 - glyph: 夹
   picture: held-between-two
   bronze: lexicon 夾
+- glyph: 庄
+  seal:
+    after: 说文小篆 莊
+    lines:
+      - M25 10 Q25 22 35 22 Q44 22 44 9
+      - M35 8 L35 31
+      - M54 9 Q53 21 63 21 Q73 21 73 8
+      - M63 6 L63 31
+      - M28 34 L28 45 L37 45
+      - M38 33 L36 94
+      - M37 55 L28 55 Q29 73 24 81
+      - M46 43 L76 43
+      - M62 35 L62 64
+      - M48 65 L75 64

@@ -1,10 +1,11 @@
 import { glyphKey, pictureKey } from '../../../src/course/keys.js';
-import { compileStory } from './compileStory.js';
+import { inWorker } from '../build/workers.js';
 import { readForms } from './forms.js';
-import { drawnShape, tracedShape } from './shapes.js';
+
+const COMPILE_STORY = new URL('./compileStory.js', import.meta.url);
 
 // All that one story depends on, as plain data, so that it can key the cache.
-function subjectOf(build, forms, { glyph, made, traditional, parts, strokes }) {
+function subjectOf(build, forms, { glyph, made, aid, traditional, parts, strokes }) {
   function entryOf(name) {
     const entry = forms.get(name);
     return entry?.picture ? { ...entry, svg: build.media.get(pictureKey(entry.picture)).toString() } : entry;
@@ -12,6 +13,7 @@ function subjectOf(build, forms, { glyph, made, traditional, parts, strokes }) {
   return {
     glyph,
     made,
+    aid,
     traditional,
     strokes,
     entry: entryOf(glyph),
@@ -23,19 +25,16 @@ function subjectOf(build, forms, { glyph, made, traditional, parts, strokes }) {
   };
 }
 
-export function buildEvolution(build) {
+export async function buildEvolution(build) {
   const forms = readForms(build);
-  const shapeOf = (entry, era) => {
-    const { headword, lines } = entry.byEra[era];
-    return lines
-      ? drawnShape(lines)
-      : build.cached('evolution/tracings', [era, headword], () => tracedShape(era, headword));
-  };
-  [...build.characters.values()].forEach((card, done) => {
-    const subject = subjectOf(build, forms, card);
-    const story = build.cached('evolution', subject, () => compileStory(subject, shapeOf));
-    const pictures = story.actors.flatMap(({ picture }) => (picture ? [pictureKey(picture)] : []));
-    card.mediaKeys.push(build.emit(glyphKey('evolution', card.id), story), ...pictures);
-    build.progress(done + 1, build.characters.size);
-  });
+  let done = 0;
+  await Promise.all(
+    [...build.characters.values()].map(async (card) => {
+      const subject = subjectOf(build, forms, card);
+      const story = await build.cached('evolution', subject, () => inWorker(COMPILE_STORY, subject));
+      const pictures = story.actors.flatMap(({ picture }) => (picture ? [pictureKey(picture)] : []));
+      card.mediaKeys.push(build.emit(glyphKey('evolution', card.id), story), ...pictures);
+      build.progress(++done, build.characters.size);
+    }),
+  );
 }

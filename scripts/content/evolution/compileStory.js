@@ -1,7 +1,8 @@
+import { fitPicture } from './fitPicture.js';
 import { boxOf, GRID } from './geometry/lines.js';
 import { morphInks, penInk } from './morph.js';
 import { planStory } from './planStory.js';
-import { fitPicture, linesOf } from './staging.js';
+import { linesOf } from './staging.js';
 
 const GHOST = 0.26;
 const WAITING = 0.7;
@@ -32,8 +33,8 @@ function pictureActors(stops) {
 }
 
 // The story that the player shows: see docs/evolution.md for its fields.
-export function compileStory(card, shapeOf) {
-  const stops = planStory(card, shapeOf);
+export default function compileStory(card) {
+  const stops = planStory(card);
   const actors = new Map();
   stops.forEach(({ figures }, index) => {
     for (const { shape, tone, pose, isWaiting } of figures) {
@@ -45,17 +46,17 @@ export function compileStory(card, shapeOf) {
   const inks = stops.slice(1).flatMap(({ figures, era }, move) => {
     const before = stops[move];
     // A substitute takes the old character's place: it does not grow out of it.
-    const isReplaced = (figure) => card.made === 'substituted' && before.era === 'traditional' && !figure.isWaiting;
     const heirsOf = (source) =>
-      isReplaced(source) ? [] : figures.filter(({ parts }) => parts.some((part) => source.parts.includes(part)));
+      source.isReplaced ? [] : figures.filter(({ parts }) => parts.some((part) => source.parts.includes(part)));
     const changes = before.figures.flatMap((source) => {
       const heirs = heirsOf(source);
       if (!heirs.length) return [penInk('erase', source)];
       return heirs[0].shape === source.shape ? [] : morphInks(source, heirs);
     });
+    const pen = changes.length ? 'add' : 'draw';
     for (const newcomer of figures.filter((figure) => !before.figures.flatMap(heirsOf).includes(figure))) {
       if (era === 'parts') actors.get(newcomer.shape).poses[move] = offstage(newcomer);
-      else changes.push(penInk('draw', newcomer));
+      else changes.push(penInk(pen, newcomer));
     }
     return changes.map((ink) => ({ move, ...ink }));
   });

@@ -1,10 +1,9 @@
 import svgpath from 'svgpath';
 import { z } from 'zod';
+import { ANCIENT_ERAS } from '../../../src/components/evolution/story.js';
 import { lengthOf } from '../../../src/learning/polyline.js';
 import { flattenPath } from './geometry/lines.js';
 import { hasTracing } from './lexicon.js';
-
-export const ERAS = ['oracle', 'bronze', 'seal', 'clerical'];
 
 const TRACED = /^lexicon(?: +(\p{Script=Han}))?$/u;
 const GRID_MARGIN = 10;
@@ -12,18 +11,22 @@ const GRID_MARGIN = 10;
 const drawing = z.strictObject({
   after: z.string().trim().min(1),
   lines: z.array(z.string().max(1000)).min(1).max(60),
+  flared: z.string().max(1000).optional(),
 });
 const form = z.union(
   [z.string().regex(TRACED, 'expected "lexicon" or "lexicon 馬"'), drawing],
   'expected "lexicon", or a drawing with "after" and "lines"',
 );
+const eraList = z.array(z.enum(ANCIENT_ERAS), 'expected a list of eras in [ ]').default([]);
 
 const entrySchema = z.strictObject({
   glyph: z.string().regex(/^\p{Script=Han}$/u, 'expected 1 Chinese character'),
   picture: z.string().optional(),
   flip: z.boolean('expected true or false').optional(),
   turn: z.number('expected degrees').min(-360).max(360).optional(),
-  ...Object.fromEntries(ERAS.map((era) => [era, form.optional()])),
+  mirrored: eraList,
+  replaced: eraList,
+  ...Object.fromEntries(ANCIENT_ERAS.map((era) => [era, form.optional()])),
 });
 
 function faultOfLine(path) {
@@ -35,29 +38,34 @@ function faultOfLine(path) {
 }
 
 function readForm(build, entry, era) {
-  const { after, lines } = entry[era];
+  const { after, lines, flared } = entry[era];
   const headword = lines ? undefined : (entry[era].match(TRACED)[1] ?? entry.glyph);
   const fault = lines
-    ? lines.map(faultOfLine).find(Boolean)
+    ? lines
+        .concat(flared ?? [])
+        .map(faultOfLine)
+        .find(Boolean)
     : !hasTracing(era, headword) && `chinese-lexicon has no ${era} form of ${headword}`;
   if (fault) build.report(build.at(entry, era), fault);
-  return fault ? [] : [[era, { headword, after, lines }]];
+  return fault ? [] : [[era, { era, headword, after, lines, flared }]];
 }
 
-// Glyph to { glyph, eras, byEra, picture, flip, turn }, for every character or part with an attested old form.
+// The entries of content/forms by glyph, each with its forms in `byEra` and their order in `eras`.
 export function readForms(build) {
   const forms = new Map();
   const files = build.list('content/forms').filter((file) => !file.endsWith('/parts.yaml'));
   for (const entry of files.flatMap((file) => build.readEntries(file, entrySchema))) {
-    const { glyph, flip, turn } = entry;
-    const given = ERAS.filter((era) => entry[era]);
+    const { glyph, flip, turn, mirrored, replaced } = entry;
+    const given = ANCIENT_ERAS.filter((era) => entry[era]);
     const byEra = Object.fromEntries(given.flatMap((era) => readForm(build, entry, era)));
     const eras = Object.keys(byEra);
     const picture = entry.picture && build.usePicture(entry.picture, build.at(entry, 'picture')) && entry.picture;
-    if (!given.length) build.report(build.at(entry), `${glyph} needs at least one of ${ERAS.join(', ')}`);
+    if (!given.length && !entry.picture)
+      build.report(build.at(entry), `${glyph} needs a picture or one of ${ANCIENT_ERAS.join(', ')}`);
     if (forms.has(glyph))
       build.report(build.at(entry), `${glyph} already has forms in ${build.at(forms.get(glyph)).file}`);
-    else if (eras.length) forms.set(glyph, build.madeFrom(entry, { glyph, eras, byEra, picture, flip, turn }));
+    else if (eras.length || picture)
+      forms.set(glyph, build.madeFrom(entry, { glyph, eras, byEra, picture, flip, turn, mirrored, replaced }));
   }
   return forms;
 }

@@ -1,7 +1,8 @@
 import { distance } from '../../../src/learning/polyline.js';
-import { leastBy, simplify, spread } from './geometry/lines.js';
+import { leastBy, mirror, simplify, spread } from './geometry/lines.js';
 import { carryOutline, matchLines } from './geometry/matchLines.js';
 import { dealOut } from './geometry/ownership.js';
+import { remember } from './remember.js';
 import { linesOf, place } from './staging.js';
 import { isSameShape } from './traditional.js';
 
@@ -19,8 +20,11 @@ const widthOf = ({ shape, pose }) => Math.round(shape.width * pose[2]);
 const backwards = (points) => points.map(([x, y, toX, toY]) => [toX, toY, x, y]);
 const pointsOf = (travels) => travels.map(({ points }) => points);
 
+// 水 goes from bone to seal in dozens of stories, and is matched once.
+const matchOnce = remember((from) => remember((to) => matchLines(from, to), new WeakMap()), new WeakMap());
+
 function travelsBetween(from, to, isBrushed) {
-  if (!isBrushed || !isSameShape(from, to)) return matchLines(from, to);
+  if (!isBrushed || !isSameShape(from, to)) return matchOnce(from)(to);
   return from.map((stroke, index) => {
     const ends = spread(to[index], STROKE_POINTS);
     return { points: spread(stroke, STROKE_POINTS).map(([x, y], i) => [x, y, ends[i][0], ends[i][1]]) };
@@ -39,14 +43,20 @@ function travelsByPart({ lines, isBrushed }, parts) {
   return parts.map((_, owner) => travels.filter((__, index) => owners[index] === owner));
 }
 
+// A form that faces the other way turns over like a card, so that each side lands on the part that it is.
+const turningOver = (shape, parts) =>
+  travelsByPart({ lines: mirror(shape.lines) }, parts).map((travels) =>
+    travels.map((travel) => ({ ...travel, points: mirror([travel.points])[0] })),
+  );
+
 // The moving ink that turns one figure into one or several. Shapes are matched as written, and posed afterwards.
 export function morphInks(source, targets) {
-  const byPart = travelsByPart(
+  const byPart = (source.isMirrored ? turningOver : travelsByPart)(
     source.shape,
     targets.map(({ shape }) => shape.lines),
   );
   const staged = (lines, { pose }) =>
-    pack(lines.map((line) => line.map((point) => [...place(point, source.pose), ...place(point.slice(2), pose)])));
+    pack(lines.map((line) => line.map((point) => place(point, source.pose).concat(place(point.slice(2), pose)))));
 
   const inks = targets.flatMap((target, i) => {
     const { tone, shape } = target;
@@ -80,7 +90,7 @@ export function morphInks(source, targets) {
   return [melt, ...inks].filter(({ lines }) => lines.length);
 }
 
-// The ink that writes a figure from nothing (`draw`) or takes it back (`erase`).
+// The ink that writes a figure on an empty stage (`draw`) or once others have made room (`add`), or takes it back (`erase`).
 export function penInk(kind, figure) {
   return { kind, tone: figure.tone, widths: [widthOf(figure), widthOf(figure)], lines: pack(linesOf(figure)) };
 }

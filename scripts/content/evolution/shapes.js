@@ -1,8 +1,10 @@
 import svgpath from 'svgpath';
 import { lengthOf } from '../../../src/learning/polyline.js';
 import { centreLines } from './geometry/centreLines.js';
+import { flare } from './geometry/flare.js';
 import { GRID, boxOf, flattenPath, simplify, spreadEvery, sum } from './geometry/lines.js';
 import { tracingOf } from './lexicon.js';
+import { remember } from './remember.js';
 
 // A shape is how a form looks at rest (`look`) and the ink that stands for it on the move (`lines`, `width`).
 
@@ -13,6 +15,7 @@ const SOLID_RADIUS = 50;
 const OUTLINE_TOLERANCE = 1.1;
 
 const compact = (path) => svgpath(path).abs().round(0).rel().toString();
+const outlineOf = (rings) => compact(rings.map((ring) => `M${simplify(ring, OUTLINE_TOLERANCE).join('L')}Z`).join(''));
 const withRadius = (lines, width) => lines.map((line) => spreadEvery(line, 10).map(([x, y]) => [x, y, width / 2]));
 
 function centred(path) {
@@ -24,7 +27,7 @@ function centred(path) {
     .toString();
 }
 
-export function tracedShape(era, headword) {
+function tracedShape({ era, headword }) {
   const outline = compact(centred(tracingOf(era, headword)));
   const lines = centreLines(outline);
   const radii = lines.flatMap((line) => line.map(([, , radius]) => radius)).sort((a, b) => a - b);
@@ -36,31 +39,44 @@ export function tracedShape(era, headword) {
   };
 }
 
-export function drawnShape(paths) {
-  const pen = compact(centred(paths.join(' ')));
-  const lines = flattenPath(pen);
+function drawnShape({ lines: paths, flared = '' }) {
+  const whole = centred([...paths, flared].join(' '));
+  const lines = flattenPath(whole);
   const [finest, boldest] = PEN_WIDTHS;
   const width = Math.round(Math.max(finest, Math.min(boldest, PEN_INK / sum(lines.map(lengthOf)))));
-  return { look: { pen, width }, lines: withRadius(lines, width), width };
+  // The pen only puts the round head on a flared stroke.
+  const look = flared
+    ? {
+        pen: compact(`${whole.slice(0, whole.lastIndexOf('M'))}M${lines.at(-1)[0]}h1`),
+        outline: outlineOf([flare(lines.at(-1), width)]),
+      }
+    : { pen: compact(whole) };
+  return { look: { ...look, width }, lines: withRadius(lines, width), width };
 }
+
+const shapeOfForm = remember((json) => {
+  const form = JSON.parse(json);
+  return form.lines ? drawnShape(form) : tracedShape(form);
+});
+
+// A copy, because a story tells its figures apart by their shapes, and may show one form twice.
+export const ancientShape = (form) => ({ ...shapeOfForm(JSON.stringify(form)) });
 
 const areaOf = (ring) => Math.abs(sum(ring.slice(1).map(([x, y], i) => ring[i][0] * y - ring[i][1] * x))) / 2;
 
-function brushShape(strokes, look) {
+function brushShape(strokes, lookOf) {
   const medians = strokes.map(({ median }) => median);
-  const width = (0.9 * sum(strokes.flatMap(({ path }) => flattenPath(path)).map(areaOf))) / sum(medians.map(lengthOf));
-  return { look, lines: withRadius(medians, width), width, isBrushed: true };
+  const rings = flattenPath(strokes.map(({ path }) => path).join(' '));
+  const width = (0.9 * sum(rings.map(areaOf))) / sum(medians.map(lengthOf));
+  return { look: lookOf(rings), lines: withRadius(medians, width), width, isBrushed: true };
 }
 
 // Today's strokes are named, never copied, so a story can only end on the card's own glyph.
 export function modernShape(card, indexes) {
   return brushShape(
     indexes.map((index) => card.strokes[index]),
-    { strokes: indexes },
+    () => ({ strokes: indexes }),
   );
 }
 
-export function traditionalShape(strokes) {
-  const rings = strokes.flatMap(({ path }) => flattenPath(path)).map((ring) => simplify(ring, OUTLINE_TOLERANCE));
-  return brushShape(strokes, { outline: compact(rings.map((ring) => `M${ring.join('L')}Z`).join('')) });
-}
+export const traditionalShape = (strokes) => brushShape(strokes, (rings) => ({ outline: outlineOf(rings) }));

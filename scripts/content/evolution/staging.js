@@ -1,31 +1,25 @@
-import { GRID, boxOf, leastBy, mean, sum } from './geometry/lines.js';
-import { maskOf, paintedPixels } from './geometry/raster.js';
+import { GRID, boxOf, sum } from './geometry/lines.js';
 
 // A pose is [x, y, scale]: scaled about the stage's centre, then moved.
 
 const CENTRE = GRID / 2;
-const ROW = { width: 960, y: 420, height: 460, fill: 0.78, captionY: 745 };
+const ROW = { width: 960, y: 430, height: 500, fill: 0.8, captionY: 775 };
 const COLUMN = { x: 610, y: 510, width: 520, height: 700, gap: 110, captionX: 170 };
-const WINGS = { x: 210, y: 528, width: 190, height: 220, step: 270 };
+const WINGS = { x: 230, y: 528, width: 230, height: 280, step: 330 };
 const STACKED = 0.3;
-const SILHOUETTE = 24;
-const INK_SAMPLES = 36;
-const NUDGES = [-0.08, -0.04, 0, 0.04, 0.08];
-const SMALLEST_PICTURE = 240;
 const LONE_PICTURE = 740;
-const LARGEST_PICTURE = 860;
 
 const AT_CENTRE = [0, 16, 1];
-export const BESIDE_WINGS = [130, 16, 0.62];
+export const BESIDE_WINGS = [160, 16, 0.6];
 export const AS_WRITTEN = [0, 16, 0.86];
 
-export const place = ([x, y], [dx, dy, scale]) => [
-  CENTRE + (x - CENTRE) * scale + dx,
-  CENTRE + (y - CENTRE) * scale + dy,
+export const place = (point, pose) => [
+  CENTRE + (point[0] - CENTRE) * pose[2] + pose[0],
+  CENTRE + (point[1] - CENTRE) * pose[2] + pose[1],
 ];
 export const linesOf = ({ shape, pose }) => shape.lines.map((line) => line.map((point) => place(point, pose)));
 
-const poseAt = (box, x, y, scale) => [
+export const poseAt = (box, x, y, scale) => [
   x - CENTRE - (box.x - CENTRE) * scale,
   y - CENTRE - (box.y - CENTRE) * scale,
   scale,
@@ -41,6 +35,13 @@ const cellOf = (index, count) => ({ ...ROW, x: rowX(index, count), width: (ROW.f
 
 export const sideBySide = (shape, index, count) =>
   count === 1 ? AT_CENTRE : poseWithin(shape, { ...cellOf(index, count), y: CENTRE });
+
+// Where a picture whose paint is `side` across stands before any line is drawn.
+export const pictureInRow = (side, index, count) => [
+  rowX(index, count) - CENTRE,
+  AT_CENTRE[1],
+  Math.min(LONE_PICTURE, (0.9 * ROW.width) / count) / side,
+];
 
 const liesAbove = (upper, lower) => lower.y - upper.y > STACKED * (upper.height + lower.height);
 
@@ -73,46 +74,4 @@ export const inWings = (shape, index, count) =>
 export function scattered(shape) {
   const box = boxOf(shape.lines);
   return poseAt(box, CENTRE + (box.x - CENTRE) * 1.2, CENTRE + (box.y - CENTRE) * 1.1, 0.5);
-}
-
-function meanMiss(points, others) {
-  return mean(
-    points.map(([x, y]) => {
-      let nearest = Infinity;
-      for (const other of others) nearest = Math.min(nearest, (other[0] - x) ** 2 + (other[1] - y) ** 2);
-      return nearest;
-    }),
-  );
-}
-
-// Where a picture stands by itself, and where it lies best under the `points` of a form once flipped and turned.
-export function fitPicture({ entry: { svg, flip, turn = 0 }, points, isPart }, index, count) {
-  const [cos, sin] = [Math.cos((turn * Math.PI) / 180), Math.sin((turn * Math.PI) / 180)];
-  const cell = GRID / SILHOUETTE;
-  const silhouette = paintedPixels(maskOf(svg, SILHOUETTE)).map((i) => {
-    const x = (((i % SILHOUETTE) + 0.5) * cell - CENTRE) * (flip ? -1 : 1);
-    const y = (Math.floor(i / SILHOUETTE) + 0.5) * cell - CENTRE;
-    return [CENTRE + x * cos - y * sin, CENTRE + x * sin + y * cos];
-  });
-  const [picture, form] = [boxOf([silhouette]), boxOf([points])];
-  const ink = points.filter((_, index) => index % Math.ceil(points.length / INK_SAMPLES) === 0);
-  const side = Math.max(picture.width, picture.height) + cell;
-  const reach = Math.max(
-    SMALLEST_PICTURE,
-    isPart ? Math.sqrt(form.width * form.height) : Math.max(form.width, form.height),
-  );
-  const scaleFor = (growth) => Math.min(LARGEST_PICTURE, growth * reach) / side;
-  const poses = [1, 1.15].flatMap((growth) =>
-    NUDGES.flatMap((dx) =>
-      NUDGES.map((dy) => poseAt(picture, form.x + dx * reach, form.y + dy * reach, scaleFor(growth))),
-    ),
-  );
-  const under = leastBy(poses, (pose) => {
-    const paint = silhouette.map((point) => place(point, pose));
-    return 3 * meanMiss(ink, paint) + meanMiss(paint, ink);
-  });
-  return {
-    alone: [rowX(index, count) - CENTRE, AT_CENTRE[1], Math.min(LONE_PICTURE, (0.9 * ROW.width) / count) / side],
-    under,
-  };
 }

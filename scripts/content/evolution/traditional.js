@@ -1,12 +1,22 @@
 import { distance } from '../../../src/learning/polyline.js';
 import { loadStrokes } from '../strokes/loadStrokes.js';
 import { boxOf, leastBy, mean, spread } from './geometry/lines.js';
+import { remember } from './remember.js';
 
 const SAME_SHAPE = 0.15;
+const LARGEST_CORNER = 0.5;
 const SAME_PLACE = 230;
 const SLIMMEST = 200;
 // Older ways of writing a side form, as the opening strokes of a character that has them.
 const OLD_SIDE_FORMS = { 讠: ['話', 7], 钅: ['銀', 8], 纟: ['紅', 6], 饣: ['飯', 8], 艹: ['藍', 4] };
+
+export const strokesOf = remember(loadStrokes);
+const mediansOf = (glyph) => strokesOf(glyph)?.map(({ median }) => median);
+
+function areaOf(medians) {
+  const { width, height } = boxOf(medians);
+  return width * height;
+}
 
 function normalised(medians) {
   const { x, y, width, height } = boxOf(medians);
@@ -32,26 +42,35 @@ function placesFor(length, total) {
   return [...runs, ...wraps];
 }
 
+// The strokes of `old` that best make one of `shapes`, among the places that `fits`.
+function findShape(old, shapes, fits) {
+  const candidates = shapes.flatMap((shape) =>
+    placesFor(shape.length, old.length)
+      .map((indexes) => ({ indexes, shape, medians: indexes.map((index) => old[index]) }))
+      .filter((place) => fits(place) && isSameShape(shape, place.medians)),
+  );
+  return leastBy(candidates, ({ shape, medians }) => unlikeness(shape, medians) - shape.length)?.indexes ?? null;
+}
+
 // For each of today's parts, its strokes in the traditional form, or null where simplifying brought the part in.
 export function findParts(card, parts) {
-  const mediansOf = (glyph) => loadStrokes(glyph)?.map(({ median }) => median);
   const old = mediansOf(card.traditional);
+  const medians = card.strokes.map(({ median }) => median);
+  // 业 is a corner of 業, far from where it now stands.
+  const isCorner = (place) => areaOf(place.medians) < LARGEST_CORNER * areaOf(old);
+  const corner = findShape(old, [medians], isCorner);
+  if (corner) return parts.map((part) => part.strokes.map((index) => corner[index]));
+
   const taken = new Set();
   return parts.map((part) => {
-    const today = part.strokes.map((index) => card.strokes[index].median);
+    const today = part.strokes.map((index) => medians[index]);
     const home = boxOf(today);
     const [model, length] = OLD_SIDE_FORMS[part.glyph] ?? [part.traditional];
-    const candidates = [today, model && mediansOf(model)?.slice(0, length)].filter(Boolean).flatMap((shape) =>
-      placesFor(shape.length, old.length)
-        .filter((indexes) => !indexes.some((index) => taken.has(index)))
-        .map((indexes) => ({ indexes, shape, medians: indexes.map((index) => old[index]) }))
-        .filter(({ medians }) => {
-          const { x, y } = boxOf(medians);
-          return distance([x, y], [home.x, home.y]) < SAME_PLACE && isSameShape(shape, medians);
-        }),
-    );
-    const found = leastBy(candidates, ({ shape, medians }) => unlikeness(shape, medians) - shape.length);
-    found?.indexes.forEach((index) => taken.add(index));
-    return found?.indexes ?? null;
+    const found = findShape(old, [today, model && mediansOf(model)?.slice(0, length)].filter(Boolean), (place) => {
+      const { x, y } = boxOf(place.medians);
+      return !place.indexes.some((index) => taken.has(index)) && distance([x, y], [home.x, home.y]) < SAME_PLACE;
+    });
+    found?.forEach((index) => taken.add(index));
+    return found;
   });
 }

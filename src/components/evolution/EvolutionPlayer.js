@@ -19,9 +19,10 @@ function Story({ story, card, box, skippable, onDone }) {
   const { t } = useTranslation('evolution');
   const { clock, position, current, isDone, replay, choose, skip } = usePlayback(story, card, onDone);
   const { era, of } = story.stops[current];
-  const title = of.includes(card.glyph)
-    ? t(`title.${era}`)
-    : t('titleOfPart', { of: of.join('、'), era: t(`stop.${era}`) });
+  const isOfPart = !of.includes(card.glyph);
+  // A memory aid's parts are labelled from the start, so that their old forms are not taken for its history.
+  const showsKind = era === 'modern' || era === 'parts' || (card.aid && isOfPart);
+  const title = isOfPart ? t('titleOfPart', { of: of.join('、'), era: t(`stop.${era}`) }) : t(`title.${era}`);
   const side = Math.min(box.width, box.height);
   const textSize = within(13, side / 22, 24);
 
@@ -36,7 +37,7 @@ function Story({ story, card, box, skippable, onDone }) {
                 {title}
               </Label>
             </View>
-            {(era === 'modern' || era === 'parts') && (
+            {showsKind && (
               <View style={[styles.tag, styles.kind]}>
                 <Label testID="evolution-kind" size={textSize}>
                   {t(card.aid ? 'aid' : `made.${card.made}`)}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { outline, radii } from '../../theme';
 import { useBox } from '../useBox';
 import { Actor } from './Actor';
+import { Finale } from './Finale';
 import { Ground } from './Ground';
 import { MovingInk } from './MovingInk';
 import { PartCaptions } from './PartCaptions';
@@ -19,6 +20,7 @@ export const Stage = memo(function Stage({ story, card, position }) {
             <Ground key={era} era={era} index={index} box={box} size={size} position={position} />
           ))}
           <View style={{ width: size, height: size }}>
+            <Finale last={story.stops.length - 1} size={size} position={position} />
             {story.actors.map((actor, index) => (
               <Actor key={index} actor={actor} {...common} />
             ))}

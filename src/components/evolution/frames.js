@@ -11,6 +11,7 @@ const PICTURE_TURN = [0.08, 0.34];
 const PICTURE_FADE = [0.3, 0.85];
 const ERASE = [0.2, 0.48];
 const DRAW = [0.32, 0.8];
+const ADD = [0.47, 0.82];
 const SPARE_OUT = [0.1, 0.8];
 const SOLID_OUT = [0.5, 0.85];
 
@@ -112,6 +113,7 @@ export function inkFrame({ move, kind, lines, widths }, position) {
   let path = '';
   if (opacity > 0) {
     if (kind === 'draw') path = writtenPath(lines, ramp(along, DRAW));
+    else if (kind === 'add') path = writtenPath(lines, ramp(along, ADD));
     else if (kind === 'erase') path = writtenPath(lines, 1 - ramp(along, ERASE));
     else path = travelledPath(lines, share);
   }

@@ -14,14 +14,7 @@ const SHELL =
   'C234 972 174 880 140 790C98 764 50 752 46 700C62 600 62 450 46 350C50 296 94 286 144 262' +
   'C186 214 204 134 264 84C334 26 444 22 512 62Z';
 
-const scroll = {
-  color: materials.mount,
-  paths: [
-    { d: 'M60 70H964V986H60Z', fill: materials.xuan },
-    line('M46 44V1000M978 44V1000', colors.soil, 20),
-    line('M46 84V964M978 84V964', colors.wood, 46),
-  ],
-};
+const stone = { fill: materials.stone, stroke: materials.stoneEdge, strokeWidth: 9 };
 const table = { color: colors.cream, paths: [] };
 
 export const GROUNDS = {
@@ -79,8 +72,27 @@ export const GROUNDS = {
       line('M-1085 100H2000M-1085 956H2000', materials.bambooGap, 12, { strokeDasharray: '112 16' }),
     ],
   },
-  clerical: scroll,
-  traditional: scroll,
+  clerical: {
+    color: materials.courtyard,
+    paths: [
+      { d: 'M-1000 930H2000V2000H-1000Z', fill: colors.grass },
+      { d: 'M56 930V210Q56 50 260 50H764Q968 50 968 210V930Z', ...stone },
+      { d: 'M20 920H1004V1004H20Z', ...stone },
+      line(
+        'M100 880V216Q100 94 266 94H758Q924 94 924 216V880ZM56 700l26 14l-8 30M968 330l-24 20l10 34',
+        materials.stoneSeam,
+        6,
+      ),
+    ],
+  },
+  traditional: {
+    color: materials.mount,
+    paths: [
+      { d: 'M60 70H964V986H60Z', fill: materials.xuan },
+      line('M46 44V1000M978 44V1000', colors.soil, 20),
+      line('M46 84V964M978 84V964', colors.wood, 46),
+    ],
+  },
   parts: table,
   strokes: table,
   modern: {

@@ -4,9 +4,9 @@ const penOf = (tone) => ({ fill: 'none', stroke: inkTones[tone], strokeLinecap: 
 
 /** The SVG paths of a form at rest. */
 export function pathsOf({ outline, pen, width, strokes, tone }, card) {
-  if (pen) return [{ ...penOf(tone), d: pen, strokeWidth: width }];
-  const outlines = outline ? [outline] : strokes.map((index) => card.strokes[index].path);
-  return outlines.map((d) => ({ d, fill: inkTones[tone] }));
+  const outlines = strokes?.map((index) => card.strokes[index].path) ?? (outline ? [outline] : []);
+  const filled = outlines.map((d) => ({ d, fill: inkTones[tone] }));
+  return pen ? [{ ...penOf(tone), d: pen, strokeWidth: width }, ...filled] : filled;
 }
 
 export const paintOf = (ink) => (ink.widths ? penOf(ink.tone) : { fill: inkTones[ink.tone] });

@@ -6,7 +6,12 @@ const CURVE_STEPS = 8;
 
 export const sum = (values) => values.reduce((total, value) => total + value, 0);
 export const mean = (values) => sum(values) / values.length;
-export const mix = (a, b, t) => a.map((value, axis) => value + (b[axis] - value) * t);
+
+function mix(a, b, t) {
+  const mixed = [];
+  for (let axis = 0; axis < a.length; axis++) mixed.push(a[axis] + (b[axis] - a[axis]) * t);
+  return mixed;
+}
 
 export function leastBy(items, costOf) {
   let best;
@@ -19,12 +24,25 @@ export function leastBy(items, costOf) {
 }
 
 export function boxOf(lines) {
-  const points = lines.flat();
-  const xs = points.map(([x]) => x);
-  const ys = points.map(([, y]) => y);
-  const [left, top] = [Math.min(...xs), Math.min(...ys)];
-  const [width, height] = [Math.max(...xs) - left, Math.max(...ys) - top];
-  return { x: left + width / 2, y: top + height / 2, width, height };
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const line of lines) {
+    for (const point of line) {
+      left = Math.min(left, point[0]);
+      right = Math.max(right, point[0]);
+      top = Math.min(top, point[1]);
+      bottom = Math.max(bottom, point[1]);
+    }
+  }
+  return { x: (left + right) / 2, y: (top + bottom) / 2, width: right - left, height: bottom - top };
+}
+
+export const mirror = (lines) => lines.map((line) => line.map(([x, ...rest]) => [GRID - x, ...rest]));
+
+// x, y, x, y…
+export function coordinatesOf(lines) {
+  const coordinates = [];
+  for (const line of lines) for (const point of line) coordinates.push(point[0], point[1]);
+  return new Float64Array(coordinates);
 }
 
 // Points may carry more than x and y; the rest is interpolated along with them.
@@ -45,11 +63,18 @@ export function spread(line, count) {
 export const spreadEvery = (line, step) => spread(line, Math.max(2, Math.round(lengthOf(line) / step) + 1));
 
 export function smooth(line, passes) {
-  if (passes === 0) return line;
-  const eased = line.map((point, i) =>
-    i === 0 || i === line.length - 1 ? point : mix(point, mix(line[i - 1], line[i + 1], 0.5), 0.5),
-  );
-  return smooth(eased, passes - 1);
+  const eased = line.map((point) => point.slice());
+  for (let pass = 0; pass < passes; pass++) {
+    for (let axis = 0; axis < line[0].length; axis++) {
+      let before = eased[0][axis];
+      for (let i = 1; i < eased.length - 1; i++) {
+        const here = eased[i][axis];
+        eased[i][axis] = (before + 2 * here + eased[i + 1][axis]) / 4;
+        before = here;
+      }
+    }
+  }
+  return eased;
 }
 
 function offSegment(point, start, end) {
@@ -76,12 +101,14 @@ export function simplify(line, tolerance) {
   return [...simplify(line.slice(0, corner + 1), tolerance), ...simplify(line.slice(corner), tolerance).slice(1)];
 }
 
-function onCurve(controls, t) {
-  if (controls.length === 1) return controls[0];
-  return onCurve(
-    controls.slice(1).map((point, i) => mix(controls[i], point, t)),
-    t,
-  );
+// A quadratic or a cubic Bézier curve.
+function onCurve([a, b, c, d], t) {
+  const s = 1 - t;
+  const along = (axis) =>
+    d
+      ? s * s * (s * a[axis] + 3 * t * b[axis]) + t * t * (3 * s * c[axis] + t * d[axis])
+      : s * s * a[axis] + 2 * s * t * b[axis] + t * t * c[axis];
+  return [along(0), along(1)];
 }
 
 export function flattenPath(path) {

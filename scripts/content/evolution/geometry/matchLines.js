@@ -1,74 +1,15 @@
 import { distance, lengthOf } from '../../../../src/learning/polyline.js';
 import { leastBy, smooth, spreadEvery, sum } from './lines.js';
+import { follow, mapOf } from './roads.js';
 import { stretchOnto, warpOnto } from './warp.js';
 
 const SAMPLES = 190;
 const FINEST_STEP = 14;
 const FEW_LINES = 4;
-const STRIDE_STEPS = 2.6;
-// Costs are in steps of distance.
-const BEND_COST = 1.4;
-const BREAK_COST = 34;
-const FARTHEST_COST = 7;
-const REUSE_COST = 1;
-const ANCHOR_COST = 3;
 
 function sample(lines) {
   const step = Math.max(FINEST_STEP, sum(lines.map(lengthOf)) / SAMPLES);
   return { step, lines: lines.map((line) => spreadEvery(line, step)) };
-}
-
-// A form as a road map. `at` is a node's true place and `seen` its place once the forms lie over each other.
-function mapOf({ lines, step }, seenLines) {
-  const roads = lines.map((line, l) =>
-    line.map((at, i) => ({ at, seen: seenLines[l][i], partner: null, id: 0, near: [] })),
-  );
-  const nodes = roads.flat();
-  nodes.forEach((node, id) => {
-    node.id = id;
-    for (let other = 0; other < nodes.length; other++) {
-      if (distance(node.at, nodes[other].at) <= step * STRIDE_STEPS) node.near.push(other);
-    }
-  });
-  const axis = (index) => Float64Array.from(nodes, ({ seen }) => seen[index]);
-  return { roads, nodes, step, xs: axis(0), ys: axis(1) };
-}
-
-// The walk over `map` that best follows `road` (Viterbi): close to it, heading its way, and seldom lifting the pen.
-function follow(road, { nodes, xs, ys }, step, anchors = []) {
-  let costs = new Float64Array(nodes.length);
-  let next = new Float64Array(nodes.length);
-  const trail = new Uint16Array(road.length * nodes.length);
-  let cheapest = 0;
-  road.forEach(({ seen: [x, y] }, k) => {
-    const [lastX, lastY] = road[Math.max(0, k - 1)].seen;
-    const anchor = (k === 0 && anchors[0]) || (k === road.length - 1 && anchors[1]);
-    let nextCheapest = 0;
-    for (let j = 0; j < nodes.length; j++) {
-      let from = cheapest;
-      let cost = costs[cheapest] + BREAK_COST;
-      for (const i of nodes[j].near) {
-        if (costs[i] >= cost) continue;
-        const bend = Math.sqrt((xs[j] - xs[i] - x + lastX) ** 2 + (ys[j] - ys[i] - y + lastY) ** 2);
-        const walked = costs[i] + (BEND_COST * bend) / step;
-        if (walked < cost) {
-          cost = walked;
-          from = i;
-        }
-      }
-      const away = Math.sqrt((xs[j] - x) ** 2 + (ys[j] - y) ** 2) / step;
-      cost += away / (1 + away / FARTHEST_COST);
-      if (nodes[j].partner) cost += REUSE_COST;
-      if (anchor) cost += (ANCHOR_COST * distance(anchor.at, nodes[j].at)) / step;
-      next[j] = cost;
-      trail[k * nodes.length + j] = from;
-      if (cost < next[nextCheapest]) nextCheapest = j;
-    }
-    [costs, next, cheapest] = [next, costs, nextCheapest];
-  });
-  const walk = [nodes[cheapest]];
-  for (let k = road.length - 1; k > 0; k--) walk.unshift(nodes[trail[k * nodes.length + walk[0].id]]);
-  return walk;
 }
 
 // Cuts a road where its walk lifts the pen. Each piece is a list of [road node, walk node].

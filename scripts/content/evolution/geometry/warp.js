@@ -1,109 +1,153 @@
-import { distance, lengthOf } from '../../../../src/learning/polyline.js';
-import { boxOf, sum, spreadEvery } from './lines.js';
+import { lengthOf } from '../../../../src/learning/polyline.js';
+import { boxOf, coordinatesOf, sum, spreadEvery } from './lines.js';
 
-const PINS = 64;
-const ROUNDS = 12;
-const BALANCINGS = 5;
-const FAIRNESS = 0.8;
+// These loops are most of the build's work, so points are kept flat: x, y, x, y…
+
+const PINS = 56;
+const ROUNDS = 9;
+const BALANCINGS = 3;
+const SLACK = 0.01;
 const SLIMMEST = 160;
 // Both narrow from the first round to the last, as shares of the target's size.
 const SEARCH = [0.2, 0.05];
 const STIFFNESS = [0.8, 0.24];
 const CROSSWISE_COST = 2.2;
+const OUT_OF_REACH = 9;
 
 const between = ([first, last], t) => first * (last / first) ** t;
+// The power -3/4: a little short of -1, so that a pin may be left over.
+const fairShare = (total) => 1 / Math.sqrt(total * Math.sqrt(total));
 
-// Short pieces of line: each knows where it is and which way it runs.
+// Short pieces of line, each as its two ends.
 function pinsOf(lines) {
   const step = Math.max(24, sum(lines.map(lengthOf)) / PINS);
-  const spaced = lines.map((line) => spreadEvery(line, step).map(([x, y]) => [x, y]));
-  return { joints: spaced.flat(), pieces: spaced.flatMap((line) => line.slice(1).map((end, i) => [line[i], end])) };
+  const ends = [];
+  for (const line of lines) {
+    const joints = spreadEvery(line, step);
+    for (let i = 1; i < joints.length; i++) ends.push(joints[i - 1][0], joints[i - 1][1], joints[i][0], joints[i][1]);
+  }
+  return new Float64Array(ends);
 }
 
-function describe([start, end]) {
-  const span = distance(start, end) || 1;
-  return {
-    x: (start[0] + end[0]) / 2,
-    y: (start[1] + end[1]) / 2,
-    dx: (end[0] - start[0]) / span,
-    dy: (end[1] - start[1]) / span,
-  };
+// Each pin's middle and heading.
+function describe(pins) {
+  const described = new Float64Array(pins.length);
+  for (let i = 0; i < pins.length; i += 4) {
+    const dx = pins[i + 2] - pins[i];
+    const dy = pins[i + 3] - pins[i + 1];
+    const span = Math.sqrt(dx * dx + dy * dy) || 1;
+    described[i] = pins[i] + dx / 2;
+    described[i + 1] = pins[i + 1] + dy / 2;
+    described[i + 2] = dx / span;
+    described[i + 3] = dy / span;
+  }
+  return described;
 }
 
-// Sinkhorn balancing makes every target piece attract its fair share, so no line is left without ink.
-function pullsOn(sources, targets, search) {
-  const columns = targets.length;
-  const plan = new Float64Array(sources.length * columns);
-  sources.forEach((a, i) => {
-    for (let j = 0; j < columns; j++) {
-      const b = targets[j];
-      const far = ((a.x - b.x) ** 2 + (a.y - b.y) ** 2) / (2 * search * search);
-      if (far < 14) plan[i * columns + j] = Math.exp(-far - CROSSWISE_COST * (a.dx * b.dy - a.dy * b.dx) ** 2);
+// How much each source pin likes each target pin within its reach: near, and running the same way.
+function fillLikings({ starts, partners, likings }, sources, targets, search) {
+  const falloff = 1 / (2 * search * search);
+  let count = 0;
+  for (let i = 0; i < sources.length; i += 4) {
+    for (let j = 0; j < targets.length; j += 4) {
+      const dx = sources[i] - targets[j];
+      const dy = sources[i + 1] - targets[j + 1];
+      const crosswise = sources[i + 2] * targets[j + 3] - sources[i + 3] * targets[j + 2];
+      const cost = (dx * dx + dy * dy) * falloff + CROSSWISE_COST * crosswise * crosswise;
+      if (cost > OUT_OF_REACH) continue;
+      partners[count] = j >> 2;
+      likings[count++] = Math.exp(-cost);
     }
-  });
-  const slack = 0.01;
-  const supply = new Float64Array(sources.length).fill(1);
-  const demand = new Float64Array(columns);
+    starts[(i >> 2) + 1] = count;
+  }
+}
+
+// Sinkhorn balancing makes every target pin attract its fair share, so no line is left without ink.
+function balance({ starts, partners, likings, supply, demand }) {
   for (let round = 0; round < BALANCINGS; round++) {
-    for (let j = 0; j < columns; j++) {
-      let total = slack;
-      for (let i = 0; i < supply.length; i++) total += plan[i * columns + j] * supply[i];
-      demand[j] = total ** -FAIRNESS;
-    }
+    demand.fill(SLACK);
     for (let i = 0; i < supply.length; i++) {
-      let total = slack;
-      for (let j = 0; j < columns; j++) total += plan[i * columns + j] * demand[j];
-      supply[i] = total ** -FAIRNESS;
+      for (let k = starts[i]; k < starts[i + 1]; k++) demand[partners[k]] += likings[k] * supply[i];
+    }
+    for (let j = 0; j < demand.length; j++) demand[j] = fairShare(demand[j]);
+    for (let i = 0; i < supply.length; i++) {
+      let total = SLACK;
+      for (let k = starts[i]; k < starts[i + 1]; k++) total += likings[k] * demand[partners[k]];
+      supply[i] = fairShare(total);
     }
   }
-  return sources.map(({ x, y }, i) => {
-    let [dx, dy, weight] = [0, 0, 0];
-    for (let j = 0; j < columns; j++) {
-      const share = plan[i * columns + j] * supply[i] * demand[j];
-      dx += share * (targets[j].x - x);
-      dy += share * (targets[j].y - y);
-      weight += share;
-    }
-    return { x, y, dx, dy, weight };
-  });
 }
 
-function drift(point, pulls, radius) {
-  let dx = 0;
-  let dy = 0;
-  let total = 0.02;
-  for (const pull of pulls) {
-    const near = 1 - ((pull.x - point[0]) ** 2 + (pull.y - point[1]) ** 2) / (radius * radius);
-    if (near <= 0) continue;
-    const weight = near * near * near;
-    dx += weight * pull.dx;
-    dy += weight * pull.dy;
-    total += weight * pull.weight;
+// Five numbers a source pin: where it is, where it is drawn to, and how strongly.
+function pullsOn({ starts, partners, likings, supply, demand }, sources, targets) {
+  const pulls = new Float64Array(5 * supply.length);
+  for (let i = 0; i < supply.length; i++) {
+    const x = (pulls[5 * i] = sources[4 * i]);
+    const y = (pulls[5 * i + 1] = sources[4 * i + 1]);
+    for (let k = starts[i]; k < starts[i + 1]; k++) {
+      const share = likings[k] * supply[i] * demand[partners[k]];
+      pulls[5 * i + 2] += share * (targets[4 * partners[k]] - x);
+      pulls[5 * i + 3] += share * (targets[4 * partners[k] + 1] - y);
+      pulls[5 * i + 4] += share;
+    }
   }
-  point[0] += dx / total;
-  point[1] += dy / total;
+  return pulls;
+}
+
+function drift(points, pulls, radius) {
+  const falloff = 1 / (radius * radius);
+  for (let p = 0; p < points.length; p += 2) {
+    let dx = 0;
+    let dy = 0;
+    let total = 2 * SLACK;
+    for (let i = 0; i < pulls.length; i += 5) {
+      const x = pulls[i] - points[p];
+      const y = pulls[i + 1] - points[p + 1];
+      const near = 1 - (x * x + y * y) * falloff;
+      if (near <= 0) continue;
+      const weight = near * near * near;
+      dx += weight * pulls[i + 2];
+      dy += weight * pulls[i + 3];
+      total += weight * pulls[i + 4];
+    }
+    points[p] += dx / total;
+    points[p + 1] += dy / total;
+  }
 }
 
 export function stretchOnto(lines, targetLines) {
   const [from, to] = [boxOf(lines), boxOf(targetLines)];
   const stretch = (side) => Math.max(to[side], SLIMMEST) / Math.max(from[side], SLIMMEST);
   const [wider, taller] = [stretch('width'), stretch('height')];
-  return lines.map((line) => line.map(([x, y]) => [to.x + (x - from.x) * wider, to.y + (y - from.y) * taller]));
+  return lines.map((line) =>
+    line.map((point) => [to.x + (point[0] - from.x) * wider, to.y + (point[1] - from.y) * taller]),
+  );
 }
 
 // Bends `lines` smoothly, like a rubber sheet, until they lie over `targetLines`.
 export function warpOnto(lines, targetLines) {
-  const warped = stretchOnto(lines, targetLines);
-  const { joints, pieces } = pinsOf(warped);
-  const targets = pinsOf(targetLines).pieces.map(describe);
-  const moving = [...joints, ...warped.flat()];
+  const stretched = stretchOnto(lines, targetLines);
+  const points = coordinatesOf(stretched);
+  const pins = pinsOf(stretched);
+  const targets = describe(pinsOf(targetLines));
+  const [rows, columns] = [pins.length / 4, targets.length / 4];
+  const plan = {
+    starts: new Int32Array(rows + 1),
+    partners: new Int32Array(rows * columns),
+    likings: new Float64Array(rows * columns),
+    supply: new Float64Array(rows).fill(1),
+    demand: new Float64Array(columns),
+  };
   const { width, height } = boxOf(targetLines);
   const size = Math.max(width, height, SLIMMEST);
   for (let round = 0; round < ROUNDS; round++) {
     const t = round / (ROUNDS - 1);
-    const pulls = pullsOn(pieces.map(describe), targets, size * between(SEARCH, t));
-    const radius = size * between(STIFFNESS, t);
-    for (const point of moving) drift(point, pulls, radius);
+    const sources = describe(pins);
+    fillLikings(plan, sources, targets, size * between(SEARCH, t));
+    balance(plan);
+    const pulls = pullsOn(plan, sources, targets);
+    for (const moving of [pins, points]) drift(moving, pulls, size * between(STIFFNESS, t));
   }
-  return warped;
+  let next = 0;
+  return stretched.map((line) => line.map(() => [points[next++], points[next++]]));
 }
