@@ -21,6 +21,7 @@ test('acceptance 8: the last of ten minutes ends in "Time to rest", which only t
 
   await page.clock.fastForward('01:00');
   await expect(shown(page, 'rest')).toContainText('该休息啦');
+  await page.reload();
   await shown(page, 'unlock').click();
   await shown(page, 'gate-answer').fill('1');
   await shown(page, 'gate-answer').press('Enter');

@@ -5,15 +5,14 @@ import { dayName } from '../dates';
 import { Section } from '../Section';
 import { Chart, ChartText, Legend, SERIES } from './charts';
 
-const HEIGHT = 170;
-const [LEFT, RIGHT, TOP, BASE] = [38, 8, 10, HEIGHT - 24];
+const [LEFT, RIGHT, TOP, BASE] = [38, 8, 10, 146];
 const HALFWAY_MARKS = [5, 10, 20, 30, 50, 75, 100, 150, 200, 300, 400, 500, 600, 750];
 
 export function GrowthChart({ report: { growth, today, learned, mastered } }) {
   const { t } = useTranslation('parent', { keyPrefix: 'growth' });
   const halfway = HALFWAY_MARKS.find((mark) => 2 * mark >= Math.max(learned, mastered));
   const y = (count) => BASE - ((BASE - TOP) * count) / (2 * halfway);
-  const since = dayName(growth[0].day, today);
+  const since = growth[0].day;
 
   function draw(width) {
     const end = width - RIGHT;
@@ -21,16 +20,9 @@ export function GrowthChart({ report: { growth, today, learned, mastered } }) {
     const lineOf = (name) => `M${growth.map((point, index) => `${x(index)} ${y(point[name])}`).join('L')}`;
     return (
       <>
-        {[0, halfway, 2 * halfway].map((count) => (
+        {[halfway, 2 * halfway].map((count) => (
           <G key={count}>
-            <Line
-              x1={LEFT}
-              x2={end}
-              y1={y(count)}
-              y2={y(count)}
-              stroke={count ? colors.faint : colors.ink}
-              strokeWidth={1.5}
-            />
+            <Line x1={LEFT} x2={end} y1={y(count)} y2={y(count)} stroke={colors.faint} strokeWidth={1.5} />
             <ChartText x={LEFT - 6} y={y(count) + 4} textAnchor="end">
               {count}
             </ChartText>
@@ -50,12 +42,6 @@ export function GrowthChart({ report: { growth, today, learned, mastered } }) {
             <Circle cx={end} cy={y(growth.at(-1)[name])} r={5} fill={color} stroke={colors.ink} strokeWidth={2} />
           </G>
         ))}
-        <ChartText x={LEFT} y={HEIGHT - 4} textAnchor="start">
-          {since}
-        </ChartText>
-        <ChartText x={width} y={HEIGHT - 4} textAnchor="end">
-          {dayName(today, today)}
-        </ChartText>
       </>
     );
   }
@@ -63,7 +49,12 @@ export function GrowthChart({ report: { growth, today, learned, mastered } }) {
   return (
     <Section testID="growth" title={t('title')} note={t('note')}>
       <Legend />
-      <Chart label={t('label', { since, learned, mastered })} height={HEIGHT}>
+      <Chart
+        label={t('label', { since: dayName(since, today), learned, mastered })}
+        base={BASE}
+        since={since}
+        today={today}
+      >
         {draw}
       </Chart>
     </Section>

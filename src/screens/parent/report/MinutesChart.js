@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { G, Line, Rect } from 'react-native-svg';
+import { G, Rect } from 'react-native-svg';
 import { colors } from '../../../theme';
 import { dayName } from '../dates';
 import { Section } from '../Section';
 import { Chart, ChartText } from './charts';
 
-const HEIGHT = 130;
-const [TOP, BASE] = [18, HEIGHT - 24];
+const [TOP, BASE] = [18, 106];
 const LOWEST_SCALE_MINUTES = 20;
 
 export function MinutesChart({ report: { days, today } }) {
@@ -19,42 +18,31 @@ export function MinutesChart({ report: { days, today } }) {
 
   function draw(width) {
     const slot = width / days.length;
-    return (
-      <>
-        {used.map(({ day, minutes, index }) => {
-          const height = ((BASE - TOP) * minutes) / most;
-          return (
-            <G key={day}>
-              <Rect
-                x={(index + 0.16) * slot}
-                y={BASE - height}
-                width={0.68 * slot}
-                height={height}
-                rx={3}
-                fill={day === today ? colors.mustard : colors.water}
-                stroke={colors.ink}
-                strokeWidth={1.5}
-              />
-              <ChartText x={(index + 0.5) * slot} y={BASE - height - 5} fontSize={minutes < 100 ? 12 : 9}>
-                {minutes}
-              </ChartText>
-            </G>
-          );
-        })}
-        <Line x1={0} x2={width} y1={BASE} y2={BASE} stroke={colors.ink} strokeWidth={1.5} />
-        <ChartText x={0} y={HEIGHT - 4} textAnchor="start">
-          {dayName(days[0].day, today)}
-        </ChartText>
-        <ChartText x={width} y={HEIGHT - 4} textAnchor="end">
-          {dayName(today, today)}
-        </ChartText>
-      </>
-    );
+    return used.map(({ day, minutes, index }) => {
+      const height = ((BASE - TOP) * minutes) / most;
+      return (
+        <G key={day}>
+          <Rect
+            x={(index + 0.16) * slot}
+            y={BASE - height}
+            width={0.68 * slot}
+            height={height}
+            rx={3}
+            fill={day === today ? colors.mustard : colors.water}
+            stroke={colors.ink}
+            strokeWidth={1.5}
+          />
+          <ChartText x={(index + 0.5) * slot} y={BASE - height - 5} fontSize={minutes < 100 ? 12 : 9}>
+            {minutes}
+          </ChartText>
+        </G>
+      );
+    });
   }
 
   return (
     <Section testID="minutes" title={t('title')} note={t('note')}>
-      <Chart label={label} height={HEIGHT}>
+      <Chart label={label} base={BASE} since={days[0].day} today={today}>
         {draw}
       </Chart>
     </Section>
