@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { voice } from '../services/voice';
 import { useOnScreen } from './useOnScreen';
 
@@ -16,9 +16,15 @@ export function usePrompt(utterance, quiet = false) {
   const latest = useRef(utterance);
   latest.current = utterance;
 
-  useEffect(() => {
-    if (onScreen && words && !quiet) return voice.announce(latest.current);
-  }, [onScreen, quiet, words]);
+  const hush = useRef(null);
+  const speak = useCallback(() => {
+    hush.current = voice.announce(latest.current);
+  }, []);
 
-  return () => voice.say(latest.current);
+  useEffect(() => {
+    if (onScreen && words && !quiet) speak();
+    return () => hush.current?.();
+  }, [onScreen, quiet, speak, words]);
+
+  return speak;
 }

@@ -1,7 +1,7 @@
 import { stripTone } from '../utils/pinyin.js';
 import { shuffle } from '../utils/random.js';
 
-const isNeutral = (pinyin) => stripTone(pinyin) === pinyin;
+const isNeutral = (pinyin) => /^[a-zü]+$/.test(pinyin);
 const readingsOf = (character) => [character.pinyin, ...(character.readings ?? [])];
 const picturesOf = (character) => [character.picture, character.cuePicture].filter(Boolean);
 const inWordOf = (a, b) => (b.words ?? []).some((word) => word.text.includes(a.glyph));

@@ -45,8 +45,9 @@ export function buildTest({ cards, sentence }, pool) {
 
   const groups = [];
   for (let left = TEST_LENGTH - 2; left > 0; left--) {
-    // Questions stay single for as long as the later matchings can hold the rest.
-    const size = Math.max(1, unasked.length - (left - 1) * LARGEST_MATCH);
+    // Questions stay single while the later matchings can hold the rest, but one holds two, so that 50 can be scored.
+    const fewest = groups.length === 0 && last.length === 1 ? 2 : 1;
+    const size = Math.max(fewest, unasked.length - (left - 1) * LARGEST_MATCH);
     const suits = groups.length === 1 ? (card) => card.picture : (card) => card.tone !== NEUTRAL_TONE;
     groups.push(size === 1 ? [takeOne(suits)] : take(size));
   }

@@ -36,7 +36,7 @@ export function CharacterFace({ card, showPinyin, bare, caption, onPress }) {
           </PopIn>
         )}
         {caption && (
-          <Label center color={colors.muted} numberOfLines={2} style={styles.caption}>
+          <Label center size={Math.max(18, size * 0.07)} color={colors.muted} numberOfLines={2} style={styles.caption}>
             {caption}
           </Label>
         )}

@@ -5,8 +5,8 @@ import { colors } from '../../theme';
 const SCENERY = [
   { name: 'sun', size: 68, top: '19%', right: '7%' },
   { name: 'cloud', size: 72, top: '23%', left: '4%' },
-  { name: 'tulip', size: 44, bottom: '16%', left: '9%' },
-  { name: 'sunflower', size: 48, bottom: '17%', right: '9%' },
+  { name: 'tulip', size: 40, bottom: '14%', left: '9%' },
+  { name: 'sunflower', size: 44, bottom: '14%', right: '9%' },
 ];
 
 export function Meadow({ horizon }) {

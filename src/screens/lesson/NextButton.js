@@ -20,7 +20,12 @@ export function NextButton({ icon = 'arrow-right', label, wait = LEAST_WAIT_MS, 
   }, [knocks, wait]);
 
   return (
-    <View onStartShouldSetResponder={() => !offered} onResponderGrant={knock} style={styles.place}>
+    <View
+      testID="awaited-button"
+      onStartShouldSetResponder={() => !offered}
+      onResponderGrant={knock}
+      style={styles.place}
+    >
       {offered && (
         <Beckon>
           <RoundButton

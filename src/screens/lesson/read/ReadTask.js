@@ -54,7 +54,7 @@ export function ReadTask({ card, earlierBest = null, unaided, fallback, footer, 
   const moment = VERDICTS[score] ?? (checking ? 'ready' : status);
   const text = useLine(`read:say.${moment === 'ready' && !helped ? 'unaided' : moment}`);
   const model = helped && moment !== 'denied' && !matched && spokenForm(card);
-  const mayGoOn = !matched && !listening && (best || deaf || status === 'silent');
+  const mayGoOn = !matched && !listening && (best || status === 'silent' || status === 'unavailable');
   const hear = () => voice.say(helped ? spokenForm(card) : text);
   if (fallback && (checking || deaf)) return deaf && fallback;
 
