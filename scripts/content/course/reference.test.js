@@ -1,16 +1,7 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { parse } from 'yaml';
 import { openCourse } from '../openCourse.js';
-
-// The textbook lists are kept outside the project, so these checks run only where they are at hand.
-const REFERENCE = '../shared/reference';
-const withReference = existsSync(REFERENCE) ? test : test.skip;
-
-function readTable(name) {
-  const lines = readFileSync(`${REFERENCE}/${name}.tsv`, 'utf8').trimEnd().split('\n');
-  const [fields, ...rows] = lines.map((line) => line.split('\t'));
-  return rows.map((row) => Object.fromEntries(fields.map((field, column) => [field, row[column]])));
-}
+import { readTable, withReference } from '../testing/reference.js';
 
 const course = openCourse();
 const STROKE_CLASSES = { 横: 1, 提: 1, 竖: 2, 竖钩: 2, 撇: 3, 点: 4, 捺: 4 };

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PromptBar } from '../../components/PromptBar';
 import { RoundButton } from '../../components/RoundButton';
 import { showToast } from '../../components/showToast';
+import { useAfterPause } from '../../components/useAfterPause';
 import { useBox } from '../../components/useBox';
 import { useOnline } from '../../context/online';
 import { library } from '../../course';
@@ -17,6 +17,7 @@ import { ShelfItem } from './ShelfItem';
 import { useReadableBooks } from './useReadableBooks';
 
 const CELL_WIDTH = 190;
+const SHOWN_COVERS_FIRST_MS = 2000;
 
 export function Shelf({ kind, items }) {
   const { t } = useTranslation('library');
@@ -29,9 +30,7 @@ export function Shelf({ kind, items }) {
   const [box, onLayout] = useBox();
 
   // Covers are kept so that the shelf looks whole offline. Any that fail are tried at the next visit.
-  useEffect(() => {
-    if (online) library.downloadCovers(items).catch(() => {});
-  }, [items, online]);
+  useAfterPause(online, SHOWN_COVERS_FIRST_MS, () => library.downloadCovers(items).catch(() => {}));
 
   function markOf({ id, premium }) {
     if (!online && downloads[id] !== 'downloaded') return 'unavailable';
