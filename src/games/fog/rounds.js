@@ -1,7 +1,6 @@
-import { answerMoves, cardsInTurn, everyCharacter, makeQuestion } from '../rules/moves.js';
+import { answerMoves, cardsInTurn, everyCharacter, makeCueQuestion } from '../rules/moves.js';
 
 const FEWEST_FLIGHTS = 5;
-const MOST_PASSENGERS = 4;
 const ZIGZAG = [
   [0.25, 0.25],
   [0.75, 0.35],
@@ -23,12 +22,7 @@ export const fog = {
   practises: everyCharacter,
   view: () => require('./View.js').FogView,
 
-  makeRounds(context) {
-    const passengers = Math.min(context.level.options, MOST_PASSENGERS);
-    return cardsInTurn(context, FEWEST_FLIGHTS).map((card) =>
-      makeQuestion(card, card.picture ? ['picture', 'sound'] : ['sound'], context, passengers),
-    );
-  },
+  makeRounds: (context) => cardsInTurn(context, FEWEST_FLIGHTS).map((card) => makeCueQuestion(card, context)),
 
   /** After one rub the child may guess, or rub on until sure. */
   moves(round, made) {

@@ -1,4 +1,5 @@
-import { course, dealRounds } from '../testing/players.js';
+import { soundKey } from '../../utils/pinyin.js';
+import { course, dealRounds, loadPacks } from '../testing/players.js';
 import { fog } from './rounds.js';
 
 test('nothing is guessed before a rub, rubbing on is free, and the character is never spoken', async () => {
@@ -12,4 +13,13 @@ test('nothing is guessed before a rub, rubbing on is free, and the character is 
       .sort(),
   ).toEqual(['explore', 'right', 'wrong', 'wrong']);
   expect(fog.prompt(round, rubbed)).toEqual({ line: 'askPicture' });
+});
+
+test('every picture and sound on offer is downloaded with its lesson', async () => {
+  for (const pack of await loadPacks()) {
+    const keys = dealRounds(fog, pack, { age: 8 }).flatMap(({ target, options }) =>
+      options.map(({ picture, pinyin }) => (target.picture ? `pictures/${picture}.svg` : soundKey(pinyin))),
+    );
+    expect(keys.filter((key) => !pack.lesson.mediaKeys.includes(key))).toEqual([]);
+  }
 });

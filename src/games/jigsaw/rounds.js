@@ -1,8 +1,6 @@
 import { shuffle } from '../../utils/random.js';
-import { answerMoves, everyCharacter, makeQuestion } from '../rules/moves.js';
+import { answerMoves, everyCharacter, makeCueQuestion } from '../rules/moves.js';
 import { cutPieces } from './cut.js';
-
-const MOST_STICKERS = 4;
 
 export const jigsaw = {
   id: 'jigsaw',
@@ -17,12 +15,11 @@ export const jigsaw = {
 
   makeRounds(context) {
     const { cards, revisit, level, random } = context;
-    const stickers = Math.min(level.options, MOST_STICKERS);
     return [...shuffle(cards, random), ...revisit.slice(0, 1)].map((card, index) => ({
       strokes: card.strokes.map((stroke) => stroke.path),
       // The puzzles grow, and a revisit is small again, so that they fit one short game.
       pieces: shuffle(cutPieces(Math.min(level.rank, index % cards.length), random), random),
-      question: makeQuestion(card, card.picture ? ['picture', 'sound'] : ['sound'], context, stickers),
+      question: makeCueQuestion(card, context),
     }));
   },
 

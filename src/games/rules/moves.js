@@ -1,6 +1,9 @@
 import { isFairPair, pickDistractors, spokenForm } from '../../learning/distractors.js';
 import { shuffle } from '../../utils/random.js';
 
+const FEWEST_OPTIONS = 3;
+const MOST_CUES = 4;
+
 /** The part of a card that a round shows or speaks. */
 export const faceOf = (card) => ({
   glyph: card.glyph,
@@ -14,6 +17,17 @@ export function makeQuestion(card, by, { known, spare, level, random }, count = 
   const lookAlikes = level.rank === 0 && by !== 'shape' ? 1 : undefined;
   const others = pickDistractors({ target: card, count: count - 1, known, spare, by, random, lookAlikes });
   return { by, target: faceOf(card), options: shuffle([card, ...others], random).map(faceOf) };
+}
+
+/**
+ * A question whose options stand for characters: pictures where the lesson has enough, else sounds. They come from the
+ * lesson and its look-alikes alone, because no others are sure to be downloaded.
+ */
+export function makeCueQuestion(card, { pack, level, random }) {
+  const ask = (by) => makeQuestion(card, by, { known: pack.cards, level, random }, Math.min(level.options, MOST_CUES));
+  const pictured = card.picture && ask(['picture', 'sound']);
+  if (pictured?.options.length >= FEWEST_OPTIONS) return pictured;
+  return { ...ask('sound'), target: { ...faceOf(card), picture: null } };
 }
 
 /** One move for each option of a question. `spotsOf(option, index)` gives the move's `from` and, if dragged, `to`. */
