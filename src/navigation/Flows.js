@@ -70,17 +70,25 @@ function HomeScreen({ navigation }) {
   return <HomeTabs key={learner.id} learner={learner} />;
 }
 
+function useMayLearn() {
+  const learner = useLearner();
+  return !useRestLock() && Boolean(learner);
+}
+
+/** A screen that is taken away stays for its closing animation; its task ends at once. */
+const WhileLearning = ({ children }) => useMayLearn() && children;
+const childLayout = ({ children }) => <WhileLearning>{children}</WhileLearning>;
+
 export function Flows() {
   const { t } = useTranslation();
   const navigation = useNavigationContainerRef();
   const signedIn = useFamily(({ parent }) => parent !== null);
-  const hasLearner = Boolean(useLearner());
   const resting = Boolean(useRestLock());
   const gateAsked = useGateAsked();
   const [pastGate, setPastGate] = useState(false);
 
   // While a lock holds, the child's flows do not exist, so nothing can navigate to them.
-  const mayLearn = hasLearner && !resting;
+  const mayLearn = useMayLearn();
   const childIsLearning = mayLearn && !pastGate;
 
   useEffect(() => setCounting(childIsLearning && !gateAsked), [childIsLearning, gateAsked]);
@@ -109,9 +117,8 @@ export function Flows() {
       onStateChange={(state) => setPastGate(state.routes.some(({ name }) => name in GATED_FLOWS))}
     >
       <Stack.Navigator screenOptions={screenOptions}>
-        {screensOf(
-          signedIn ? { Home: HomeScreen, ...GATED_FLOWS, ...(mayLearn && CHILD_FLOWS) } : { Welcome: WelcomeScreen },
-        )}
+        {screensOf(signedIn ? { Home: HomeScreen, ...GATED_FLOWS } : { Welcome: WelcomeScreen })}
+        {signedIn && mayLearn && <Stack.Group screenLayout={childLayout}>{screensOf(CHILD_FLOWS)}</Stack.Group>}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -82,3 +82,13 @@ test('a child whose time is used sees only the rest screen', async () => {
   expect(screen.getByText('该休息啦')).toBeOnTheScreen();
   expect(screen.queryByTestId('home')).toBeNull();
 });
+
+test('a child deleted on another phone in the middle of a lesson gives way to the picker', async () => {
+  seedLearner();
+  await openApp();
+  await press('go');
+  expect(screen.getByTestId('meet-天')).toBeOnTheScreen();
+  await act(async () => updateFamily({ children: [], activeChildId: null }));
+  await settle();
+  expect(screen.getByText('添加第一个孩子')).toBeOnTheScreen();
+});
