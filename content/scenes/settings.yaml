@@ -13,7 +13,7 @@
     - pine at 10.4 -3 size 0.8
     - rock at -8.6 6.4
     - bush at 8.4 6.4 paint leaf
-    - flower at 0 10.4 paint white
+    - flower at 0 10.4 paint rose
     - tuft round 10 turn 18
 - topic: weather
   sky: [sky, mist]

@@ -82,7 +82,7 @@ test.each([
   const root = mkdtempSync(join(tmpdir(), 'ziya-scenes-'));
   const file = `content/scenes/${name}.yaml`;
   const text = readFileSync(file, 'utf8');
-  cpSync('content/scenes', join(root, 'content/scenes'), { recursive: true });
+  for (const path of ['content/scenes', 'content/readings.yaml']) cpSync(path, join(root, path), { recursive: true });
   writeFileSync(join(root, file), text.replace(right, wrong));
   const build = createBuild({ root, cached: (shelf, _inputs, make) => (shelf === 'scenes' ? '' : make()) });
   buildScenes(build);

@@ -12,15 +12,17 @@ const single = (value) => z.tuple([value]).transform(([only]) => only);
 
 // Reads `house at -5 -8 size 1.2` as { head: [house], at: [-5, -8], size: [1.2] }.
 const phrase = (clauses) =>
-  z.preprocess((text) => {
+  z.string('expected text').transform((text, context) => {
     const read = { head: [] };
     let clause = read.head;
-    for (const word of String(text).trim().split(/\s+/)) {
+    for (const word of text.trim().split(/\s+/)) {
       if (Object.hasOwn(clauses, word)) clause = read[word] = [];
       else clause.push(word);
     }
-    return read;
-  }, z.object(clauses));
+    const { data, error } = z.object(clauses).safeParse(read);
+    if (error) context.addIssue(`${error.issues[0].message}, in "${text}"`);
+    return data;
+  });
 
 const solid = phrase({
   head: z.tuple([

@@ -3,7 +3,9 @@ import { PromptBar } from '../../../components/PromptBar';
 import { Scene } from '../../../components/scene/Scene';
 import { useAfterPause } from '../../../components/useAfterPause';
 import { useLine } from '../../../components/useLine';
+import { useLoaded } from '../../../components/useLoaded';
 import { useStillness } from '../../../components/useStillness';
+import { loadEvolution } from '../../../course';
 import { feedback } from '../../../services/feedback';
 import { voice } from '../../../services/voice';
 import { TaskArea } from '../TaskArea';
@@ -21,6 +23,8 @@ export function MeetInScene({ pack: { cards, scene }, card, known, onDone }) {
   const invitation = useLine(firstVisit ? 'scene:say.welcome' : 'scene:say.find');
   const cheer = useLine('scene:say.found');
   const found = phase === 'found';
+  // Read ahead, so that the story follows the close-up without a wait.
+  useLoaded(() => loadEvolution(card.id), card.id);
   useAfterPause(phase === 'arriving', TURN_HINT_MS, () => setPhase('looking'));
   useAfterPause(found, REVEAL_MS, () => setPhase('story'));
 
