@@ -84,7 +84,7 @@
   dynasty: 宋
   national: true
   text: 半亩方塘一鉴开，天光云影共徘徊。问渠那(nǎ)得清如许？为有源头活水来。
-  meaning: 小池塘像一面镜子，天光和云影在里面晃(huàng)动。水为什么这么清？因为总有新的水流进来。人常常读书，心里也会这样亮堂。
+  meaning: 小池塘像一面镜子，天光和云影在里面晃(huàng)动。水为什么这么清？因为总有新的水流进来。人常常读书，心里也会这样亮堂(tang)。
   scene: pond, cloud 30 84 26, cloud 66 94 18, pavilion 16 48 30, scholar 72 54 34 sit hold, stitched-book 66 53 12 turn -15
 - id: tian-yuan-za-xing-31
   title: 四时田园杂兴(xìng)（其三十一）
