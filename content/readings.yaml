@@ -142,3 +142,4 @@
 - 不用切 bú yòng qiē
 - 断啦 duàn la
 - 捉到啦 zhuō dào la
+- 星星 xīng xing
