@@ -12,6 +12,7 @@ export const AT_NOON = { timezoneId: `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursW
 export const TODAY = dayOf(Date.now(), 0);
 
 export const controls = (fields) => event('controls', TODAY, { fields });
+export const started = (lessonId) => event('lessonStart', TODAY, { lessonId, mode: 'curriculum' });
 const placement = () => event('placement', TODAY, { correctCount: null, startLessonId: '1a-01', startLessonIds: {} });
 
 /** A family made through the API, whose 朵朵 is placed and has these events behind her. */
@@ -20,6 +21,9 @@ export async function familyWith(events = []) {
   for (const upload of inUploads([placement(), ...events])) await family.upload(upload);
   return family;
 }
+
+/** One of the child's tables as the server holds it, by id. */
+export const serverRows = async ({ call, childId }, table) => (await call('exportRecords', { childId, table })).rows;
 
 export async function openAs(page, { email }, nickname) {
   await signIn(page, email, PASSWORD);

@@ -1,10 +1,12 @@
 import { expect } from '@playwright/test';
 import { openCourse } from '../../scripts/content/openCourse.js';
 import { GRID } from '../../src/learning/judgeStroke.js';
+import { placeAt } from '../../src/learning/testing/places.js';
+import { childFolder, KEY_PREFIX } from '../../src/stores/savedFormat.js';
 import { shown } from './family.js';
 import { playSegment } from './games.js';
 
-const course = openCourse();
+export const course = openCourse();
 const startingWith = (page, prefix) => page.locator(`[data-testid^="${prefix}"]`).filter({ visible: true });
 const nameAfter = async (page, prefix) =>
   (await startingWith(page, prefix).first().getAttribute('data-testid')).slice(prefix.length);
@@ -13,6 +15,16 @@ const nameAfter = async (page, prefix) =>
 export const scriptSpeech = (page, script = {}) =>
   page.addInitScript((given) => (window.speechScript = { replies: [], ...given }), script);
 
+/** Call before signing in. The device then holds a place in the lesson, as `placeAt` describes it. */
+export async function savePlace(page, { uid, childId }, lessonId, where) {
+  const place = placeAt(await course.loadLessonPack(lessonId), where);
+  const entry = JSON.stringify({ events: [], places: [{ lessonId, place }], recentAnswers: [] });
+  await page.addInitScript(
+    ([key, value]) => localStorage.length === 0 && localStorage.setItem(key, value),
+    [`${KEY_PREFIX}${childFolder(uid, childId)}queue/00000000`, entry],
+  );
+}
+
 /** Where the lesson stands. `kind` is an item's kind, 'break' or 'results'. */
 export async function positionOf(page) {
   const name = await nameAfter(page, 'lesson ');
@@ -20,11 +32,16 @@ export async function positionOf(page) {
   return { lessonId, step, item: Number(item), kind, testID: `lesson ${name}` };
 }
 
-export async function drawLine(page, points) {
+/** Where points of the writing square's grid are on the page. */
+export async function onPad(page, points) {
   const pad = shown(page, 'ink-pad');
   await pad.hover();
   const { x, y, width } = await pad.boundingBox();
-  const [start, ...rest] = points.map(([across, down]) => [x + (across * width) / GRID, y + (down * width) / GRID]);
+  return points.map(([across, down]) => [x + (across * width) / GRID, y + (down * width) / GRID]);
+}
+
+export async function drawLine(page, points) {
+  const [start, ...rest] = await onPad(page, points);
   await page.mouse.move(...start);
   await page.mouse.down();
   for (const point of rest) await page.mouse.move(...point);
