@@ -1,7 +1,10 @@
 import { setGlobalOptions } from 'firebase-functions/v2';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { onRequest } from 'firebase-functions/v2/https';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { handleRequest } from './api/handleRequest.js';
+import { recheckDue } from './billing/purchases.js';
+import { STORE_SECRETS } from './billing/stores.js';
 import { WECHAT_SECRETS } from './wechat/account.js';
 
 // The emulator reaches for nothing outside: neither Secret Manager nor a push service.
@@ -10,7 +13,15 @@ const secrets = (names) => (emulated ? [] : names);
 
 setGlobalOptions({ region: 'asia-east2' });
 
-export const api = onRequest({ cors: true, memory: '512MiB', timeoutSeconds: 300 }, handleRequest);
+export const api = onRequest(
+  { cors: true, memory: '512MiB', timeoutSeconds: 300, secrets: secrets(STORE_SECRETS) },
+  handleRequest,
+);
+
+export const renewals = onSchedule(
+  { schedule: 'every 10 minutes', timeoutSeconds: 540, secrets: secrets(STORE_SECRETS) },
+  () => recheckDue(Date.now()),
+);
 
 // Every function loads this file, so the others import their code on first use and keep it out of the API's cold start.
 export const wechat = onRequest({ secrets: secrets(WECHAT_SECRETS) }, async (request, response) => {

@@ -2,7 +2,7 @@ import { auth, db, parentRef } from './firebase.js';
 import { Refusal } from './refusal.js';
 
 /** Top-level collections whose documents name their family in a `uid` field. Export and deletion cover each. */
-export const FAMILY_COLLECTIONS = ['linkCodes', 'wechatSenders', 'pushTokens'];
+export const FAMILY_COLLECTIONS = ['linkCodes', 'wechatSenders', 'pushTokens', 'purchases'];
 
 export const documentsOf = (uid, collection) => db.collection(collection).where('uid', '==', uid).get();
 
@@ -44,8 +44,8 @@ export async function readAccount(uid) {
     childIds,
     erasingChildIds,
     entitlements: entitlements.docs.map((entitlement) => {
-      const { active, expiresAt = null, source = null } = entitlement.data();
-      return { productId: entitlement.id, active, expiresAt, source };
+      const { active, expiresAt = null, renews = false, source = null } = entitlement.data();
+      return { productId: entitlement.id, active, expiresAt, renews, source };
     }),
   };
 }

@@ -2,10 +2,13 @@ const STATUS = {
   unauthenticated: 401,
   unknownCall: 404,
   wrongMethod: 405,
+  purchaseTaken: 409,
   childDeleted: 410,
   familyDeleted: 410,
   tooLarge: 413,
   tooManyCalls: 429,
+  storeNotSetUp: 503,
+  storeUnreachable: 503,
 };
 
 /** Thrown to turn a call down. The app words the code as `sync:error.<code>`. */

@@ -1,9 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { i18n } from '../locales';
+
+export const problemText = ({ code, cause }) =>
+  i18n.t([`error.${code}`, 'error.unknown'], { ns: 'sync', cause: cause?.message });
 
 /** For a parent's action that waits on the server: `send` runs it, and `problem` words its failure. */
 export function useRequest() {
-  const { t } = useTranslation('sync');
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState(null);
 
@@ -13,7 +15,7 @@ export function useRequest() {
     try {
       await request();
     } catch (error) {
-      setProblem(t([`error.${error.code}`, 'error.unknown']));
+      setProblem(problemText(error));
     } finally {
       setBusy(false);
     }

@@ -13,6 +13,7 @@ import { GameReplayScreen } from '../screens/lesson/GameReplayScreen';
 import { LessonScreen } from '../screens/lesson/LessonScreen';
 import { ReaderScreen } from '../screens/library/ReaderScreen';
 import { CharacterCardScreen } from '../screens/me/CharacterCardScreen';
+import { PaywallScreen } from '../screens/membership/PaywallScreen';
 import { AboutScreen } from '../screens/parent/AboutScreen';
 import { ControlsScreen } from '../screens/parent/ControlsScreen';
 import { ParentScreen } from '../screens/parent/ParentScreen';
@@ -53,6 +54,7 @@ const GATED_FLOWS = {
   ParentWechat: WechatScreen,
   ParentPrivacy: PrivacyScreen,
   ParentAbout: AboutScreen,
+  Paywall: PaywallScreen,
 };
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } };

@@ -35,7 +35,7 @@ async function syncChildren() {
  * Background work gives true or false and never rejects: the queue keeps everything for the next try. Asked for
  * while it runs, it runs once more afterwards, however often it was asked.
  */
-function inBackground(work) {
+export function inBackground(work) {
   let running = null;
   let waiting = null;
   function start() {

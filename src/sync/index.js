@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { onUserChange } from '../services/auth';
+import { billingService } from '../services/billing';
 import { onPush } from '../services/push';
 import { openClock, saveClock, useClock } from '../stores/clock';
 import { getUid, openFamily, useFamily } from '../stores/family';
@@ -11,6 +12,7 @@ import { setTrouble } from '../stores/trouble';
 import { keepLessonsReady } from './downloads';
 import { poll, syncNow, uploadQueues } from './exchange';
 import { createMeter } from './meter';
+import { deliverPurchases, retryPurchases } from './purchases';
 import { sharePushToken } from './pushToken';
 
 export { syncNow };
@@ -58,7 +60,8 @@ export function startSync() {
   const meter = createMeter();
   const inForeground = () => AppState.currentState !== 'background';
   const measure = () => meter(inForeground());
-  const catchUp = () => syncNow().then((reached) => Promise.all([keepLessonsReady(), reached && sharePushToken()]));
+  const catchUp = () =>
+    syncNow().then((reached) => Promise.all([keepLessonsReady(), deliverPurchases(), reached && sharePushToken()]));
 
   function followAppState(state) {
     measure();
@@ -80,6 +83,8 @@ export function startSync() {
     startUploads(),
     every(1000, measure),
     every(POLL_EVERY_MS, () => inForeground() && poll().then(keepLessonsReady)),
+    every(POLL_EVERY_MS, () => inForeground() && retryPurchases()),
+    billingService.onEntitlementChange(deliverPurchases),
     onPush(syncNow),
     useCounting.subscribe(measure),
     onChange(useFamily, ({ activeChildId }) => activeChildId, catchUp),

@@ -8,6 +8,8 @@ export { exportRecords } from './exportRecords.js';
 export { family } from './family.js';
 export { guardians } from './guardians.js';
 export { poll } from './poll.js';
+export { redeemPurchase } from './redeemPurchase.js';
+export { refreshMembership } from './refreshMembership.js';
 export { report } from './report.js';
 export { saveParent } from './saveParent.js';
 export { savePushToken } from './savePushToken.js';

@@ -5,6 +5,7 @@ import { useFamily, useUnsyncedCount } from '../../stores/family';
 import { showMessage } from '../../stores/message';
 import { signOut } from '../../sync/account';
 import { colors } from '../../theme';
+import { useStatus } from '../membership/useStatus';
 import { Menu, MenuRow } from './Menu';
 
 function SignOutRow({ email }) {
@@ -39,8 +40,16 @@ function SignOutRow({ email }) {
 export function FamilyMenu({ open }) {
   const { t } = useTranslation('parent');
   const { parent, children } = useFamily();
+  const membership = useStatus();
   return (
     <Menu>
+      <MenuRow
+        testID="open-membership"
+        icon="star"
+        title={t('membership:open')}
+        detail={membership.title}
+        onPress={() => open('Paywall')}
+      />
       <MenuRow
         testID="open-wechat"
         icon="message-circle"

@@ -51,6 +51,7 @@ function mockSurroundings(device) {
     onUserChange: () => () => {},
     getToken: async () => device.user?.token,
   }));
+  jest.doMock('expo', () => ({ requireOptionalNativeModule: () => device.billingBinding ?? null }));
   jest.doMock('../../services/push', () => ({
     pushAddress: async () => device.pushAddress,
     onPush(listener) {
@@ -105,6 +106,7 @@ export async function createDevice(server, entries = []) {
       require('..'),
       require('../account'),
       require('../exchange'),
+      require('../purchases'),
       ...stores.map((name) => require(`../../stores/${name}`)),
     );
     await device.openSavedData();
