@@ -37,5 +37,5 @@ export async function lessonProof(course, lessonId) {
       还没学的字: html`${sentence.untaught}`,
       多音字: readingWords.map(ruby).join('、'),
     })}
-    $${cards.map((card, index) => characterProof(card, stories[index], readings))}`;
+    ${cards.map((card, index) => characterProof(card, stories[index], readings))}`;
 }

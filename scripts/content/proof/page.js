@@ -30,7 +30,7 @@ export function ruby({ text, pinyin }) {
 /** Named pieces of HTML as a two-column list, without the empty ones. */
 export const facts = (rows) =>
   html`<dl>
-    $${Object.entries(rows).flatMap(([name, value]) =>
+    ${Object.entries(rows).flatMap(([name, value]) =>
       value
         ? html`<dt>${name}</dt>
             <dd>$${value}</dd>`

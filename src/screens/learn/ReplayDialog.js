@@ -28,7 +28,7 @@ export function ReplayDialog({ lesson, onChoose, onClose }) {
         <Label role="heading" size={24} style={styles.fill}>
           {title}
         </Label>
-        <RoundButton icon="x" label={t('common:close')} onPress={onClose} />
+        <RoundButton testID="replay-close" icon="x" label={t('common:close')} onPress={onClose} />
       </View>
       <Label center size={28}>
         {lesson.characterIds.join(' ')}
