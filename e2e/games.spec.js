@@ -109,7 +109,7 @@ test.describe('on a touch screen', () => {
     await touch('touchStart', palm);
     await touch('touchStart', palm, from);
     await touch('touchMove', palm, { ...from, y: from.y - 40 });
-    await touch('touchMove', palm, to);
+    for (const short of [6, 3, 0]) await touch('touchMove', palm, { ...to, y: to.y + short });
     await touch('touchEnd', to);
     expect((await nextTurn(page, await gameOnScreen(page), '0.0.0')).turn).toBe('0.1.0');
   });

@@ -37,6 +37,9 @@ async function dragThrough(page, [start, ...rest]) {
   await page.mouse.move(...start);
   await page.mouse.down();
   for (const point of rest) await page.mouse.move(...point, { steps: 5 });
+  // On the web the gesture library skips a move that crosses a spot's edge, so the pointer settles as a finger does.
+  const [x, y] = rest.at(-1);
+  await page.mouse.move(x + 2, y, { steps: 2 });
   await page.mouse.up();
 }
 

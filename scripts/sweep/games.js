@@ -25,7 +25,9 @@ export default async function sweepGames({ browser, baseUrl }) {
       showing = `${id} (${kind}, ${round === 0 ? 'first' : 'last'} round)`;
       try {
         await page.evaluate((wanted) => window.showGame(wanted), { segment: id, round });
-        await nextTurn(page, `game ${id} ${kind}`);
+        const gameId = `game ${id} ${kind}`;
+        await page.waitForFunction((testId) => document.querySelector(`[data-testid="${testId}"]`) !== null, gameId);
+        if (!(await nextTurn(page, gameId))) throw new Error('the game closed by itself');
         (await findLayoutFaults(page)).forEach(report);
       } catch (error) {
         report(error.message);
