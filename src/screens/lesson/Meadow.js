@@ -9,10 +9,10 @@ const SCENERY = [
   { name: 'sunflower', size: 44, bottom: '14%', right: '9%' },
 ];
 
-export function Meadow({ horizon }) {
+export function Meadow() {
   return (
     <>
-      <Hills top={horizon} color={colors.meadow} />
+      <Hills top="49%" color={colors.meadow} />
       {SCENERY.map(({ name, size, ...place }) => (
         <Picture key={name} name={name} size={size} style={{ position: 'absolute', ...place }} />
       ))}

@@ -34,7 +34,7 @@ export function StepBreak({ header, nextStep, onContinue }) {
   }, []);
 
   return (
-    <Screen color={colors.mist} backdrop={<Meadow horizon="49%" />}>
+    <Screen color={colors.mist} backdrop={<Meadow />}>
       {header}
       <TaskArea testID="step-break" onLayout={onLayout} style={styles.area}>
         {box && (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Hills } from '../../components/Hills';
 import { Screen } from '../../components/Screen';
 import { colors } from '../../theme';
 import { ProgressTrack, TaskHeader } from '../lesson/TaskHeader';
@@ -11,7 +12,11 @@ export function Sitting({ tasks, navigation, onAnother }) {
   const task = tasks[index];
   const leave = useAskToLeave(navigation, Boolean(task));
   return (
-    <Screen testID={`sitting ${index}`} color={task ? colors.paper : colors.meadow}>
+    <Screen
+      testID={`sitting ${index}`}
+      color={task ? colors.paper : colors.mist}
+      backdrop={<Hills top={task ? '89%' : '20%'} color={colors.meadow} />}
+    >
       <TaskHeader onClose={leave}>
         <ProgressTrack share={task ? index / tasks.length : 1} height={22} color={colors.sky} />
       </TaskHeader>
