@@ -6,6 +6,7 @@ export { Enter, Glide, Loop, useAfter } from './motion.js';
 export { At, Backdrop, Box, Drawing, Letters, Sprite, Tile } from './scenery.js';
 export { Spot } from './Spot.js';
 export { Strokes, placeIn } from './Strokes.js';
+export { Sun } from './Sun.js';
 export { Thread } from './Thread.js';
 export { ToneMark } from './ToneMark.js';
 export { Trail } from './Trail.js';

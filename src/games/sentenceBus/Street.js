@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { streetTints } from '../../theme/games.js';
-import { At, Backdrop, Loop, Sprite, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Loop, Sprite, Sun, groundPath, useBoard } from '../kit';
 
 const ROAD = 52;
 const ROADSIDE = [
@@ -23,11 +23,7 @@ export const Street = memo(function Street({ kerb }) {
         <Path d={groundPath(edges, kerb)} fill={colors.faint} />
         <Path d={groundPath(edges, kerb + 10)} fill={colors.meadow} />
       </Backdrop>
-      <At x={318} y={34} w={56}>
-        <Loop oneWay to={{ turn: 360 }} ms={30000}>
-          <Sprite name="sun" size={56} />
-        </Loop>
-      </At>
+      <Sun />
       <At x={64} y={36} w={60}>
         <Loop from={{ x: -14 }} to={{ x: 18 }} ms={6000}>
           <Sprite name="cloud" size={60} />

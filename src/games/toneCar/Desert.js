@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { desertTints } from '../../theme/characterGames.js';
-import { At, Backdrop, Loop, Sprite, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Loop, Sprite, Sun, groundPath, useBoard } from '../kit';
 
 export const ROAD = 16;
 
@@ -25,11 +25,7 @@ export const Desert = memo(function Desert({ ground }) {
         <Path d={mesa(-70, 70, 120) + mesa(96, 36, 70) + mesa(250, 90, 104)} fill={desertTints.mesa} stroke="none" />
         <Path d={groundPath(edges, ground - 6, { rise: 4, length: 130 })} fill={colors.sand} />
       </Backdrop>
-      <At x={318} y={34} w={56}>
-        <Loop oneWay to={{ turn: 360 }} ms={30000}>
-          <Sprite name="sun" size={56} />
-        </Loop>
-      </At>
+      <Sun />
       <At x={44} y={44} w={44}>
         <Loop from={{ y: -5, turn: -6 }} to={{ y: 7, turn: 4 }} ms={2200}>
           <Sprite name="eagle" size={44} />
