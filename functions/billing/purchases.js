@@ -53,14 +53,22 @@ async function recheck(document, now) {
   }
 }
 
+/** One family's purchases write the same entitlements, so they take turns. */
+async function recheckInTurn(documents, now) {
+  for (const document of documents) await recheck(document, now);
+}
+
 export async function recheckFamily(uid, now) {
-  const { docs } = await documentsOf(uid, 'purchases');
-  for (const document of docs.filter((purchase) => purchase.get('checkAt'))) await recheck(document, now);
+  const watched = (await documentsOf(uid, 'purchases')).docs.filter((purchase) => purchase.get('checkAt'));
+  await recheckInTurn(watched, now);
 }
 
 /** Picks up renewals and refunds. Each check moves its purchase out of the query. */
 export async function recheckDue(now) {
   const due = db.collection('purchases').where('checkAt', '<=', now).limit(CHECKED_AT_ONCE);
-  for (let page = await due.get(); !page.empty; page = await due.get())
-    await Promise.all(page.docs.map((document) => recheck(document, now)));
+  for (let page = await due.get(); !page.empty; page = await due.get()) {
+    const families = {};
+    for (const document of page.docs) (families[document.get('uid')] ??= []).push(document);
+    await Promise.all(Object.values(families).map((documents) => recheckInTurn(documents, now)));
+  }
 }

@@ -13,9 +13,10 @@ export function memoryServer() {
     records,
     entitlements: [],
     pushTokens: [],
+    buyers: [],
     now: () => Date.now(),
     authenticate: async (_action, email) => ({ email, uid: email.split('@')[0], token: email.split('@')[0] }),
-    async post(name, { childId, events, since, token }, uid) {
+    async post(name, { childId, events, since, token, productId }, uid) {
       if (uid === 'expired') return refusal(401, 'unauthenticated');
       if (childId && records[childId]?.child.parentId !== uid) return refusal(410, 'childDeleted');
       const children = Object.values(records)
@@ -28,6 +29,11 @@ export function memoryServer() {
       const calls = {
         family: () => ({ ...account, children }),
         poll: () => ({ ...account, childIds: children.map(({ id }) => id), child: records[childId].child }),
+        redeemPurchase() {
+          server.buyers.push(uid);
+          server.entitlements = [{ productId, active: true, expiresAt: null }];
+          return { state: 'active', entitlements: server.entitlements };
+        },
         savePushToken: () => void server.pushTokens.push(token),
         sync: () => records[childId].upload(events, since, server.now()),
       };
