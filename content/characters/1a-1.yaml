@@ -50,7 +50,7 @@
 - glyph: 他
   pinyin: tā
   meaning: 你和我以外的另一个人
-  words: [他们 tā men, 他人 tā rén]
+  words: [他们 tā men, 其他 qí tā]
   topic: people
   alike: 她地池也
   write: true
@@ -136,7 +136,7 @@
   alike: 日中回田
   write: true
   made: pictograph
-  origin: 古人画了一张张开的嘴巴，后来越写越方。
+  origin: 古人画的是张开的嘴巴，后来越写越方。
 - glyph: 耳
   pinyin: ěr
   meaning: 耳朵，用来听声音
@@ -220,7 +220,7 @@
   origin: 月亮常常是弯弯的，古人就画了一个月牙。
 - glyph: 山
   pinyin: shān
-  meaning: 地上高高耸起的大土石堆
+  meaning: 高高地立在大地上，有石头也有土
   words: [大山 dà shān @mountain, 上山 shàng shān]
   topic: nature
   picture: mountain
@@ -231,7 +231,7 @@
 - glyph: 川
   pinyin: chuān
   meaning: 流个不停的大河
-  words: [山川 shān chuān @national-park, 河川 hé chuān @river]
+  words: [山川 shān chuān @national-park, 四川 sì chuān]
   topic: nature
   picture: river
   alike: 三州山儿
@@ -271,7 +271,7 @@
 - glyph: 禾
   pinyin: hé
   meaning: 田里的谷子、稻子这些庄稼
-  words: [禾苗 hé miáo @seedling, 禾田 hé tián]
+  words: [禾苗 hé miáo @seedling, 锄禾 chú hé]
   topic: farm
   picture: sheaf-of-rice
   alike: 木米本千

@@ -92,7 +92,7 @@
   origin: 屋里添了孩子，本来指生孩子。文字也像孩子一样越生越多，就叫字。
 - glyph: 词
   pinyin: cí
-  meaning: 由字组成、有意思的一小段话
+  meaning: 用来组成句子，像“大山”“小河”
   words: [词语 cí yǔ, 歌词 gē cí]
   topic: school
   alike: 语诗记司

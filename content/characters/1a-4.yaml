@@ -19,7 +19,7 @@
   write: true
   parts: [艹 meaning 1-3, 采 sound 4-11]
   made: phonetic
-  origin: 菜是能吃的草，所以上面是草字头。下面的“采”告诉我们它的读音。
+  origin: 菜和草都是植物，所以上面是草字头。下面的“采”告诉我们它的读音。
 - glyph: 西
   pinyin: xī
   meaning: 太阳落下去的那一边

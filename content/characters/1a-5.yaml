@@ -134,7 +134,7 @@
 - glyph: 采
   pinyin: cǎi
   meaning: 用手摘下来
-  words: [采花 cǎi huā, 采茶 cǎi chá]
+  words: [采蜜 cǎi mì, 采茶 cǎi chá]
   topic: actions
   alike: 菜彩来米
   write: true
@@ -240,7 +240,7 @@
   origin: 古人画了两根竹枝，上面垂着尖尖的竹叶。
 - glyph: 牙
   pinyin: yá
-  meaning: 嘴里白白硬硬、用来咬东西的
+  meaning: 长在嘴里，又白又硬，能咬东西
   words: [牙齿 yá chǐ @tooth, 刷牙 shuā yá @toothbrush]
   topic: body
   picture: tooth
@@ -280,7 +280,7 @@
   origin: 古人画了两只脚印，一只在前，一只在后，正好走了一步。
 - glyph: 没
   pinyin: méi
-  meaning: 不存在，或者还不曾发生
+  meaning: 一个也找不到，和“有”相反
   words: [没有 méi yǒu, 没事 méi shì]
   topic: function
   alike: 设沉沿般

@@ -63,7 +63,7 @@
   write: true
   parts: [氵 meaning 1-3, 青 sound 4-11]
   made: phonetic
-  origin: 水干干净净才叫清，所以用三点水。右边的“青”的读音正好和它相同。
+  origin: 水干干净净才叫清，所以用三点水。右边的“青”正好和它同音。
 - glyph: 绿
   pinyin: lǜ
   meaning: 像树叶、小草那样的颜色
@@ -372,7 +372,7 @@
   origin: 古人画了一根旗杆，正好插在场地的正中间。
 - glyph: 们
   pinyin: men
-  meaning: 跟在人的后面，表示不止一个
+  meaning: 跟在“我”“你”后面，表示不止一个
   words: [我们 wǒ men, 他们 tā men]
   topic: function
   alike: 门你问他
@@ -394,7 +394,7 @@
   origin: 古字是手拿小槌敲石片，旁边有耳朵在听。今天只留下了挂着的石片。
 - glyph: 起
   pinyin: qǐ
-  meaning: 从躺着、坐着变成坐着、站着
+  meaning: 身子往上抬，像坐起来、站起来
   words: [起床 qǐ chuáng, 一起 yì qǐ]
   topic: actions
   alike: 赶走越超

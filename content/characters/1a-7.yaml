@@ -64,7 +64,7 @@
   origin: 东西都待在土地上，所以有“土”。另外三笔是“才”变来的，提示读音。
 - glyph: 里
   pinyin: lǐ
-  meaning: 内部，和“外”相反
+  meaning: 被围在当中的地方，和“外”相反
   words: [里面 lǐ miàn @ball-in-box, 家里 jiā lǐ]
   topic: position
   picture: ball-in-box
@@ -107,7 +107,7 @@
   origin: 一个人从门里探了一下头，一下子又不见了，这就是闪。
 - glyph: 影
   pinyin: yǐng
-  meaning: 光被挡住时留下的黑样子
+  meaning: 光被挡住时，留下的黑黑的一片
   words: [影子 yǐng zi @shadow, 电影 diàn yǐng @film-projector]
   topic: nature
   picture: shadow
@@ -158,7 +158,7 @@
   origin: 反犬旁就是一只狗的样子。右边的“句”古时候读得像“勾”。
 - glyph: 左
   pinyin: zuǒ
-  meaning: 和“右”相对的那一边
+  meaning: 多数人端碗的那一边，和“右”相对
   words: [左手 zuǒ shǒu, 左边 zuǒ biān @left-arrow]
   topic: position
   picture: left-arrow
@@ -330,7 +330,7 @@
   origin: 爷爷是父亲的父亲，所以上面是“父”。下面原来表示读音，后来写简单了。
 - glyph: 奶
   pinyin: nǎi
-  meaning: 爸爸的妈妈叫奶奶；也指乳汁
+  meaning: 爸爸的妈妈叫奶奶；也指宝宝喝的奶
   words: [奶奶 nǎi nai @old-woman, 牛奶 niú nǎi @glass-of-milk]
   topic: family
   picture: old-woman
@@ -338,7 +338,7 @@
   write: true
   parts: [女 meaning 1-3, 乃 sound 4-5]
   made: phonetic
-  origin: 妈妈给宝宝喂奶，奶奶也是女的，所以用女字旁。“乃”和它读音一样。
+  origin: 妈妈给宝宝喂奶，所以用女字旁。右边的“乃”和它读音一样。
 - glyph: 叔
   pinyin: shū
   meaning: 爸爸的弟弟

@@ -57,7 +57,7 @@
   write: true
   parts: [矢 meaning 1-5, 豆 sound 6-12]
   made: phonetic
-  origin: 左边是一支箭，古人用箭来量短的东西。“豆”古时候和它读音相近。
+  origin: 左边是一支箭，古书上说，箭能用来量长短，右边的“豆”提示读音。
 - glyph: 把
   pinyin: bǎ
   meaning: 用手握住，也用来数伞和椅子
@@ -67,7 +67,7 @@
   write: true
   parts: [扌 meaning 1-3, 巴 sound 4-7]
   made: phonetic
-  origin: 它本来指用手握住，所以是提手旁。右边的“巴”的读音和它差不多。
+  origin: 它本来指用手握住，所以是提手旁。右边的“巴”和它只差一个声调。
 - glyph: 伞
   pinyin: sǎn
   meaning: 撑开来挡雨、遮太阳的东西
@@ -101,7 +101,7 @@
   origin: 下面的“取”是拿到手。它本来指夺取，后来表示超过所有别的。
 - glyph: 公
   pinyin: gōng
-  meaning: 大家的；也指动物里雄的
+  meaning: 大家的；也和“母”相对，像公鸡
   words: [公园 gōng yuán, 公鸡 gōng jī @rooster]
   topic: describing
   alike: 么分云松
@@ -299,7 +299,7 @@
   origin: 它本来和说话没关系，是借来表示回答的。“合”古时候和它读音相近。
 - glyph: 方
   pinyin: fāng
-  meaning: 有四条边、四个角的形状
+  meaning: 像手帕那样，有四条边、四个角
   words: [方块 fāng kuài @blue-square, 方向 fāng xiàng]
   topic: colours
   picture: blue-square

@@ -265,7 +265,7 @@
   origin: 吃东西离不开嘴，所以左边是“口”。右边古时候和它读音相近。
 - glyph: 事
   pinyin: shì
-  meaning: 要做的或者发生的一件件情况
+  meaning: 要做的工作，或者发生的情况
   words: [事情 shì qing, 做事 zuò shì]
   topic: actions
   alike: 争妻聿
@@ -357,7 +357,7 @@
   origin: 右边的“欠”像一个人张嘴欢呼。左边原来表示读音，后来简化成了“又”。
 - glyph: 时
   pinyin: shí
-  meaning: 钟表上一分一秒走过去的
+  meaning: 钟表告诉我们的几点几分
   words: [时间 shí jiān @alarm-clock, 小时 xiǎo shí]
   topic: time
   alike: 对村过旧
@@ -398,7 +398,7 @@
   origin: 古字上面是一张朝下的嘴，下面是一个跪坐的人，正在听命令。
 - glyph: 感
   pinyin: gǎn
-  meaning: 心里或身上觉得
+  meaning: 觉得冷或热，觉得高兴或难过
   words: [感动 gǎn dòng, 感谢 gǎn xiè]
   topic: feelings
   alike: 想减喊惑
@@ -407,7 +407,7 @@
   origin: 有了感受，心就会动，所以下面是“心”。“咸”古时候和它读音相近。
 - glyph: 动
   pinyin: dòng
-  meaning: 不停在原地，换了位置
+  meaning: 离开原来的地方，和“静”相反
   words: [运动 yùn dòng @person-running, 动物 dòng wù]
   topic: actions
   alike: 幼劲助云
@@ -439,7 +439,7 @@
 - glyph: 识
   pinyin: shí
   meaning: 认得，知道
-  words: [识字 shí zì, 识别 shí bié]
+  words: [识字 shí zì, 认识 rèn shi]
   topic: school
   alike: 织积只认
   write: true

@@ -74,7 +74,7 @@
   origin: 左耳旁是山坡。山坡上太阳照得到的那一面，就叫阳。
 - glyph: 光
   pinyin: guāng
-  meaning: 太阳和灯发出来的亮
+  meaning: 从太阳和灯里发出来，能照亮东西
   words: [阳光 yáng guāng @sun, 灯光 dēng guāng @light-bulb]
   topic: nature
   alike: 先尖元兴
@@ -122,7 +122,7 @@
   origin: 示字旁是祭台，右边原来是一坛酒。古人捧着酒，求老天带来福气。
 - glyph: 成
   pinyin: chéng
-  meaning: 做好了，变作了
+  meaning: 事情做好了；也指变了样子
   words: [成功 chéng gōng, 成长 chéng zhǎng]
   topic: actions
   alike: 城我或咸
@@ -270,7 +270,7 @@
 - glyph: 诉
   pinyin: sù
   meaning: 把心里的话说出来
-  words: [诉说 sù shuō, 诉苦 sù kǔ]
+  words: [诉说 sù shuō, 告诉 gào su]
   topic: speech
   alike: 听近许拆
   write: true

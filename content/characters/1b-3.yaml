@@ -112,7 +112,7 @@
 - glyph: 己
   pinyin: jǐ
   meaning: 自己，本人
-  words: [自己 zì jǐ, 知己 zhī jǐ]
+  words: [自己 zì jǐ, 我自己 wǒ zì jǐ]
   topic: people
   alike: 已巴弓巳
   write: true
@@ -166,7 +166,7 @@
   parts: [禾 meaning 1-5, 中 sound 6-9]
   made: phonetic
   traditional: 種
-  origin: 种的是庄稼，所以左边是“禾”。右边的“中”的读音和它差不多。
+  origin: 种的是庄稼，所以左边是“禾”。右边的“中”和它只差一个声调。
 - glyph: 每
   pinyin: měi
   meaning: 一个一个，个个都算上
@@ -364,7 +364,7 @@
   origin: 它本来指用手推开，所以是提手旁，后来指排成行。“非”古时候和它读音相近。
 - glyph: 母
   pinyin: mǔ
-  meaning: 妈妈；也指动物里雌的
+  meaning: 妈妈；也和“公”相对，像母鸡
   words: [母亲 mǔ qīn @woman, 母鸡 mǔ jī @chicken]
   topic: family
   picture: breast-feeding
@@ -441,7 +441,7 @@
 - glyph: 旦
   pinyin: dàn
   meaning: 天刚亮的时候；也指一天
-  words: [元旦 yuán dàn, 一旦 yí dàn]
+  words: [元旦 yuán dàn, 过元旦 guò yuán dàn]
   topic: time
   picture: sunrise
   alike: 早且日胆

@@ -388,7 +388,7 @@
   origin: 视就是看，所以右边是“见”。左边的示字旁在这里提示读音。
 - glyph: 部
   pinyin: bù
-  meaning: 整个里面的一份
+  meaning: 一样东西分开后，其中的一份
   words: [全部 quán bù, 部分 bù fen]
   topic: numbers
   alike: 都邻那陪

@@ -77,7 +77,7 @@
   parts: [云 sound 1-4, 辶 meaning 5-7]
   made: phonetic
   traditional: 運
-  origin: 运东西要上路，所以有走之底。里面的“云”的读音和它差不多。
+  origin: 运东西要上路，所以有走之底。里面的“云”和它只差一个声调。
 - glyph: 食
   pinyin: shí
   meaning: 吃；也指吃的东西
@@ -363,8 +363,8 @@
   origin: 水少了，水底的细沙就露出来了。右边的“少”也像几粒沙。
 - glyph: 身
   pinyin: shēn
-  meaning: 人和动物从头到脚的整个
-  words: [身体 shēn tǐ @person-standing, 身上 shēn shàng]
+  meaning: 从头到脚，都是我们的身体
+  words: [身体 shēn tǐ @person-standing, 身上 shēn shang]
   topic: body
   alike: 射自舟
   write: true
@@ -431,7 +431,7 @@
   origin: 它原来上面有“羽”，古书说是小鸟一次次练飞。现在只留下半个“羽”。
 - glyph: 远
   pinyin: yuǎn
-  meaning: 离得很长一段路
+  meaning: 中间隔着很长一段路
   words: [远处 yuǎn chù, 远方 yuǎn fāng]
   topic: position
   alike: 运元近还
@@ -522,7 +522,7 @@
   parts: [饣 meaning 1-3, 反 sound 4-7]
   made: phonetic
   traditional: 飯
-  origin: 左边的食字旁表示吃的东西。右边的“反”的读音和它差不多。
+  origin: 左边的食字旁表示吃的东西。右边的“反”换个声调，就是它的读音。
 - glyph: 饱
   pinyin: bǎo
   meaning: 吃够了，肚子不饿了
@@ -547,7 +547,7 @@
 - glyph: 泡
   pinyin: pào
   meaning: 里面包着气的小圆球
-  words: [水泡 shuǐ pào @bubbles, 气泡 qì pào @bubbles]
+  words: [泡泡 pào pao @bubbles, 气泡 qì pào @bubbles]
   topic: play
   picture: bubbles
   alike: 抱跑炮饱

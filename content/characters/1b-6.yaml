@@ -229,7 +229,7 @@
 - glyph: 娃
   pinyin: wá
   meaning: 小孩子
-  words: [娃娃 wá wa @baby, 女娃 nǚ wá @girl]
+  words: [娃娃 wá wa @baby, 布娃娃 bù wá wa]
   topic: family
   picture: baby
   alike: 蛙挂姓佳
@@ -334,7 +334,7 @@
   origin: 翅膀上长满了羽毛，所以有“羽”。“支”能帮我们想起它的读音。
 - glyph: 膀
   pinyin: bǎng
-  meaning: 胳膊连着肩的地方；鸟的翅
+  meaning: 胳膊连着肩的地方；也指翅膀
   words: [肩膀 jiān bǎng, 翅膀 chì bǎng @wing]
   topic: body
   alike: 旁傍脸榜
@@ -474,7 +474,7 @@
 - glyph: 息
   pinyin: xī
   meaning: 呼吸的气；也指停下来歇歇
-  words: [气息 qì xī, 信息 xìn xī]
+  words: [信息 xìn xī, 休息 xiū xi]
   topic: actions
   alike: 思总怎鼻
   write: true
@@ -503,7 +503,7 @@
   origin: 它本来画的是一种盛食物的高脚碗，后来被借去表示豆子。
 - glyph: 汤
   pinyin: tāng
-  meaning: 煮菜煮肉时多放水做成的
+  meaning: 用菜或肉加水煮成、可以喝的食物
   words: [喝汤 hē tāng @bowl-with-spoon, 汤圆 tāng yuán]
   topic: food
   picture: bowl-of-soup
@@ -535,7 +535,7 @@
   origin: “户”是一扇门，“羽”是翅膀。门像翅膀一开一合，后来扇子也叫扇。
 - glyph: 椅
   pinyin: yǐ
-  meaning: 有靠背的坐具
+  meaning: 有靠背、给人坐的家具
   words: [椅子 yǐ zi @chair, 桌椅 zhuō yǐ]
   topic: home
   picture: chair
@@ -564,7 +564,7 @@
   parts: [纟 meaning 1-3, 只 sound 4-8]
   made: phonetic
   traditional: 織
-  origin: 织布要用丝线，所以是绞丝旁。右边的“只”的读音和它差不多。
+  origin: 织布要用丝线，所以是绞丝旁。右边是“一只”的“只”，和它读音一样。
 - glyph: 斗
   pinyin: dǒu
   meaning: 古时候量粮食的大勺子

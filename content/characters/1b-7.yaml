@@ -212,7 +212,7 @@
   alike: 己巴巳
   write: true
   made: borrowed
-  origin: 它是借一个样子相近的古字变来的，表示停下、完了。它的口只封一半。
+  origin: 它是从一个样子相近的古字变来的，表示停下、完了。它的口只封一半。
 - glyph: 经
   pinyin: jīng
   meaning: 从那里走过；也指做过
@@ -236,7 +236,7 @@
   origin: 左边是人，右边是“立”。一个人站立的地方，就是他的位置。
 - glyph: 表
   pinyin: biǎo
-  meaning: 外面；也指戴在手上看时间的
+  meaning: 戴在手上看时间的东西；也指外面
   words: [手表 shǒu biǎo @watch, 表演 biǎo yǎn @performing-arts]
   topic: clothes
   picture: watch
@@ -247,7 +247,7 @@
 - glyph: 虎
   pinyin: hǔ
   meaning: 身上有黑条纹的凶猛大动物
-  words: [老虎 lǎo hǔ @tiger, 小虎 xiǎo hǔ @tiger-face]
+  words: [老虎 lǎo hǔ @tiger, 小老虎 xiǎo lǎo hǔ @tiger-face]
   topic: animals
   picture: tiger
   alike: 虚虑虏
@@ -325,7 +325,7 @@
   origin: 古字是一只手牵着大象去干活，本来表示做事，后来越写越简单。
 - glyph: 因
   pinyin: yīn
-  meaning: 事情会这样的缘故
+  meaning: 事情为什么会这样
   words: [因为 yīn wèi, 原因 yuán yīn]
   topic: function
   alike: 团回四困
@@ -465,7 +465,7 @@
 - glyph: 摘
   pinyin: zhāi
   meaning: 用手把花、果子取下来
-  words: [摘花 zhāi huā, 采摘 cǎi zhāi]
+  words: [摘果子 zhāi guǒ zi, 采摘 cǎi zhāi]
   topic: actions
   alike: 滴摇搞
   parts: [扌 meaning 1-3, '? sound 4-14']
@@ -522,7 +522,7 @@
   origin: 古人画了一块挂着的布，两边软软地垂下来。
 - glyph: 皂
   pinyin: zào
-  meaning: 能搓出泡泡、洗掉脏东西的
+  meaning: 能搓出泡泡，把手和衣服洗干净
   words: [肥皂 féi zào @soap, 香皂 xiāng zào @soap]
   topic: home
   picture: soap

@@ -6,7 +6,7 @@
   picture: cotton
   alike: 绵锦棍棵
   parts: [木 meaning 1-4, 帛 meaning 5-12]
-  made: phonetic
+  made: compound
   origin: 左边是“木”，右边的字指丝绸。枝头长出像丝一样的白絮，就是棉。
 - glyph: 姑
   pinyin: gū
@@ -138,7 +138,7 @@
   alike: 姑古叶估
   parts: [口 meaning 1-3, 古 sound 4-8]
   made: phonetic
-  origin: 它是学声音的字，所以用“口”。右边的“古”的读音和它差不多。
+  origin: 它是学声音的字，所以用“口”。右边的“古”换个声调，就是它的读音。
 - glyph: 咚
   pinyin: dōng
   meaning: 敲鼓、重东西落下的声音
@@ -211,7 +211,7 @@
 - glyph: 象
   pinyin: xiàng
   meaning: 鼻子长长、耳朵大大的动物
-  words: [大象 dà xiàng @elephant, 象牙 xiàng yá]
+  words: [大象 dà xiàng @elephant, 小象 xiǎo xiàng @elephant]
   topic: animals
   picture: elephant
   alike: 像家兔豪
@@ -241,7 +241,7 @@
 - glyph: 哪
   pinyin: nǎ
   meaning: 用来问是什么地方、什么东西
-  words: [哪里 nǎ lǐ, 哪个 nǎ gè]
+  words: [哪里 nǎ lǐ, 哪个 nǎ ge]
   topic: function
   alike: 那啊啦挪
   write: true
@@ -447,7 +447,7 @@
 - glyph: 户
   pinyin: hù
   meaning: 门；也指一家人
-  words: [住户 zhù hù, 门户 mén hù @door]
+  words: [户外 hù wài, 窗户 chuāng hu]
   topic: home
   alike: 护房尺尸
   write: true

@@ -14,6 +14,7 @@
   characters: 口耳目手足站坐
   sentence: 我/坐下/拍拍/手/。
   pinyin: wǒ zuò xià pāi pai shǒu
+  orders: [我/拍拍/手/坐下/。]
 - id: 1a-04
   textbook: 识字4 日月山川
   characters: 日月山川水火田禾

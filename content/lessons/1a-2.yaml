@@ -1,8 +1,9 @@
 - id: 1a-06
   textbook: 汉语拼音3、汉语拼音4
   characters: 爸妈大马路土
-  sentence: 爸爸/坐在/大马/上/。
-  pinyin: bà ba zuò zài dà mǎ shàng
+  sentence: 爸爸/带/我/过/马路/。
+  pinyin: bà ba dài wǒ guò mǎ lù
+  orders: [我/带/爸爸/过/马路/。]
 - id: 1a-07
   textbook: 语文园地二
   characters: 本学校班级姓名王

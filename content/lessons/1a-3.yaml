@@ -18,3 +18,4 @@
   characters: 午星期语文数写会
   sentence: 星期六/下午/，/我/学会了/写字/。
   pinyin: xīng qī liù xià wǔ wǒ xué huì le xiě zì
+  orders: [我/星期六/下午/，/学会了/写字/。]

@@ -14,6 +14,7 @@
   characters: 江南可采莲戏间东北
   sentence: 秋天/来了/，/可以/采/莲子/了/！
   pinyin: qiū tiān lái le kě yǐ cǎi lián zǐ le
+  orders: [可以/采/莲子/了/，/秋天/来了/！]
 - id: 1a-20
   textbook: 阅读3 雪地里的小画家
   characters: 的家鸡竹牙用

@@ -30,6 +30,7 @@
   characters: 升国旗中们
   sentence: 今天/早上/，/我们/去/升/国旗/。
   pinyin: jīn tiān zǎo shang wǒ men qù shēng guó qí
+  orders: [我们/今天/早上/，/去/升/国旗/。]
 - id: 1a-31
   textbook: 识字8 升国旗
   characters: 声起多么向立

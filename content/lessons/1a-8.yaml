@@ -25,7 +25,6 @@
   characters: 点彩半空问回答方久更
   sentence: 我/问了/好久/，/小狗/也/不/回答/。
   pinyin: wǒ wèn le hǎo jiǔ xiǎo gǒu yě bù huí dá
-  orders: [小狗/问了/好久/，/我/也/不/回答/。]
   readings: [数 数一数 shǔ yi shǔ, 长 长大 zhǎng dà]
 - id: 1a-43
   textbook: 语文园地八

@@ -9,6 +9,7 @@
   characters: 听喊快己背很孤单
   sentence: 我/一/喊/，/小狗/很快/就/回来/了/。
   pinyin: wǒ yì hǎn xiǎo gǒu hěn kuài jiù huí lái le
+  orders: [我/一/喊/，/很快/小狗/就/回来/了/。]
   readings: [只 只有 zhǐ yǒu]
 - id: 1b-16
   textbook: 阅读5 树和喜鹊

@@ -28,8 +28,8 @@
   topic: numbers
   title: 算一算
   characters: 加减半数算
-  sentence: 小猴/数着/桃子/算/加法/。
-  pinyin: xiǎo hóu shǔ zhe táo zi suàn jiā fǎ
+  sentence: 小猴/用/桃子/算/加减法/。
+  pinyin: xiǎo hóu yòng táo zi suàn jiā jiǎn fǎ
 - id: body-3
   topic: body
   title: 从头到脚
@@ -75,7 +75,6 @@
   characters: 松柳枫桑荷
   sentence: 小松鼠/拿/荷叶/当/雨伞/。
   pinyin: xiǎo sōng shǔ ná hé yè dàng yǔ sǎn
-  orders: [小松鼠/拿/雨伞/当/荷叶/。]
 - id: feelings-2
   topic: feelings
   title: 表情变变变
@@ -119,9 +118,9 @@
   topic: play
   title: 运动会
   characters: 扔举游翻胜
-  sentence: 得胜的/小猴/举起了/奖杯/。
-  pinyin: dé shèng de xiǎo hóu jǔ qǐ le jiǎng bēi
-  orders: [小猴/举起了/得胜的/奖杯/。]
+  sentence: 获胜的/小猴/举起了/奖杯/。
+  pinyin: huò shèng de xiǎo hóu jǔ qǐ le jiǎng bēi
+  orders: [小猴/举起了/获胜的/奖杯/。]
 - id: nature-4
   topic: nature
   title: 去探险

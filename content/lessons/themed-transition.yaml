@@ -10,7 +10,6 @@
   characters: 牙舌眼鼻脸
   sentence: 小狗的/舌头/能舔到/鼻子/。
   pinyin: xiǎo gǒu de shé tou néng tiǎn dào bí zi
-  orders: [舌头/能舔到/小狗的/鼻子/。]
 - id: animals-2
   topic: animals
   title: 动物园
@@ -44,7 +43,6 @@
   characters: 球画泡棋筝
   sentence: 我/吹的/泡泡/像/皮球/。
   pinyin: wǒ chuī de pào pao xiàng pí qiú
-  orders: [我/吹的/皮球/像/泡泡/。]
 - id: plants-2
   topic: plants
   title: 小芽长大了
@@ -62,9 +60,8 @@
   topic: colours
   title: 各种形状
   characters: 方圆圈心星
-  sentence: 星星/围着/圆月亮/转圈/。
-  pinyin: xīng xing wéi zhe yuán yuè liang zhuàn quān
-  orders: [圆月亮/围着/星星/转圈/。]
+  sentence: 小星星/围成了/一个/圆圈/。
+  pinyin: xiǎo xīng xing wéi chéng le yí gè yuán quān
 - id: home-2
   topic: home
   title: 洗得真干净
