@@ -143,3 +143,281 @@
 - 断啦 duàn la
 - 捉到啦 zhuō dào la
 - 星星 xīng xing
+- 用刀把 yòng dāo bǎ
+- 苗长成 miáo zhǎng chéng
+- 长一岁 zhǎng yí suì
+- 刚长的 gāng zhǎng de
+- 地里长的 dì lǐ zhǎng de
+- 里着了火 lǐ zháo le huǒ
+- 用不着 yòng bu zháo
+- 正着站 zhèng zhe zhàn
+- 弯着 wān zhe
+- 垂着 chuí zhe
+- 成群地待 chéng qún de dāi
+- 回回地 huí huí de
+- 快快地 kuài kuài de
+- 仔细地 zǐ xì de
+- 细细地 xì xì de
+- 猛地 měng de
+- 长长地 cháng cháng de
+- 很快地 hěn kuài de
+- 敬敬地 jìng jìng de
+- 高兴地 gāo xìng de
+- 松松地 sōng sōng de
+- 悄悄地 qiāo qiāo de
+- 呼哧地 hū chī de
+- 慢慢地 màn màn de
+- 错了事 cuò le shì
+- 布缝的 bù féng de
+- 缝衣服 féng yī fu
+- 田里种的 tián lǐ zhòng de
+- 苗种到 miáo zhòng dào
+- 苗种进 miáo zhòng jìn
+- 种庄稼的 zhòng zhuāng jia de
+- 种田 zhòng tián
+- 种满 zhòng mǎn
+- 只觉得 zhǐ jué de
+- 背着硬壳 bēi zhe yìng ké
+- 背着一个 bēi zhe yí gè
+- 爬得 pá de
+- 东西得抬 dōng xi děi tái
+- 伸得 shēn de
+- 排得 pái de
+- 飞得 fēi de
+- 深得看 shēn de kàn
+- 听得 tīng de
+- 挨得 āi de
+- 开得 kāi de
+- 烧得 shāo de
+- 拧得 nǐng de
+- 小得 xiǎo de
+- 磨得 mó de
+- 甜得 tián de
+- 拉得 lā de
+- 缠得 chán de
+- 流得 liú de
+- 买得 mǎi de
+- 东西得花 dōng xi děi huā
+- 东西得靠 dōng xi děi kào
+- 关得 guān de
+- 烤得 kǎo de
+- 碰得 pèng de
+- 守得 shǒu de
+- 热得 rè de
+- 煮得 zhǔ de
+- 学得 xué de
+- 就得手上 jiù děi shǒu shàng
+- 亮得 liàng de
+- 还回去 huán huí qù
+- 倒过来 dào guò lái
+- 水倒出 shuǐ dào chū
+- 倒立 dào lì
+- 系在腰 jì zài yāo
+- 系着 jì zhe
+- 磨成面 mò chéng miàn
+- 结在树 jiē zài shù
+- 待在 dāi zài
+- 齐的一行人 qí de yì háng rén
+- 数又小 shǔ yòu xiǎo
+- 数叠在 shǔ dié zài
+- 数年纪 shǔ nián jì
+- 数马 shǔ mǎ
+- 数图画 shǔ tú huà
+- 因为 yīn wèi
+- 散着扔 sǎn zhe rēng
+- 转着圈 zhuàn zhe quān
+- 牛羊的圈 niú yáng de juàn
+- 刀划出 dāo huá chū
+- 睡完觉 shuì wán jiào
+- 才干净 cái gān jìng
+- 教孩子 jiāo hái zi
+- 教好 jiāo hǎo
+- 教别人 jiāo bié rén
+- 切肉 qiē ròu
+- 切开 qiē kāi
+- 载人 zài rén
+- 抹干净 mā gān jìng
+- 抹桌子 mā zhuō zi
+- 钻来钻去 zuān lái zuān qù
+- 往外钻 wǎng wài zuān
+- 一卷折 yì juǎn zhé
+- 种子撒开 zhǒng zi sǎ kāi
+- 用手撒 yòng shǒu sǎ
+- 粘上 zhān shàng
+- 数目的 shù mù de
+- 舌头发烫 shé tou fā tàng
+- 吃完啦 chī wán la
+- 漏水啦 lòu shuǐ la
+- 漂漂亮亮 piào piào liàng liàng
+- 一个一个 yí gè yí gè
+- 一串一串 yí chuàn yí chuàn
+- 一圈一圈 yì quān yì quān
+- 一块一块 yí kuài yí kuài
+- 一层一层 yì céng yì céng
+- 把一把 bǎ yì bǎ
+- 一步一步 yí bù yí bù
+- 一滴一滴 yì dī yì dī
+- 一点一点地 yì diǎn yì diǎn de
+- 一点一点 yì diǎn yì diǎn
+- 一站一站 yí zhàn yí zhàn
+- 一级一级 yì jí yì jí
+- 一级级 yì jí jí
+- 一股一股 yì gǔ yì gǔ
+- 一节一节 yì jié yì jié
+- 一道一道 yí dào yí dào
+- 等一等 děng yi děng
+- 下巴 xià ba
+- 东西 dōng xi
+- 做买卖 zuò mǎi mai
+- 事情 shì qing
+- 交情 jiāo qing
+- 厉害 lì hai
+- 名字 míng zi
+- 告诉 gào su
+- 和尚 hé shang
+- 商量 shāng liang
+- 地方 dì fang
+- 多少钱 duō shao qián
+- 米有多少 mǐ yǒu duō shao
+- 装了多少 zhuāng le duō shao
+- 学问 xué wen
+- 客气 kè qi
+- 屁股 pì gu
+- 岁数 suì shu
+- 意思 yì si
+- 打扮 dǎ ban
+- 招牌 zhāo pai
+- 故事 gù shi
+- 时候 shí hou
+- 明白 míng bai
+- 朋友 péng you
+- 木匠 mù jiang
+- 消息 xiāo xi
+- 清楚 qīng chu
+- 清清楚楚 qīng qīng chǔ chǔ
+- 软点心 ruǎn diǎn xin
+- 热闹 rè nao
+- 玻璃 bō li
+- 甘蔗 gān zhe
+- 眉毛 méi mao
+- 眼睛 yǎn jing
+- 窗户 chuāng hu
+- 窟窿 kū long
+- 粮食 liáng shi
+- 脑袋 nǎo dai
+- 规矩 guī ju
+- 规规矩矩 guī guī jǔ jǔ
+- 记号 jì hao
+- 顺当 shùn dang
+- 骆驼 luò tuo
+- 麻烦 má fan
+- 斧头 fǔ tou
+- 猩猩 xīng xing
+- 老实 lǎo shi
+- 抽屉 chōu ti
+- 味道 wèi dao
+- 有把手 yǒu bǎ shou
+- 轰隆隆 hōng lōng lōng
+- 凳子 dèng zi
+- 勺子 sháo zi
+- 印子 yìn zi
+- 哨子 shào zi
+- 园子 yuán zi
+- 坛子 tán zi
+- 带子 dài zi
+- 料子 liào zi
+- 斧子 fǔ zi
+- 旗子 qí zi
+- 板子 bǎn zi
+- 果子 guǒ zi
+- 框子 kuàng zi
+- 梯子 tī zi
+- 棚子 péng zi
+- 橙子 chéng zi
+- 炉子 lú zi
+- 皮子 pí zi
+- 稻子 dào zi
+- 穗子 suì zi
+- 签子 qiān zi
+- 管子 guǎn zi
+- 罐子 guàn zi
+- 罩子 zhào zi
+- 肚子 dù zi
+- 脑子 nǎo zi
+- 虫子 chóng zi
+- 蚊子 wén zi
+- 裙子 qún zi
+- 蹄子 tí zi
+- 轿子 jiào zi
+- 金子 jīn zi
+- 钩子 gōu zi
+- 铲子 chǎn zi
+- 锤子 chuí zi
+- 鞋子 xié zi
+- 饺子 jiǎo zi
+- 一门一门 yì mén yì mén
+- 种花种菜 zhòng huā zhòng cài
+- 口袋 kǒu dai
+- 啦 la
+- 哗啦 huā lā
+- 哗啦啦 huā lā lā
+- 啪啦 pā lā
+- 呼啦 hū lā
+- 玩得 wán de
+- 泡泡 pào pao
+- 没关系 méi guān xi
+- 切词 qiē cí
+- 试试 shì shi
+- 找找 zhǎo zhao
+- 想想 xiǎng xiang
+- 听听 tīng ting
+- 点点它 diǎn dian tā
+- 点点看 diǎn dian kàn
+- 浇浇 jiāo jiao
+- 鼓鼓掌 gǔ gu zhǎng
+- 哪个 nǎ ge
+- 高高地 gāo gāo de
+- 切一刀 qiē yì dāo
+- 切东西 qiē dōng xi
+- 切好 qiē hǎo
+- 谷子 gǔ zi
+- 轮子 lún zi
+- 冠子 guān zi
+- 桃子 táo zi
+- 袋子 dài zi
+- 村子 cūn zi
+- 池子 chí zi
+- 李子 lǐ zi
+- 蝎子 xiē zi
+- 垫子 diàn zi
+- 位子 wèi zi
+- 胆子 dǎn zi
+- 粽子 zòng zi
+- 领子 lǐng zi
+- 袖子 xiù zi
+- 裤子 kù zi
+- 袍子 páo zi
+- 鞭子 biān zi
+- 棒子 bàng zi
+- 豆子 dòu zi
+- 箱子 xiāng zi
+- 梳子 shū zi
+- 待的地方 dāi de dì fang
+- 待着的 dāi zhe de
+- 单个待着 dān gè dāi zhe
+- 待着不 dāi zhe bù
+- 长把勺 cháng bà sháo
+- 长把大勺 cháng bà dà sháo
+- 是伞把 shì sǎn bà
+- 一撮弯 yì zuǒ wān
+- 盛东西 chéng dōng xi
+- 盛食物 chéng shí wù
+- 的士兵 de shì bīng
+- 大城 dà chéng
+- 中间隔 zhōng jiān gé
+- 当数字 dàng shù zì
+- 当钱用 dàng qián yòng
+- 了啊 le a
+- 只差 zhǐ chà
+- 叉开 chǎ kāi
+- 指头下面 zhǐ tóu xià miàn

@@ -403,7 +403,7 @@
   origin: 它是嘴里发出的一个声音，所以用“口”。“牙”的读音和它差不多。
 - glyph: 忙
   pinyin: máng
-  meaning: 事情多，没有空
+  meaning: 事情很多，一直停不下来
   words: [帮忙 bāng máng, 急忙 jí máng]
   topic: describing
   alike: 忘快怕盲

@@ -154,5 +154,5 @@
   dynasty: 唐
   national: true
   text: 江南好，风景旧曾谙。日出江花红胜火，春来江水绿如蓝。能不忆江南？
-  meaning: 江南真好，那里的风景诗人很熟悉。太阳一出来，江边的花比火还红；春天一到，江水绿得(de)发蓝。怎么能不想念江南呢？
+  meaning: 江南真好，那里的风景诗人很熟悉。太阳一出来，江边的花比火还红；春天一到，江水绿得(de)像蓝草染过一样。怎么能不想念江南呢？
   scene: river dawn, sun 56 48 22, awning-boat 52 74 28, willow 90 86 38, hibiscus 10 92 18, hibiscus 28 98 16, hibiscus 48 97 13, hibiscus 68 99 16

@@ -4,7 +4,7 @@
   dynasty: 唐
   national: true
   text: 寒雨连江夜入吴，平明送客楚山孤。洛阳亲友如相问，一片冰心在玉壶。
-  meaning: 冷冷的雨下了一夜，天亮时诗人送朋友上路。洛阳的亲友要是问起我，请告诉他们：我的心还像玉壶里的冰一样干净。
+  meaning: 冷冷的雨下了一夜，天亮时诗人送朋友上路。他说：“洛阳的亲友要是问起我，就说我的心还像玉壶里的冰一样干净。”
   scene: river dawn rain, green-peak 16 58 28, pavilion 84 90 40, scholar 24 73 24 hold flip, awning-boat 32 77 38, poet 60 98 38 calm hold
 - id: sai-xia-qu
   title: 塞(sài)下曲
@@ -113,7 +113,7 @@
   author: 孟郊
   dynasty: 唐
   national: true
-  text: 慈母手中线，游子身上衣。临行密密缝(féng)，意恐迟迟归。谁言寸草心，报得三春晖。
+  text: 慈母手中线，游子身上(shàng)衣。临行密密缝(féng)，意恐迟迟归。谁言寸草心，报得三春晖。
   meaning: 孩子要出远门，妈妈一针一针给他缝(féng)衣服，缝(féng)得(de)密密的，怕他很久才回来。妈妈的爱像春天的阳光，小草怎么报答得(de)完呢？
   scene: old-room night, old-lady 28 94 50 sit hold flip, sewing-needle 44 80 13, low-desk 54 99 30, candle 58 90 15, scholar 82 96 48 calm hold
 - id: niao-ming-jian

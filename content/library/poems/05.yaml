@@ -149,7 +149,7 @@
   dynasty: 宋
   national: true
   text: 京口瓜洲一水间，钟山只(zhǐ)隔数重(chóng)山。春风又绿江南岸，明月何时照我还(huán)。
-  meaning: 京口和瓜洲只(zhǐ)隔着一条江，再过几座山，就是钟山的家了。春风又把江南吹绿了，月亮啊，你什么时候照着我回家呢？
+  meaning: 京口和瓜洲只(zhǐ)隔着一条江，再过几座山，就到我在钟山的家了。春风又把江南吹绿了，月亮啊，你什么时候照着我回家呢？
   scene: river night, full-moon 22 26 20, poet 38 72 28 calm hold, awning-boat 48 77 44, willow 88 96 38, grass 14 96 15, grass 52 98 12
 - id: you-yuan-bu-zhi
   title: 游园不值
