@@ -30,7 +30,7 @@
 - glyph: 袋
   pinyin: dài
   meaning: 用布或纸做的、能装东西的兜
-  words: [口袋 kǒu dài, 袋鼠 dài shǔ @kangaroo]
+  words: [口袋 kǒu dai, 袋鼠 dài shǔ @kangaroo]
   topic: home
   picture: shopping-bags
   alike: 装代货
@@ -224,7 +224,7 @@
   write: true
   made: phonetic
   traditional: 發
-  origin: 它原来的写法里有一张弓，意思是把箭射出去，后来写简单了。
+  origin: 它原来有一张弓，意思是把箭射出去，剩下的部分表示读音。后来写简单了。
 - glyph: 坏
   pinyin: huài
   meaning: 不好，或者不能用了
@@ -278,7 +278,7 @@
   origin: 古人画了一条系在腰上的带子，下面还垂着长长的布条。
 - glyph: 灾
   pinyin: zāi
-  meaning: 大火、大水带来的祸事
+  meaning: 大火、大水这些会害人的事
   words: [火灾 huǒ zāi, 水灾 shuǐ zāi]
   topic: nature
   alike: 灭炎灰
@@ -421,10 +421,10 @@
   alike: 高璃
   made: borrowed
   traditional: 離
-  origin: 古字画的是用带长把的网捉鸟，后来被借去表示分开。
+  origin: 古字画的是用带长柄的网捉鸟，后来被借去表示分开。
 - glyph: 粗
   pinyin: cū
-  meaning: 又宽又大，一点也不细
+  meaning: 像大树干那样，一点也不细
   words: [粗心 cū xīn, 粗细 cū xì]
   topic: describing
   alike: 组祖租

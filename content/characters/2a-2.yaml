@@ -53,7 +53,7 @@
   topic: actions
   alike: 重乘睡
   made: phonetic
-  origin: 古字上面像草木的枝叶一条条挂下来，下面是土地。
+  origin: 古字下面是土地，上面像草木的枝叶一条条挂下来，也表示读音。
 - glyph: 园
   pinyin: yuán
   meaning: 种花种菜或让人游玩的地方
@@ -124,7 +124,7 @@
   alike: 另亏兄
   write: true
   parts: [口 meaning 1-3, 丂 sound 4-5]
-  made: compound
+  made: phonetic
   traditional: 號
   origin: 它最早是大声喊叫的意思，所以上面有一张“口”。下面的部分提示读音。
 - glyph: 壮
@@ -240,7 +240,7 @@
   origin: 有人说它是三个“十”连在一起，三十年叫一世；也有人说它画的是树叶。
 - glyph: 界
   pinyin: jiè
-  meaning: 两个地方相连的边
+  meaning: 把两个地方分开的那条线
   words: [世界 shì jiè @globe-showing-asia-australia, 边界 biān jiè]
   topic: position
   alike: 果累介
@@ -428,7 +428,7 @@
   parts: ['? mark 1-2', 彐 mark 3-5]
   made: phonetic
   traditional: 歸
-  origin: 它原来的写法里有一只脚和一把扫帚，表示回到家里，后来写简单了。
+  origin: 它原来的写法里有一只脚和一把扫帚，古人说是指女子出嫁，也用来表示回来。
 - glyph: 戴
   pinyin: dài
   meaning: 把帽子、眼镜等放在身上
@@ -451,7 +451,7 @@
   origin: 它本来画的是水流出山口，指山谷。后来也代替了表示粮食的那个难写的字。
 - glyph: 虽
   pinyin: suī
-  meaning: 虽然，先说一面，再说另一面
+  meaning: 用在“虽然”里，后面常跟着“但是”
   words: [虽然 suī rán, 虽说 suī shuō]
   topic: function
   alike: 虫强吊
@@ -528,7 +528,7 @@
   alike: 做段暇
   parts: [亻 meaning 1-2, 叚 sound 3-11]
   made: phonetic
-  origin: 它有向人借用的意思，借来的不真是自己的。右半边表示读音。
+  origin: 它有向人借用的意思，借来的东西不算自己的。右半边表示读音。
 - glyph: 漠
   pinyin: mò
   meaning: 到处是沙、很少有水的地方

@@ -20,7 +20,7 @@
   origin: 浇花浇菜都离不开水，所以有三点水。右半边的读音和它有点像。
 - glyph: 壶
   pinyin: hú
-  meaning: 有嘴有把、用来装水的东西
+  meaning: 有嘴、有把手，用来装水的东西
   words: [水壶 shuǐ hú, 茶壶 chá hú @teapot]
   topic: home
   picture: teapot
@@ -123,7 +123,7 @@
 - glyph: 候
   pinyin: hòu
   meaning: 等着，也指向人问好
-  words: [等候 děng hòu, 问候 wèn hòu]
+  words: [等候 děng hòu, 时候 shí hou]
   topic: time
   alike: 猴侯喉
   write: true
@@ -218,7 +218,7 @@
 - glyph: 服
   pinyin: fú
   meaning: 穿在身上的衣裳
-  words: [校服 xiào fú, 服装 fú zhuāng @t-shirt]
+  words: [校服 xiào fú, 衣服 yī fu @t-shirt]
   topic: clothes
   picture: t-shirt
   alike: 朋报股
@@ -346,7 +346,7 @@
 - glyph: 楚
   pinyin: chǔ
   meaning: 清楚，看得清、听得明白
-  words: [一清二楚 yì qīng èr chǔ, 清清楚楚 qīng qīng chǔ chǔ]
+  words: [一清二楚 yì qīng èr chǔ, 清楚 qīng chu]
   topic: describing
   alike: 梦蛋
   parts: [林 meaning 1-8, 疋 sound 9-13]
@@ -415,7 +415,7 @@
   origin: 捏东西用的是手指头，所以有提手旁。右半边表示读音。
 - glyph: 泥
   pinyin: ní
-  meaning: 和了水的、软软的土
+  meaning: 加了水的、软软的土
   words: [泥土 ní tǔ, 泥巴 ní ba]
   topic: nature
   alike: 呢沉

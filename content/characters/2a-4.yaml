@@ -593,7 +593,7 @@
   alike: 腿追很
   parts: [艮 mark 1-6, 辶 meaning 7-9]
   made: compound
-  origin: 往后退也是在走路，所以用走之。里面的部分是慢慢变成这样的。
+  origin: 往后退也是在走路，所以用走之。里面原来像太阳和一只脚，后来写变了样。
 - glyph: 码
   pinyin: mǎ
   meaning: 表示数目的记号

@@ -115,7 +115,7 @@
 - glyph: 却
   pinyin: què
   meaning: 表示和想的不一样
-  words: [退却 tuì què, 冷却 lěng què]
+  words: [却是 què shì, 冷却 lěng què]
   topic: function
   alike: 脚即
   write: true
@@ -188,7 +188,7 @@
   words: [重复 chóng fù, 重新 chóng xīn]
   topic: describing
   alike: 童量里
-  made: phonetic
+  made: compound
   origin: 古字画的是人背着一个大口袋，很沉。一层加一层，又有了再来一次的意思。
 - glyph: 复
   pinyin: fù
@@ -212,7 +212,7 @@
 - glyph: 芦
   pinyin: lú
   meaning: 芦苇，长在水边的高高的草
-  words: [芦苇 lú wěi, 芦花 lú huā]
+  words: [芦苇 lú wěi, 葫芦 hú lu]
   topic: plants
   alike: 炉户芳
   parts: [艹 meaning 1-3, 户 sound 4-7]
@@ -338,7 +338,7 @@
   origin: 古人拿贝壳当钱买东西，所以下面是“贝”。“化”和它古时候读音相近。
 - glyph: 科
   pinyin: kē
-  meaning: 学问分成的一门一类
+  meaning: 一门一门的知识，像语文、数学
   words: [科学 kē xué @microscope, 科学家 kē xué jiā @scientist]
   topic: school
   alike: 料蝌种

@@ -62,7 +62,7 @@
   origin: 握东西要把手指收拢，所以是提手旁。“屋”和它古时候读音相近。
 - glyph: 油
   pinyin: yóu
-  meaning: 滑滑的、能炒菜或让车跑的液体
+  meaning: 滑滑的，能炒菜，也能让汽车跑
   words: [加油 jiā yóu @fuel-pump, 油条 yóu tiáo]
   topic: food
   alike: 由抽
@@ -71,7 +71,7 @@
   origin: 油像水一样会流动，带着三点水。右边的“由”是它的读音。
 - glyph: 命
   pinyin: mìng
-  meaning: 活着的东西都有的生命
+  meaning: 人和动植物活着，就是有生命
   words: [生命 shēng mìng, 命令 mìng lìng]
   topic: body
   alike: 令合会
@@ -275,7 +275,7 @@
 - glyph: 踩
   pinyin: cǎi
   meaning: 把脚踏在上面
-  words: [踩水 cǎi shuǐ, 踩住 cǎi zhù]
+  words: [踩水坑 cǎi shuǐ kēng, 踩住 cǎi zhù]
   topic: actions
   alike: 彩采菜
   parts: [足 meaning 1-7, 采 sound 8-15]
@@ -290,7 +290,7 @@
   write: true
   parts: [女 meaning 1-3, 台 sound 4-8]
   made: phonetic
-  origin: 每个人的生命都从妈妈那里开始，它带着女字旁。“台”和它古时候读音相近。
+  origin: 有人说，生命从妈妈那里开始，所以用女字旁。“台”和它古时候读音相近。
 - glyph: 碗
   pinyin: wǎn
   meaning: 吃饭用的圆口餐具
@@ -362,7 +362,7 @@
   origin: 古字是一口大鼎上画个圆圈，本来表示圆，后来被借去指人。
 - glyph: 捕
   pinyin: bǔ
-  meaning: 把它捉住
+  meaning: 想办法捉住
   words: [捕鱼 bǔ yú, 捕捉 bǔ zhuō]
   topic: actions
   alike: 铺辅浦

@@ -114,7 +114,7 @@
   origin: 两边合起来是“行”，原来画的是十字路口。中间的部分和它古时候读音相近。
 - glyph: 梁
   pinyin: liáng
-  meaning: 架在上面的大横木，也指桥
+  meaning: 撑着屋顶的大横木，也指桥
   words: [桥梁 qiáo liáng @bridge-at-night, 鼻梁 bí liáng]
   topic: town
   alike: 粱染渠
@@ -196,7 +196,7 @@
   alike: 夫先
   write: true
   made: phonetic
-  origin: 古字是一只手，旁边多出一笔，像东西从手里滑掉了。
+  origin: 古字里有一只手，表示东西从手里掉了。旁边多出的一笔，古人说是表示读音的。
 - glyph: 堆
   pinyin: duī
   meaning: 把东西一层层放在一起
@@ -225,7 +225,7 @@
   alike: 深舔漆
   parts: [氵 meaning 1-3, 忝 sound 4-11]
   made: phonetic
-  origin: 像往杯子里再加点水，它带着三点水。右半边提示读音。
+  origin: 往杯子里再加点水就是添，左边正是三点水。右半边提示读音。
 - glyph: 柴
   pinyin: chái
   meaning: 用来烧火的树枝和木头
@@ -260,7 +260,7 @@
 - glyph: 哎
   pinyin: āi
   meaning: 吃惊或提醒别人时发出的声音
-  words: [哎呀 āi yā, 哎呀呀 āi yā yā]
+  words: [哎呀 āi yā, 哎哟 āi yō]
   topic: function
   alike: 艾唉吱
   parts: [口 meaning 1-3, 艾 sound 4-8]

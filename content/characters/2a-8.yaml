@@ -256,7 +256,7 @@
   parts: [原 sound 1-10, 心 meaning 11-14]
   made: phonetic
   traditional: 願
-  origin: 愿望是从心里生出来的，所以有“心”。“原”提示读音。
+  origin: 它原来指人心地老实，所以有“心”，后来也用来写“愿望”。“原”提示读音。
 - glyph: 取
   pinyin: qǔ
   meaning: 拿过来
@@ -284,7 +284,7 @@
   parts: [车 meaning 1-4, 欠 mark 5-8]
   made: phonetic
   traditional: 軟
-  origin: 古人把车轮包上软草，坐着就不颠了，所以它有车字旁。右边后来写成了“欠”。
+  origin: 有人说，古人用软草包住车轮，坐着就不颠了，所以有车字旁。右边后来写成了“欠”。
 - glyph: 量
   pinyin: liàng
   meaning: 东西的多少
@@ -465,7 +465,7 @@
 - glyph: 驼
   pinyin: tuó
   meaning: 骆驼，背上鼓着大包的动物
-  words: [驼峰 tuó fēng, 驼背 tuó bèi]
+  words: [驼峰 tuó fēng, 骆驼 luò tuo @two-hump-camel]
   topic: animals
   picture: two-hump-camel
   alike: 蛇鸵

@@ -33,7 +33,7 @@
   origin: 古人画了并排的两束蚕丝，每一束都拧得一圈一圈的。
 - glyph: 剪
   pinyin: jiǎn
-  meaning: 用剪刀把东西铰开
+  meaning: 两片刀一合，把纸或布分开
   words: [剪刀 jiǎn dāo @scissors, 剪纸 jiǎn zhǐ]
   topic: tools
   picture: scissors
@@ -332,7 +332,7 @@
   alike: 多够称
   parts: [禾 meaning 1-5, 多 sound 6-11]
   made: phonetic
-  origin: 古人用它说把禾苗挪个地方种，所以有禾木旁。“多”和它古时候读音相近。
+  origin: 古人说它原来指禾苗随风摆动，所以有禾木旁。“多”和它古时候读音相近。
 - glyph: 挥
   pinyin: huī
   meaning: 举起手来摇一摇

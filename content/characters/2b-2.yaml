@@ -69,7 +69,7 @@
 - glyph: 需
   pinyin: xū
   meaning: 一定要有
-  words: [需要 xū yào, 必需 bì xū]
+  words: [需要 xū yào, 急需 jí xū]
   topic: feelings
   alike: 雪雷
   write: true
@@ -116,7 +116,7 @@
   alike: 摩魔蘑
   parts: [麻 sound 1-11, 石 meaning 12-16]
   made: phonetic
-  origin: 磨是两块大圆石头做的，所以下面是“石”。“麻”和它古时候读音相近。
+  origin: 石磨是两块大圆石头做的，所以下面是“石”。“麻”和它古时候读音相近。
 - glyph: 粉
   pinyin: fěn
   meaning: 很细很细的末，也指浅红色
@@ -138,7 +138,7 @@
   origin: 古时候的糖是用米和麦芽熬的，所以有米字旁。“唐”是读音。
 - glyph: 料
   pinyin: liào
-  meaning: 做东西要用的东西
+  meaning: 做东西要用的布、木头、米面等
   words: [材料 cái liào, 饮料 yǐn liào @beverage-box]
   topic: tools
   alike: 科粒粉
@@ -181,8 +181,8 @@
   topic: town
   alike: 集焦雀
   parts: [隹 mark 1-8, 口 meaning 9-11]
-  made: compound
-  origin: 卖东西要张口吆喝，所以下面是“口”。上面原来是两只鸟，后来省成了一只。
+  made: phonetic
+  origin: 卖东西要张口吆喝，所以下面是“口”。上面原来是两只鸟，表示读音，后来省成一只。
 - glyph: 确
   pinyin: què
   meaning: 真的，一点没错
@@ -255,7 +255,7 @@
 - glyph: 芬
   pinyin: fēn
   meaning: 花草的香气
-  words: [芬芳 fēn fāng, 芬香 fēn xiāng]
+  words: [芬芳 fēn fāng, 芬芳扑鼻 fēn fāng pū bí]
   topic: plants
   alike: 分芳
   write: true
@@ -365,13 +365,13 @@
 - glyph: 筑
   pinyin: zhù
   meaning: 修建，盖起来
-  words: [建筑 jiàn zhù, 筑路 zhù lù]
+  words: [建筑 jiàn zhù, 筑巢 zhù cháo]
   topic: town
   alike: 答笼巩
-  parts: [⺮ meaning 1-6, 巩 mark 7-12]
+  parts: [⺮ sound 1-6, 巩 mark 7-12]
   made: phonetic
   traditional: 築
-  origin: 古人把土夹在板子中间捣实来筑墙，工具是竹木做的，所以有竹字头。
+  origin: 它原来下面有“木”，指用木棒把土捣实来造墙。现在只留下上面表示读音的部分。
 - glyph: 演
   pinyin: yǎn
   meaning: 在大家面前唱歌、跳舞、扮角色

@@ -49,7 +49,7 @@
 - glyph: 与
   pinyin: yǔ
   meaning: 和，跟
-  words: [与其 yǔ qí, 与众不同 yǔ zhòng bù tóng]
+  words: [我与他 wǒ yǔ tā, 与众不同 yǔ zhòng bù tóng]
   topic: function
   alike: 马写鸟
   write: true
@@ -167,7 +167,7 @@
   alike: 朝湖
   parts: [氵 meaning 1-3, 朝 both 4-15]
   made: phonetic
-  origin: “朝”有早晨的意思，也是读音。早晨涨起来的海水，古人叫潮。
+  origin: “朝”有早晨的意思，也提示读音。早晨涨起来的海水，古人叫潮。
 - glyph: 扫
   pinyin: sǎo
   meaning: 用扫帚把脏东西弄走
@@ -343,7 +343,7 @@
   origin: 赚的是钱，所以左边是当钱用的“贝”。右半边和它古时候读音相近。
 - glyph: 赔
   pinyin: péi
-  meaning: 弄坏了别人的东西，还给人家
+  meaning: 弄坏了别人的东西，拿钱或新的补上
   words: [赔钱 péi qián, 赔礼 péi lǐ]
   topic: town
   alike: 部赚陪
@@ -449,7 +449,7 @@
   alike: 磨魔摩
   parts: [艹 meaning 1-3, 磨 sound 4-19]
   made: phonetic
-  origin: 古人把蘑菇看成草木一类，给了它草字头。“磨”表示读音。
+  origin: 古人把蘑菇看成草木一类，给了它草字头。下面的字是读音，“磨刀”里也有它。
 - glyph: 菇
   pinyin: gū
   meaning: 香菇、蘑菇这些像小伞的东西
@@ -482,7 +482,7 @@
   origin: 饺子是好吃的食物，所以用食字旁。“交”提示读音。
 - glyph: 酱
   pinyin: jiàng
-  meaning: 稠稠的、用来调味的糊
+  meaning: 稠稠的、让食物更有味道的东西
   words: [果酱 guǒ jiàng, 酱油 jiàng yóu]
   topic: food
   alike: 将浆桨
@@ -528,7 +528,7 @@
   alike: 留滑
   parts: [氵 meaning 1-3, 留 sound 4-13]
   made: phonetic
-  origin: 它和水滑滑地流下来有关，所以有三点水。“留”提示读音。
+  origin: 它也用来说水流得又快又滑，左边是三点水。“留”提示读音。
 - glyph: 辣
   pinyin: là
   meaning: 像辣椒那样让舌头发烫的味道
@@ -538,7 +538,7 @@
   alike: 辛辨束
   write: true
   parts: [辛 meaning 1-7, 束 mark 8-14]
-  made: compound
+  made: phonetic
   origin: 左边的“辛”就有辣的意思。右边原来表示读音，后来省成了“束”。
 - glyph: 乎
   pinyin: hū

@@ -116,7 +116,7 @@
 - glyph: 异
   pinyin: yì
   meaning: 不一样的
-  words: [奇异 qí yì, 异同 yì tóng]
+  words: [奇异 qí yì, 异常 yì cháng]
   topic: describing
   alike: 导弄
   parts: [巳 mark 1-3, 廾 mark 4-6]
@@ -157,7 +157,7 @@
 - glyph: 拾
   pinyin: shí
   meaning: 从地上捡起来
-  words: [拾起 shí qǐ, 拾到 shí dào]
+  words: [拾起 shí qǐ, 收拾 shōu shi]
   topic: actions
   alike: 给抬哈
   parts: [扌 meaning 1-3, 合 sound 4-9]
@@ -241,10 +241,10 @@
   write: true
   parts: [亻 meaning 1-2, 更 meaning 3-9]
   made: compound
-  origin: “更”有改换的意思。古人说，人觉得不合适就改一改，改了就方便了。
+  origin: 右半边有“更换”的意思。古人说，人觉得不合适就改一改，改了就方便了。
 - glyph: 冈
   pinyin: gāng
-  meaning: 不太高的山梁
+  meaning: 不太高、顶上比较平的山
   words: [山冈 shān gāng, 景阳冈 jǐng yáng gāng]
   topic: nature
   alike: 网刚风

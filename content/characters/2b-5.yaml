@@ -204,7 +204,7 @@
 - glyph: 淹
   pinyin: yān
   meaning: 被水盖住了
-  words: [淹没 yān mò, 淹水 yān shuǐ]
+  words: [淹没 yān mò, 淹过 yān guò]
   topic: nature
   alike: 掩俺
   parts: [氵 meaning 1-3, 奄 sound 4-11]
@@ -233,7 +233,7 @@
 - glyph: 既
   pinyin: jì
   meaning: 已经；也用在“既然”里
-  words: [既然 jì rán, 既是 jì shì]
+  words: [既然 jì rán, 既快又好 jì kuài yòu hǎo]
   topic: function
   alike: 即概慨
   parts: ['? meaning 1-5', 旡 meaning 6-9]
@@ -241,7 +241,7 @@
   origin: 左边原来是一碗饭，右边的人把头转开了，表示已经吃完啦。
 - glyph: 厨
   pinyin: chú
-  meaning: 做饭的地方
+  meaning: 做饭的地方，也指做饭的人
   words: [厨房 chú fáng, 厨师 chú shī @cook]
   topic: home
   picture: cook
@@ -252,7 +252,7 @@
   origin: 厨房是一间屋子，外面的“厂”是表示房屋的“广”变来的。里面的部分提示读音。
 - glyph: 柜
   pinyin: guì
-  meaning: 有门、能放东西的家具
+  meaning: 有门或抽屉、能放东西的家具
   words: [柜子 guì zi @file-cabinet, 衣柜 yī guì]
   topic: home
   picture: file-cabinet
@@ -263,7 +263,7 @@
   origin: 柜子是木头做的。它原来的写法很难，后来换用了这个本是树名的字。
 - glyph: 厢
   pinyin: xiāng
-  meaning: 正房两边的屋子，也指车厢
+  meaning: 像房间一样的地方，火车上就有
   words: [车厢 chē xiāng @railway-car, 厢房 xiāng fáng]
   topic: travel
   picture: railway-car

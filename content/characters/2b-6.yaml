@@ -33,7 +33,7 @@
 - glyph: 泊
   pinyin: bó
   meaning: 船靠岸停下来
-  words: [停泊 tíng bó @anchor, 泊车 bó chē]
+  words: [停泊 tíng bó @anchor, 漂泊 piāo bó]
   topic: travel
   alike: 伯拍柏
   write: true
@@ -80,7 +80,7 @@
   parts: [比 sound 1-4, 十 mark 5-6]
   made: borrowed
   traditional: 畢
-  origin: 它原来画的是捕鸟兽的长把网，后来被借去表示做完。现在的“比”提示读音。
+  origin: 它原来画的是捕鸟兽的长柄网，后来被借去表示做完。现在的“比”提示读音。
 - glyph: 压
   pinyin: yā
   meaning: 从上往下用力
@@ -94,7 +94,7 @@
   origin: 它原来指土塌下来压坏东西，所以有“土”。其余的部分后来写简单了。
 - glyph: 蝉
   pinyin: chán
-  meaning: 夏天在树上叫个不停的知了
+  meaning: 知了，夏天在树上叫个不停
   words: [蝉鸣 chán míng, 金蝉 jīn chán]
   topic: animals
   alike: 单弹蜂
@@ -295,7 +295,7 @@
   origin: 四面围上城墙，就守得很牢固。里面的“古”提示读音。
 - glyph: 杯
   pinyin: bēi
-  meaning: 用来喝水的小容器
+  meaning: 装上水，端起来喝的东西
   words: [杯子 bēi zi, 茶杯 chá bēi @teacup-without-handle]
   topic: home
   picture: teacup-without-handle
@@ -327,7 +327,6 @@
   meaning: 喝
   words: [饮料 yǐn liào @cup-with-straw, 饮水 yǐn shuǐ]
   topic: food
-  picture: cup-with-straw
   alike: 饭吹饥
   parts: [饣 meaning 1-3, 欠 meaning 4-7]
   made: compound

@@ -26,7 +26,7 @@
   alike: 杆笔
   parts: [⺮ meaning 1-6, 干 sound 7-9]
   made: phonetic
-  origin: 竿是竹子做的长棍，所以有竹字头。“干”表示读音。
+  origin: 竿是竹子做的长棍，所以有竹字头。下面的字是读音，“饼干”里也有它。
 - glyph: 舞
   pinyin: wǔ
   meaning: 跟着音乐做好看的动作
@@ -144,7 +144,7 @@
   alike: 八跌
   parts: [足 meaning 1-7, 八 sound 8-9]
   made: phonetic
-  origin: 趴下时腿脚也贴着地，它带着足字旁。“八”提示读音。
+  origin: 趴下的时候，腿和脚都贴在地上，所以用足字旁。“八”提示读音。
 - glyph: 袜
   pinyin: wà
   meaning: 穿在脚上、鞋子里面的东西
@@ -238,7 +238,6 @@
   meaning: 用刀或斧头用力劈
   words: [砍柴 kǎn chái @axe, 砍树 kǎn shù]
   topic: actions
-  picture: axe
   alike: 吹欢破
   write: true
   parts: [石 meaning 1-5, 欠 sound 6-9]
@@ -429,7 +428,7 @@
   picture: broom
   alike: 扫带
   made: pictograph
-  origin: 它画的是一把倒立的扫帚，上面是扫地的那一头，下面是把。
+  origin: 它画的是一把倒立的扫帚，上面是扫地的那一头，下面是手握的柄。
 - glyph: 抹
   pinyin: mā
   meaning: 用布擦
@@ -471,14 +470,13 @@
   meaning: 垃圾，要扔掉的脏东西
   words: [垃圾 lā jī, 垃圾桶 lā jī tǒng @wastebasket]
   topic: home
-  picture: wastebasket
   alike: 拉位粒
   parts: [土 meaning 1-3, 立 sound 4-8]
   made: phonetic
   origin: 从前的垃圾多是扫出来的尘土，所以是提土旁。它和“拉”右边一样，读音也一样。
 - glyph: 圾
   pinyin: jī
-  meaning: 垃圾，没有用了的废东西
+  meaning: 垃圾，用过以后不要了的东西
   words: [垃圾 lā jī, 垃圾车 lā jī chē]
   topic: home
   alike: 极吸级

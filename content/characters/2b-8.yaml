@@ -27,10 +27,10 @@
   write: true
   parts: [亻 meaning 1-2, 直 sound 3-10]
   made: phonetic
-  origin: 轮到谁，谁就去当值，所以有单人旁。“直”是它的读音。
+  origin: 古人说它原来指人把东西放好，所以有单人旁。“直”是它的读音。
 - glyph: 类
   pinyin: lèi
-  meaning: 许多相像的东西合成的一种
+  meaning: 相像的东西分在一起，叫一类
   words: [分类 fēn lèi, 人类 rén lèi]
   topic: describing
   alike: 米美
@@ -50,7 +50,7 @@
   origin: 箭杆是用细竹子做的，所以用竹字头。“前”提示读音。
 - glyph: 翻
   pinyin: fān
-  meaning: 把上下或里外掉个个儿
+  meaning: 把上下或里外反过来
   words: [翻书 fān shū, 翻跟头 fān gēn tou @person-cartwheeling]
   topic: actions
   picture: person-cartwheeling
@@ -119,7 +119,7 @@
 - glyph: 帝
   pinyin: dì
   meaning: 古时候管理全国的人
-  words: [皇帝 huáng dì, 黄帝 huáng dì]
+  words: [皇帝 huáng dì, 帝王 dì wáng]
   topic: culture
   alike: 带旁蹄
   made: pictograph
@@ -133,7 +133,7 @@
   parts: [仓 sound 1-4, 刂 meaning 5-6]
   made: phonetic
   traditional: 創
-  origin: 立刀旁是刀，做新东西常从第一刀开始。“仓”提示读音。
+  origin: 它原来指刀割出的伤口，所以有立刀旁，后来也表示头一回做。“仓”提示读音。
 - glyph: 帽
   pinyin: mào
   meaning: 戴在头上的东西
@@ -186,7 +186,7 @@
   origin: 左边是说话，右边是手拿着工具，表示吩咐人把东西摆好。
 - glyph: 材
   pinyin: cái
-  meaning: 能用来做东西的木头等
+  meaning: 木头、钢铁这些能做东西的料
   words: [材料 cái liào, 木材 mù cái @wood]
   topic: tools
   alike: 村财林
@@ -390,7 +390,7 @@
   origin: “勾”是弯弯的意思，也是读音。用金属做成弯弯的样子，就是钩。
 - glyph: 铲
   pinyin: chǎn
-  meaning: 带长把、能撮起东西的工具
+  meaning: 带长柄、能挖土或炒菜的工具
   words: [铲子 chǎn zi, 铲土 chǎn tǔ]
   topic: tools
   alike: 产铁

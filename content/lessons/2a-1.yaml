@@ -34,4 +34,4 @@
   characters: 朗雾暴雷阵冻夹
   sentence: 一阵/雷声/过后/，/暴雨/来了/。
   pinyin: yí zhèn léi shēng guò hòu bào yǔ lái le
-  orders: [雷声/过后/，/一阵/暴雨/来了/。]
+  orders: [雷声/过后/，/一阵/暴雨/来了/。, 雷声/过后/，/来了/一阵/暴雨/。]

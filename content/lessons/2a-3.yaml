@@ -11,13 +11,14 @@
 - id: 2a-15
   textbook: 阅读5 去外婆家、阅读6 数星星的孩子
   characters: 曲者服扑鼻珍撒碧靠仰
-  sentence: 小象/仰起了/长长的/鼻子/。
-  pinyin: xiǎo xiàng yǎng qǐ le cháng cháng de bí zi
+  sentence: 小象/仰着头/，/甩起了/长鼻子/。
+  pinyin: xiǎo xiàng yǎng zhe tóu shuǎi qǐ le cháng bí zi
+  orders: [仰着头/，/小象/甩起了/长鼻子/。]
 - id: 2a-16
   textbook: 阅读6 数星星的孩子、语文园地三
   characters: 颗变祖勺绕楚汉刻弹
-  sentence: 七颗/星星/连成了/一把/勺子/。
-  pinyin: qī kē xīng xing lián chéng le yì bǎ sháo zi
+  sentence: 一颗/小种子/变成了/大树/。
+  pinyin: yì kē xiǎo zhǒng zi biàn chéng le dà shù
   readings: [转 转圈 zhuàn quān]
 - id: 2a-17
   textbook: 语文园地三

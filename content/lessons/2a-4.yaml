@@ -17,8 +17,9 @@
 - id: 2a-21
   textbook: 阅读9 日月潭
   characters: 盛胜央岛约倒映整
-  sentence: 小岛/的/倒影/真/好看/！
-  pinyin: xiǎo dǎo de dào yǐng zhēn hǎo kàn
+  sentence: 小鱼/游进了/小岛的/倒影/里/。
+  pinyin: xiǎo yú yóu jìn le xiǎo dǎo de dào yǐng lǐ
+  orders: [小岛的/倒影/里/游进了/小鱼/。]
 - id: 2a-22
   textbook: 阅读9 日月潭、阅读10 葡萄沟
   characters: 童吸引客葡萄沟坡密
@@ -28,9 +29,8 @@
 - id: 2a-23
   textbook: 阅读10 葡萄沟
   characters: 枝淡族够收市钉颜味
-  sentence: 树枝/上/的/花/颜色/真美/！
-  pinyin: shù zhī shàng de huā yán sè zhēn měi
-  orders: [树枝/上/花/的/颜色/真美/！]
+  sentence: 树枝/上/飘来/淡淡的/香味/。
+  pinyin: shù zhī shàng piāo lái dàn dàn de xiāng wèi
   readings: [干 饼干 bǐng gān, 分 水分 shuǐ fèn]
 - id: 2a-24
   textbook: 语文园地四

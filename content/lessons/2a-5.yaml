@@ -12,11 +12,11 @@
 - id: 2a-27
   textbook: 阅读12 寒号鸟、阅读13 我要的是葫芦
   characters: 重复葫芦谢以赛怪慢
-  sentence: 爬得/慢/的/乌龟/也/来/比赛/了/。
-  pinyin: pá de màn de wū guī yě lái bǐ sài le
+  sentence: 慢吞吞的/乌龟/也/来/比赛/了/。
+  pinyin: màn tūn tūn de wū guī yě lái bǐ sài le
 - id: 2a-28
   textbook: 语文园地五
   characters: 轿救摩托防渔货科考察
   sentence: 渔船/上/的/叔叔/救了/小海龟/。
   pinyin: yú chuán shàng de shū shu jiù le xiǎo hǎi guī
-  orders: [小海龟/救了/渔船/上/的/叔叔/。]
+  orders: [小海龟/救了/渔船/上/的/叔叔/。, 叔叔/救了/渔船/上/的/小海龟/。, 渔船/上/的/小海龟/救了/叔叔/。]

@@ -9,6 +9,7 @@
   characters: 扁担同志敌根抽鞋疼敬
   sentence: 鞋子/太小/，/弄得/我/脚疼/。
   pinyin: xié zi tài xiǎo nòng de wǒ jiǎo téng
+  orders: [我/鞋子/太小/，/弄得/脚疼/。]
 - id: 2a-31
   textbook: 阅读16 难忘的泼水节
   characters: 泼民度特周敲龙串容
@@ -27,7 +28,7 @@
   characters: 员捕买似荣岁题
   sentence: 这/是/我/六岁/时/买的/书/。
   pinyin: zhè shì wǒ liù suì shí mǎi de shū
-  orders: [这/书/是/我/六岁/时/买的/。]
+  orders: [这/书/是/我/六岁/时/买的/。, 这/是/六岁/时/我/买的/书/。, 这/书/是/六岁/时/我/买的/。]
 - id: 2a-34
   textbook: 语文园地六
   characters: 锋蜜峰蜂爆争抄炒幕

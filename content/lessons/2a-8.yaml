@@ -18,6 +18,7 @@
   characters: 受愿取撞软量跌
   sentence: 小熊/跌进了/软软的/雪堆/里/。
   pinyin: xiǎo xióng diē jìn le ruǎn ruǎn de xuě duī lǐ
+  orders: [软软的/小熊/跌进了/雪堆/里/。]
   readings: [朝 朝向 cháo xiàng]
 - id: 2a-44
   textbook: 阅读23 快乐的小河、语文园地八
@@ -29,3 +30,4 @@
   characters: 猩鹤蛇鸽蚕蚯蚓骆驼狮
   sentence: 蚯蚓/在/泥土/里/钻来钻去/。
   pinyin: qiū yǐn zài ní tǔ lǐ zuān lái zuān qù
+  orders: [在/泥土/里/蚯蚓/钻来钻去/。]

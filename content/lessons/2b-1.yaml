@@ -1,8 +1,8 @@
 - id: 2b-01
   textbook: 阅读1 古诗二首、阅读2 找春天
   characters: 贺妆丝剪脱遮探眉吐芽
-  sentence: 小草/的/嫩芽/探出了/头/。
-  pinyin: xiǎo cǎo de nèn yá tàn chū le tóu
+  sentence: 姐姐/剪下/一条/红丝带/。
+  pinyin: jiě jie jiǎn xià yì tiáo hóng sī dài
 - id: 2b-02
   textbook: 阅读2 找春天、阅读3 开满鲜花的小路
   characters: 符解触裹颈寄粒破

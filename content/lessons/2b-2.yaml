@@ -3,6 +3,7 @@
   characters: 迹冒蒙瞧窝顺瓣需献
   sentence: 瞧/，/鸟窝/里/冒出/一个/小脑袋/！
   pinyin: qiáo niǎo wō lǐ mào chū yí gè xiǎo nǎo dai
+  orders: [瞧/，/一个/鸟窝/里/冒出/小脑袋/！]
 - id: 2b-07
   textbook: 阅读6 千人糕
   characters: 糕尝磨粉糖料甘蔗汁
@@ -13,6 +14,7 @@
   characters: 售确应弱末亚拥随
   sentence: 我们/应该/保护/弱小的/动物/。
   pinyin: wǒ men yīng gāi bǎo hù ruò xiǎo de dòng wù
+  orders: [弱小的/动物/我们/应该/保护/。]
   readings: [的 的确 dí què]
 - id: 2b-09
   textbook: 阅读7 我不是最弱小的

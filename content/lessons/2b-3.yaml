@@ -13,7 +13,7 @@
   characters: 艾堂郎饼赏菊甲骨
   sentence: 中秋节/是/赏月/吃月饼/的/日子/。
   pinyin: zhōng qiū jié shì shǎng yuè chī yuè bing de rì zi
-  orders: [中秋节/是/吃月饼/赏月/的/日子/。]
+  orders: [中秋节/是/吃月饼/赏月/的/日子/。, 赏月/吃月饼/的/日子/是/中秋节/。, 吃月饼/赏月/的/日子/是/中秋节/。]
   readings: [漂 漂亮 piào liang]
 - id: 2b-14
   textbook: 识字3 “贝”的故事
@@ -29,8 +29,9 @@
 - id: 2b-16
   textbook: 识字4 中国美食
   characters: 蘑菇蒸饺酱粥蛋
-  sentence: 奶奶/蒸的/饺子/真/好吃/！
-  pinyin: nǎi nai zhēng de jiǎo zi zhēn hǎo chī
+  sentence: 奶奶/用/蘑菇/和/鸡蛋/包饺子/。
+  pinyin: nǎi nai yòng mó gu hé jī dàn bāo jiǎo zi
+  orders: [奶奶/用/鸡蛋/和/蘑菇/包饺子/。, 奶奶/包饺子/用/蘑菇/和/鸡蛋/。, 奶奶/包饺子/用/鸡蛋/和/蘑菇/。]
 - id: 2b-17
   textbook: 语文园地三
   characters: 酸溜辣乎喷绵脆

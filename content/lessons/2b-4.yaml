@@ -9,7 +9,7 @@
   characters: 微波纹异恋舍求拾骑
   sentence: 微风/吹过/，/湖面/荡起了/波纹/。
   pinyin: wēi fēng chuī guò hú miàn dàng qǐ le bō wén
-  orders: [微风/吹过/湖面/，/荡起了/波纹/。]
+  orders: [微风/吹过/湖面/，/荡起了/波纹/。, 湖面/微风/吹过/，/荡起了/波纹/。]
 - id: 2b-20
   textbook: 阅读9 一匹出色的马、阅读10 枫树上的喜鹊
   characters: 骄傲渡阿姨撑便冈懂案

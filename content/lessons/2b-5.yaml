@@ -1,8 +1,8 @@
 - id: 2b-22
   textbook: 阅读11 寓言二则
   characters: 寓亡补牢修堵悔实
-  sentence: 爷爷/把/羊圈/修得/牢牢的/。
-  pinyin: yé ye bǎ yáng juàn xiū de láo láo de
+  sentence: 小熊/把/漏雨的/屋顶/修补好了/。
+  pinyin: xiǎo xióng bǎ lòu yǔ de wū dǐng xiū bǔ hǎo le
   readings: [圈 羊圈 yáng juàn]
 - id: 2b-23
   textbook: 阅读11 寓言二则、阅读12 画杨桃
@@ -14,6 +14,7 @@
   characters: 棚挡伯浅刚淹叹蹄既
   sentence: 浅浅的/河水/刚/淹过/马蹄/。
   pinyin: qiǎn qiǎn de hé shuǐ gāng yān guò mǎ tí
+  orders: [河水/浅浅的/刚/淹过/马蹄/。]
 - id: 2b-25
   textbook: 语文园地五
   characters: 厨柜厢商厦洞穴窄

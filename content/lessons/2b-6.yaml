@@ -1,8 +1,8 @@
 - id: 2b-26
   textbook: 阅读14 古诗二首
   characters: 鸣含岭泊晓净寺毕
-  sentence: 山岭/上/传来了/小鸟/的/鸣叫/。
-  pinyin: shān lǐng shàng chuán lái le xiǎo niǎo de míng jiào
+  sentence: 山岭/上/传来了/小鸟/的/鸣叫声/。
+  pinyin: shān lǐng shàng chuán lái le xiǎo niǎo de míng jiào shēng
 - id: 2b-27
   textbook: 阅读15 雷雨、阅读16 要是你在野外迷了路
   characters: 压蝉蜘蛛响哗渐慌针
@@ -24,3 +24,4 @@
   characters: 博馆览技育哨诊律
   sentence: 博物馆/的/恐龙/展览/真/有趣/！
   pinyin: bó wù guǎn de kǒng lóng zhǎn lǎn zhēn yǒu qù
+  orders: [恐龙/博物馆/的/展览/真/有趣/！]

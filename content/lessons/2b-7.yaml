@@ -7,9 +7,9 @@
 - id: 2b-32
   textbook: 阅读19 蜘蛛开店
   characters: 编顾夫完脖趴袜匆
-  sentence: 蜘蛛/编完了/八只/小袜子/。
-  pinyin: zhī zhū biān wán le bā zhī xiǎo wà zi
-  orders: [八只/蜘蛛/编完了/小袜子/。]
+  sentence: 蜘蛛/匆匆/穿上了/八只/小袜子/。
+  pinyin: zhī zhū cōng cōng chuān shàng le bā zhī xiǎo wà zi
+  orders: [八只/蜘蛛/匆匆/穿上了/小袜子/。]
 - id: 2b-33
   textbook: 阅读20 青蛙卖泥塘
   characters: 烂换搬坑舒集播砍

@@ -26,4 +26,3 @@
   characters: 钩铲橙柿源涨炬灿
   sentence: 树上/挂满了/金灿灿的/柿子/。
   pinyin: shù shàng guà mǎn le jīn càn càn de shì zi
-  orders: [金灿灿的/柿子/挂满了/树上/。]
