@@ -4,7 +4,7 @@
   dynasty: 北宋
   cover: courtyard, broken-vat 32 92 50, rock 56 96 14, ancient-boy 76 94 48 blue point
   pages:
-    - text: 九百多年前，有个孩子叫司马光。七岁那年的一天，他和小伙伴们在院子里玩。
+    - text: 大约一千年前，有个孩子叫司马光。七岁那年的一天，他和小伙伴们在院子里玩。
       scene: courtyard, water-vat 18 76 32, ancient-girl 36 96 40 laugh wave flip, ancient-boy 62 84 34 red laugh cheer, ancient-boy 84 97 42 blue
     - text: 一个孩子爬上了大水缸。他脚下一滑，扑通一声掉了进去。水很深，一下子没(mò)过了他的头。
       scene: courtyard, ancient-boy 40 62 34 red surprised cheer turn 20, water-vat 38 94 52, sweat-droplets 62 48 14, ancient-girl 82 95 40 surprised
@@ -116,9 +116,9 @@
       scene: old-room, loom 30 94 46, lady 72 96 52 red sad
     - text: 原来要打仗了，爸爸得(děi)去当兵。可是爸爸老了，弟弟还小。木兰说：“我替爸爸去！”
       scene: courtyard, elder 18 94 48 sad flip, ancient-boy 44 97 30 flip, lady 78 96 52 red point
-    - text: 她买来骏马，穿上盔甲，扮成小伙子。过黄河，翻高山，她和伙伴们守了好多年边关。
+    - text: 她买来骏马，穿上盔甲，扮成小伙子(zi)。过黄河，翻高山，她和伙伴们守了好多年边关。
       scene: frontier dusk, horse 20 88 36, soldier 52 97 48 red, soldier 80 92 42, war-banner 96 84 28 flip
-    - text: 打完仗，皇帝要让她做大官。木兰摇摇头：“我只想快快回家。”
+    - text: 打完仗，皇帝要让她做大官。木兰摇摇头：“我只(zhǐ)想快快回家。”
       scene: palace, emperor 34 84 50 point flip, soldier 74 98 50 red
     - text: 回到家，木兰换上从前的裙子。伙伴们都看呆了：这位勇敢的战友，竟然是个姑娘！
       scene: courtyard petals, soldier 14 94 44 surprised flip, soldier 40 97 46 surprised flip, lady 78 96 54 red laugh
@@ -132,7 +132,7 @@
   pages:
     - text: 一千八百多年前，有个聪明人叫诸葛(gě)亮。传说周瑜想难倒(dǎo)他，要他造十万支箭。
       scene: river, general 24 98 50 point flip, upright-arrow 52 96 20, poet 78 98 50
-    - text: 诸葛(gě)亮说：“三天就够。”可他一支箭也不造，只找来二十条船，在船上立满草人。
+    - text: 诸葛(gě)亮说：“三天就够。”可他一支箭也不造，只(zhǐ)找来二十条船，在船上立满草人。
       scene: river, scarecrow 22 72 20, scarecrow 36 73 20, scarecrow 50 72 20, small-boat 36 79 58, poet 82 98 46 point
     - text: 第三天夜里，江上起了大雾。船悄悄划(huá)到曹操的军营前，咚咚咚，敲起鼓来。
       scene: lake night mist, scarecrow 26 82 24, war-drum 50 82 22, soldier 70 84 32, small-boat 50 94 80
@@ -192,7 +192,7 @@
       scene: mountains, grass 36 95 34, scholar 66 96 50 brown surprised, red-question-mark 86 48 13
     - text: 他仔细一瞧，叶子边上排满了小尖齿。他就照着样子，在铁片上也做出一排齿。
       scene: paper, grass 28 68 38, carpentry-saw 70 70 40
-    - text: 一推，一拉，木头断了！其实更早就有锯子了，人们佩服鲁班，才把这个故事记在他名下。
+    - text: 一推，一拉，木头断了！其实更早就有锯子(zi)了，人们佩服鲁班，才把这个故事记在他名下。
       scene: courtyard, wood 14 95 20, wood 34 96 20, carpentry-saw 54 92 22, scholar 78 96 50 brown laugh
 
 - id: zhang-sengyou

@@ -4,7 +4,7 @@
   dynasty: 春秋
   legend: true
   pages:
-    - text: 两千五百多年前，有位大老师叫孔子。老师也要学本领，相传他曾向师襄学弹(tán)琴。
+    - text: 两千五百多年前，有位很有学问的老师叫孔子。老师也要学本领，相传他曾向师襄学弹(tán)琴。
       scene: old-room, elder 20 94 50 flip, poet 68 90 52 blue sit, zither 68 98 46
     - text: 一首曲(qǔ)子(zi)弹(tán)了十天。师襄说：“可以换新的啦。”孔子说：“还不行，我的手还不熟呢。”
       scene: courtyard, elder 20 95 50 point flip, poet 70 90 50 blue sit, zither 70 98 44, musical-notes 48 56 13
@@ -108,13 +108,13 @@
   dynasty: 西汉
   cover: desert, two-hump-camel 70 90 46, official 30 96 50 point
   pages:
-    - text: 两千一百多年前，汉武帝想到遥远的西边找朋友。路又远又险，张骞说：“我去！”
+    - text: 两千一百多年前，汉武帝想派人去遥远的西边找朋友。路又远又险，张骞说：“我去！”
       scene: palace, emperor 32 84 50 point flip, official 76 98 50 hold
     - text: 走到半路，他被匈奴人扣住了，一扣就是十来年。可他一天也没忘记自己要去哪里。
       scene: meadow night, yurt 72 80 38, crescent-moon 20 26 14, soldier 86 97 38, official 34 96 48 sad
     - text: 他终于找到机会逃了出来。他没有回家，而是穿过沙漠，翻过雪山，接着往西走。
       scene: desert wind, snow-peak 18 68 34, official 42 96 44 point, two-hump-camel 78 94 38
-    - text: 在西域，他见到了高大的骏马，成串的葡萄。离家十三年后，他把见闻带回了长(cháng)安。
+    - text: 在西域，他见到了高大的骏马、成串的葡萄。离家十三年后，他把见闻带回了长(cháng)安。
       scene: meadow, horse 24 90 44 flip, grapes 54 96 18, official 80 96 50 laugh
     - text: 后来，走这条路的人越来越多。丝绸运过去，葡萄传过来，人们叫它“丝绸之路”。
       scene: desert dusk, two-hump-camel 26 92 40, cloth-roll 31 66 14, two-hump-camel 74 94 40 flip, grapes 69 68 14

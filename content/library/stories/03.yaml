@@ -12,7 +12,7 @@
       scene: meadow night, grass 16 94 22, firefly 16 62 13, firefly 38 48 12, firefly 42 78 13, ancient-boy 76 96 44 laugh cheer
     - text: 他把几十只萤火虫装进薄(báo)薄(báo)的白布袋。一点光加一点光，能看见字了！
       scene: old-room night, low-desk 34 97 54, firefly-bag 24 78 20, scroll 44 78 15, ancient-boy 76 96 44 point
-    - text: 借着这点光，他读了一卷(juàn)又一卷(juàn)，成了有学问的人。我们现在看书，可要把灯开亮哟。
+    - text: 借着这点光，他读了一卷(juàn)又一卷(juàn)，成了有学问的人。我们现在看书，可要把灯开亮呀。
       scene: room night, light-bulb 42 24 16, girl 46 96 46 sit hold, open-book 46 96 20, books 80 95 20
 
 - id: luo-binwang
@@ -94,7 +94,7 @@
       scene: old-room, wood 12 95 20, low-desk 44 97 44, stitched-book 44 82 16, scholar 80 96 50 brown hold
     - text: 换一本书，又得(děi)从头刻起。毕昇想：要是字能拆下来，下回再用，该多好！
       scene: paper, thought-balloon 68 56 52, type-block 62 35 13, type-block 78 35 13, scholar 28 94 50 brown hold flip
-    - text: 他用胶泥做成小方块，一块只刻一个字，再用火烧得(de)硬硬的。
+    - text: 他用胶泥做成小方块，一块只(zhǐ)刻一个字，再用火烧得(de)硬硬的。
       scene: courtyard, soil 11 96 18, type-block 30 96 12, firewood 50 98 16, fire 50 88 16, scholar 80 96 50 brown hold
     - text: 要印什么，就把字挑出来排好。刷上墨，铺(pū)上纸，轻轻一压，一页就印好了。
       scene: paper, type-block 20 50 18, type-block 38 50 18, type-block 20 69 18, type-block 38 69 18, scroll 72 70 38
@@ -107,9 +107,9 @@
   dynasty: 南朝
   cover: courtyard, wheel 28 94 40, scholar 74 96 52 point
   pages:
-    - text: 一千五百多年前，有个人叫祖冲之。他爱看星星，更爱算算术。
+    - text: 一千五百多年前，有个人叫祖冲之。他爱看星星，更爱做算术。
       scene: courtyard night, star 22 20 10, star 50 14 8, scholar 60 96 52 point
-    - text: 绕着车轮量(liáng)一圈，再穿过正中间量(liáng)一量(liáng)。一圈是中间的三倍多一点。这“一点”到底是多少？
+    - text: 绕着车轮量(liáng)一圈，再穿过正中间量(liáng)一量(liáng)。一圈比中间这条线的三倍还长(cháng)一点。到底是几倍呢？
       scene: old-street, wheel 28 95 38, red-question-mark 50 56 14, scholar 76 96 50 point
     - text: 前辈刘徽有个办法：在圆里画六条边，再画十二条边。边越多，就越像圆。
       scene: paper, hexagon-in-circle 28 70 40, dodecagon-in-circle 72 70 40
@@ -126,11 +126,11 @@
   pages:
     - text: 两千二百多年前，四川的岷江常常闹脾气。这边的田被水淹了，那边的田却干(gān)得(de)裂开。
       scene: river grey rain, water-wave 20 80 30, water-wave 48 78 24, farmer 80 98 46 sad
-    - text: 李冰来这里做官。他沿着江看了又看，说：“我们把江水分成两股吧！”
+    - text: 李冰来这里做官。他沿着江看了又看，说：“我们把江水分(fēn)成两股吧！”
       scene: river, farmer 22 98 44 flip, official 72 98 50 point
     - text: 石头小，会被水冲走。人们就把石头装进竹笼，在江心堆起一道分水的堤。
       scene: river, rock 18 74 14, rock 30 74 14, rock 42 74 14, bamboo-fence 21 76 20, bamboo-fence 39 76 20, bamboo 10 99 20, farmer 76 98 44 point
-    - text: 他们又在山边凿开一个口子。一股水从这里流去浇田，多余的水从另一边流走。
+    - text: 他们又在山边凿开一个口子(zi)。一股水从这里流去浇田，多余的水从另一边流走。
       scene: gorge, rock 50 78 16, water-wave 30 94 18, water-wave 70 94 18 flip
     - text: 从此，成都(dū)平原成了大粮仓。这就是都(dū)江堰，直到今天，它还在给田地送水呢。
       scene: field, ripe-grain 10 94 24, farmer 34 96 46 laugh cheer, official 66 96 48 laugh, ripe-grain 90 94 24

@@ -89,11 +89,11 @@
   pages:
     - text: 大约两千三百年前，赵国的蔺相(xiàng)如保住了宝玉，又立了大功，官比老将(jiàng)廉颇还大。
       scene: palace, emperor 50 78 42 laugh, general 16 98 44 angry flip, official 82 98 48 hold, jade-pendant 82 95 14
-    - text: 廉颇很不服气：“我打了那么多仗，他只会动嘴！等我见到他，一定要他难看！”
+    - text: 廉颇很不服气：“我打了那么多仗，他只(zhǐ)会动嘴！等我见到他，一定要他难看！”
       scene: courtyard, spear 24 94 50, general 56 96 58 angry, anger-symbol 80 46 12
     - text: 蔺相(xiàng)如在街上远远看见廉颇，就叫马车掉头让路。身边的人问：“您怕他吗？”
       scene: old-street, general 10 76 26 angry flip, official 46 84 26 flip, old-carriage 48 97 42 flip, horse 82 96 32 flip
-    - text: 他说：“我连秦王都不怕。可我们两个要是吵起来，谁来保护赵国呢？”
+    - text: 他说：“我连秦王都(dōu)不怕。可我们两个要是吵起来，谁来保护赵国呢？”
       scene: old-room, scholar 24 96 46 surprised flip, official 70 96 54 point
     - text: 廉颇听说了，很惭愧，背(bēi)着荆条上门认错。从此，两个人成了最好的朋友。
       scene: courtyard, stick 18 86 30 flip, stick 42 86 30, general 30 97 48 sit sad flip, official 76 96 52 laugh
@@ -124,7 +124,7 @@
   pages:
     - text: 一千多年前，有个孩子叫欧阳修。他四岁就没了爸爸，家里穷得(de)买不起纸和笔。
       scene: meadow autumn, thatched-hut 24 80 42, lady 58 96 50 sad flip, ancient-boy 84 97 34 sad
-    - text: 妈妈看见水边长(zhǎng)着荻草，秆子又直又硬，就折(zhé)下一根：“瞧，这就是笔！”
+    - text: 妈妈看见水边长(zhǎng)着荻草，秆子(zi)又直又硬，就折(zhé)下一根：“瞧，这就是笔！”
       scene: river autumn, reeds 12 96 32, reeds 30 97 28, lady 58 98 48 point, ancient-boy 86 98 34
     - text: 她把沙子铺(pū)平：“瞧，这就是纸！”妈妈写一笔，他学一笔。写满了，抹(mǒ)平再写。
       scene: courtyard, lady 20 96 48 sit point flip, water-writing 50 98 36, stick 38 92 14 flip, ancient-boy 82 97 38 point
@@ -197,5 +197,5 @@
       scene: mountains, cave-mouth 50 88 46, farmer 12 96 34 point flip, pick 28 88 13 flip, pick 72 88 13, farmer 88 96 34 point
     - text: 坡太陡，他就把铁路铺(pū)成“人”字形，再用两个火车头，一个拉，一个推。
       scene: mountains, locomotive 20 90 30, railway-car 50 91 30, locomotive 80 90 30 flip
-    - text: 呜，火车翻过大山啦！只用四年，铁路就修好了。今天，青龙桥车站还立着他的铜像。
+    - text: 呜，火车翻过大山啦！只(zhǐ)用四年，铁路就修好了。今天，青龙桥车站还立着他的铜像。
       scene: mountains petals, locomotive 24 90 40, dad 62 96 48 black laugh, ancient-girl 87 97 34 laugh cheer
