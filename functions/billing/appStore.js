@@ -41,7 +41,7 @@ function purchaseOf({ transaction, status = ACTIVE, signedRenewalInfo }) {
 
 /** The App Store Server API. A proof is StoreKit's signed transaction. */
 export function appStore(env) {
-  // The sandbox is asked first because production answers 401 until the app's first release.
+  // The sandbox is asked first because production can answer 401 until the app's first release.
   const hosts = [...(env.APP_STORE_SANDBOX === 'true' ? [ADDRESSES.appStoreSandbox] : []), ADDRESSES.appStore];
   const signIn = () =>
     jwt.sign({ bid: env.APP_STORE_BUNDLE_ID }, env.APP_STORE_KEY, {

@@ -41,7 +41,7 @@ const KINDS = {
 
 let session = null;
 
-/** Signs in with the service account's key alone. Google's own library would also look for a metadata server. */
+/** Signs in with the service account's key alone, and looks for no other credentials. */
 async function signIn(serviceAccount) {
   if (session?.endsAt > Date.now()) return session.token;
   const { client_email: issuer, private_key: key } = JSON.parse(serviceAccount);

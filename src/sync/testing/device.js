@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { madeUpLessons } from '../../../functions/core/testing/longHistory.js';
+import { createBillingService } from '../../services/billing/createBillingService';
 
 export const LESSONS = madeUpLessons();
 
@@ -51,7 +52,7 @@ function mockSurroundings(device) {
     onUserChange: () => () => {},
     getToken: async () => device.user?.token,
   }));
-  jest.doMock('expo', () => ({ requireOptionalNativeModule: () => device.billingBinding ?? null }));
+  jest.doMock('../../services/billing', () => ({ billingService: createBillingService(device.billingBinding) }));
   jest.doMock('../../services/push', () => ({
     pushAddress: async () => device.pushAddress,
     onPush(listener) {
