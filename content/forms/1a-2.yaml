@@ -17,7 +17,8 @@
       - M45 32 Q44 55 28 62 Q14 67 6 60
     flared: M46 46 Q60 60 74 65 Q85 68 94 63
 - glyph: 马
-  picture: rearing-horse
+  picture: grazing-horse
+  turn: 90
   oracle: lexicon 馬
   bronze: lexicon 馬
   seal: lexicon 馬

@@ -5,6 +5,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 望
+  partPictures: false
   oracle: lexicon
   seal: lexicon
 - glyph: 乱

@@ -38,6 +38,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 百
+  partPictures: false
   oracle:
     after: 甲骨文 百
     lines:

@@ -52,6 +52,7 @@
   oracle: lexicon 帶
   seal: lexicon 帶
 - glyph: 如
+  mirrored: [oracle]
   oracle:
     after: 甲骨文 如
     lines:

@@ -37,6 +37,7 @@
 - glyph: 候
   seal: lexicon
 - glyph: 或
+  partPictures: false
   oracle: lexicon
   bronze: lexicon
 - glyph: 曲

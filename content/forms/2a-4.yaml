@@ -42,6 +42,7 @@
       - M50 62 L50 95
       - M30 92 L30 89 Q30 72 47 72 L53 72 Q70 72 70 89 L70 92
 - glyph: 区
+  mirrored: [oracle]
   oracle:
     after: 甲骨文 區
     lines:

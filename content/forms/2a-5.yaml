@@ -12,6 +12,7 @@
       - M52 62 L52 75 Q52 92 68 92 Q84 92 84 75 L84 62
       - M52 70 L84 70
 - glyph: 寻
+  partPictures: false
   oracle: lexicon 尋
   seal: lexicon 尋
 - glyph: 死

@@ -86,6 +86,7 @@
 - glyph: 卖
   seal: lexicon 賣
 - glyph: 员
+  partPictures: false
   oracle: lexicon 員
   bronze: lexicon 員
   seal: lexicon 員

@@ -5,6 +5,7 @@
   bronze: lexicon 華
   seal: lexicon 華
 - glyph: 各
+  partPictures: false
   oracle: lexicon
   bronze: lexicon
 - glyph: 齐

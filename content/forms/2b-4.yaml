@@ -1,4 +1,5 @@
 - glyph: 梦
+  partPictures: false
   oracle: lexicon 夢
   seal: lexicon 夢
 - glyph: 匹

@@ -37,6 +37,7 @@
       - M35 50 L35 61 Q35 78 50 78 Q65 78 65 61 L65 50
       - M35 58 L65 58
 - glyph: 使
+  partPictures: false
   oracle: lexicon
   bronze: lexicon
   seal: lexicon

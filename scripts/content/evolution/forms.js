@@ -24,6 +24,7 @@ const entrySchema = z.strictObject({
   picture: z.string().optional(),
   flip: z.boolean('expected true or false').optional(),
   turn: z.number('expected degrees').min(-360).max(360).optional(),
+  partPictures: z.boolean('expected true or false').default(true),
   mirrored: eraList,
   replaced: eraList,
   ...Object.fromEntries(ANCIENT_ERAS.map((era) => [era, form.optional()])),
@@ -55,7 +56,7 @@ export function readForms(build) {
   const forms = new Map();
   const files = build.list('content/forms').filter((file) => !file.endsWith('/parts.yaml'));
   for (const entry of files.flatMap((file) => build.readEntries(file, entrySchema))) {
-    const { glyph, flip, turn, mirrored, replaced } = entry;
+    const { glyph, flip, turn, partPictures, mirrored, replaced } = entry;
     const given = ANCIENT_ERAS.filter((era) => entry[era]);
     const byEra = Object.fromEntries(given.flatMap((era) => readForm(build, entry, era)));
     const eras = Object.keys(byEra);
@@ -65,7 +66,10 @@ export function readForms(build) {
     if (forms.has(glyph))
       build.report(build.at(entry), `${glyph} already has forms in ${build.at(forms.get(glyph)).file}`);
     else if (eras.length || picture)
-      forms.set(glyph, build.madeFrom(entry, { glyph, eras, byEra, picture, flip, turn, mirrored, replaced }));
+      forms.set(
+        glyph,
+        build.madeFrom(entry, { glyph, eras, byEra, picture, flip, turn, partPictures, mirrored, replaced }),
+      );
   }
   return forms;
 }

@@ -49,7 +49,7 @@ function wholeStory(card) {
   const isOfTodaysShape = (headword ?? after).endsWith(card.glyph);
   if (traditional.length) stops.push(traditionalStop(traditional, isOfTodaysShape ? stops.at(-1).figures : []));
   if (showsParts) stops.push(partsStop(card, today));
-  if (!entry.picture && !card.aid)
+  if (!entry.picture && entry.partPictures && !card.aid)
     stops.unshift(...partPictures(card, stops[0].figures[0], traditional.length ? traditional : today));
   return [...stops, { era: 'modern', figures: written(today) }];
 }

@@ -1,8 +1,8 @@
-import { memo, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, hardShadow, spacing } from '../../theme';
 import { Label } from '../Label';
@@ -21,7 +21,7 @@ const Stop = memo(function Stop({ story, card, index, step, tile, selected, onCh
       testID={`evolution-stop-${era}`}
       label={t(`stop.${era}`)}
       selected={selected}
-      onPress={() => onChoose(index)}
+      onPress={() => onTap(index)}
       style={[styles.stop, { width: step }]}
     >
       <View style={[styles.tile, { width: tile, height: tile, borderRadius: tile * 0.3 }, selected && styles.selected]}>
@@ -40,13 +40,18 @@ export function Timeline({ story, card, clock, current, width, largestTile, onCh
   const step = Math.min(width / (last + 1), largestTile * WIDEST_STEP);
   const tile = Math.min(largestTile, step - 6);
 
+  // Letting go of a drag also presses the stop where it began.
+  const wasDragged = useSharedValue(false);
+  const onTap = useCallback((index) => !wasDragged.get() && onChoose(index), [onChoose, wasDragged]);
   const drag = useMemo(
     () =>
       Gesture.Pan()
         .activeOffsetX([-DRAG_FROM, DRAG_FROM])
+        .onBegin(() => wasDragged.set(false))
+        .onStart(() => wasDragged.set(true))
         .onUpdate(({ x }) => clock.set(Math.max(0, Math.min(last, x / step - 0.5))))
         .onEnd(() => scheduleOnRN(onChoose, Math.round(clock.get()))),
-    [clock, last, step, onChoose],
+    [clock, last, step, onChoose, wasDragged],
   );
   const travelled = useAnimatedStyle(() => ({ transform: [{ translateX: clock.get() * step }] }));
 
@@ -57,7 +62,7 @@ export function Timeline({ story, card, clock, current, width, largestTile, onCh
           <Animated.View style={[styles.ahead, travelled]} />
         </View>
         {story.stops.map(({ era }, index) => (
-          <Stop key={era} {...{ story, card, index, step, tile, onChoose }} selected={index === current} />
+          <Stop key={era} {...{ story, card, index, step, tile, onTap }} selected={index === current} />
         ))}
       </View>
     </GestureDetector>
