@@ -3,7 +3,7 @@ import { pick, shuffle } from '../utils/random.js';
 import { isFairPair, pickDistractors, spokenForm } from './distractors.js';
 
 // A question is a cue with one or more gaps, filled in turn, each from its own options.
-// `pool` is `{ known, spare, optionCount, random }`: where wrong options come from, and how many options there are.
+// `pool` is `{ known, spare, pictured, optionCount, random }`: where wrong options come from, and how many there are.
 
 export const FULL_OPTION_COUNT = 4;
 
@@ -45,14 +45,14 @@ export const matchQuestion = (cards, pool) => ({
  * Read a character that is not spoken, and find its picture. Null where there are too few pictures.
  * The others come from other topics, or a watermelon could be the wrong picture for 果.
  */
-export function meaningQuestion(card, { known, spare, optionCount, random }) {
+export function meaningQuestion(card, { known, pictured, optionCount, random }) {
   if (!card.picture) return null;
   const unrelated = ({ themeTag }) => themeTag !== card.themeTag;
   const others = pickDistractors({
     target: card,
     count: optionCount - 1,
     known: known.filter(unrelated),
-    spare: spare.filter(unrelated),
+    spare: pictured.filter(unrelated),
     by: ['picture', 'sound'],
     random,
   });

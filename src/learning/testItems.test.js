@@ -1,3 +1,4 @@
+import { SHARED_MEDIA_KEY } from '../course/keys.js';
 import { course, loadPacks } from '../games/testing/players.js';
 import { createRandom, sample } from '../utils/random.js';
 import { quickCheck } from './questions.js';
@@ -70,6 +71,19 @@ test('a picture belongs to the answer alone', () => {
     !other.picture || other.picture === card.picture || other.themeTag === card.themeTag;
   expect(
     gapsWhere(({ kind, card, wrong }) => kind === 'meaning' && wrong.some((other) => couldBeIt(card, other))),
+  ).toEqual([]);
+});
+
+test('every picture to choose from is downloaded with the lesson', async () => {
+  const shared = await course.readJson(SHARED_MEDIA_KEY);
+  const isMissing = (lesson, { picture }) =>
+    ![lesson, shared].some(({ mediaKeys }) => mediaKeys.includes(`pictures/${picture}.svg`));
+  expect(
+    testsWhere(({ pack, items }) =>
+      items.some(
+        ({ kind, gaps }) => kind === 'meaning' && gaps[0].options.some((option) => isMissing(pack.lesson, option)),
+      ),
+    ),
   ).toEqual([]);
 });
 

@@ -1,5 +1,6 @@
 import { packIndex } from '../../../src/course/indexFormat.js';
 import { cardKey, packKey, SHARED_MEDIA_KEY } from '../../../src/course/keys.js';
+import { spareOf } from '../../../src/games/rules/setUp.js';
 
 const distinct = (keys) => [...new Set(keys)].filter(Boolean);
 
@@ -13,6 +14,8 @@ export function buildPacks(build) {
     build.emit(packKey(lesson.id), { segments: [], ...pack, lesson: { ...lesson, mediaKeys } });
   }
 
-  build.emit(SHARED_MEDIA_KEY, { mediaKeys: distinct(build.sharedKeys) });
+  // Any lesson may show these as wrong options, offline too.
+  const sparePictures = spareOf(characters).map(({ picture }) => picture && `pictures/${picture}.svg`);
+  build.emit(SHARED_MEDIA_KEY, { mediaKeys: distinct([...build.sharedKeys, ...sparePictures]) });
   build.generate('course.json', packIndex({ characters, lessons: build.lessons, topics: build.topics }));
 }

@@ -6,6 +6,7 @@ import { FULL_OPTION_COUNT } from '../questions.js';
 export const poolFor = (known, seed, spare = spareOf(course.characters)) => ({
   known,
   spare: spare.filter(({ id }) => !known.some((card) => card.id === id)),
+  pictured: spareOf(course.characters),
   optionCount: FULL_OPTION_COUNT,
   random: createRandom(seed),
 });

@@ -18,6 +18,8 @@ export function optionPool(cards, seed, optionCount = FULL_OPTION_COUNT) {
   return {
     known: cards,
     spare: spare.filter(({ id }) => !cards.some((card) => card.id === id)),
+    // Their pictures are downloaded with every lesson.
+    pictured: spareOf(characters),
     optionCount,
     random: createRandom(seed),
   };
