@@ -12,7 +12,7 @@ import { Still } from './Actor';
 const WIDEST_STEP = 1.6;
 const DRAG_FROM = 10;
 
-const Stop = memo(function Stop({ story, card, index, step, tile, selected, onChoose }) {
+const Stop = memo(function Stop({ story, card, index, step, tile, selected, onTap }) {
   const { t } = useTranslation('evolution');
   const { era } = story.stops[index];
   return (
