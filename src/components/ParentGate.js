@@ -7,7 +7,6 @@ import { colors, spacing } from '../theme';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Label } from './Label';
-import { Picture } from './Picture';
 import { Problem } from './Problem';
 import { RoundButton } from './RoundButton';
 import { TextBox } from './TextBox';
@@ -61,11 +60,12 @@ function Sum() {
 function GateDialog() {
   const { t } = useTranslation();
   const wait = useGateWait();
-  usePrompt(t('say.gate'));
+  const prompt = t('say.gate');
+  const replay = usePrompt(prompt);
   return (
     <Dialog testID="gate" label={t('gate.title')} color={colors.paper} onDismiss={leaveGate}>
       <View style={styles.heading}>
-        <Picture name="locked" size={36} />
+        <RoundButton quiet testID="prompt" icon="volume-2" label={t('replay', { text: prompt })} onPress={replay} />
         <Label role="heading" size={20} style={styles.title}>
           {t('gate.title')}
         </Label>

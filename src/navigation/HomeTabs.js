@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { Label } from '../components/Label';
 import { Picture } from '../components/Picture';
 import { Tap } from '../components/Tap';
@@ -9,6 +10,9 @@ import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { MeScreen } from '../screens/me/MeScreen';
 import { GardenScreen } from '../screens/review/GardenScreen';
 import { colors, outline, spacing } from '../theme';
+
+// Phones do this by default. It takes hidden tabs out of the page, and so out of a keyboard's reach.
+enableScreens();
 
 const Tabs = createBottomTabNavigator();
 

@@ -33,7 +33,7 @@ export const ShelfItem = memo(function ShelfItem({ item, width, mark, readable, 
           {title}
         </Label>
         {byline !== '' && (
-          <Label size={13} color={colors.muted} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+          <Label size={byline.length > 12 ? 11 : 13} color={colors.muted} numberOfLines={1} maxFontSizeMultiplier={1.1}>
             {byline}
           </Label>
         )}
