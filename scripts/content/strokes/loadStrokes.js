@@ -7,7 +7,8 @@ const BASELINE = 900;
 const SWAPPED = { 盖: [5, 6], 滚: [6, 7] };
 
 const flip = ([x, y]) => [Math.round(x), Math.round(BASELINE - y)];
-const flipPath = (path) => path.replace(/(-?[\d.]+)[ ,](-?[\d.]+)/g, (_, x, y) => flip([x, y]).join(' '));
+const flipPath = (path) =>
+  path.replace(/(-?[\d.]+)[ ,](-?[\d.]+)/g, (_, x, y) => flip([x, y]).join(' ')).replace(/ ?([A-Z]) ?/g, '$1');
 
 // A glyph's strokes in mainland order on the 1024 grid, y down, or null where there is no data.
 export function loadStrokes(glyph) {
