@@ -2,15 +2,21 @@ import { expect, test } from '@playwright/test';
 import { openCourse } from '../scripts/content/openCourse.js';
 import { formsOnStage, grabTimeline, movingInk, strokePathsOf } from './support/evolution.js';
 
-test('a new story plays to the glyph that Write uses, then is tapped, dragged and replayed', async ({ page }) => {
+test('a new story cannot be skipped, and plays to the glyph that Write uses', async ({ page }) => {
   const [card] = await openCourse().loadCards(['火']);
   const title = page.getByTestId('evolution-title');
   await page.goto('/?stage=evolution&glyphs=火');
   await expect(title).toBeVisible();
   await expect(page.getByTestId('evolution-skip')).toHaveCount(0);
-  await expect(page.getByTestId('done-1')).toBeVisible({ timeout: 60_000 });
-  expect(await formsOnStage(page)).toEqual(strokePathsOf(card));
+  await expect(title).toHaveText('今天的字');
+  await expect.poll(() => formsOnStage(page)).toEqual(strokePathsOf(card));
+});
 
+test('the timeline is tapped and dragged, and the story replayed', async ({ page }) => {
+  const title = page.getByTestId('evolution-title');
+  await page.goto('/?stage=evolution&glyphs=火&skippable=1');
+  await page.getByTestId('evolution-skip').click();
+  await expect(page.getByTestId('done-1')).toBeVisible();
   await page.getByTestId('evolution-stop-seal').click();
   await expect(title).toHaveText('小篆 · 秦');
 

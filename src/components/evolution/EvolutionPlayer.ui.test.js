@@ -1,0 +1,36 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { loadCards } from '../../course';
+import { voice } from '../../services/voice';
+import { EvolutionPlayer } from './EvolutionPlayer';
+
+jest.mock('../useBox', () => {
+  const box = { width: 352, height: 560 };
+  return { useBox: () => [box] };
+});
+jest.useFakeTimers();
+
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+test('a part story says its sound part, then the origin, and is done once within 6 to 10 seconds', async () => {
+  const [card] = await loadCards(['妈']);
+  const say = jest.spyOn(voice, 'say').mockImplementation(async () => {});
+  const onDone = jest.fn();
+  render(
+    <GestureHandlerRootView>
+      <EvolutionPlayer card={card} onDone={onDone} />
+    </GestureHandlerRootView>,
+  );
+  await wait(100);
+  expect(screen.getByTestId('evolution-title')).toHaveTextContent('“女”的图画');
+
+  await wait(5900);
+  expect(say).toHaveBeenLastCalledWith([{ text: '马', pinyin: 'mǎ' }, card.origin]);
+  expect(onDone).not.toHaveBeenCalled();
+  await wait(4000);
+  expect(screen.getByTestId('evolution-title')).toHaveTextContent('今天的字');
+
+  fireEvent.press(screen.getByTestId('evolution-replay'));
+  await wait(10_000);
+  expect(onDone).toHaveBeenCalledTimes(1);
+});
