@@ -1,8 +1,8 @@
 import { isWord } from '../rules/words.js';
 import { wrapTokens } from '../rules/wrapTokens.js';
 
-const APPLES_A_BOUGH = 6.4;
-const MARK = 0.4;
+const APPLES_A_BOUGH = 6.5;
+const MARK = 0.5;
 const LARGEST_APPLE = 92;
 const BOUGH_PITCH = 1.28;
 
@@ -22,7 +22,7 @@ export function hangApples({ tokens, slip, sentence }, { width, hem }) {
         place: token.place,
         index,
         at: {
-          x: width / 2 + (token.start + index + (isWord(token) ? 0.5 : MARK) - row.w / 2) * size,
+          x: width / 2 + (token.start + index + (isWord(token) ? 1 : MARK) / 2 - row.w / 2) * size,
           y: heights[line],
         },
       })),
