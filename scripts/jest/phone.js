@@ -17,6 +17,7 @@ jest.mock('expo-audio', () => ({
       },
       play: () => Promise.resolve().then(() => report?.({ didJustFinish: true })),
       pause() {},
+      remove() {},
       release() {},
     };
   },

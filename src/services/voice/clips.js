@@ -45,6 +45,8 @@ function playableOnce(player) {
     onEnd?.();
     subscription.remove();
     player.pause();
+    // Android keeps a released player in its list until it is removed too.
+    player.remove();
     player.release();
   }
 

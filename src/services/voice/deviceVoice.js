@@ -6,12 +6,12 @@ const MS_PER_CHARACTER = 600;
 
 let mandarin;
 
-// Network voices fall silent offline and send the text away.
-const isLocalMandarin = ({ language, identifier, localService }) =>
-  MANDARIN.test(language) && localService !== false && !/network/i.test(identifier);
+// Network voices fall silent offline and send the text away. Apple's Eloquence voices sound like robots.
+const isFitToTeach = ({ language, identifier, localService }) =>
+  MANDARIN.test(language) && localService !== false && !/network|eloquence/i.test(identifier);
 
 export async function findDeviceVoice() {
-  mandarin = (await getAvailableVoicesAsync()).find(isLocalMandarin);
+  mandarin = (await getAvailableVoicesAsync()).find(isFitToTeach);
 }
 
 export const hasDeviceVoice = () => Boolean(mandarin);

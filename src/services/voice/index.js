@@ -11,6 +11,8 @@ export { enablePlayback };
 const BREATH_MS = 220;
 // The device's voice guesses readings, so characters and words always come from the recordings.
 const LONGEST_WORD = 4;
+// Each open clip holds a player and a decoder, and a phone has few.
+const CLIPS_AHEAD = 3;
 const NO_READINGS = { chars: {}, phrases: {}, recordings: {} };
 
 export const useSpeaking = create(() => false);
@@ -26,11 +28,15 @@ async function loadReadings() {
 const breathe = () => new Promise((resolve) => setTimeout(resolve, BREATH_MS));
 
 async function playJoined(keys, mine) {
-  const clips = await Promise.all(keys.map(openClip));
-  mine.sounds = clips;
-  for (const clip of clips) {
-    if (turn === mine) await clip.play();
-    else clip.close();
+  const waiting = [...keys];
+  const opened = await Promise.all(waiting.splice(0, CLIPS_AHEAD).map(openClip));
+  while (opened.length > 0) {
+    const clip = await opened.shift();
+    if (turn === mine) {
+      if (waiting.length > 0) opened.push(openClip(waiting.shift()));
+      mine.sound = clip;
+      await clip.play();
+    } else clip.close();
   }
 }
 
@@ -44,7 +50,7 @@ async function sayPart(part, mine) {
 
   if (hasDeviceVoice() && (!pinyin || text.length > LONGEST_WORD)) {
     const sentence = openSentence(text);
-    mine.sounds = [sentence];
+    mine.sound = sentence;
     if (await sentence.play()) return;
   }
   for (const [index, clause] of spokenClauses({ text, pinyin }, table).entries()) {
@@ -57,7 +63,7 @@ async function sayPart(part, mine) {
 function stop() {
   const stopped = turn;
   turn = null;
-  stopped?.sounds.forEach((sound) => sound.close());
+  stopped?.sound?.close();
   useSpeaking.setState(false, true);
 }
 
@@ -65,7 +71,7 @@ function stop() {
 async function say(utterance) {
   stop();
   if (AppState.currentState === 'background') return false;
-  const mine = (turn = { sounds: [] });
+  const mine = (turn = { sound: null });
   useSpeaking.setState(true, true);
   for (const [index, part] of [utterance].flat(Infinity).filter(Boolean).entries()) {
     if (index > 0 && turn === mine) await breathe();

@@ -40,8 +40,12 @@ test('a line uses the Mandarin voice, but a character always its recording', asy
   expect(played).toEqual(['真棒', 'sounds/chang2.mp3']);
 });
 
-test('with only a Cantonese or a network voice, the recordings are joined', async () => {
-  await givenVoices({ language: 'zh-HK', identifier: 'hk' }, { language: 'zh-CN', identifier: 'cmn-cn-x-ccc-network' });
+test('with only a Cantonese, a network or a robotic voice, the recordings are joined', async () => {
+  await givenVoices(
+    { language: 'zh-HK', identifier: 'hk' },
+    { language: 'zh-CN', identifier: 'cmn-cn-x-ccc-network' },
+    { language: 'zh-CN', identifier: 'com.apple.eloquence.zh-CN.Eddy' },
+  );
   await voice.say('真棒');
   expect(played).toEqual(['sounds/zhen1.mp3', 'sounds/bang4.mp3']);
 });
@@ -62,6 +66,21 @@ test('a dropped-in recording replaces its line', async () => {
 test('one voice speaks at a time', async () => {
   expect(await Promise.all([voice.say('真棒'), voice.say('你好')])).toEqual([false, true]);
   expect(played).toEqual(['recordings/hello.mp3']);
+});
+
+test('a long line keeps few clips open, and none once it is stopped', async () => {
+  const open = new Set();
+  let most = 0;
+  openClip.mockImplementation(async (key) => {
+    const clip = {
+      close: () => open.delete(clip),
+      play: async () => (played.push(key) < 10 ? clip.close() : voice.stop()),
+    };
+    most = Math.max(most, open.add(clip).size);
+    return clip;
+  });
+  await voice.say('真棒'.repeat(10));
+  expect({ played: played.length, most, left: open.size }).toEqual({ played: 10, most: 4, left: 0 });
 });
 
 test('a sound that fails blocks nothing', async () => {
