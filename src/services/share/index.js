@@ -1,13 +1,15 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-/** Offers the data as a file through the share sheet, and leaves no copy on the device. */
+const outbox = new Directory(Paths.cache, 'outbox');
+
+// On Android the chosen app may read the file after the sheet has closed, so it stays until the next launch.
+if (outbox.exists) outbox.delete();
+
+/** Offers the data as a file through the share sheet. */
 export async function shareJson(name, data) {
-  const file = new File(Paths.cache, name);
+  outbox.create({ idempotent: true });
+  const file = new File(outbox, name);
   file.write(JSON.stringify(data));
-  try {
-    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
-  } finally {
-    file.delete();
-  }
+  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
 }
