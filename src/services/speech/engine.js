@@ -10,7 +10,7 @@ export const engine = requireOptionalNativeModule('ExpoSpeechRecognition');
 /** Both systems quietly use their servers when they cannot honour a request to stay on the device. */
 export async function runsOnDevice() {
   if (!engine.supportsOnDeviceRecognition()) return false;
-  // iOS answers for the phone's own language only.
+  // iOS answers for the phone's own language only, and reports it as Mandarin only because app.json lists zh-Hans.
   if (Platform.OS === 'ios') return MANDARIN.test(Intl.DateTimeFormat().resolvedOptions().locale);
   if (Platform.Version < ANDROID_13) return false;
   const { installedLocales } = await engine.getSupportedLocales({});
