@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../theme';
 import { Panel } from './Panel';
 
@@ -7,10 +8,16 @@ const WIDEST = 420;
 
 export function Dialog({ label, color, onDismiss, testID, children }) {
   const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const box = {
+    width: Math.min(WIDEST, width - 2 * spacing.lg),
+    maxHeight: height * 0.9,
+    marginTop: top + spacing.sm,
+    marginBottom: bottom + spacing.sm,
+  };
   return (
     <Modal
       isVisible
-      avoidKeyboard
       aria-label={label}
       animationIn="fadeIn"
       animationInTiming={120}
@@ -21,20 +28,21 @@ export function Dialog({ label, color, onDismiss, testID, children }) {
       onBackButtonPress={onDismiss}
       style={styles.modal}
     >
-      <Panel
-        color={color}
-        testID={testID}
-        style={{ width: Math.min(WIDEST, width - 2 * spacing.lg), maxHeight: height * 0.9 }}
-      >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      </Panel>
+      {/* The modal's own avoidKeyboard does nothing on Android. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.room}>
+        <Panel color={color} testID={testID} style={[styles.panel, box]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </Panel>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { alignItems: 'center', margin: spacing.lg },
+  modal: { margin: 0 },
+  room: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  panel: { flexShrink: 1 },
   content: { gap: spacing.md, padding: spacing.lg + spacing.xs },
 });

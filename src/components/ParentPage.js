@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, spacing } from '../theme';
 import { Label } from './Label';
 import { OfflineNote } from './OfflineNote';
@@ -9,6 +10,7 @@ import { Screen } from './Screen';
 /** A scrolling page for parents, which stays usable with the keyboard open. */
 export function ParentPage({ title, onBack, action, testID, children }) {
   const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
   return (
     <Screen testID={testID}>
       <OfflineNote />
@@ -21,7 +23,7 @@ export function ParentPage({ title, onBack, action, testID, children }) {
           {action}
         </View>
       )}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>

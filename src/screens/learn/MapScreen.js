@@ -9,7 +9,7 @@ import { useBox } from '../../components/useBox';
 import { lessonsOf } from '../../course';
 import { starsFor } from '../../learning/rewards';
 import { useMembership } from '../../stores/family';
-import { useCurrentLesson, useLessonStates, useProgress } from '../../stores/learner';
+import { lessonAccess, useCurrentLesson, useLessonStates, useProgress } from '../../stores/learner';
 import { colors, column, outline, spacing } from '../../theme';
 import { STAGE_SCENERY } from './mapScenery';
 import { MapStop, STOP_HEIGHT } from './MapStop';
@@ -71,7 +71,9 @@ export function MapScreen({ navigation }) {
   const [replaying, setReplaying] = useState(null);
   const [box, onLayout] = useBox();
 
-  const press = (lesson) => (progress[lesson.id]?.state === 'complete' ? setReplaying(lesson) : openLesson(lesson.id));
+  // The gate never follows the replay dialog: iOS can lose a modal that opens while another closes.
+  const mayReplay = ({ id }) => progress[id]?.state === 'complete' && lessonAccess(id) === 'open';
+  const press = (lesson) => (mayReplay(lesson) ? setReplaying(lesson) : openLesson(lesson.id));
 
   function replay(segmentId) {
     setReplaying(null);
