@@ -102,7 +102,7 @@
       scene: pond dawn, lotus-flower 12 68 28, lily-pad 38 84 46, one-bubble 38 78 13, sparkles 46 64 9, shrimp 76 92 26
     - text: 妈妈在水下摇着摇篮，看(kān)着虾娃娃，好多天没出门了。
       scene: underwater, shrimp 28 72 13, shrimp 40 72 13, cradle 34 96 36, shrimp 72 90 42
-    - text: 小虾抱起露珠，向下游。一进水，露珠就没了。
+    - text: 小虾抱起露珠，向家里游。一进水，露珠就没了。
       scene: underwater, lily-pad 30 14 34, shrimp 52 52 30 turn -40, red-question-mark 26 58 14
     - text: 第二次，他把露珠装进贝壳。到家一打开，又没了！
       scene: underwater, spiral-shell 32 92 28, shrimp 68 84 30, red-exclamation-mark 50 56 14
@@ -129,7 +129,7 @@
       scene: garden grey rain, duck 18 86 24 flip, boy 50 88 40 surprised, dog 82 86 28, basin 20 98 20, basin 50 94 22, basin 78 98 20
     - text: 小鸟说：“我说的是雨呀！”奶奶摇着扇子，笑弯了腰。
       scene: garden grey, swallow 24 42 22 turn 40, boy 28 96 38 sad flip, grandma 72 96 50 laugh turn -14, folding-hand-fan 55 88 14
-    - text: “快进来吧。天上不下面，奶奶下面！”还真是鱼汤面！
+    - text: “快进来吧。天上不下面条，奶奶来下！”还真是鱼汤面！
       scene: room grey, grandma 18 92 48 laugh point flip, boy 80 88 38 laugh cheer, table 52 96 34, steaming-bowl 52 72 22, duck 34 100 18 flip, dog 86 101 22
 - id: waking-the-clock
   title: 谁来叫闹钟

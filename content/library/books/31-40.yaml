@@ -1,5 +1,5 @@
 - id: nest-on-antlers
-  title: 会走的树
+  title: 我是一棵树
   lesson: 1b-50
   cover: forest, deer 56 97 60, twig-nest 41 44 22, oriole 41 36 16
   pages:
@@ -26,7 +26,7 @@
       scene: river, bus-stop 88 96 32, turtle 50 101 44, tadpole 52 71 15, basin 53 83 24, ticket 20 86 14
     - text: 乌龟在本子上写好：“一位客人，大脑袋，长尾巴，没有腿。”
       scene: paper, open-book 34 66 48, tadpole 44 50 17, pencil 62 44 16, turtle 66 94 42
-    - text: 乌龟走啊走，十天才走过一棵树。车顶上说：“盆怎么越来越小了？”
+    - text: 乌龟走啊走，十天才走过一棵树。车顶上的客人问：“盆怎么越来越小了？”
       scene: road, deciduous-tree 84 78 42, turtle 44 98 46, tadpole 46 70 24, basin 47 79 24
     - text: 又走了三十天，到站了。乌龟回头一看，盆里蹲着一位鼓肚皮的先生。
       scene: meadow, bus-stop 12 88 34, turtle 56 99 48, sitting-frog 59 68 24, basin 59 79 24, red-exclamation-mark 32 76 12
@@ -127,7 +127,7 @@
       scene: garden night, star 10 18 7, star 24 12 7, star 36 16 7, star 54 38 7, star 76 40 7, star 80 22 7, grandma 16 96 46 flip, girl 46 96 38 surprised flip, little-star 78 89 15, soil 78 99 24
     - text: 珍珍给它洗了澡。可是天那么高，怎么回去呢？“有了，靠滑梯！”
       scene: garden night, little-star 28 82 22, basin 28 100 32, bubbles 12 72 12, girl 66 96 42 laugh point, light-bulb 68 50 13
-    - text: 祖母撒(sǎ)上肥皂水，珍珍用力一推。小星星滑下去，一下子弹(tán)上了天！
+    - text: 祖母洒上肥皂水，珍珍用力一推。小星星滑下去，一下子弹(tán)上了天！
       scene: garden night, playground-slide 46 96 46, girl 32 62 26 laugh point flip, grandma 11 97 40 laugh flip, bubbles 64 90 13, sparkles 76 58 11, little-star 84 34 20 turn 30
     - text: 你看，勺子上有一颗星，没有别的星亮。那是它耳朵后面，还有一点泥。
       scene: sky night, star 10 36 11, star 24 28 11, star 37 34 11, little-star 50 49 16, soil 55 41 6, star 55 68 11, star 80 70 11, star 86 44 11
