@@ -129,7 +129,7 @@
       scene: classroom, boy 18 95 38 green flip, baby-chick 18 63 16 flip, girl 46 95 38, lotus 46 64 16, mum 80 95 52 surprised, red-question-mark 66 38 14
     - text: 东东开口了：“我来！我的牙，不用画！”
       scene: classroom, boy 32 95 46 laugh wave flip, mum 76 95 52 laugh, light-bulb 32 44 14
-    - text: 东东演得真像！大家都问：“我的牙，哪天才掉？”
+    - text: 东东演得(de)真像！大家都问：“我的牙，哪天才掉？”
       scene: classroom petals, boy 50 88 44 laugh point brown, stick 34 89 20 turn -40, boy 14 98 34 green flip, girl 84 98 36 laugh cheer
 - id: frog-and-winter
   title: 青蛙等冬天

@@ -163,7 +163,7 @@
       scene: square, ferris-wheel 22 74 44, fountain 80 78 28, balloon 62 60 16, ewe 50 96 24, red-exclamation-mark 42 70 11
     - text: 这里是白羊，那里也是白羊。丽丽一连认了三个，都不是妈妈。
       scene: square, ewe 18 80 32 flip, ewe 52 76 30, ewe 84 82 32, ewe 48 99 20, red-question-mark 32 94 11
-    - text: 丽丽急得直哭。牛叔叔把她放到高处：“试试，从这里看。”
+    - text: 丽丽急得(de)直哭。牛叔叔把她放到高处：“试试，从这里看。”
       scene: square, ox 56 98 52, ewe 62 68 22, droplet 50 60 6
     - text: 白的，白的，白的……红圈圈！“妈妈！”
       scene: square, ewe 16 76 26, ewe 48 74 26 flip, ewe 20 99 30 flip, ewe 72 98 42, hollow-red-circle 77 84 11, sparkles 90 66 12

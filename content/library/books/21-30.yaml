@@ -53,7 +53,7 @@
       scene: room night, ant 16 92 15 flip, ant 46 92 16, peanuts 48 80 11, ant 66 92 16, ear-of-corn 68 80 12, ant 86 92 16, bread 88 80 11
     - text: 蚂蚁们排成了一个大圆圈。小蚂蚁呢，就“藏”在正中间。
       scene: paper, ant 50 22 14, ant 72 29 14 turn 36, ant 85 47 14 turn 72, ant 85 69 14 turn 108, ant 72 86 14 turn 144, ant 50 93 14 turn 180, ant 28 86 14 turn -144, ant 15 69 14 turn -108, ant 15 47 14 turn -72, ant 28 29 14 turn -36, ant 50 57 12
-    - text: “找到你了！”小狗大叫。小蚂蚁乐得直跳：“你是怎么找到的？再来一回！”
+    - text: “找到你了！”小狗大叫。小蚂蚁乐得(de)直跳：“你是怎么找到的？再来一回！”
       scene: room night, dog 72 92 44, ant 30 78 16 flip turn -20, ant 10 92 11 flip, ant 28 98 11, ant 46 96 11, sparkles 22 62 12, red-heart 40 60 10
 - id: ball-and-sun
   title: 踢上天的球
@@ -94,7 +94,7 @@
     - text: 下午，下雨了，一句长，一句短。小玉说：“听，太阳在背(bèi)我的诗！”
       scene: courtyard grey rain, cloud-with-rain 26 32 28, paving-stone 20 99 32, pavilion 68 98 66, elder 76 93 28 laugh, ancient-girl 60 93 24 laugh
 - id: shrimps-pearl
-  title: 小虾的珠子
+  title: 小虾的珠子(zi)
   lesson: 1b-35
   cover: underwater, one-bubble 30 52 24, sparkles 20 30 12, shrimp 60 78 40
   pages:
@@ -108,7 +108,7 @@
       scene: underwater, spiral-shell 32 92 28, shrimp 68 84 30, red-exclamation-mark 50 56 14
     - text: 第三次，一个浪打来，他从荷叶上落进了水里。小虾直想流泪。
       scene: pond wind, water-wave 20 82 36 flip, lily-pad 50 84 36 turn 20, shrimp 76 88 24 turn 140, sweat-droplets 86 68 12
-    - text: 咦，身边怎么全是珠子？是浪花打出的泡泡(pao)，像露珠一样亮！
+    - text: 咦，身边怎么全是珠子(zi)？是浪花打出的泡泡(pao)，像露珠一样亮！
       scene: underwater, one-bubble 22 36 16, one-bubble 50 24 12, one-bubble 78 38 18, one-bubble 18 66 12, one-bubble 82 70 13, shrimp 52 70 32
     - text: 他悄悄抱回一个。妈妈柔声说：“真美。我家的小淘气，把早晨抱回来了。”
       scene: underwater, shrimp 50 78 11, cradle 50 98 28, one-bubble 46 56 22, sparkles 54 34 11, shrimp 20 68 24 flip, shrimp 80 78 38

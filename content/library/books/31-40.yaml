@@ -22,7 +22,7 @@
   lesson: 2a-02
   cover: road, bus-stop 14 84 36, turtle 58 98 54, tadpole 60 62 18, basin 61 76 28
   pages:
-    - text: 小蝌蚪要去外婆家。他交了车票，坐上乌龟公交车。
+    - text: 小蝌蚪要去外婆家(jiā)。他交了车票，坐上乌龟公交车。
       scene: river, bus-stop 88 96 32, turtle 50 101 44, tadpole 52 71 15, basin 53 83 24, ticket 20 86 14
     - text: 乌龟在本子上写好：“一位客人，大脑袋，长尾巴，没有腿。”
       scene: paper, open-book 34 66 48, tadpole 44 50 17, pencil 62 44 16, turtle 66 94 42
@@ -89,7 +89,7 @@
       scene: sea, eagle 16 26 20, wild-goose 44 40 20, wild-goose 78 40 20, scarecrow 61 52 30, water-wave 22 90 22, spouting-whale 72 94 28
     - text: 天快黑了。稻草人忽然大叫：“看那一片金色！那里最美，快下去！”
       scene: field autumn dusk, wild-goose 44 26 18, wild-goose 74 26 18, scarecrow 59 38 28 turn -12, ripe-grain 14 92 20, ripe-grain 32 92 20, ripe-grain 50 92 20, ripe-grain 68 92 20, ripe-grain 86 92 20, sparkles 26 68 12
-    - text: 金色的稻谷中间，睡着一只肥猫。咦，这只猫好眼熟(shú)！
+    - text: 金色的稻谷中间，睡着(zhe)一只肥猫。咦，这只猫好眼熟(shú)！
       scene: field autumn dusk, ripe-grain 10 92 26, ripe-grain 50 86 22, cat 30 98 30, zzz 26 64 12, scarecrow 76 96 46, red-exclamation-mark 62 48 12
     - text: 原来，这就是他的田。他天天站在里面，还是头一回看见它的全身呢。
       scene: field autumn night, full-moon 82 26 18, wild-goose 18 26 14, wild-goose 36 20 12, ripe-grain 12 95 24, ripe-grain 88 95 24, scarecrow 48 96 54, cat 70 99 20, red-heart 28 52 10
@@ -102,7 +102,7 @@
       scene: desert, sun 84 22 18, yurt 78 78 34, open-book 22 98 28, rainbow-arch 22 91 17, girl 50 96 40
     - text: 舅舅说：“背(bèi)对太阳洒水，或许能看见。”沙沙省下一壶水，提出了门。
       scene: desert, yurt 84 72 26, dad 72 96 50 laugh point, girl 34 96 40, teapot 18 92 16
-    - text: 她正要洒，走来一头迷路的小骆驼，渴得站都站不(bu)住了。
+    - text: 她正要洒，走来一头迷路的小骆驼，渴得(de)站都站不(bu)住了。
       scene: desert, sun 16 22 18, girl 22 96 40 surprised flip, teapot 38 90 15, two-hump-camel 74 95 38 turn -10, sweat-droplets 68 56 10
     - text: 沙沙看看(kan)天，又看看(kan)壶。她拿起壶，全喂给了它，一滴也没留。
       scene: desert, girl 24 96 44 point flip, teapot 44 76 17 turn 25, droplet 54 74 5, two-hump-camel 74 100 40
@@ -117,7 +117,7 @@
   lesson: 2a-17
   cover: garden night, playground-slide 48 96 60, little-star 58 68 22 turn 20
   pages:
-    - text: 北斗七星像一把勺子。有一颗小星星，天天看着地上的滑梯。
+    - text: 北斗(dǒu)七星像一把勺子。有一颗小星星，天天看着地上的滑梯。
       scene: meadow night, star 10 22 8, star 24 16 8, star 36 20 8, little-star 50 29 13, star 54 44 8, star 76 46 8, star 80 26 8, playground-slide 50 97 36
     - text: “我就玩一刻钟！”它绕过月亮，跳了下来。
       scene: sky night, crescent-moon 68 44 30, sparkles 44 34 12, little-star 32 70 26 turn -30
@@ -142,7 +142,7 @@
       scene: waterfall, cloud 82 40 26, elder 82 28 22 point white, sparkles 66 22 10, dad 16 98 34 flip, camera 28 90 11
     - text: 他又一指，变出九层高塔、一块巨大的岩石。人们说：“真神奇！”又走了。
       scene: mountains, pagoda 48 72 44, rock 76 76 28, cloud 18 36 24, elder 18 25 22 point white flip, mum 14 98 30, boy 32 98 24
-    - text: 法子都用尽(jìn)了。老神仙不变了，生起炉火，给自己烤地瓜。
+    - text: 法子(zi)都用尽(jìn)了。老神仙不变了，生起炉火，给自己烤地瓜。
       scene: hilltop dusk, elder 34 86 46 sit sad white flip, firewood 66 94 18, fire 66 84 16, roasted-sweet-potato 66 72 15
     - text: 紫红的皮，金黄的心。一阵香香的白烟，顺着盘山路飘了下去。
       scene: paper, roasted-sweet-potato 58 86 50, cloud 40 40 20, cloud 20 52 15, cloud 12 70 11
@@ -180,7 +180,7 @@
       scene: paper, teddy-bear 26 60 36, keycap-2 26 76 14, snake 76 58 22, keycap-1 76 76 14, magpie 52 96 24
     - text: 大熊的床铺(pù)太小。他抬不(bu)起头，伸不(bu)开腿，热得直口渴。
       scene: burrow winter, bed 50 96 30, teddy-bear 50 88 54 turn 12, sweat-droplets 76 52 11
-    - text: 小蛇的卧室太大。北风一刮，他冷得快成冰棍了。
+    - text: 小蛇的卧室太大。北风一刮，他冷得(de)快成冰棍了。
       scene: room night wind, bed 52 108 78, snake 52 74 16, snowflake 34 58 10, snowflake 72 64 9
     - text: 小蛇出门寻找暖和(huo)的地方，找到一座毛毛的小山，就爬了上去。
       scene: burrow winter night, teddy-bear 44 100 52 turn -80, snake 80 92 16
