@@ -11,7 +11,7 @@ import { MessageDialog } from './src/components/MessageDialog';
 import './src/locales';
 import { Root } from './src/navigation/Root';
 import { startVoice } from './src/services/voice';
-import { fonts } from './src/theme';
+import { fonts, sizes, spacing } from './src/theme';
 import { paperTheme } from './src/theme/paper';
 
 export function App() {
@@ -33,7 +33,7 @@ export function App() {
               <MessageDialog />
             </CrashGuard>
           </AppFrame>
-          <Toasts />
+          <Toasts extraInsets={{ top: sizes.childTarget + spacing.sm }} />
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

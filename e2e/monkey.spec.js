@@ -21,6 +21,7 @@ const WAYS_OUT = byTestIDs([
   'close-reader',
   'back',
   'finish',
+  'child',
   'tab-Learn',
 ]);
 const STARTING_POINTS = byTestIDs(['go', 'unlock', 'start-placement', 'unknown', 'finish-placement']);

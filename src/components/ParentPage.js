@@ -8,7 +8,7 @@ import { RoundButton } from './RoundButton';
 import { Screen } from './Screen';
 
 /** A scrolling page for parents, which stays usable with the keyboard open. */
-export function ParentPage({ title, onBack, action, testID, children }) {
+export function ParentPage({ title, onBack, action, footer, testID, children }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
@@ -28,6 +28,7 @@ export function ParentPage({ title, onBack, action, testID, children }) {
           {children}
         </ScrollView>
       </KeyboardAvoidingView>
+      {footer}
     </Screen>
   );
 }

@@ -2,7 +2,8 @@ import { toast } from '@backpackapp-io/react-native-toast';
 import { colors, fonts, outline, radii } from '../theme';
 
 const styles = {
-  pressable: { ...outline, borderRadius: radii.medium, backgroundColor: colors.cream },
+  // A touch that slid off a toast would pause it for good.
+  pressable: { ...outline, borderRadius: radii.medium, backgroundColor: colors.cream, pointerEvents: 'none' },
   text: { fontFamily: fonts.text, fontSize: 17, color: colors.ink },
 };
 

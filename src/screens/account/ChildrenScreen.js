@@ -9,9 +9,9 @@ import { Loading } from '../../components/Loading';
 import { Panel } from '../../components/Panel';
 import { ParentPage } from '../../components/ParentPage';
 import { Problem } from '../../components/Problem';
+import { PromptBar } from '../../components/PromptBar';
 import { RoundButton } from '../../components/RoundButton';
 import { Tap } from '../../components/Tap';
-import { usePrompt } from '../../components/usePrompt';
 import { selectChild, useFamily } from '../../stores/family';
 import { setParentHoldsDevice } from '../../stores/gate';
 import { useDataTrouble } from '../../stores/trouble';
@@ -61,10 +61,10 @@ export function ChildrenScreen() {
   const { t } = useTranslation('account');
   const { children, childrenLoaded } = useFamily();
   const throughGate = useThroughGate();
-  usePrompt(children.length > 0 && t('say.choose'));
+  const prompt = children.length > 0 && <PromptBar text={t('say.choose')} mood="point" />;
 
   return (
-    <ParentPage testID="children" title={t('children.title')} action={<ParentDoor />}>
+    <ParentPage testID="children" title={t('children.title')} action={<ParentDoor />} footer={prompt}>
       {!childrenLoaded && <NotLoaded />}
       {childrenLoaded && children.length === 0 && (
         <Panel color={colors.mist} style={styles.empty}>
