@@ -6,14 +6,14 @@
   pages:
     - text: 一千六百多年前，有个孩子叫车胤。他一捧起书，就舍不得放下。
       scene: courtyard, ancient-boy 50 96 50 hold, scroll 50 93 17
-    - text: 可是家里常常买不起灯油。太阳一落山，他就只好把书收起来。
+    - text: 可是家里常常买不(bu)起灯油。太阳一落山，他就只好把书收起来。
       scene: old-room dusk, low-desk 30 96 46, scroll 30 80 14, ancient-boy 74 96 44 sad
-    - text: 一个夏夜，草丛里一闪一闪，飞出好多萤火虫。车胤眼睛一亮：这不是小灯笼吗？
+    - text: 一个夏夜，草丛里一闪一(yì)闪，飞出好多萤火虫。车胤眼睛一亮：这不是小灯笼吗？
       scene: meadow night, grass 16 94 22, firefly 16 62 13, firefly 38 48 12, firefly 42 78 13, ancient-boy 76 96 44 laugh cheer
     - text: 他把几十只萤火虫装进薄(báo)薄(báo)的白布袋。一点光加一点光，能看见字了！
       scene: old-room night, low-desk 34 97 54, firefly-bag 24 78 20, scroll 44 78 15, ancient-boy 76 96 44 point
-    - text: 借着这点光，他读了一卷(juàn)又一卷(juàn)，成了有学问的人。我们现在看书，可要把灯开亮呀。
-      scene: room night, light-bulb 42 24 16, girl 46 96 46 sit hold, open-book 46 96 20, books 80 95 20
+    - text: 借着这点光，他读了一卷(juàn)又一卷(juàn)，成了有学问(wen)的人。我们现在看书，可要把灯开亮呀。
+      scene: room, light-bulb 42 18 16 turn 180, girl 46 96 46 sit hold, open-book 46 96 20, books 80 95 20
 
 - id: luo-binwang
   title: 骆宾王咏鹅
@@ -23,13 +23,13 @@
   pages:
     - text: 唐朝有个孩子叫骆宾王。他家附近有个池塘，他最爱去那里看白鹅。
       scene: river, white-goose 22 76 22, white-goose 46 78 20, ancient-boy 80 98 42 laugh cheer
-    - text: 相传他七岁那年，有位客人想考考他：“你能给这些鹅作一首诗吗？”
+    - text: 相传他七岁那年，有位客人(ren)想考考(kao)他：“你能给这些鹅作一首诗吗？”
       scene: river, white-goose 16 76 20, poet 56 98 48 point, ancient-boy 85 98 36
     - text: 骆宾王仔细看：鹅弯着脖子朝天叫。毛是白的，水是绿的，脚掌是红的。
       scene: pond, white-goose 50 90 48, musical-notes 24 44 14, lily-pad 86 92 18
     - text: 他张口就念：“鹅，鹅，鹅，曲(qū)项向天歌。白毛浮绿水，红掌拨清波。”
       scene: river, white-goose 16 74 18 flip, white-goose 40 79 26 flip, ancient-boy 76 98 46 point
-    - text: 客人连声叫好。一千三百多年过去了，小朋友们还在念这首七岁孩子写的诗。
+    - text: 客人(ren)连声叫好。一千三百多年过去了，小朋友们还在念这首七岁孩子写的诗。
       scene: classroom, white-goose 50 46 24, boy 28 96 42 flip, girl 72 96 42 laugh cheer
 
 - id: wang-mian
@@ -39,12 +39,12 @@
   legend: true
   cover: river, lotus-flower 16 78 26, lotus-flower 38 76 20, ink-brush 58 86 16, ancient-boy 74 98 46 point
   pages:
-    - text: 七百多年前，有个放牛的孩子叫王冕。他上不起学，就一边放牛，一边自己读书。
+    - text: 七百多年前，有个放牛的孩子叫王冕。他上不(bu)起学，就一边放牛，一边自己读书。
       scene: meadow, water-buffalo 28 92 44 flip, ancient-boy 74 96 44 hold, stitched-book 74 93 14
-    - text: 相传一场大雨过后，他看见湖里的荷花挂着水珠，美极了。他想：我要把它画下来！
+    - text: 相传一场(cháng)大雨过后，他看见湖里的荷花挂着水珠，美极了。他想：我要把它画下来！
       scene: river, rainbow-arch 30 44 34, lotus-flower 18 78 26, lily-pad 34 79 16, lotus-flower 48 76 20, ancient-boy 80 98 42 laugh cheer
     - text: 他攒(zǎn)钱买来纸和笔。可是第一朵画得(de)歪歪扭扭，一点也不像。
-      scene: paper, blank-sheet 32 76 44, wilted-flower 32 68 28, ancient-boy 76 92 46 sad
+      scene: paper, blank-sheet 32 76 44, lotus-bud 32 70 28 turn 40, ancient-boy 76 92 46 sad
     - text: 他天天看，天天画。三个月后，纸上的荷花就像刚从湖里长(zhǎng)出来的一样。
       scene: paper, blank-sheet 32 76 44, lotus-flower 32 71 34, ancient-boy 76 92 46 laugh cheer
     - text: 画荷花的故事出自一本小说。历史上的王冕真是位大画家，他画得(de)最好的是梅花。
@@ -56,9 +56,9 @@
   dynasty: 元代
   cover: courtyard, spinning-wheel 26 94 40, cotton 54 97 15, old-lady 78 96 50 laugh
   pages:
-    - text: 七百多年前，黄道婆住在遥远的海南岛。她跟黎族姐妹学会了纺棉线、织棉布。
+    - text: 七百多年前，黄道婆住在遥远的海南岛。据说，她跟黎族姐妹学会了纺棉线、织棉布。
       scene: beach, palm-tree 12 78 40, lady 26 97 42 red point flip, loom 54 95 30, lady 82 97 44 brown
-    - text: 年纪大了，她坐船来到今天的上海一带。那里的人还在用手剥(bāo)棉籽，一天也剥(bāo)不了(liǎo)多少。
+    - text: 年纪大了，她坐船来到今天的上海一带。那里的人还在用手剥(bāo)棉籽，一天也剥(bāo)不(bu)了(liǎo)多少(shao)。
       scene: courtyard, lady 20 96 48 sad flip, cotton 42 96 14, cotton 55 96 14, old-lady 80 96 48
     - text: 她教(jiāo)大家做新工具。摇一摇，棉籽挤出来了；纺车转(zhuàn)一转(zhuàn)，棉花变成了细细的线。
       scene: old-room, cotton 10 96 14, spinning-wheel 40 95 42, old-lady 80 96 50 point
@@ -73,12 +73,12 @@
   dynasty: 明代
   cover: mountains, leafy-plant 20 94 26, basket 44 97 18, poet 74 96 52 green point
   pages:
-    - text: 四百多年前，有位医生叫李时珍。他发现，老药书里有不少地方写错了。
+    - text: 四百多年前，有位医生叫李时珍。他发现，老药书里有不少地方(fang)写错了。
       scene: old-room, poet 50 86 52 green sit, low-desk 50 98 58, stitched-book 30 78 15, red-question-mark 24 58 13
     - text: 两种草长得像，用处却大不一样。认错了药，可要害了病人！他决心重(chóng)新写一部。
       scene: paper, leafy-plant 28 72 36, herb 72 72 36, red-question-mark 50 38 18
     - text: 他带着药筐走进大山。叶子什么样，花几月开，他都要亲眼看一看。
-      scene: mountains mist, leafy-plant 14 92 22, blossom 34 96 15, poet 62 96 48 green point, basket 87 97 18
+      scene: mountains, leafy-plant 14 92 22, blossom 34 96 15, poet 62 96 48 green point, basket 87 97 18
     - text: 遇到不认识的，他就问种(zhòng)田的、打鱼的、砍柴的。人人都是他的老师。
       scene: field, firewood 9 97 15, farmer 28 96 48 point flip, leafy-plant 54 96 18, poet 80 96 50 green point
     - text: 二十七年后，《本草纲目》写成了。书里记着一千八百多种药，还配了一千多幅图。
@@ -90,7 +90,7 @@
   dynasty: 北宋
   cover: old-room, type-block 16 95 22, type-block 40 95 22, type-block 28 75 22, scholar 76 96 52 brown laugh
   pages:
-    - text: 大约一千年前，印书可麻烦了。印一页，就要把这一页的字，全刻在一块木板上。
+    - text: 大约一千年前，印书可麻烦(fan)了。印一页，就要把这一页的字，全刻在一块木板上。
       scene: old-room, wood 12 95 20, low-desk 44 97 44, stitched-book 44 82 16, scholar 80 96 50 brown hold
     - text: 换一本书，又得(děi)从头刻起。毕昇想：要是字能拆下来，下回再用，该多好！
       scene: paper, thought-balloon 68 56 52, type-block 62 35 13, type-block 78 35 13, scholar 28 94 50 brown hold flip
@@ -122,18 +122,18 @@
   title: 李冰修都(dū)江堰
   figure: 李冰
   dynasty: 战国
-  cover: river, rock 18 76 16, rock 32 76 16, rock 46 76 16, official 78 98 50 point
+  cover: river, rock 18 76 16, rock 32 76 16, rock 46 76 16, poet 78 98 50 red point
   pages:
-    - text: 两千二百多年前，四川的岷江常常闹脾气。这边的田被水淹了，那边的田却干(gān)得(de)裂开。
+    - text: 两千二百多年前，四川的岷江常常闹脾气(qi)。这边的田被水淹了，那边的田却干(gān)得(de)裂开。
       scene: river grey rain, water-wave 20 80 30, water-wave 48 78 24, farmer 80 98 46 sad
     - text: 李冰来这里做官。他沿着江看了又看，说：“我们把江水分(fēn)成两股吧！”
-      scene: river, farmer 22 98 44 flip, official 72 98 50 point
+      scene: river, farmer 22 98 44 flip, poet 72 98 50 red point
     - text: 石头小，会被水冲走。人们就把石头装进竹笼，在江心堆起一道分水的堤。
       scene: river, rock 18 74 14, rock 30 74 14, rock 42 74 14, bamboo-fence 21 76 20, bamboo-fence 39 76 20, bamboo 10 99 20, farmer 76 98 44 point
     - text: 他们又在山边凿开一个口子(zi)。一股水从这里流去浇田，多余的水从另一边流走。
       scene: gorge, rock 50 78 16, water-wave 30 94 18, water-wave 70 94 18 flip
     - text: 从此，成都(dū)平原成了大粮仓。这就是都(dū)江堰，直到今天，它还在给田地送水呢。
-      scene: field, ripe-grain 10 94 24, farmer 34 96 46 laugh cheer, official 66 96 48 laugh, ripe-grain 90 94 24
+      scene: field, ripe-grain 10 94 24, farmer 34 96 46 laugh cheer, poet 66 96 48 red laugh, ripe-grain 90 94 24
 
 - id: ti-ying
   title: 缇(tí)萦救父
@@ -145,7 +145,7 @@
       scene: old-street, soldier 16 94 46, elder 44 95 48 sad, ancient-girl 80 97 40 cry hold
     - text: 缇(tí)萦是家里最小的女儿。她擦干(gān)眼泪，陪着爸爸，走了很远很远的路。
       scene: road autumn wind, city-gate 16 68 24, elder 46 95 46 sad, ancient-girl 74 97 38
-    - text: 到了长(cháng)安，她给皇帝写信：“身体罚坏了，就再也长(zhǎng)不好。一个人想改错，也没有机会了。”
+    - text: 到了长(cháng)安，她给皇帝写信：“身体罚坏了，就再也长(zhǎng)不(bu)好。一个人想改错，也没有机会了。”
       scene: old-room night, ancient-girl 56 87 46 sit point, low-desk 48 98 56, bamboo-slips 30 79 13, ink-brush 41 78 15, lamp-with-flame 88 95 18
     - text: 汉文帝读了信，觉得她说得(de)对。他放了缇(tí)萦的爸爸，还下令废除了几种伤害身体的刑罚。
       scene: palace, emperor 50 90 56 hold, bamboo-slips 50 86 16
