@@ -20,50 +20,50 @@
 - id: dragons-tail
   title: 龙尾巴向前走
   lesson: 2a-32
-  cover: old-street, red-paper-lantern 16 36 18, dragon-face 76 62 34, pig 42 98 44, carp-streamer 52 70 26
+  cover: old-street, green-circle 74 68 12, green-circle 66 60 15, green-circle 55 55 17, green-circle 43 59 18, ox 28 94 36, dragon-face 22 72 34, pig 76 97 34 flip
   pages:
     - text: 过年了，村里要舞龙。小猪特别想走在最前面，可他个子最小，只(zhǐ)能当尾巴。
       scene: courtyard, red-paper-lantern 84 34 16, ox 30 94 42, dragon-face 18 70 26, pig 78 97 24
     - text: 鼓敲起来了！老牛顶着龙头，山羊和大狗当龙身，一长(cháng)串出发了。
-      scene: old-street, war-drum 86 72 16, ox 22 94 30, goat 48 94 24, dog 69 94 21, pig 89 94 18, dragon-face 13 78 22
+      scene: old-street, war-drum 88 62 14, ox 22 94 30, goat 48 94 24, dog 69 94 21, pig 89 94 18, green-circle 87 82 11, green-circle 78 78 13, green-circle 67 75 14, green-circle 55 73 15, green-circle 42 70 16, green-circle 29 73 16, dragon-face 13 78 22
     - text: 大家都在看龙头。小猪呢，只(zhǐ)看见一根狗尾巴，脚还被踩疼了。
       scene: old-street, dog 34 96 44, pig 70 97 34, collision 53 98 12, sweat-droplets 76 66 10
     - text: 走上小桥，老牛忽然停住了：“坏了，前面没路了！”桥太小，长(cháng)长(cháng)的龙转不(bu)过弯来。
-      scene: lake, stone-bridge 58 108 78, construction 12 82 18, ox 34 72 24, goat 54 66 18, dog 70 69 16, pig 86 76 14, dragon-face 27 59 18, red-exclamation-mark 14 48 11
+      scene: lake, stone-bridge 58 102 84, construction 12 82 18, ox 34 72 24, goat 54 66 18, dog 70 69 16, pig 86 76 14, dragon-face 27 59 18, red-exclamation-mark 14 48 11
     - text: 小猪想了想，大喊一声：“听我的，向后——转！”于是，最后一个成了第一个。
-      scene: lake, stone-bridge 50 108 78, ox 26 72 24 flip, goat 46 66 18 flip, dog 62 69 16 flip, pig 80 76 18 flip, dragon-face 24 58 18, megaphone 90 58 12 flip
+      scene: lake, stone-bridge 52 102 84, ox 26 72 24 flip, goat 46 66 18 flip, dog 62 69 16 flip, pig 80 76 18 flip, dragon-face 24 58 18, megaphone 90 58 12 flip
     - text: 尾巴往左，龙就往左；尾巴一跳，龙也一跳。四周都在叫好：“快看，这条龙会倒(dào)着走！”
-      scene: old-street, confetti-ball 50 30 18, ox 18 94 28 flip, goat 42 84 22 flip turn -15, dog 62 94 20 flip turn 12, pig 84 80 22 flip turn -18, dragon-face 15 77 20, sparkles 86 54 12
+      scene: old-street, confetti-ball 50 30 18, ox 18 94 28 flip, goat 42 84 22 flip turn -15, dog 62 94 20 flip turn 12, pig 84 80 22 flip turn -18, green-circle 77 65 11, green-circle 69 71 12, green-circle 59 73 13, green-circle 50 66 14, green-circle 39 63 15, green-circle 28 70 15, dragon-face 15 77 20
     - text: 第二年，老牛问：“谁来当龙头？”没有人回答。大家都在小猪家门口，排队学当尾巴呢。
       scene: garden, thatched-hut 84 76 32, ox 16 76 20 flip, dragon-face 32 76 13, red-question-mark 22 54 9, hen 14 98 16 flip, goat 34 98 24 flip, dog 56 98 20 flip, pig 82 97 26
 - id: fish-catches-cat
   title: 钓一只猫回家
   lesson: 2a-35
-  cover: pond, cat 72 76 32, small-boat 72 88 48, bamboo-rod 38 80 30 flip, fish 20 94 26 flip
+  cover: pond, cat 72 82 32, small-boat 72 88 48, bamboo-rod 38 80 30 flip, fish 20 94 26 flip
   pages:
     - text: 大猫天天坐着小舟来钓鱼。小鱼不服气：“我都一岁了，我也要钓一只猫！”
-      scene: pond, cat 74 72 28, small-boat 72 82 44, bamboo-rod 48 72 28, fish 20 94 22 flip, anger-symbol 30 74 8
+      scene: pond, cat 74 77 28, small-boat 72 82 44, bamboo-rod 48 72 28, fish 20 94 22 flip, anger-symbol 30 74 8
     - text: 第一天，他举起一根最嫩的水草。这么好吃的东西(xi)，猫看都不看。
-      scene: pond, cat 72 72 28 flip, small-boat 72 82 44, herb 38 80 20, fish 24 94 24 flip
+      scene: pond, cat 72 77 28 flip, small-boat 72 82 44, herb 38 80 20, fish 24 94 24 flip
     - text: 第二天，他举起一朵荷花。猫没来，来了一群蜜蜂，追得(de)他满池塘跑。
-      scene: pond, cat 84 64 16, small-boat 84 70 26, lotus-flower 24 82 22, fish 24 95 22, honeybee 46 68 13, honeybee 60 80 12, honeybee 58 54 11
+      scene: pond, cat 84 67 16, small-boat 84 70 26, lotus-flower 24 82 22, fish 24 95 22, honeybee 46 68 13, honeybee 60 80 12, honeybee 58 54 11
     - text: 小鱼去问乌龟：“猫到底爱吃什么？”乌龟看了他半天：“这个问题……你照照镜子吧。”
       scene: underwater, herb 10 98 20, fish 24 62 26 flip, mirror 50 76 24, turtle 78 90 36
     - text: 原来是这样！小鱼跳出水面，摇摇尾巴。猫飞似(shì)的扑过来，小鱼一闪——扑通！
       scene: pond, small-boat 78 82 38 turn 12, cat 52 70 32 turn -40, fish 16 58 18 turn 25, water-wave 38 92 22
     - text: “妈妈，我钓到猫啦！能留下他吗？”妈妈问：“那你打算天天喂他什么？”
       scene: underwater, cat 52 40 34 turn 15, bubbles 28 22 14, fish 22 80 22 flip, fish 72 88 40, red-question-mark 86 50 11
-    - text: 小鱼赶快请乌龟把猫送了回去。从此，猫绝不钓鱼了：“那里的鱼，会钓猫！”
+    - text: 小鱼赶快请乌龟把猫送了回去。从此，猫再也不敢钓鱼了：“那里的鱼，会钓猫！”
       scene: river dusk, fish 12 74 14 flip, turtle 34 80 22 flip, cat 76 97 32 flip, droplet 62 74 6, sweat-droplets 88 66 10
 - id: grass-on-sheep
   title: 背(bèi)上的午饭
   lesson: 2a-38
   cover: meadow, grass 50 66 20, grass 66 66 20, blossom 58 54 10, ewe 52 98 52
   pages:
-    - text: 胖羊爱吃草，可是不爱走路。“哎，真累！要是草能跟着我走，那该多好。”
+    - text: 胖羊爱吃草，可是不爱走路。“哎，真累！要是(shì)草能跟着我走，那该多好。”
       scene: road, grass 12 74 14, ewe 64 97 42, sweat-droplets 40 64 10 flip
     - text: 路旁有一堆草种(zhǒng)子(zi)。她在上面打了个滚，闭上眼睛就睡。
-      scene: field, sand-pile 50 102 50, ewe 50 90 38 turn 25, zzz 30 48 14
+      scene: field, sand-pile 50 102 50, ewe 50 92 38 turn 160, zzz 30 48 14
     - text: 雨来了，她不躲，淋着。太阳来了，她也不躲，晒着。
       scene: meadow rain, sun 84 26 20, little-grey-cloud 30 32 26, seedling 56 68 10, ewe 50 97 42, zzz 24 62 12
     - text: 几天以后，她到岸边喝水。哇！背(bèi)上长(zhǎng)出了一片青草，走到哪里，跟到哪里！
@@ -79,42 +79,42 @@
 - id: hedgehog-post
   title: 刺猬送信
   lesson: 2a-41
-  cover: forest, postbox 16 88 30, hedgehog 58 98 48, envelope 64 66 24 turn 15
+  cover: forest, postbox 16 88 30, hedgehog 58 98 48, envelope 64 70 24 turn 15
   pages:
     - text: 松鼠只(zhǐ)有一个朋友。他想请她来吃苹果，就在信上写好：“小鸟收。”
       scene: room, red-apple 16 94 16, envelope 40 94 22, pencil 50 80 14, chipmunk 74 96 36
-    - text: 刺猬头一天送信，高兴极了。他把信往背(bèi)上一放，没发现刺破了一个小孔。
-      scene: forest, chipmunk 86 90 20, hedgehog 42 98 40, envelope 48 72 20 turn 15, musical-notes 20 58 12
+    - text: 刺猬头一天送信，高兴极了。他把信往背(bèi)上一放，没发现信被刺出了一个小孔。
+      scene: forest, chipmunk 86 90 20, hedgehog 42 98 40, envelope 48 76 20 turn 15, musical-notes 20 58 12
     - text: 半路上，他拿下信来念：“小、乌、收。小乌是谁？”乌鸦说：“是我呀！”
       scene: forest, hedgehog 24 98 32 flip, envelope 50 92 18, crow 78 72 28, red-question-mark 28 60 11
     - text: 乌龟也从河里伸出头：“我也叫小乌！一百年了，还没有人给我写过信呢。”
       scene: river, turtle 76 80 30, crow 16 52 18 flip, hedgehog 24 99 30 flip, envelope 48 97 16, red-heart 66 52 10
     - text: 刺猬只(zhǐ)好把两位都带上。小鸟看见了，也跟来看热闹(nao)。
-      scene: road, oriole 84 40 16, hedgehog 20 97 28, envelope 24 79 13 turn 15, crow 50 96 22, turtle 80 98 26
-    - text: 傍晚，松鼠接过信一看：“我写的是‘鸟’，里面的一点呢？”呀，在刺猬的刺上！
-      scene: forest dusk, chipmunk 20 96 32 flip, envelope 40 84 16, hedgehog 72 98 36, black-circle 76 68 4, red-exclamation-mark 88 58 11
+      scene: road, oriole 84 40 16, hedgehog 20 97 28, envelope 20 81 13 turn 15, crow 50 96 22, turtle 80 98 26
+    - text: 傍晚，松鼠接过信一看：“我写的是‘鸟’，里面的一点呢？”呀(yā)，在刺猬的刺上！
+      scene: forest dusk, chipmunk 20 96 32 flip, envelope 40 84 16, hedgehog 72 98 36, black-circle 76 72 4, red-exclamation-mark 88 58 11
     - text: 刺猬脸红了。但是松鼠已经跑进屋，把板凳全拿了出来。他家从来没有这么热闹(nao)过！
       scene: room, oriole 34 56 14 flip, crow 72 80 18, round-table 50 92 30, red-apple 50 72 12, chipmunk 24 84 22 flip, turtle 84 100 24, hedgehog 16 100 22 flip
-    - text: 第二天，松鼠写了四封信。刺猬送完三封，念最后一封：“刺、猬、收。”一点也没少！
+    - text: 第二天，松鼠写了四封信。刺猬送完三封，念最后一封：“刺、猬(wèi)、收。”一点也没少！
       scene: forest dawn, hedgehog 64 98 42, love-letter 28 90 24, sparkles 20 62 12
 - id: wolf-catches-sheep
   title: 小狼抓羊
   lesson: 2a-44
-  cover: snowfield snow, ewe 26 96 36 flip, yarn 50 98 14, sitting-wolf 74 96 42, scarf 72 88 18
+  cover: snowfield snow, ewe 26 96 36 flip, yarn 50 98 14, sitting-wolf 74 96 42, scarf 72 94 18
   pages:
     - text: 下雪了，小狼头一回出门抓羊。他一路跌跌撞撞，摔了三个跟头(tou)。
       scene: snowfield snow, thatched-hut 16 74 28, sitting-wolf 62 95 36 turn -50, dizzy 42 58 13
     - text: 他推开羊奶奶的门：“不许动！”羊奶奶擦擦眼镜：“对，不许动，我给你量(liáng)一量(liáng)。”
-      scene: room, ewe 26 96 40 flip, glasses 39 78 13, straight-ruler 55 84 18, sitting-wolf 78 96 36
+      scene: room, ewe 26 96 40 flip, glasses 39 75 13, straight-ruler 55 84 18, sitting-wolf 78 96 36
     - text: “我是来抓……”“抓这个！”奶奶给他一团毛线，“抓好了，咱们俩一起干(gàn)。”
-      scene: room, ewe 24 96 40 flip, glasses 37 78 13, sitting-wolf 74 96 38, yarn 60 92 17, red-question-mark 88 56 11
+      scene: room, ewe 24 96 40 flip, glasses 37 75 13, sitting-wolf 74 96 38, yarn 60 92 17, red-question-mark 88 56 11
     - text: “我的牙可硬了！我饿极了！”“那正好，这块草莓饼干(gān)，我咬不(bu)动。”
-      scene: room, ewe 24 96 40 flip, glasses 37 78 13, yarn 48 99 12, sitting-wolf 78 96 38, cookie 56 80 16, strawberry 56 75 7
+      scene: room, ewe 24 96 40 flip, glasses 37 75 13, yarn 48 99 12, sitting-wolf 78 96 38, cookie 56 80 16, strawberry 56 75 7
     - text: 炉火暖暖的，线团转(zhuàn)啊转(zhuàn)。小狼想：“等线用完，我就抓……”他睡着(zháo)了。
-      scene: room night, fire 10 82 16, ewe 32 94 34 flip, glasses 43 79 11, sitting-wolf 76 98 34 turn 35, yarn 56 98 8, zzz 84 62 13
-    - text: 等他张开眼睛，身上多了一条软软的围巾。“用我的毛织的。看你，进门时都冻坏了。”
-      scene: room, ewe 24 96 40 flip, glasses 37 78 13, sitting-wolf 72 96 42, scarf 70 88 18, sparkles 90 62 11
+      scene: room night, fire 10 82 16, ewe 32 94 34 flip, glasses 43 76 11, sitting-wolf 76 98 34 turn 35, yarn 56 98 8, zzz 84 62 13
+    - text: 一觉(jiào)醒来，身上多了一条软软的围巾。“用我的毛织的。看你，进门时都冻坏了。”
+      scene: room, ewe 24 96 40 flip, glasses 37 75 13, sitting-wolf 72 96 42, scarf 70 94 18, sparkles 90 62 11
     - text: 回到家，爸爸问：“抓到羊了吗？”小狼把鼻子藏(cáng)进围巾里：“抓到了……一点点。”
       scene: snowfield night, cave-mouth 20 78 40, sitting-wolf 28 97 48 flip, sitting-wolf 74 97 32, scarf 72 90 15
     - text: 爸爸看了又看，小声问：“明天，你愿意带我一起去吗？我也有点冷。”
-      scene: snowfield night snow, sitting-wolf 38 97 48 flip, sitting-wolf 68 97 32, scarf 66 90 15, thought-balloon 62 46 30, scarf 62 38 13
+      scene: snowfield night snow, sitting-wolf 38 97 48 flip, sitting-wolf 68 97 32, scarf 66 95 15, thought-balloon 62 46 30, scarf 62 38 13
