@@ -15,6 +15,8 @@ export default defineConfig({
   use: {
     baseURL: process.env.ZIYA_URL,
     viewport: { width: 390, height: 844 },
+    // Drawing idle animations in software doubles a test's time. The tests that are about motion ask for it.
+    reducedMotion: 'reduce',
     locale: 'zh-CN',
     timezoneId: 'Asia/Shanghai',
     actionTimeout: 30_000,

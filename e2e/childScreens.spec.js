@@ -60,6 +60,8 @@ async function walk(page, moves) {
 
 const lessonAt = (query) => `/?stage=lesson&${query}`;
 
+const WELL_ALONG = seededApp({ age: 8, completed: 20, member: true, due: '目禾', controls: { dailyMinutes: null } });
+
 const WALKS = {
   "a new child's placement, Home and empty collections": [
     seededApp({ age: 3, placed: false }),
@@ -72,11 +74,11 @@ const WALKS = {
     'unlock',
   ],
   'Home, the map, the garden and the character book': [
-    seededApp({ age: 8, completed: 20, due: '目禾', controls: { dailyMinutes: null } }),
+    WELL_ALONG,
     'open-map',
     'lesson-1a-20',
     'replay-game-1',
-    seededApp({ age: 8, completed: 20, due: '目禾', controls: { dailyMinutes: null } }),
+    WELL_ALONG,
     'tab-Review',
     'plant-目',
     'write-again',

@@ -2,6 +2,8 @@ import { expect, test } from '@playwright/test';
 import { openCourse } from '../scripts/content/openCourse.js';
 import { formsOnStage, grabTimeline, movingInk, strokePathsOf } from './support/evolution.js';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('a new story cannot be skipped, and plays to the glyph that Write uses', async ({ page }) => {
   const [card] = await openCourse().loadCards(['火']);
   const title = page.getByTestId('evolution-title');

@@ -14,6 +14,8 @@ import {
   savePlace,
 } from './support/lesson.js';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test.use(AT_NOON);
 
 async function resumeAt(page, lessonId, where, speech = 'device') {

@@ -56,6 +56,8 @@ async function findWayBack(page) {
   return false;
 }
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('acceptance child: 2,000 random taps and swipes never crash, stick, or reach a purchase or the parent area', async ({
   page,
 }) => {

@@ -1,6 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { gameOnScreen, makeMove, nextTurn } from './support/games.js';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test("a lantern's stroke lights when it is tapped away from its flame", async ({ page }) => {
   await page.goto('/?stage=game&kind=lanterns&lesson=1a-02&age=3');
   const gameId = await gameOnScreen(page);

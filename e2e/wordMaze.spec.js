@@ -1,6 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { gameOnScreen, nextTurn } from './support/games.js';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('one drag leads the bee on until a wrong turn, which costs a single miss', async ({ page }) => {
   await page.goto('/?stage=game&kind=wordMaze&age=4');
   const gameId = await gameOnScreen(page);

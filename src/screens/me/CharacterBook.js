@@ -19,18 +19,21 @@ const GROUPINGS = {
   },
 };
 
-function underHeadings(learned, { field, sections }) {
+// Whole rows, because a grid with spanning headings lays out every card before it shows one.
+function rowsOf(learned, { field, sections }, columns) {
   const groups = new Map(sections().map((section) => [section.id, [section]]));
-  learned.forEach((character) => groups.get(character[field]).push(character));
-  return [...groups.values()].filter((group) => group.length > 1).flat();
+  for (const character of learned) {
+    const rows = groups.get(character[field]);
+    if (rows.at(-1).cards?.length < columns) rows.at(-1).cards.push(character);
+    else rows.push({ id: character.id, cards: [character] });
+  }
+  return [...groups.values()].filter((rows) => rows.length > 1).flat();
 }
 
-export function CharacterBook({ learned, by, columns, showPinyin }) {
+function Card({ character: { id, glyph, pinyin }, columns, showPinyin }) {
   const navigation = useNavigation();
-  const entries = useMemo(() => underHeadings(learned, GROUPINGS[by]), [learned, by]);
-
-  const renderItem = ({ item: { id, glyph, pinyin, name, picture } }) =>
-    glyph ? (
+  return (
+    <View style={{ width: `${100 / columns}%` }}>
       <Tap
         testID={`card-${id}`}
         label={glyph}
@@ -44,6 +47,20 @@ export function CharacterBook({ learned, by, columns, showPinyin }) {
         )}
         <Glyph glyph={glyph} size={44} />
       </Tap>
+    </View>
+  );
+}
+
+export function CharacterBook({ learned, by, columns, showPinyin }) {
+  const rows = useMemo(() => rowsOf(learned, GROUPINGS[by], columns), [learned, by, columns]);
+
+  const renderItem = ({ item: { cards, name, picture } }) =>
+    cards ? (
+      <View style={styles.row}>
+        {cards.map((character, column) => (
+          <Card key={column} character={character} columns={columns} showPinyin={showPinyin} />
+        ))}
+      </View>
     ) : (
       <View style={styles.heading}>
         <Picture name={picture} size={32} />
@@ -54,17 +71,16 @@ export function CharacterBook({ learned, by, columns, showPinyin }) {
   return (
     <FlashList
       key={by}
-      data={entries}
-      numColumns={columns}
+      data={rows}
       renderItem={renderItem}
       keyExtractor={({ id }) => id}
-      getItemType={({ glyph }) => (glyph ? 'card' : 'heading')}
-      overrideItemLayout={(layout, { glyph }) => (layout.span = glyph ? 1 : columns)}
+      getItemType={({ cards }) => (cards ? 'cards' : 'heading')}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
   card: { height: 84, margin: 6 },
   heading: {
     flexDirection: 'row',
