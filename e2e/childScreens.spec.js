@@ -31,7 +31,7 @@ async function inspect(page) {
     const faults = () => findLayoutFaults(page, { within, mayBeSmall: MAY_BE_SMALL });
     await expect
       .configure({ soft: true })
-      .poll(faults, { message: `layout ${size.width} wide`, timeout: 8000 })
+      .poll(faults, { message: `layout ${size.width} wide` })
       .toEqual([]);
   }
   expect.soft(await within.innerText()).not.toMatch(NOT_CHINESE);

@@ -50,6 +50,6 @@ test("opening the app fetches no lesson's media but the two that it keeps ready 
   const kept = [...packs.flatMap(({ lesson }) => lesson.mediaKeys), SHARED_MEDIA_KEY, ...shared];
 
   await startFamily(page);
-  await expect.poll(() => kept.filter((key) => !fetched.includes(key)), { timeout: 90_000 }).toEqual([]);
+  await expect.poll(() => kept.filter((key) => !fetched.includes(key))).toEqual([]);
   expect(fetched.filter((key) => !kept.includes(key))).toEqual([]);
 });

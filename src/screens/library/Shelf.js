@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Grid } from '../../components/Grid';
 import { PromptBar } from '../../components/PromptBar';
 import { RoundButton } from '../../components/RoundButton';
 import { showToast } from '../../components/showToast';
@@ -64,7 +64,7 @@ export function Shelf({ kind, items }) {
   return (
     <>
       <View testID={`shelf-${kind}`} onLayout={onLayout} style={styles.shelf}>
-        {box && <FlashList data={items} numColumns={columns} renderItem={renderItem} keyExtractor={({ id }) => id} />}
+        {box && <Grid data={items} numColumns={columns} renderItem={renderItem} keyExtractor={({ id }) => id} />}
       </View>
       <PromptBar
         text={t(readable.size > 0 ? 'say.readable' : `say.shelf.${kind}`)}

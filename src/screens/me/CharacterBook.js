@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Glyph } from '../../components/Glyph';
+import { Grid } from '../../components/Grid';
 import { Label } from '../../components/Label';
 import { Picture } from '../../components/Picture';
 import { Pinyin } from '../../components/Pinyin';
@@ -19,21 +19,18 @@ const GROUPINGS = {
   },
 };
 
-// Whole rows, because a grid with spanning headings lays out every card before it shows one.
-function rowsOf(learned, { field, sections }, columns) {
+function underHeadings(learned, { field, sections }) {
   const groups = new Map(sections().map((section) => [section.id, [section]]));
-  for (const character of learned) {
-    const rows = groups.get(character[field]);
-    if (rows.at(-1).cards?.length < columns) rows.at(-1).cards.push(character);
-    else rows.push({ id: character.id, cards: [character] });
-  }
-  return [...groups.values()].filter((rows) => rows.length > 1).flat();
+  learned.forEach((character) => groups.get(character[field]).push(character));
+  return [...groups.values()].filter((group) => group.length > 1).flat();
 }
 
-function Card({ character: { id, glyph, pinyin }, columns, showPinyin }) {
+export function CharacterBook({ learned, by, columns, showPinyin }) {
   const navigation = useNavigation();
-  return (
-    <View style={{ width: `${100 / columns}%` }}>
+  const entries = useMemo(() => underHeadings(learned, GROUPINGS[by]), [learned, by]);
+
+  const renderItem = ({ item: { id, glyph, pinyin, name, picture } }) =>
+    glyph ? (
       <Tap
         testID={`card-${id}`}
         label={glyph}
@@ -47,20 +44,6 @@ function Card({ character: { id, glyph, pinyin }, columns, showPinyin }) {
         )}
         <Glyph glyph={glyph} size={44} />
       </Tap>
-    </View>
-  );
-}
-
-export function CharacterBook({ learned, by, columns, showPinyin }) {
-  const rows = useMemo(() => rowsOf(learned, GROUPINGS[by], columns), [learned, by, columns]);
-
-  const renderItem = ({ item: { cards, name, picture } }) =>
-    cards ? (
-      <View style={styles.row}>
-        {cards.map((character, column) => (
-          <Card key={column} character={character} columns={columns} showPinyin={showPinyin} />
-        ))}
-      </View>
     ) : (
       <View style={styles.heading}>
         <Picture name={picture} size={32} />
@@ -69,18 +52,19 @@ export function CharacterBook({ learned, by, columns, showPinyin }) {
     );
 
   return (
-    <FlashList
+    <Grid
       key={by}
-      data={rows}
+      data={entries}
+      numColumns={columns}
       renderItem={renderItem}
       keyExtractor={({ id }) => id}
-      getItemType={({ cards }) => (cards ? 'cards' : 'heading')}
+      getItemType={({ glyph }) => (glyph ? 'card' : 'heading')}
+      overrideItemLayout={(layout, { glyph }) => (layout.span = glyph ? 1 : columns)}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
   card: { height: 84, margin: 6 },
   heading: {
     flexDirection: 'row',

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Grid } from '../../components/Grid';
 import { Picture } from '../../components/Picture';
 import { Tap } from '../../components/Tap';
 import { stickerFor } from '../../learning/rewards';
@@ -20,7 +20,7 @@ const BACKINGS = [
 export function StickerAlbum({ lessons, columns }) {
   const { t } = useTranslation('me');
   return (
-    <FlashList
+    <Grid
       data={lessons}
       numColumns={columns}
       keyExtractor={({ id }) => id}

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Beckon } from '../../components/Beckon';
+import { Grid } from '../../components/Grid';
 import { Hills } from '../../components/Hills';
 import { Label } from '../../components/Label';
 import { Picture } from '../../components/Picture';
@@ -44,7 +44,7 @@ export function GardenScreen({ navigation }) {
         <View onLayout={onLayout} style={styles.bed}>
           {thirstyFirst.length === 0 && <NothingYet picture="seedling" text={advice} />}
           {thirstyFirst.length > 0 && bed && (
-            <FlashList
+            <Grid
               data={thirstyFirst}
               numColumns={Math.floor(bed.width / PLOT_WIDTH)}
               keyExtractor={(characterId) => characterId}

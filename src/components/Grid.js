@@ -1,0 +1,1 @@
+export { FlashList as Grid } from '@shopify/flash-list';
