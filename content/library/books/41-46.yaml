@@ -9,7 +9,7 @@
       scene: river, triangular-flag 10 70 16, sitting-frog 26 70 12, ring-buoy 34 99 26, sitting-frog 34 90 22, anger-symbol 46 68 9, duck 72 97 34
     - text: 乌龟也被他拉了上来。“谢谢，我只(zhǐ)是游得(de)慢。这下，又得(děi)重(chóng)新游了。”
       scene: river, ring-buoy 54 98 20, turtle 26 99 32, duck 78 97 32, sweat-droplets 88 66 10
-    - text: 河里的朋友，个个会游水。小鸭背(bēi)起救生圈，低着头往家走。
+    - text: 河里的朋友，个个都会游泳。小鸭背(bēi)起救生圈，低着头往家走。
       scene: road, house 14 72 24, ring-buoy 66 86 22, duck 54 96 36 turn -12, little-grey-cloud 50 52 18
     - text: “救命！”奇怪，声音在草地上！大水退了，一条小鱼回不(bu)了(liǎo)家了。
       scene: meadow, sun 20 28 22, puddle 28 100 32, fish 28 92 18 flip turn -20, ring-buoy 84 86 18, duck 74 96 32, red-exclamation-mark 60 60 12
@@ -24,7 +24,7 @@
   pages:
     - text: 过年了，村里要舞龙。小猪特别想走在最前面，可他个子最小，只(zhǐ)能当尾巴。
       scene: courtyard, red-paper-lantern 84 34 16, ox 30 94 42, dragon-face 18 70 26, pig 78 97 24
-    - text: 鼓敲起来了！老牛顶着龙头，山羊和大狗当龙身，一长(cháng)串出发了。
+    - text: 鼓敲起来了！老牛顶着龙头，山羊和大狗当龙身，大家排成一长(cháng)串，出发了。
       scene: old-street, war-drum 88 62 14, ox 22 94 30, goat 48 94 24, dog 69 94 21, pig 89 94 18, green-circle 87 82 11, green-circle 78 78 13, green-circle 67 75 14, green-circle 55 73 15, green-circle 42 70 16, green-circle 29 73 16, dragon-face 13 78 22
     - text: 大家都在看龙头。小猪呢，只(zhǐ)看见一根狗尾巴，脚还被踩疼了。
       scene: old-street, dog 34 96 44, pig 70 97 34, collision 53 98 12, sweat-droplets 76 66 10
@@ -32,7 +32,7 @@
       scene: lake, stone-bridge 58 102 84, construction 12 82 18, ox 34 72 24, goat 54 66 18, dog 70 69 16, pig 86 76 14, dragon-face 27 59 18, red-exclamation-mark 14 48 11
     - text: 小猪想了想，大喊一声：“听我的，向后——转！”于是，最后一个成了第一个。
       scene: lake, stone-bridge 52 102 84, ox 26 72 24 flip, goat 46 66 18 flip, dog 62 69 16 flip, pig 80 76 18 flip, dragon-face 24 58 18, megaphone 90 58 12 flip
-    - text: 尾巴往左，龙就往左；尾巴一跳，龙也一跳。四周都在叫好：“快看，这条龙会倒(dào)着走！”
+    - text: 尾巴往左，龙就往左；尾巴一跳，龙也一跳。四周一片叫好声：“快看，这条龙会倒(dào)着走！”
       scene: old-street, confetti-ball 50 30 18, ox 18 94 28 flip, goat 42 84 22 flip turn -15, dog 62 94 20 flip turn 12, pig 84 80 22 flip turn -18, green-circle 77 65 11, green-circle 69 71 12, green-circle 59 73 13, green-circle 50 66 14, green-circle 39 63 15, green-circle 28 70 15, dragon-face 15 77 20
     - text: 第二年，老牛问：“谁来当龙头？”没有人回答。大家都在小猪家门口，排队学当尾巴呢。
       scene: garden, thatched-hut 84 76 32, ox 16 76 20 flip, dragon-face 32 76 13, red-question-mark 22 54 9, hen 14 98 16 flip, goat 34 98 24 flip, dog 56 98 20 flip, pig 82 97 26
@@ -41,15 +41,15 @@
   lesson: 2a-35
   cover: pond, cat 72 82 32, small-boat 72 88 48, bamboo-rod 38 80 30 flip, fish 20 94 26 flip
   pages:
-    - text: 大猫天天坐着小舟来钓鱼。小鱼不服气：“我都一岁了，我也要钓一只猫！”
+    - text: 大猫天天坐着小船来钓鱼。小鱼不服气：“我都一岁了，我也要钓一只猫！”
       scene: pond, cat 74 77 28, small-boat 72 82 44, bamboo-rod 48 72 28, fish 20 94 22 flip, anger-symbol 30 74 8
     - text: 第一天，他举起一根最嫩的水草。这么好吃的东西(xi)，猫看都不看。
       scene: pond, cat 72 77 28 flip, small-boat 72 82 44, herb 38 80 20, fish 24 94 24 flip
-    - text: 第二天，他举起一朵荷花。猫没来，来了一群蜜蜂，追得(de)他满池塘跑。
+    - text: 第二天，他举起一朵荷花。猫没来，来了一群蜜蜂，追得(de)他满池塘乱逃。
       scene: pond, cat 84 67 16, small-boat 84 70 26, lotus-flower 24 82 22, fish 24 95 22, honeybee 46 68 13, honeybee 60 80 12, honeybee 58 54 11
     - text: 小鱼去问乌龟：“猫到底爱吃什么？”乌龟看了他半天：“这个问题……你照照镜子吧。”
       scene: underwater, herb 10 98 20, fish 24 62 26 flip, mirror 50 76 24, turtle 78 90 36
-    - text: 原来是这样！小鱼跳出水面，摇摇尾巴。猫飞似(shì)的扑过来，小鱼一闪——扑通！
+    - text: 原来是这样！小鱼跳出水面，摇摇尾巴。猫飞也似(shì)的扑过来，小鱼一闪——扑通！
       scene: pond, small-boat 78 82 38 turn 12, cat 52 70 32 turn -40, fish 16 58 18 turn 25, water-wave 38 92 22
     - text: “妈妈，我钓到猫啦！能留下他吗？”妈妈问：“那你打算天天喂他什么？”
       scene: underwater, cat 52 40 34 turn 15, bubbles 28 22 14, fish 22 80 22 flip, fish 72 88 40, red-question-mark 86 50 11
@@ -60,7 +60,7 @@
   lesson: 2a-38
   cover: meadow, grass 50 66 20, grass 66 66 20, blossom 58 54 10, ewe 52 98 52
   pages:
-    - text: 胖羊爱吃草，可是不爱走路。“哎，真累！要是(shì)草能跟着我走，那该多好。”
+    - text: 胖羊爱吃草，可是不爱走路。“唉(āi)，真累！要是(shi)草能跟着我走，那该多好。”
       scene: road, grass 12 74 14, ewe 64 97 42, sweat-droplets 40 64 10 flip
     - text: 路旁有一堆草种(zhǒng)子(zi)。她在上面打了个滚，闭上眼睛就睡。
       scene: field, sand-pile 50 102 50, ewe 50 92 38 turn 160, zzz 30 48 14
@@ -81,7 +81,7 @@
   lesson: 2a-41
   cover: forest, postbox 16 88 30, hedgehog 58 98 48, envelope 64 70 24 turn 15
   pages:
-    - text: 松鼠只(zhǐ)有一个朋友。他想请她来吃苹果，就在信上写好：“小鸟收。”
+    - text: 松鼠只(zhǐ)有一个朋友。他想请她来吃苹果，就写了一封信，信封上写着：“小鸟收。”
       scene: room, red-apple 16 94 16, envelope 40 94 22, pencil 50 80 14, chipmunk 74 96 36
     - text: 刺猬头一天送信，高兴极了。他把信往背(bèi)上一放，没发现信被刺出了一个小孔。
       scene: forest, chipmunk 86 90 20, hedgehog 42 98 40, envelope 48 76 20 turn 15, musical-notes 20 58 12

@@ -15,7 +15,7 @@
       scene: room, door 14 74 42, ripe-grain 22 84 28, grandma 34 97 50 angry point flip, fish 55 88 16 turn 80, dad 82 97 52 surprised
     - text: 芽芽跑出来，一把抱住外婆。爸爸看看(kan)衣服，妈妈看看(kan)粽子，哥哥把风筝藏到了身后。
       scene: room, dad 62 84 42 sad, mum 86 84 40 surprised, kite 84 97 20, boy 74 99 32 sad, grandma 18 97 48 surprised flip, girl 36 98 38 laugh cheer
-    - text: 外婆笑了：“到我心口了。这回，谁也剪不(bu)走啦！”那条小裙子呢？小熊穿着，正好。
+    - text: 外婆比了比，笑了：“到我心口了。这回，谁也剪不(bu)走啦！”那条小裙子呢？小熊穿着，正好。
       scene: room, grandma 20 97 50 laugh point flip, girl 48 97 38 laugh, teddy-bear 80 96 26, dress 80 97 17, red-heart 38 46 10
 - id: living-room-city
   title: 客厅里的城
@@ -26,7 +26,7 @@
       scene: room, pagoda 26 84 36, girl 54 88 36 sit point green, toy-blocks 80 96 20
     - text: 左边是餐厅，右边是剧场，前面还有一个小亭子。她忙得(de)满头是汗。
       scene: room, pagoda 30 76 32, girl 52 86 34 sit laugh green, sweat-droplets 66 58 9, convenience-store 20 94 22, circus-tent 80 92 24, pavilion 50 100 18
-    - text: 妈妈说：“留一条路吧。”亭亭不肯：“有路的地方，还能造三座房子呢！”
+    - text: 妈妈说：“留一条路吧。”亭亭不肯：“留一条路的地方，还能造三座房子呢！”
       scene: room, mum 12 90 48 point flip, pagoda 42 76 30, girl 62 86 32 sit calm green, circus-tent 86 88 22, convenience-store 34 94 20, house 50 100 14, house 64 100 14, house 78 100 14
     - text: 爷爷只(zhǐ)好绕着走，小猫只(zhǐ)好跳着走。最后一块放好了，连蚂蚁也进不(bu)来啦！
       scene: room, grandpa 11 86 44 surprised cheer flip, cat 30 50 17 turn 20, pagoda 42 78 28, girl 62 86 34 laugh cheer green, circus-tent 86 86 22, toy-blocks 34 96 18, toy-blocks 52 100 18, toy-blocks 70 100 18, toy-blocks 88 99 18
@@ -41,15 +41,15 @@
   lesson: 2b-08
   cover: room, table 50 99 38, moon-cake 50 76 20, boy 20 97 42 laugh flip yellow, mum 82 97 52 calm
   pages:
-    - text: 妈妈说，她真想吃小时候的米糕。周末，小亚拉上爸爸：“我们做给她吃！”
+    - text: 妈妈说，她真想吃小时候的米糕。周末，小亚拉上爸爸：“我们做给妈妈吃！”
       scene: room, mum 18 86 42 sit calm flip, thought-balloon 30 44 28, moon-cake 31 35 12, boy 56 97 38 laugh point yellow flip, dad 82 97 52
     - text: 磨(mò)米粉，加红糖。妈妈尝了一口：“好吃。可是，还少一点什么。”
       scene: room, table 48 99 38, cooked-rice 40 76 13, moon-cake 56 76 14, boy 17 97 40 yellow flip, mum 82 97 52 calm
     - text: 少了红枣？少了桂花？少了甘蔗汁？小亚一样一样地(de)加，妈妈还是摇头。
       scene: paper, jujube 20 38 20, blossom 50 34 20, cup-with-straw 80 38 22, boy 34 96 46 sad yellow flip, moon-cake 72 92 26, red-question-mark 70 62 14
-    - text: 最后一块还在火上，小亚给外婆打电话。外婆的话真多，说完小鸡，又说小狗……
-      scene: room, fire 84 98 16, shallow-pan-of-food 84 88 22, boy 36 96 44 laugh yellow, telephone-receiver 22 72 13, hen 16 42 16, dog 38 40 17
-    - text: “哎呀，米糕！”小亚和爸爸跑过去一看，米糕的底，已经黑了。
+    - text: 爸爸守着最后一锅米糕，小亚给外婆打电话。外婆的话真多，说完小鸡，又说小狗……
+      scene: room, fire 84 98 16, shallow-pan-of-food 84 88 22, dad 62 94 50 flip, boy 36 96 44 laugh yellow, telephone-receiver 22 72 13, hen 16 42 16, dog 38 40 17
+    - text: 爸爸也听得(de)入了迷。“哎呀，米糕！”他赶紧关火，可米糕的底已经有点焦了。
       scene: room, little-grey-cloud 20 62 22, fire 22 98 16, shallow-pan-of-food 22 88 24, dad 54 96 52 surprised, boy 82 97 38 surprised yellow
     - text: 妈妈闻着味道来了。她掰下一块，咬了一口，眼睛红了：“就是这个味道！”
       scene: room, mum 34 97 54 calm hold flip, moon-cake 36 84 13, red-heart 54 46 11, boy 72 97 40 surprised yellow
@@ -62,7 +62,7 @@
   pages:
     - text: 芳芳想演一个魔术：喊一声“出来”，帽子里就变出一个球。她天天在院子里练。
       scene: garden, tiled-house 80 74 40, girl 26 96 44 point purple flip, top-hat 54 97 20 turn 180, leather-ball 54 74 10
-    - text: 可是球总往隔壁跑。隔壁的陆爷爷，自从摔了腿，就不肯出门了，谁劝也没用。
+    - text: 可是球总往隔壁跑。隔壁的陆爷爷，自从摔伤了腿，就不肯出门了，谁劝也没用。
       scene: room grey, grandpa 34 94 48 sit sad, crutch 12 94 28, leather-ball 72 94 12, dashing-away 88 94 12
     - text: 每一回，窗口都伸出一只手，把球递回来：“手太紧。”“太快了。”“今天还行(xíng)。”
       scene: garden, house-with-window 70 92 58, palm-up-hand 54 78 15, leather-ball 52 70 10, girl 20 97 40 purple flip
@@ -70,7 +70,7 @@
       scene: garden, mum 12 97 42 flip, boy 30 98 32 sit flip, girl 62 92 40 wave purple, top-hat 48 96 16 turn 180, leather-ball 92 88 9
     - text: “一二三，出来！”一摸，没有。再摸，还是没有。芳芳快哭了：“出来呀，你快出来呀！”
       scene: garden, door 86 80 34, girl 48 96 48 cry point purple, top-hat 22 97 24 turn 180
-    - text: 突然，隔壁的门开了。陆爷爷扶着门，一步一步走过来，手里拿着球：“来了，来了。”
+    - text: 突然，隔壁的门开了。陆爷爷拄着拐杖，一步一步走过来，手里拿着球：“来了，来了。”
       scene: garden, door 84 84 44, grandpa 68 96 50 point, crutch 84 97 26, leather-ball 47 78 10, girl 20 97 40 surprised purple flip
     - text: “她把陆爷爷变出来啦！”大家拍红了手。爷爷小声说：“明天再变一回，把我变到公园去。”
       scene: garden petals, mum 11 92 40 laugh cheer flip, boy 27 98 32 laugh cheer flip, girl 54 98 38 laugh purple flip, grandpa 80 97 50 laugh, top-hat 80 54 17
@@ -79,7 +79,7 @@
   lesson: 2b-14
   cover: garden, grandma 78 96 50 laugh, potted-plant 52 96 22, boy 24 96 42 blue flip, soccer-ball 40 99 11
   pages:
-    - text: 小齐一脚球，踢破了金奶奶的菊花盆。他想赔，可是口袋里一个钱币也没有。
+    - text: 小齐踢球，不小心踢破了金奶奶的菊花盆。他想赔，可是口袋里一个硬币也没有。
       scene: garden, broken-vat 50 96 20, blossom 58 84 12 turn 50, soccer-ball 36 99 11, boy 18 96 42 sad blue flip, grandma 82 96 50 surprised
     - text: 金奶奶说：“花盆五元。你来扫院子吧，扫一天，算一元。”
       scene: garden, coin 22 36 10, coin 36 36 10, coin 50 36 10, coin 64 36 10, coin 78 36 10, boy 22 96 42 blue flip, broom 50 96 28, grandma 78 96 50 point
@@ -108,7 +108,7 @@
       scene: paper, white-circle 36 70 46, mushroom 36 33 25, dumpling 11 55 14 turn -90, dumpling 61 55 14 turn 90, jujube 28 46 7, jujube 44 46 7, eggplant 36 56 11, hot-pepper 36 66 11 turn 40, girl 78 98 42 surprised yellow, crayon 52 94 14
     - text: 她红着脸，把画举进窗口。勺子不动了。里面静悄悄的。叔叔生气了吗？
       scene: room, spoon 76 40 18 turn 40, framed-picture 62 54 18, girl 54 94 40 sad cheer yellow
-    - text: 第二天，米米的盘子里有个小姑娘：煎蛋做脸，菠菜做头发(fa)，酱画的嘴巴笑弯弯。“是我！”
+    - text: 第二天，米米的盘子里有个小姑娘：煎蛋做脸，菠菜做头发(fa)，酱画的嘴巴笑得(de)弯弯的。“是我！”
       scene: paper, white-circle 38 74 62, leafy-green 20 50 18 flip, leafy-green 56 50 18, yellow-circle 38 60 30, slightly-smiling-face 38 60 30, girl 78 99 42 laugh cheer yellow
-    - text: 叔叔走出来，在窗口下放了一个小板凳：“我画得(de)像不(bu)像？”“像！就是头发(fa)已经吃完了。”
+    - text: 叔叔走出来，在窗口下放了一个小板凳：“我画得(de)像不(bu)像？”“像！就是头发(fa)已经被我吃完了。”
       scene: room, dad 24 96 56 laugh white flip, mushroom 24 48 20, low-stand 68 99 24, girl 68 86 38 laugh yellow, spoon 44 82 14

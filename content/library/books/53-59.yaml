@@ -15,7 +15,7 @@
       scene: lake grey wind, water-wave 88 84 32, duck 22 80 24 flip, potato 42 82 15, tofu 60 78 24 turn 15, small-boat 46 95 72 turn -5, red-exclamation-mark 28 50 12
     - text: 原来，小孔会喝水！他吸一肚子，往外一喷，再吸，再喷。船得(dé)救啦！
       scene: lake, duck 24 80 24 flip, peanuts 42 80 14, tofu 62 80 30 turn 20, small-boat 46 95 72, sweat-droplets 88 66 20, droplet 92 82 8
-    - text: 上了岸，大家都来抱他。“别碰我——”晚啦！每人都被喷了一脸水。
+    - text: 上了岸，大家都来抱他。“别碰我——”晚啦！个个都被喷了一脸水。
       scene: river, duck 16 98 28 flip, tofu 48 98 32, potato 72 98 21 turn -20, peanuts 88 97 16, sweat-droplets 28 70 17 flip, sweat-droplets 72 72 17, red-heart 50 56 11
 - id: robot-seeks-remote
   title: 谁在遥控我
@@ -41,9 +41,9 @@
   lesson: 2b-26
   cover: street night, street-lamp-lit 68 96 70, girl 32 96 38 laugh wave flip
   pages:
-    - text: 商厦后面，站着街上最后一位路灯伯伯(bo)。再往前，就没有灯了。
+    - text: 商厦(shà)后面，站着街上最后一位路灯伯伯(bo)。再往前，就没有灯了。
       scene: street night, crescent-moon 16 20 12, street-lamp-lit 60 96 66
-    - text: 小禾买了酱油，走到这里就不走了。回家的小路又窄又黑，像个山洞。
+    - text: 天黑得(de)真快！小禾走到这里就不走了。家就在前面，可小路又窄又黑，像个山洞。
       scene: road night, house 12 70 18, deciduous-tree 30 76 28, street-lamp-lit 76 96 58, girl 52 96 36 sad
     - text: “伯伯(bo)，您送送我吧。”路灯真想去！他使劲拔呀拔，可是脚一动也不动。
       scene: road night, girl 28 96 40 sad flip, street-lamp-lit 66 97 66 turn -10, sweat-droplets 86 42 12
@@ -66,7 +66,7 @@
       scene: room, teddy-bear 18 95 28 turn -50, roly-poly 52 95 38 turn 12, toy-blocks 84 84 24 turn 50, collision 72 66 13
     - text: “我永远也躺不(bu)下了。”这天，当航天员的妈妈出远门，娃娃把他放进了妈妈的包。
       scene: square, rocket 82 66 40 turn -45, girl 18 96 34 laugh wave flip, roly-poly 42 84 18, backpack 42 97 20, mum 62 97 44 laugh white
-    - text: 飞船闯进了宇宙。杯子飘起来，勺子飘起来，不倒(dǎo)翁也飘起来了。
+    - text: 飞船飞上了太空。杯子飘起来，勺子飘起来，不倒(dǎo)翁也飘起来了。
       scene: paper, porthole 72 46 38, cup-with-straw 18 36 18 turn -30, spoon 82 80 16 turn 40, roly-poly 40 84 38 turn 30
     - text: 他往后一仰，等着弹(tán)回来。一，二，三……没有弹(tán)！他躺下啦！
       scene: paper, porthole 26 42 32, roly-poly 54 86 52 turn 90, sparkles 80 34 16
@@ -87,11 +87,11 @@
       scene: room, cat 18 98 28 flip turn 25, hiking-boot 50 96 30, socks 82 95 26 turn -15, droplet 72 66 7
     - text: 第二天，他们在鞋里又蹦又跳。船长(zhǎng)痒得(de)站不(bu)稳，一脚踩进了水桶。
       scene: beach, ship 18 62 26, grandpa 56 92 48 surprised blue turn 15, bucket 50 98 20, sweat-droplets 32 84 14 flip, hiking-boot 84 56 16 turn 50
-    - text: 袜子被挂上了竹竿。啊，海是蓝的！浪是白的！他们迎着风，跳了一天的舞。
+    - text: 袜子被挂上了竹竿。啊(à)，海是蓝的！浪是白的！他们迎着风，跳了一天的舞。
       scene: sea wind, sun 14 22 16, bamboo-pole 50 86 60 turn 90, socks 62 58 28 turn -45, small-boat 50 96 56, dolphin 14 76 20, spouting-whale 86 72 20
     - text: 袜子干(gān)了，抱着竹竿不肯下来。船长(zhǎng)仰着脖子看了看，把船开向一家鞋店。
       scene: sea dusk, desert-island 14 64 26, bamboo-pole 42 88 58 turn 90, socks 45 52 22, grandpa 64 88 34 surprised blue, small-boat 54 98 60
-    - text: 从此，船长(zhǎng)天天穿着袜子，再穿凉鞋。别人笑他，他说：“让一让，你挡着他们看海啦。”
+    - text: 从此，船长(zhǎng)天天在袜子外面穿凉鞋。别人笑他，他说：“让一让，你挡着他们看海啦。”
       scene: beach, dolphin 20 60 18, thong-sandal 32 99 30, socks 32 92 24, grandpa 72 96 48 laugh blue, red-heart 46 64 9
 - id: silkworm-mends-moon
   title: 小蚕补月亮
@@ -100,13 +100,13 @@
   pages:
     - text: 小蚕坐船搬家。夜里，她抬头一看：“不好！月亮怎么缺了一大块？”
       scene: sea night, crescent-moon 78 30 22, mulberry-tree 30 82 30, silkworm 56 81 26 flip, small-boat 46 96 66
-    - text: “真可怜，一定是被谁当成桑叶咬烂了。我来纺线，给它补上！”
+    - text: “真可怜，一定是被谁当成桑叶咬坏了。我来纺线，给它补上！”
       scene: paper, crescent-moon 74 42 32, leaf-fluttering-in-wind 26 38 22, silkworm 40 90 44 flip, sewing-needle 78 84 22
     - text: 老茶壶说：“那得(děi)要多少线哪(na)！”小蚕顾不(bu)上回答，摇着头，不停地(de)吐丝。
       scene: sea night, crescent-moon 84 24 16, teapot 28 82 26, silkworm 54 78 24, silk-skein 72 82 16, small-boat 50 98 80
     - text: 左一圈，右一圈，她把自己绕在了里面。“真舒服……我就睡一小会儿。”
       scene: sea night mist, silk-cocoon 50 82 36, small-boat 50 98 76, zzz 72 48 14
-    - text: 船走了十几天。她醒过来，挣(zhèng)开小屋：“坏了，我的月亮还没补呢！”
+    - text: 船走了十几天。她醒过来，钻(zuān)出小屋：“坏了，我的月亮还没补呢！”
       scene: sea dusk, desert-island 86 64 20, teapot 26 82 22, silk-cocoon 52 84 24, wing 48 55 15 flip, wing 66 55 15, silkworm 56 64 22 turn 30, small-boat 48 98 76, red-exclamation-mark 74 42 12
     - text: 咦？天上的月亮又圆又白，仿佛裹满了丝。她的背(bèi)上，还多了一对翅膀。
       scene: sea night, full-moon 66 48 42, wing 16 64 19 flip, wing 40 66 19, silkworm 28 76 28 flip turn -30, sparkles 46 80 10
