@@ -21,7 +21,7 @@
 - glyph: 人
   pinyin: rén
   meaning: 你、我、他，大家都是人
-  words: [大人 dà rén, 人们 rén men @busts-in-silhouette]
+  words: [家人 jiā rén, 人们 rén men @busts-in-silhouette]
   topic: people
   picture: person-standing
   alike: 入八大个
@@ -211,7 +211,7 @@
 - glyph: 月
   pinyin: yuè
   meaning: 夜里挂在天上的月亮
-  words: [月亮 yuè liang @crescent-moon, 月饼 yuè bǐng @moon-cake]
+  words: [月亮 yuè liang @crescent-moon, 月饼 yuè bing @moon-cake]
   topic: nature
   picture: crescent-moon
   alike: 日用目朋

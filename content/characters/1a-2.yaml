@@ -24,7 +24,7 @@
 - glyph: 大
   pinyin: dà
   meaning: 占的地方多，和“小”相反
-  words: [大人 dà rén, 大山 dà shān @mountain]
+  words: [大人 dà ren, 大山 dà shān @mountain]
   topic: describing
   alike: 太天人木
   write: true

@@ -102,7 +102,7 @@
   origin: 说话要用一个个词，所以左边是言字旁。“司”能帮我们想起它的读音。
 - glyph: 句
   pinyin: jù
-  meaning: 说清一个意思的一段话
+  meaning: 能说清一个意思的话
   words: [句子 jù zi, 一句话 yí jù huà]
   topic: school
   alike: 包向勺可
@@ -113,7 +113,7 @@
 - glyph: 子
   pinyin: zǐ
   meaning: 孩子，也指种子、小粒的东西
-  words: [子女 zǐ nǚ, 王子 wáng zǐ @prince]
+  words: [王子 wáng zǐ @prince, 孩子 hái zi @child]
   topic: family
   picture: baby
   alike: 了字于才
@@ -177,7 +177,7 @@
   origin: 古人画了一条鱼，尖尖的头，身上有鳞。鱼尾巴后来变成了一横。
 - glyph: 鸭
   pinyin: yā
-  meaning: 嘴巴扁扁、嘎嘎叫的家禽
+  meaning: 嘴巴扁扁、嘎嘎叫、会游水的动物
   words: [鸭子 yā zi @duck, 小鸭 xiǎo yā @duck]
   topic: farm
   picture: duck

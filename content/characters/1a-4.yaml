@@ -23,7 +23,7 @@
 - glyph: 西
   pinyin: xī
   meaning: 太阳落下去的那一边
-  words: [西瓜 xī guā @watermelon, 西边 xī biān]
+  words: [西瓜 xī guā @watermelon, 西边 xī bian]
   topic: position
   alike: 四两酉
   write: true
@@ -91,7 +91,7 @@
   origin: 柳是一种树，所以用木字旁。右边那部分古时候和它读音相近。
 - glyph: 开
   pinyin: kāi
-  meaning: 让关着的东西不再关着
+  meaning: 打开，和“关”相反
   words: [开门 kāi mén @door, 开花 kāi huā]
   topic: actions
   alike: 井升天并
@@ -101,7 +101,7 @@
   origin: 古字是两只手拉开门闩。后来外面的门省掉了，只留下门闩和双手。
 - glyph: 雪
   pinyin: xuě
-  meaning: 冬天从天上飘下来的白色小花
+  meaning: 冬天从天上飘下来的白色小冰花
   words: [雪花 xuě huā @snowflake, 雪人 xuě rén @snowman-without-snow]
   topic: weather
   picture: snowflake
@@ -272,7 +272,7 @@
   write: true
   made: pictograph
   traditional: 個
-  origin: 有人说它像半个“竹”字，本来用来数竹子，现在什么都能数。
+  origin: 有人说它像半个“竹”字，本来用来数竹子，后来也用来数人和别的东西。
 - glyph: 这
   pinyin: zhè
   meaning: 指离自己近的人或东西

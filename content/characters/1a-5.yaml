@@ -94,7 +94,7 @@
   origin: 它本来画的是一棵麦子，后来被借去表示来去的“来”。
 - glyph: 飞
   pinyin: fēi
-  meaning: 在天空中来来去去
+  meaning: 像小鸟那样，在空中来来去去
   words: [飞机 fēi jī @airplane, 飞鸟 fēi niǎo @dove]
   topic: actions
   alike: 气风乙
@@ -143,7 +143,7 @@
   origin: 上面是一只手，下面是一棵树，手正在摘树上的果子。
 - glyph: 莲
   pinyin: lián
-  meaning: 长在水里，叶子圆圆的荷花
+  meaning: 就是荷花，长在水里，叶子圆圆的
   words: [莲花 lián huā @lotus, 莲叶 lián yè @lotus-leaf]
   topic: plants
   picture: lotus
@@ -218,7 +218,7 @@
   origin: 宝盖头是房子，下面是一头猪。古时候有房住、有猪养，就是家。
 - glyph: 鸡
   pinyin: jī
-  meaning: 头上有红冠子、爱啄米吃的家禽
+  meaning: 头上有红冠子、爱啄米吃的动物
   words: [小鸡 xiǎo jī @baby-chick, 鸡蛋 jī dàn @egg]
   topic: farm
   picture: rooster
@@ -399,7 +399,7 @@
 - glyph: 皮
   pinyin: pí
   meaning: 包在身体或果子外面的一层
-  words: [果皮 guǒ pí, 皮球 pí qiú]
+  words: [果皮 guǒ pí, 皮球 pí qiú @leather-ball]
   topic: body
   alike: 友支被反
   write: true
@@ -412,7 +412,7 @@
   topic: function
   alike: 京凉影优
   write: true
-  parts: [京 meaning 1-8, 尤 sound 9-12]
+  parts: [京 meaning 1-8, 尤 mark 9-12]
   made: compound
   origin: “京”是高高的楼台。它本来指走到高处去，后来有了靠近、马上的意思。
 - glyph: 冬

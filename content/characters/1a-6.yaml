@@ -354,7 +354,7 @@
 - glyph: 旗
   pinyin: qí
   meaning: 挂在杆子上、迎风飘的布
-  words: [红旗 hóng qí @triangular-flag, 国旗 guó qí]
+  words: [红旗 hóng qí @triangular-flag, 国旗 guó qí @national-flag]
   topic: town
   picture: triangular-flag
   alike: 棋期族放

@@ -124,7 +124,7 @@
   write: true
   parts: ['? mark 1-7', 刂 mark 8-9]
   made: borrowed
-  origin: 古字是一只脚站在船头向前走。加了刀本来指剪，又被借回来表示前。
+  origin: 古字是一只脚在船头，表示向前。带立刀旁的写法本来指剪，后来被借来表示前。
 - glyph: 常
   pinyin: cháng
   meaning: 一次又一次，总是这样
@@ -159,7 +159,7 @@
 - glyph: 左
   pinyin: zuǒ
   meaning: 多数人端碗的那一边，和“右”相对
-  words: [左手 zuǒ shǒu, 左边 zuǒ biān @left-arrow]
+  words: [左手 zuǒ shǒu, 左边 zuǒ bian @left-arrow]
   topic: position
   picture: left-arrow
   alike: 右在友有
@@ -170,7 +170,7 @@
 - glyph: 右
   pinyin: yòu
   meaning: 多数人拿筷子的那一边
-  words: [右手 yòu shǒu, 右边 yòu biān @right-arrow]
+  words: [右手 yòu shǒu, 右边 yòu bian @right-arrow]
   topic: position
   picture: right-arrow
   alike: 左石古有

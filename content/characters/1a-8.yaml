@@ -20,8 +20,8 @@
   origin: 上面是一个弯着身子的人，身后挂着一束毛，就像一条尾巴。
 - glyph: 巴
   pinyin: bā
-  meaning: 紧紧贴着；也指很盼望
-  words: [巴掌 bā zhang @raised-hand, 巴士 bā shì @bus]
+  meaning: 用在“尾巴”“嘴巴”“巴掌”里的字
+  words: [巴掌 bā zhang @raised-hand, 尾巴 wěi ba @tail]
   topic: body
   alike: 把色吧巳
   write: true

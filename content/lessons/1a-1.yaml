@@ -7,8 +7,8 @@
 - id: 1a-02
   textbook: 识字2 金木水火土
   characters: 一二三四五上下
-  sentence: 天上/飞下/三只/小鸟/。
-  pinyin: tiān shàng fēi xià sān zhī xiǎo niǎo
+  sentence: 树上/飞下/三只/小鸟/。
+  pinyin: shù shàng fēi xià sān zhī xiǎo niǎo
 - id: 1a-03
   textbook: 识字3 口耳目手足
   characters: 口耳目手足站坐

@@ -21,5 +21,6 @@
 - id: 1a-16
   textbook: 语文园地四
   characters: 晚昨今明个这去年
-  sentence: 昨晚/下/大雪/，/今天/打/雪仗/！
+  sentence: 昨晚/下/大雪/，/今天/打雪仗/！
   pinyin: zuó wǎn xià dà xuě jīn tiān dǎ xuě zhàng
+  orders: [昨晚/打雪仗/，/今天/下/大雪/！]

@@ -3,6 +3,7 @@
   characters: 秋气了树叶
   sentence: 秋天/的/树叶/像/小船/。
   pinyin: qiū tiān de shù yè xiàng xiǎo chuán
+  orders: [小船/像/秋天/的/树叶/。]
 - id: 1a-18
   textbook: 阅读1 秋天
   characters: 黄片从来飞

@@ -24,13 +24,13 @@
   characters: 宝贝少课早
   sentence: 小宝贝/一早/就/去/上课/了/。
   pinyin: xiǎo bǎo bèi yì zǎo jiù qù shàng kè le
-  orders: [一早/小宝贝/就/去/上课/了/。]
+  orders: [一早/小宝贝/就/去/上课/了/。, 小宝贝/一早/就/上课/去/了/。, 一早/小宝贝/就/上课/去/了/。]
 - id: 1a-30
   textbook: 识字8 升国旗
   characters: 升国旗中们
   sentence: 今天/早上/，/我们/去/升/国旗/。
   pinyin: jīn tiān zǎo shang wǒ men qù shēng guó qí
-  orders: [我们/今天/早上/，/去/升/国旗/。]
+  orders: [我们/今天/早上/，/去/升/国旗/。, 今天/早上/，/我们/升/国旗/去/。]
 - id: 1a-31
   textbook: 识字8 升国旗
   characters: 声起多么向立

@@ -12,7 +12,7 @@
 - id: 1a-40
   textbook: 阅读9 乌鸦喝水
   characters: 喝只处找许石
-  sentence: 一只/小狗/到处/找/它的/皮球/。
+  sentence: 一只/小狗/到处/找/它/的/皮球/。
   pinyin: yì zhī xiǎo gǒu dào chù zhǎo tā de pí qiú
   readings: [着 睡着 shuì zháo]
 - id: 1a-41
