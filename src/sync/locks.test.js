@@ -116,6 +116,16 @@ test('parent screens and the background are not counted, and a long pause begins
   expect(server.records.duoduo.report('2027-03-01').sessions.map(({ minutes }) => minutes)).toEqual([1, 2]);
 });
 
+test('a device that slept with the app in front is not charged for the sleep', async () => {
+  await play(1);
+  const readTicks = performance.now.bind(performance);
+  const slept = jest.spyOn(performance, 'now').mockImplementation(() => readTicks() + HOUR);
+  await play(1);
+  const secondsLeft = device.getSecondsLeft();
+  slept.mockRestore();
+  expect(Math.round(secondsLeft / 60)).toBe(8);
+});
+
 test('turning the clock while playing neither wins nor loses seconds', async () => {
   device.network = offline;
   await play(2);
