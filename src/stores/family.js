@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { isMember } from '../../functions/core/membership.js';
 import { now, useClock } from './clock';
 import { readSaved, save, savedKeys, useSaved } from './saved';
-import { ACCOUNT_KEY, accountKeys, childFolder, familyFolder, QUEUE_KEY } from './savedFormat';
+import { ACCOUNT_KEY, accountKey, childFolder, familyFolder, QUEUE_KEY } from './savedFormat';
 
 const SIGNED_OUT = {
   parent: null,
@@ -24,8 +24,7 @@ export function openFamily() {
 export function updateFamily(fields) {
   useFamily.setState(fields);
   const family = useFamily.getState();
-  const keys = family.parent ? accountKeys(family.parent.uid) : [];
-  return save(Object.fromEntries(keys.map((key) => [key, family])));
+  return save(family.parent ? { [accountKey(family.parent.uid)]: family } : {});
 }
 
 export const selectChild = (activeChildId) => updateFamily({ activeChildId });

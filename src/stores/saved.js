@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { KEY_PREFIX, parseEntry } from './savedFormat';
+import { copiesOf, entryKeysIn, entryText, parseEntry } from './savedFormat';
 import { setTrouble } from './trouble';
 
 /** Every saved entry by key. Memory changes at once and storage follows, in order. */
@@ -15,11 +15,15 @@ export const savedKeys = (folder = '') =>
     .filter((key) => key.startsWith(folder))
     .sort();
 
-function writeEntry(key) {
+// A spare is written last and removed first, so that it never stands in for a newer entry.
+async function writeEntry(key) {
   const value = readSaved(key);
-  return value === undefined
-    ? AsyncStorage.removeItem(KEY_PREFIX + key)
-    : AsyncStorage.setItem(KEY_PREFIX + key, JSON.stringify(value));
+  if (value === undefined) {
+    for (const copy of copiesOf(key).reverse()) await AsyncStorage.removeItem(copy);
+  } else {
+    const text = entryText(key, value);
+    for (const copy of copiesOf(key)) await AsyncStorage.setItem(copy, text);
+  }
 }
 
 // An entry that does not fit stays in memory, still uploads, and is tried again with the next save.
@@ -51,23 +55,28 @@ export function save(entries) {
 
 export const removeSaved = (keys) => save(Object.fromEntries(keys.map((key) => [key, undefined])));
 
+async function readEntry(key, onDamage) {
+  for (const copy of copiesOf(key)) {
+    try {
+      return parseEntry(key, await AsyncStorage.getItem(copy));
+    } catch {
+      onDamage();
+    }
+  }
+}
+
+/** A damaged entry is written again from its spare, or else removed. */
 export async function loadSaved() {
   await writing;
   unwritten.clear();
-  const storedKeys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   const entries = {};
-  const damaged = [];
   await Promise.all(
-    storedKeys.map(async (storedKey) => {
-      const key = storedKey.slice(KEY_PREFIX.length);
-      try {
-        entries[key] = parseEntry(key, await AsyncStorage.getItem(storedKey));
-      } catch {
-        damaged.push(key);
-      }
+    entryKeysIn(await AsyncStorage.getAllKeys()).map(async (key) => {
+      const value = await readEntry(key, () => unwritten.add(key));
+      if (value !== undefined) entries[key] = value;
     }),
   );
   useSaved.setState(entries, true);
-  setTrouble('damaged', damaged.length > 0);
-  await removeSaved(damaged);
+  setTrouble('damaged', unwritten.size > 0);
+  await save({});
 }

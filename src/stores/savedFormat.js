@@ -1,18 +1,28 @@
 import * as z from 'zod/mini';
+import { packEvents, unpackEvents } from './packedEvents';
 
 // Everything on the device is saved under one format version. docs/data.md lists the entries.
-export const KEY_PREFIX = 'ziya/1/';
+const KEY_PREFIX = 'ziya/1/';
+const SPARE = '.spare';
 
 export const CLOCK_KEY = 'device/clock';
 export const deviceNoteKey = (name) => `device/notes/${name}`;
 export const familyFolder = (uid) => `family/${uid}/`;
 export const childrenFolder = (uid) => `${familyFolder(uid)}children/`;
 export const childFolder = (uid, childId) => `${childrenFolder(uid)}${childId}/`;
-
-// The account is what opens the app offline, so it is saved twice and survives one damaged entry.
-export const accountKeys = (uid) => [`${familyFolder(uid)}account`, `${familyFolder(uid)}accountSpare`];
-export const ACCOUNT_KEY = /^family\/[^/]+\/account(Spare)?$/;
+export const accountKey = (uid) => `${familyFolder(uid)}account`;
+export const ACCOUNT_KEY = /^family\/[^/]+\/account$/;
 export const QUEUE_KEY = /\/queue\/\d+$/;
+export const uidsIn = (keys) => [...new Set(keys.flatMap((key) => /^family\/([^/]+)/.exec(key)?.[1] ?? []))];
+
+/** The account opens the app offline and the server lacks the queue, so each has a spare in case it is damaged. */
+export const copiesOf = (key) =>
+  (ACCOUNT_KEY.test(key) || QUEUE_KEY.test(key) ? [key, key + SPARE] : [key]).map((copy) => KEY_PREFIX + copy);
+
+export function entryKeysIn(storageKeys) {
+  const ours = storageKeys.filter((key) => key.startsWith(KEY_PREFIX));
+  return [...new Set(ours.map((key) => key.slice(KEY_PREFIX.length).replace(SPARE, '')))];
+}
 
 const anyObject = z.object({});
 const day = z.object({ day: z.iso.date(), beganAt: z.number(), endsAt: z.number() });
@@ -39,9 +49,13 @@ const SHAPES = [
   ],
 ];
 
+const withEvents = (convert, key, value) => (QUEUE_KEY.test(key) ? { ...value, events: convert(value.events) } : value);
+
+export const entryText = (key, value) => JSON.stringify(withEvents(packEvents, key, value));
+
 /** Throws if the entry is damaged. */
 export function parseEntry(key, text) {
-  const value = JSON.parse(text);
+  const value = withEvents(unpackEvents, key, JSON.parse(text));
   const [, shape] = SHAPES.find(([pattern]) => pattern.test(key));
   shape.parse(value);
   return value;

@@ -15,6 +15,12 @@ const storedGlyphs = () =>
     .map(({ characterId }) => characterId)
     .join('');
 
+function restartWith(entry, damage) {
+  const key = [...device.disk.entries.keys()].find((each) => each.endsWith(entry));
+  device.disk.entries.set(key, damage);
+  return device.restart();
+}
+
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2027, 2, 1, 12) });
   server = memoryServer();
@@ -23,10 +29,10 @@ beforeEach(async () => {
 
 afterEach(() => jest.clearAllTimers());
 
-test('an answer and its place are one write, and both survive a restart', async () => {
-  const writesBefore = device.disk.writes;
+test('an answer and its place are one write and its spare, and both survive a restart', async () => {
+  device.disk.written = [];
   await device.answer('山', false, { place: { step: 'test', item: 3 } });
-  expect(device.disk.writes - writesBefore).toBe(1);
+  expect(device.disk.written.map((key) => key.split('duoduo/')[1])).toEqual(['queue/00000000', 'queue/00000000.spare']);
   await device.restart();
   await device.syncNow();
   expect(device.getPlace('c1')).toEqual({ step: 'test', item: 3 });
@@ -137,21 +143,33 @@ describe.each(['{"trunc', 'null', '{"events":7}'])('a saved entry reading %s', (
     ['account', '山水', '山水'],
     ['clock', '山水', '山水'],
     ['duoduo/snapshot', '水', '山水'],
-    ['duoduo/queue/00000000', '山', '山'],
+    ['duoduo/queue/00000000', '山水', '山水'],
   ])('in place of %s loses nothing else', async (entry, keptOffline, keptAfterSync) => {
     await device.answer('山', false);
     await device.syncNow();
     await device.answer('水', false);
-    device.disk.entries.set(
-      [...device.disk.entries.keys()].find((key) => key.endsWith(entry)),
-      damage,
-    );
-    await device.restart();
+    await restartWith(entry, damage);
     expect(device.getDataTrouble()).toBe('damaged');
     expect(Object.keys(device.getReviewItems()).join('')).toBe(keptOffline);
     await device.syncNow();
     expect(Object.keys(device.getReviewItems()).join('')).toBe(keptAfterSync);
   });
+});
+
+test('a damaged queue page loses no answer, place, limit or time used, and is whole again afterwards', async () => {
+  device.network = offline;
+  await device.answer('山', false, { picked: '出' });
+  await device.answer('山', true);
+  await device.answer('水', true, { place: { item: 2 } });
+  await device.setControls('duoduo', { dailyMinutes: 10 });
+  await device.setControls('duoduo', { pace: 1 });
+  await device.recordUse('duoduo', 600);
+  const queued = device.queuedEvents('duoduo');
+  for (const copy of ['queue/00000000', 'queue/00000000.spare']) {
+    await restartWith(copy, '{"events":[{"id');
+    expect(device.queuedEvents('duoduo')).toEqual(queued);
+    expect([device.getPlace('c1'), device.getRestLock()]).toEqual([{ item: 2 }, 'time']);
+  }
 });
 
 test('one refused attempt never blocks the queue', async () => {

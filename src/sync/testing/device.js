@@ -11,7 +11,7 @@ function memoryStorage(disk) {
     removeItem: async (key) => disk.entries.delete(key),
     async setItem(key, text) {
       if (disk.full) throw new Error('database or disk is full');
-      disk.writes += 1;
+      disk.written.push(key);
       disk.entries.set(key, text);
     },
   };
@@ -82,7 +82,7 @@ export async function createDevice(server, entries = []) {
     network: online,
     user: null,
     calls: [],
-    disk: { entries: new Map(entries), full: false, writes: 0 },
+    disk: { entries: new Map(entries), full: false, written: [] },
   };
   let stop = () => {};
 
