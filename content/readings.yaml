@@ -421,3 +421,34 @@
 - 只差 zhǐ chà
 - 叉开 chǎ kāi
 - 指头下面 zhǐ tóu xià miàn
+- 会看家 huì kān jiā
+- 长把勺子 cháng bà sháo zi
+- 发簪 fà zān
+- 像着了火 xiàng zháo le huǒ
+- 一人干一日 yì rén gàn yí rì
+- 当礼物 dàng lǐ wù
+- 当招牌 dàng zhāo pai
+- 当凭证 dàng píng zhèng
+- 贝壳当钱 bèi ké dàng qián
+- 不当回事 bú dàng huí shì
+- 箭杆 jiàn gǎn
+- 尖头细杆 jiān tóu xì gǎn
+- 一组一组 yì zǔ yì zǔ
+- 一页一页 yí yè yí yè
+- 一闪一闪 yì shǎn yì shǎn
+- 一片一片 yí piàn yí piàn
+- 一代一代 yí dài yí dài
+- 一段一段 yí duàn yí duàn
+- 一粒一粒 yí lì yí lì
+- 一五一十地数 yì wǔ yì shí de shǔ
+- 行不行 xíng bu xíng
+# A sound part that the course does not teach says the reading that it lends.
+- 夆 féng
+- 觜 zuǐ
+- 疋 shū
+- 冡 méng
+- 孛 bó
+- 丬 qiáng
+- 黾 měng
+- 率 shuài
+- 正确率 zhèng què lǜ

@@ -213,7 +213,7 @@
 - glyph: 睛
   pinyin: jīng
   meaning: 眼珠
-  words: [目不转睛 mù bù zhuǎn jīng, 火眼金睛 huǒ yǎn jīn jīng]
+  words: [眼睛 yǎn jing @eyes, 火眼金睛 huǒ yǎn jīn jīng]
   topic: body
   picture: eye
   alike: 晴清情请
@@ -262,7 +262,7 @@
   write: true
   parts: [口 meaning 1-3, 乞 sound 4-6]
   made: phonetic
-  origin: 吃东西离不开嘴，所以左边是“口”。右边古时候和它读音相近。
+  origin: 它本来指说话结结巴巴，所以左边是“口”，后来才指吃东西。右边古时候和它读音相近。
 - glyph: 事
   pinyin: shì
   meaning: 要做的工作，或者发生的情况
@@ -303,7 +303,7 @@
   parts: [讠 meaning 1-2, 上 sound 3-5]
   made: phonetic
   traditional: 讓
-  origin: 让别人先来，要说客气话，所以用言字旁。右边简化成“上”，提示读音。
+  origin: 它本来指用话责备人，所以有言字旁，后来才指谦让。右边简化成“上”，提示读音。
 - glyph: 猜
   pinyin: cāi
   meaning: 不知道答案，试着想出来

@@ -71,7 +71,7 @@
   parts: [阝=阜 meaning 1-2, 日 meaning 3-6]
   made: phonetic
   traditional: 陽
-  origin: 左耳旁是山坡。山坡上太阳照得到的那一面，就叫阳。
+  origin: 左耳旁是山坡。山坡上太阳照得到的那一面，就叫阳。右边后来简化成了“日”。
 - glyph: 光
   pinyin: guāng
   meaning: 从太阳和灯里发出来，能照亮东西
@@ -160,7 +160,7 @@
   write: true
   parts: [木 meaning 1-4, 寸 sound 5-7]
   made: phonetic
-  origin: 村子周围常常种着树，所以左边是“木”。“寸”告诉我们它的读音。
+  origin: 这个写法出现得比较晚。有人说村边树多，所以用“木”。“寸”告诉我们它的读音。
 - glyph: 毛
   pinyin: máo
   meaning: 动物身上细细软软的丝
@@ -230,7 +230,7 @@
   origin: 右边的“戈”是古时候打仗的兵器。左边的“占”读起来和它一模一样。
 - glyph: 士
   pinyin: shì
-  meaning: 对某些人的称呼，比如当兵的人
+  meaning: 用来称呼人，像战士、护士
   words: [战士 zhàn shì @military-helmet, 士兵 shì bīng @military-helmet]
   topic: people
   alike: 土工王上

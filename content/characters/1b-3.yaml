@@ -112,7 +112,7 @@
 - glyph: 己
   pinyin: jǐ
   meaning: 自己，本人
-  words: [自己 zì jǐ, 我自己 wǒ zì jǐ]
+  words: [自己 zì jǐ, 自己人 zì jǐ rén]
   topic: people
   alike: 已巴弓巳
   write: true
@@ -207,7 +207,7 @@
   write: true
   parts: [尸 meaning 1-3, 古 sound 4-8]
   made: phonetic
-  origin: 外面像一个蹲坐着的人，坐下不走，就是住下了。“古”古时候和它读音相近。
+  origin: 外面像一个蹲坐着的人，坐下不走，就是住下了。里面的“古”从前和它读音相近。
 - glyph: 叫
   pinyin: jiào
   meaning: 发出大的声音；也指称呼
@@ -365,7 +365,7 @@
 - glyph: 母
   pinyin: mǔ
   meaning: 妈妈；也和“公”相对，像母鸡
-  words: [母亲 mǔ qīn @woman, 母鸡 mǔ jī @chicken]
+  words: [母亲 mǔ qīn @woman, 母鸡 mǔ jī @hen]
   topic: family
   picture: breast-feeding
   alike: 每舟丹
@@ -404,7 +404,7 @@
 - glyph: 寸
   pinyin: cùn
   meaning: 很短的长度，十寸是一尺
-  words: [一寸 yí cùn, 两寸 liǎng cùn]
+  words: [一寸 yí cùn, 尺寸 chǐ cùn]
   topic: numbers
   alike: 才十小村
   write: true

@@ -268,7 +268,7 @@
   alike: 粉分眼扮
   parts: [目 meaning 1-5, 分 sound 6-9]
   made: phonetic
-  origin: 盼着谁来，就会睁大眼睛望，所以左边是“目”。“分”古时候和它读音相近。
+  origin: 它本来指眼睛黑白分明，所以左边是“目”，后来指盼望。“分”古时候和它读音相近。
 - glyph: 米
   pinyin: mǐ
   meaning: 稻子去了壳，能煮饭的小粒
@@ -356,7 +356,7 @@
 - glyph: 台
   pinyin: tái
   meaning: 又高又平的地方；也用来数机器
-  words: [台灯 tái dēng, 阳台 yáng tái]
+  words: [台灯 tái dēng @desk-lamp, 阳台 yáng tái]
   topic: home
   alike: 合治古右
   write: true

@@ -264,7 +264,7 @@
 - glyph: 操
   pinyin: cāo
   meaning: 跟着口令活动身体
-  words: [做操 zuò cāo @person-cartwheeling, 操场 cāo chǎng]
+  words: [做操 zuò cāo, 操场 cāo chǎng]
   topic: play
   alike: 澡燥噪
   parts: [扌 meaning 1-3, 喿 sound 4-16]
@@ -602,4 +602,4 @@
   alike: 泡抱跑袍
   parts: [火 meaning 1-4, 包 sound 5-9]
   made: phonetic
-  origin: 放炮要先点火，所以左边是“火”。“包”读起来和它有点像。
+  origin: 它本来指把肉裹起来放进火里烤，所以有“火”，后来才指鞭炮、大炮。“包”提示读音。

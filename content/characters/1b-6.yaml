@@ -504,7 +504,7 @@
 - glyph: 汤
   pinyin: tāng
   meaning: 用菜或肉加水煮成、可以喝的食物
-  words: [喝汤 hē tāng @bowl-with-spoon, 汤圆 tāng yuán]
+  words: [喝汤 hē tāng @bowl-of-soup, 汤圆 tāng yuán]
   topic: food
   picture: bowl-of-soup
   alike: 场杨池扬
@@ -543,7 +543,7 @@
   write: true
   parts: [木 meaning 1-4, 奇 sound 5-12]
   made: phonetic
-  origin: 椅子多用木头做，所以左边是“木”。“奇”读起来和它有点像。
+  origin: 它本来是一种树的名字，后来用来写木头做的椅子。“奇”读起来和它有点像。
 - glyph: 牵
   pinyin: qiān
   meaning: 拉着手或绳子往前走
@@ -557,7 +557,7 @@
 - glyph: 织
   pinyin: zhī
   meaning: 把线一根根编成布或衣服
-  words: [织布 zhī bù, 织毛衣 zhī máo yī @yarn]
+  words: [织布 zhī bù @loom, 织毛衣 zhī máo yī @yarn]
   topic: clothes
   alike: 识积组职
   write: true

@@ -74,13 +74,13 @@
 - glyph: 仔
   pinyin: zǐ
   meaning: “仔细”就是很用心、不马虎
-  words: [仔细 zǐ xì, 仔细看 zǐ xì kàn @magnifying-glass-tilted-left]
+  words: [仔细 zǐ xì, 仔仔细细 zǐ zǐ xì xì]
   topic: describing
   alike: 子好孙什
   write: true
   parts: [亻 meaning 1-2, 子 sound 3-5]
   made: phonetic
-  origin: 古字像大人背着孩子，“子”也提示读音。后来它用在“仔细”里。
+  origin: 有人说古字像大人背着孩子，“子”也提示读音。后来它用在“仔细”里。
 - glyph: 检
   pinyin: jiǎn
   meaning: 认真地查看

@@ -20,7 +20,7 @@
 - glyph: 娘
   pinyin: niáng
   meaning: 妈妈；也指年轻的女子
-  words: [新娘 xīn niáng @person-with-veil, 大娘 dà niáng]
+  words: [新娘 xīn niáng @person-with-veil, 姑娘 gū niang @girl]
   topic: family
   alike: 粮浪狼姑
   parts: [女 meaning 1-3, 良 sound 4-10]
@@ -431,9 +431,9 @@
   words: [胖乎乎 pàng hū hū, 长胖 zhǎng pàng]
   topic: describing
   alike: 伴拌胆半
-  parts: [月=肉 meaning 1-4, 半 sound 5-9]
+  parts: [月=肉 meaning 1-4, 半 both 5-9]
   made: phonetic
-  origin: 左边的月字旁其实是肉，肉多了就胖。“半”提示读音。
+  origin: 左边的月字旁其实是肉。它本来指半边肉，后来指身上肉多。“半”也提示读音。
 - glyph: 票
   pinyin: piào
   meaning: 坐车、进门时要用的小纸片

@@ -18,7 +18,7 @@
   textbook: 识字3 小青蛙、识字4 猜字谜
   characters: 事情请让猜边凉
   sentence: 请/你/猜猜/谁/在/门/后边/。
-  pinyin: qǐng nǐ cāi cai shuí zài mén hòu biān
+  pinyin: qǐng nǐ cāi cai shuí zài mén hòu bian
 - id: 1b-05
   textbook: 识字4 猜字谜
   characters: 喜欢时怕攻令感动万无
@@ -28,9 +28,9 @@
 - id: 1b-06
   textbook: 语文园地一
   characters: 识组计算减式
-  sentence: 我们/小组/学会了/计算/加减法/。
-  pinyin: wǒ men xiǎo zǔ xué huì le jì suàn jiā jiǎn fǎ
-  orders: [我们/小组/学会了/加减法/计算/。]
+  sentence: 小白兔/一边/吃/白菜/，/一边/算/减法/。
+  pinyin: xiǎo bái tù yì biān chī bái cài yì biān suàn jiǎn fǎ
+  orders: [小白兔/一边/算/减法/，/一边/吃/白菜/。]
 - id: 1b-07
   textbook: 语文园地一
   characters: 图形卡合唱团

@@ -7,9 +7,9 @@
 - id: 1b-09
   textbook: 阅读1 热爱中国共产党、阅读2 吃水不忘挖井人
   characters: 怀抱幸福成井城村
-  sentence: 妈妈/的/怀抱/让/我/感到/幸福/。
-  pinyin: mā ma de huái bào ràng wǒ gǎn dào xìng fú
-  orders: [我/的/怀抱/让/妈妈/感到/幸福/。]
+  sentence: 妈妈/把/我/抱在/怀里/，/好/幸福/！
+  pinyin: mā ma bǎ wǒ bào zài huái lǐ hǎo xìng fú
+  orders: [我/把/妈妈/抱在/怀里/，/好/幸福/！, 好/幸福/，/妈妈/把/我/抱在/怀里/！]
 - id: 1b-10
   textbook: 阅读2 吃水不忘挖井人
   characters: 毛主席住乡亲战士想念

@@ -2,7 +2,7 @@
   textbook: 阅读4 小公鸡和小鸭子
   characters: 玩得急直哭跟忽然
   sentence: 弟弟/找不到/积木/，/急得/直/哭/。
-  pinyin: dì di zhǎo bú dào jī mù jí de zhí kū
+  pinyin: dì di zhǎo bu dào jī mù jí de zhí kū
   orders: [找不到/积木/，/弟弟/急得/直/哭/。]
 - id: 1b-15
   textbook: 阅读4 小公鸡和小鸭子、阅读5 树和喜鹊
@@ -34,3 +34,4 @@
   characters: 母页止斤寸丁千全旦
   sentence: 元旦/到了/，/我们/全家/一起/去/玩雪/。
   pinyin: yuán dàn dào le wǒ men quán jiā yì qǐ qù wán xuě
+  orders: [元旦/到了/，/我们/全家/一起/玩雪/去/。]

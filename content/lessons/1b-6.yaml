@@ -2,7 +2,7 @@
   textbook: 阅读10 古诗二首
   characters: 诗首偷浮萍泉惜照
   sentence: 小鱼/偷偷地/藏在/浮萍/下边/。
-  pinyin: xiǎo yú tōu tōu de cáng zài fú píng xià biān
+  pinyin: xiǎo yú tōu tōu de cáng zài fú píng xià bian
 - id: 1b-33
   textbook: 阅读10 古诗二首、阅读11 浪花
   characters: 柔荷露角浪迈悄泪

@@ -8,6 +8,7 @@
   characters: 检查所伙伴钟迟灯
   sentence: 小伙伴们/一起/去/看/花灯/。
   pinyin: xiǎo huǒ bàn men yì qǐ qù kàn huā dēng
+  orders: [小伙伴们/一起/看/花灯/去/。]
   readings: [背 背书包 bēi shū bāo]
 - id: 1b-41
   textbook: 阅读15 一分钟
@@ -23,9 +24,9 @@
 - id: 1b-43
   textbook: 阅读16 动物王国开大会、阅读17 小猴子下山
   characters: 舌理忘第猴块兴掰
-  sentence: 小猴子/跑了/第一/，/高兴/得/直/跳/。
+  sentence: 小猴子/跑了/第一/，/高兴得/直/跳/。
   pinyin: xiǎo hóu zi pǎo le dì yī gāo xìng de zhí tiào
-  orders: [跑了/第一/，/小猴子/高兴/得/直/跳/。]
+  orders: [跑了/第一/，/小猴子/高兴得/直/跳/。]
   readings: [呀 哎呀 āi yā, 结 结果子 jiē guǒ zi]
 - id: 1b-44
   textbook: 阅读17 小猴子下山
