@@ -442,6 +442,10 @@
 - 一粒一粒 yí lì yí lì
 - 一五一十地数 yì wǔ yì shí de shǔ
 - 行不行 xíng bu xíng
+- 葡萄 pú tao
+- 月饼 yuè bing
+- 左边 zuǒ bian
+- 右边 yòu bian
 # A sound part that the course does not teach says the reading that it lends.
 - 夆 féng
 - 觜 zuǐ

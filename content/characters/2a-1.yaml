@@ -1,16 +1,17 @@
 - glyph: 蝌
   pinyin: kē
   meaning: 蝌蚪，青蛙小时候的样子
-  words: [蝌蚪 kē dǒu, 小蝌蚪 xiǎo kē dǒu]
+  words: [蝌蚪 kē dǒu @tadpole, 小蝌蚪 xiǎo kē dǒu]
   topic: animals
+  picture: tadpole
   alike: 科蚪蜘
   parts: [虫 meaning 1-6, 科 sound 7-15]
   made: phonetic
-  origin: 古人把水里的小蝌蚪也算作虫，所以用虫字旁。右边的“科”是它的读音。
+  origin: 古人把水里的小蝌蚪也算作虫，所以用虫字旁。它和科学的“科”同音。
 - glyph: 蚪
   pinyin: dǒu
   meaning: 蝌蚪，大脑袋、长尾巴的青蛙宝宝
-  words: [蝌蚪 kē dǒu, 小蝌蚪 xiǎo kē dǒu]
+  words: [蝌蚪 kē dǒu @tadpole, 小蝌蚪 xiǎo kē dǒu]
   topic: animals
   alike: 蝌科料
   parts: [虫 meaning 1-6, 斗 sound 7-10]
@@ -36,7 +37,7 @@
   alike: 装代货
   parts: [代 sound 1-5, 衣 meaning 6-11]
   made: phonetic
-  origin: 口袋和衣服一样是用布缝的，所以下面是“衣”。上面的“代”是它的读音。
+  origin: 口袋和衣服一样是用布缝的，所以下面是“衣”。它和上面的“代”同音。
 - glyph: 灰
   pinyin: huī
   meaning: 东西烧完剩下的粉末，也是一种颜色
@@ -84,7 +85,7 @@
   write: true
   parts: [卬 sound 1-4, 辶 meaning 5-7]
   made: phonetic
-  origin: 接人要走上前去，所以用走之。里面的部分和它古时候读音相近。
+  origin: 接人要走上前去，所以用走之底。里面的部分和它古时候读音相近。
 - glyph: 嘴
   pinyin: zuǐ
   meaning: 吃东西和说话的地方
@@ -214,7 +215,7 @@
   write: true
   parts: [氵 meaning 1-3, 羊 sound 4-9]
   made: phonetic
-  origin: 三点水说的是一眼望不到边的水。右边的“羊”只管读音。
+  origin: 它最早是一条河的名字，所以有三点水，后来才指大海。右边的“羊”只管读音。
 - glyph: 发
   pinyin: fā
   meaning: 送出去，也指长出来
@@ -364,7 +365,7 @@
   write: true
   parts: [关 mark 1-6, 辶 meaning 7-9]
   made: compound
-  origin: 送人要陪着走一段路，所以用走之。里面原来是两只手捧着东西。
+  origin: 送人要陪着走一段路，所以用走之底。里面原来是两只手捧着东西。
 - glyph: 挂
   pinyin: guà
   meaning: 把东西吊在高处
@@ -412,7 +413,7 @@
   alike: 昨作
   parts: [火 meaning 1-4, 乍 sound 5-9]
   made: phonetic
-  origin: 爆炸的时候会冒火光，所以用火字旁。右半边是它的读音。
+  origin: 爆炸的时候会冒火光，所以用火字旁。右半边提示读音，“昨”里也有它。
 - glyph: 离
   pinyin: lí
   meaning: 分开，不在一起了
@@ -443,14 +444,14 @@
 - glyph: 雾
   pinyin: wù
   meaning: 飘在地面上的白茫茫的水汽
-  words: [大雾 dà wù @fog, 云雾 yún wù]
+  words: [大雾 dà wù @misty-trees, 云雾 yún wù]
   topic: weather
   picture: misty-trees
   alike: 雷雪
   parts: [雨 meaning 1-8, 务 sound 9-13]
   made: phonetic
   traditional: 霧
-  origin: 雾和雨一样是小水珠变的，所以用雨字头。“务”是它的读音。
+  origin: 雾和雨一样是小水珠变的，所以用雨字头。下面是家务的“务”，和它同音。
 - glyph: 暴
   pinyin: bào
   meaning: 来得又急又猛

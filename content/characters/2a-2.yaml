@@ -11,7 +11,7 @@
 - glyph: 港
   pinyin: gǎng
   meaning: 让大船停靠的地方
-  words: [港口 gǎng kǒu @anchor, 海港 hǎi gǎng]
+  words: [港口 gǎng kǒu, 海港 hǎi gǎng]
   topic: travel
   alike: 洪满巷
   parts: [氵 meaning 1-3, 巷 sound 4-12]
@@ -35,7 +35,7 @@
   alike: 糖唐
   parts: [土 meaning 1-3, 唐 sound 4-13]
   made: phonetic
-  origin: 它原来指用土堆起来挡水的堤，所以是提土旁。“唐”是它的读音。
+  origin: 它原来指用土堆起来挡水的堤，所以是提土旁。它和唐诗的“唐”同音。
 - glyph: 稻
   pinyin: dào
   meaning: 长在水田里、能结出大米的庄稼
@@ -68,12 +68,12 @@
 - glyph: 溪
   pinyin: xī
   meaning: 山里细细的小河
-  words: [小溪 xiǎo xī, 溪水 xī shuǐ]
+  words: [小溪 xiǎo xī @valley-stream, 溪水 xī shuǐ]
   topic: nature
   alike: 深
   parts: [氵 meaning 1-3, 奚 sound 4-13]
   made: phonetic
-  origin: 小溪里流着山泉水，所以用三点水。右半边是它的读音。
+  origin: 小溪里流着山泉水，所以用三点水。右半边单独念，也是这个音。
 - glyph: 丛
   pinyin: cóng
   meaning: 挤在一起生长的草木
@@ -231,7 +231,7 @@
   origin: 桂花开在树上，所以用木字旁。右边两个“土”叠成的字提示读音。
 - glyph: 世
   pinyin: shì
-  meaning: 天底下所有的地方
+  meaning: 世界，天底下所有的地方
   words: [世界 shì jiè @globe-showing-asia-australia, 世上 shì shàng]
   topic: nature
   alike: 也甘
@@ -247,7 +247,7 @@
   write: true
   parts: [田 meaning 1-5, 介 sound 6-9]
   made: phonetic
-  origin: 它原来指田和田之间的分界线，所以上面是“田”。“介”是它的读音。
+  origin: 它原来指田和田之间的分界线，所以上面是“田”。它和介绍的“介”同音。
 - glyph: 孔
   pinyin: kǒng
   meaning: 小小的洞
@@ -290,8 +290,9 @@
 - glyph: 雁
   pinyin: yàn
   meaning: 秋天排着队飞往南方的大鸟
-  words: [大雁 dà yàn, 雁群 yàn qún]
+  words: [大雁 dà yàn @wild-goose, 雁群 yàn qún]
   topic: animals
+  picture: wild-goose
   alike: 鹰雀难
   parts: [厂 mark 1-2, 亻 meaning 3-4, 隹 meaning 5-12]
   made: phonetic
@@ -357,7 +358,7 @@
   alike: 湖胡蝶
   parts: [虫 meaning 1-6, 胡 sound 7-15]
   made: phonetic
-  origin: 蝴蝶是毛毛虫变的，所以用虫字旁。“胡”是它的读音。
+  origin: 蝴蝶是毛毛虫变的，所以用虫字旁。它没有胡子，“胡”只管读音。
 - glyph: 蝶
   pinyin: dié
   meaning: 蝴蝶，爱在花丛里飞来飞去
@@ -371,7 +372,7 @@
 - glyph: 麦
   pinyin: mài
   meaning: 能磨成面粉的庄稼
-  words: [小麦 xiǎo mài, 麦苗 mài miáo]
+  words: [小麦 xiǎo mài @three-wheat-ears, 麦苗 mài miáo]
   topic: farm
   alike: 表青
   write: true
@@ -442,7 +443,7 @@
 - glyph: 谷
   pinyin: gǔ
   meaning: 稻子、小米这些粮食
-  words: [谷子 gǔ zi, 稻谷 dào gǔ]
+  words: [谷子 gǔ zi @millet-plant, 稻谷 dào gǔ]
   topic: farm
   alike: 合容各
   write: true
@@ -528,7 +529,7 @@
   alike: 做段暇
   parts: [亻 meaning 1-2, 叚 sound 3-11]
   made: phonetic
-  origin: 它有向人借用的意思，借来的东西不算自己的。右半边表示读音。
+  origin: 它有向人借用的意思，所以是单人旁。借来的不算真是自己的。右半边表示读音。
 - glyph: 漠
   pinyin: mò
   meaning: 到处是沙、很少有水的地方
@@ -538,7 +539,7 @@
   alike: 摸模
   parts: [氵 meaning 1-3, 莫 sound 4-13]
   made: phonetic
-  origin: 古人说沙漠里的沙会像水一样流动，它就带着三点水。“莫”是读音。
+  origin: 古人说沙漠里的沙会像水一样流动，它就带着三点水。“莫”和它同音。
 - glyph: 助
   pinyin: zhù
   meaning: 帮别人的忙

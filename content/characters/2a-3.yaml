@@ -68,7 +68,7 @@
   parts: [钅 meaning 1-5, 竟 sound 6-16]
   made: phonetic
   traditional: 鏡
-  origin: 古时候的镜子是用铜磨亮做成的，所以用金字旁。“竟”是它的读音。
+  origin: 古时候的镜子是用铜磨亮做成的，所以用金字旁。它和竟然的“竟”同音。
 - glyph: 拿
   pinyin: ná
   meaning: 用手抓住东西
@@ -186,7 +186,7 @@
   parts: [口 meaning 1-3, 畏 sound 4-12]
   made: phonetic
   traditional: 餵
-  origin: 它从前也写成食字旁，现在用口字旁，表示把吃的送进嘴里。右半边是读音。
+  origin: 它从前也写成食字旁，现在用口字旁，表示把吃的送进嘴里。右半边和它同音。
 - glyph: 逃
   pinyin: táo
   meaning: 因为害怕赶快跑开
@@ -195,7 +195,7 @@
   alike: 桃挑
   parts: [兆 sound 1-6, 辶 meaning 7-9]
   made: phonetic
-  origin: 逃跑要快快地走，所以用走之。里面的部分提示读音，“桃”里也有它。
+  origin: 逃跑要快快地走，所以用走之底。里面的部分提示读音，“桃”里也有它。
 - glyph: 曲
   pinyin: qǔ
   meaning: 唱出来或弹出来的调子
@@ -283,7 +283,7 @@
   alike: 告非
   parts: [告 sound 1-7, 非 meaning 8-15]
   made: phonetic
-  origin: 下面的“非”像两只背对背的翅膀，上面的“告”提示读音。
+  origin: 下面的“非”像两只背对背的翅膀。它原来指背对着背，后来指倚着。“告”提示读音。
 - glyph: 仰
   pinyin: yǎng
   meaning: 抬起头，脸朝上
@@ -392,7 +392,7 @@
   parts: [钅 meaning 1-5, 冈 sound 6-9]
   made: phonetic
   traditional: 鋼
-  origin: 钢是铁炼成的金属，所以有金字旁。“冈”是它的读音。
+  origin: 钢是铁炼成的金属，所以有金字旁。它和山冈的“冈”同音。
 - glyph: 琴
   pinyin: qín
   meaning: 能弹出或拉出曲子的乐器
@@ -416,13 +416,13 @@
 - glyph: 泥
   pinyin: ní
   meaning: 加了水的、软软的土
-  words: [泥土 ní tǔ, 泥巴 ní ba]
+  words: [泥土 ní tǔ, 泥巴 ní bā]
   topic: nature
   alike: 呢沉
   write: true
   parts: [氵 meaning 1-3, 尼 sound 4-8]
   made: phonetic
-  origin: 土里加了水才变成泥，所以用三点水。“尼”是它的读音。
+  origin: 土里加了水才变成泥，左边正是三点水。右边提示读音，“呢”里也有它。
 - glyph: 围
   pinyin: wéi
   meaning: 从四面绕起来
@@ -442,7 +442,7 @@
   parts: [氵 meaning 1-3, 衮 sound 4-13]
   made: phonetic
   traditional: 滾
-  origin: 它原来说大水翻腾着往前流，所以是三点水。右半边是它的读音。
+  origin: 它原来说大水翻腾着往前流，所以是三点水。去掉三点水，读音也不变。
 - glyph: 铁
   pinyin: tiě
   meaning: 能做锅和刀的很硬的金属

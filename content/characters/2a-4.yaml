@@ -26,7 +26,7 @@
   write: true
   parts: [亻 meaning 1-2, 衣 sound 3-8]
   made: phonetic
-  origin: 一个人靠着另一个人，所以用单人旁。“衣”是它的读音。
+  origin: 一个人靠着另一个人，所以用单人旁。它和衣服的“衣”同音。
 - glyph: 尽
   pinyin: jìn
   meaning: 到头了，全用完了
@@ -120,7 +120,7 @@
   parts: ['? sound 1-10', 辶 meaning 11-13]
   made: phonetic
   traditional: 遙
-  origin: 远的地方要走很久，所以用走之。里面的部分是读音，“摇”里也有它。
+  origin: 远的地方要走很久，所以用走之底。里面的部分提示读音，“摇”里也有它。
 - glyph: 闻
   pinyin: wén
   meaning: 用鼻子辨气味，也指听见
@@ -231,7 +231,7 @@
   alike: 神什
   parts: [亻 meaning 1-2, 申 both 3-7]
   made: phonetic
-  origin: “申”有展开的意思，也是它的读音。加上单人旁，就是人把身体展开。
+  origin: “申”有展开的意思，也提示读音。加上单人旁，就是人把身体展开。
 - glyph: 抢
   pinyin: qiǎng
   meaning: 硬把东西夺过来，也指争先
@@ -324,7 +324,7 @@
   write: true
   parts: [亻 meaning 1-2, 到 sound 3-10]
   made: phonetic
-  origin: 它原来说人跌倒了，所以有单人旁，后来也指上下反过来。“到”是读音。
+  origin: 它原来说人跌倒了，所以有单人旁，后来也指上下反过来。“到”提示读音。
 - glyph: 映
   pinyin: yìng
   meaning: 光把东西的样子照出来
@@ -388,7 +388,7 @@
 - glyph: 葡
   pinyin: pú
   meaning: 葡萄，一串一串的甜果子
-  words: [葡萄 pú táo @grapes, 葡萄干 pú táo gān]
+  words: [葡萄 pú tao @grapes, 葡萄干 pú tao gān]
   topic: food
   picture: grapes
   alike: 萄菊葫
@@ -398,7 +398,7 @@
 - glyph: 萄
   pinyin: táo
   meaning: 葡萄，长在藤上的圆圆的水果
-  words: [葡萄 pú táo @grapes, 葡萄架 pú táo jià]
+  words: [葡萄 pú tao @grapes, 葡萄架 pú tao jià]
   topic: food
   alike: 葡淘菊
   parts: [艹 meaning 1-3, 匋 sound 4-11]
@@ -441,7 +441,7 @@
   write: true
   parts: [木 meaning 1-4, 支 both 5-8]
   made: phonetic
-  origin: “支”有分出来的意思，也是读音。从树木上分出来的，就是枝。
+  origin: “支”有分出来的意思，也提示读音。从树木上分出来的，就是枝。
 - glyph: 淡
   pinyin: dàn
   meaning: 味道不重，或颜色浅
@@ -524,7 +524,7 @@
   write: true
   parts: [口 meaning 1-3, 未 sound 4-8]
   made: phonetic
-  origin: 味道要用嘴来尝，所以是口字旁。“未”是它的读音。
+  origin: 味道要用嘴来尝，所以是口字旁。它和未来的“未”同音。
 - glyph: 订
   pinyin: dìng
   meaning: 事先说好要买
@@ -593,7 +593,7 @@
   alike: 腿追很
   parts: [艮 mark 1-6, 辶 meaning 7-9]
   made: compound
-  origin: 往后退也是在走路，所以用走之。里面原来像太阳和一只脚，后来写变了样。
+  origin: 往后退也是在走路，所以用走之底。里面原来像太阳和一只脚，后来写变了样。
 - glyph: 码
   pinyin: mǎ
   meaning: 表示数目的记号
@@ -603,4 +603,4 @@
   parts: [石 meaning 1-5, 马 sound 6-8]
   made: phonetic
   traditional: 碼
-  origin: 它最早用来写玛瑙这种漂亮的石头，所以有石字旁。“马”是它的读音。
+  origin: 它最早用来写玛瑙这种漂亮的石头，所以有石字旁。它和小马的“马”同音。

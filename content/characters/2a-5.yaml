@@ -17,7 +17,7 @@
   alike: 喝汤
   parts: [氵 meaning 1-3, 曷 sound 4-12]
   made: phonetic
-  origin: 口渴了最想要水，所以是三点水。右半边提示读音，“喝”里也有它。
+  origin: 它原来指水干了，所以是三点水，后来指嘴里发干。右半边提示读音，“喝”里也有它。
 - glyph: 话
   pinyin: huà
   meaning: 嘴里说出来的句子
@@ -84,8 +84,9 @@
 - glyph: 鹊
   pinyin: què
   meaning: 喜鹊，黑白羽毛、长尾巴的鸟
-  words: [喜鹊 xǐ què, 鹊桥 què qiáo]
+  words: [喜鹊 xǐ què @magpie, 鹊桥 què qiáo]
   topic: animals
+  picture: magpie
   alike: 鸦鸭错
   parts: [昔 sound 1-8, 鸟 meaning 9-13]
   made: phonetic
@@ -193,7 +194,7 @@
 - glyph: 复
   pinyin: fù
   meaning: 再做一遍
-  words: [复习 fù xí, 重复 chóng fù @repeat-button]
+  words: [复习 fù xí, 重复 chóng fù]
   topic: school
   alike: 夏反
   parts: ['? mark 1-6', 夂 meaning 7-9]
@@ -208,11 +209,11 @@
   alike: 胡湖蝴
   parts: [艹 meaning 1-3, 胡 sound 4-12]
   made: phonetic
-  origin: 葫芦长在藤上，是植物，所以有草字头。“胡”是它的读音。
+  origin: 葫芦长在藤上，是植物，所以有草字头。摘掉草字头，读音也不变。
 - glyph: 芦
   pinyin: lú
   meaning: 芦苇，长在水边的高高的草
-  words: [芦苇 lú wěi, 葫芦 hú lu]
+  words: [芦苇 lú wěi @reeds, 葫芦 hú lu]
   topic: plants
   alike: 炉户芳
   parts: [艹 meaning 1-3, 户 sound 4-7]
@@ -267,7 +268,7 @@
   write: true
   parts: [忄 meaning 1-3, 曼 sound 4-14]
   made: phonetic
-  origin: 它原来指心里懒懒的、不当回事，所以是竖心旁。右半边是读音。
+  origin: 它原来指心里懒懒的、不当回事，所以是竖心旁。右半边和它同音。
 - glyph: 轿
   pinyin: jiào
   meaning: 从前让人坐着、抬着走的小屋

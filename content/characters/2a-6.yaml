@@ -9,7 +9,7 @@
   parts: [木 meaning 1-4, 娄 sound 5-13]
   made: phonetic
   traditional: 樓
-  origin: 古时候的楼多是木头盖的，所以用木字旁。右半边是它的读音。
+  origin: 古时候的楼多是木头盖的，所以用木字旁。右边的“米”和“女”合成一个字，和它同音。
 - glyph: 代
   pinyin: dài
   meaning: 替别人做，也指一段年月
@@ -68,7 +68,7 @@
   alike: 由抽
   parts: [氵 meaning 1-3, 由 sound 4-8]
   made: phonetic
-  origin: 油像水一样会流动，带着三点水。右边的“由”是它的读音。
+  origin: 它最早是一条河的名字，所以有三点水，后来才指滑滑的油。“由”和它同音。
 - glyph: 命
   pinyin: mìng
   meaning: 人和动植物活着，就是有生命
@@ -91,7 +91,7 @@
 - glyph: 扁
   pinyin: biǎn
   meaning: 又平又薄
-  words: [扁豆 biǎn dòu, 压扁 yā biǎn]
+  words: [扁担 biǎn dan, 压扁 yā biǎn]
   topic: colours
   alike: 遍编扇
   parts: [户 meaning 1-4, '? meaning 5-9']
@@ -124,7 +124,7 @@
   topic: feelings
   alike: 忘态思
   write: true
-  parts: [士 sound 1-3, 心 meaning 4-7]
+  parts: [士=之 sound 1-3, 心 meaning 4-7]
   made: phonetic
   origin: 志向藏在心里，所以下面是“心”。上面原来是表示读音的“之”，后来写成了“士”。
 - glyph: 敌
@@ -175,7 +175,7 @@
   alike: 病痛冬
   parts: [疒 meaning 1-5, 冬 sound 6-10]
   made: phonetic
-  origin: 生病受伤就会疼，所以用病字头。“冬”的读音和它有点像。
+  origin: 生病受伤就会疼，所以用病字旁。“冬”的读音和它有点像。
 - glyph: 敬
   pinyin: jìng
   meaning: 对人很尊重，有礼貌
@@ -245,7 +245,7 @@
 - glyph: 龙
   pinyin: lóng
   meaning: 传说里会飞、会下雨的神奇动物
-  words: [龙舟 lóng zhōu, 恐龙 kǒng lóng @sauropod]
+  words: [龙舟 lóng zhōu @dragon-boat, 恐龙 kǒng lóng @sauropod]
   topic: culture
   picture: dragon
   alike: 笼友尤
@@ -300,7 +300,7 @@
   alike: 破腕婉
   parts: [石 meaning 1-5, 宛 sound 6-13]
   made: phonetic
-  origin: 陶瓷碗硬硬的，像石头，它就带着石字旁。右半边是读音。
+  origin: 它从前用过皿字底、木字旁，石字旁是后来的写法。右半边和它同音。
 - glyph: 祝
   pinyin: zhù
   meaning: 说出美好的心愿
@@ -432,7 +432,7 @@
   parts: [钅 meaning 1-5, 夆 sound 6-12]
   made: phonetic
   traditional: 鋒
-  origin: 刀剑是金属打成的，所以用金字旁。右半边是它的读音。
+  origin: 刀剑是金属打成的，所以用金字旁。右半边提示读音，蜜蜂的“蜂”里也有。
 - glyph: 蜜
   pinyin: mì
   meaning: 蜜蜂采花酿成的甜东西
@@ -442,7 +442,7 @@
   alike: 密蛋
   parts: [宓 sound 1-8, 虫 meaning 9-14]
   made: phonetic
-  origin: 蜜是小蜜蜂酿的，所以下面是“虫”。上面的部分是读音。
+  origin: 蜜是小蜜蜂酿的，所以下面是“虫”。上面提示读音，秘密的“密”里也有它。
 - glyph: 峰
   pinyin: fēng
   meaning: 山的尖顶
@@ -472,7 +472,7 @@
   alike: 瀑暴
   parts: [火 meaning 1-4, 暴 sound 5-19]
   made: phonetic
-  origin: 东西被火烧得啪的一声裂开，就是爆。“暴”是它的读音。
+  origin: 东西被火烧得啪的一声裂开，就是爆。它和暴雨的“暴”同音。
 - glyph: 争
   pinyin: zhēng
   meaning: 谁都想要，谁也不让

@@ -35,7 +35,7 @@
 - glyph: 舟
   pinyin: zhōu
   meaning: 小船
-  words: [小舟 xiǎo zhōu @canoe, 龙舟 lóng zhōu]
+  words: [小舟 xiǎo zhōu @canoe, 龙舟 lóng zhōu @dragon-boat]
   topic: travel
   picture: canoe
   alike: 船母
@@ -147,7 +147,7 @@
   alike: 躺朵射
   parts: [身 meaning 1-7, 朵 sound 8-13]
   made: phonetic
-  origin: 躲就是把身子藏起来，所以左边是“身”。“朵”是它的读音。
+  origin: 躲就是把身子藏起来，所以左边是“身”。它和花朵的“朵”同音。
 - glyph: 该
   pinyin: gāi
   meaning: 应当这样做，也指轮到
@@ -167,7 +167,7 @@
   alike: 您修
   parts: [攸 sound 1-7, 心 meaning 8-11]
   made: phonetic
-  origin: 它原来说心里长长地想念，所以下面是“心”。上面的部分是读音。
+  origin: 它原来说心里长长地想念，所以下面是“心”。上面的部分和它同音。
 - glyph: 闲
   pinyin: xián
   meaning: 没有事要做

@@ -66,7 +66,7 @@
   write: true
   parts: [亻 meaning 1-2, 旦 sound 3-7]
   made: borrowed
-  origin: 它原来指人露出上身，后来被借去说“但是”。“旦”是它的读音。
+  origin: 它原来指人露出上身，后来被借去说“但是”。它和元旦的“旦”同音。
 - glyph: 极
   pinyin: jí
   meaning: 到了顶，没有更厉害的了
@@ -77,7 +77,7 @@
   parts: [木 meaning 1-4, 及 sound 5-7]
   made: phonetic
   traditional: 極
-  origin: 它原来指屋顶最高的那根木梁，所以有木字旁。“及”是读音。
+  origin: 它原来指屋顶最高的那根木梁，所以有木字旁。“及”和它同音。
 - glyph: 傍
   pinyin: bàng
   meaning: 靠近；傍晚就是快到晚上
@@ -349,7 +349,7 @@
   parts: [马 meaning 1-3, 史 sound 4-8]
   made: phonetic
   traditional: 駛
-  origin: 它原来说马跑得飞快，所以是马字旁。“史”是它的读音。
+  origin: 它原来说马跑得飞快，所以是马字旁。它和历史的“史”同音。
 - glyph: 坚
   pinyin: jiān
   meaning: 很结实，不容易坏
@@ -426,8 +426,9 @@
 - glyph: 蚕
   pinyin: cán
   meaning: 吃桑叶、会吐丝的虫子
-  words: [蚕宝宝 cán bǎo bao, 蚕丝 cán sī]
+  words: [蚕宝宝 cán bǎo bao @silkworm, 蚕丝 cán sī]
   topic: animals
+  picture: silkworm
   alike: 蛋虽
   parts: [天 mark 1-4, 虫 meaning 5-10]
   made: phonetic

@@ -12,16 +12,16 @@
 - id: 2a-03
   textbook: 阅读2 我是什么
   characters: 奔海洋发坏庄稼屋带
-  sentence: 爸爸/带着/孩子/去/看/大海/。
-  pinyin: bà ba dài zhe hái zi qù kàn dà hǎi
-  orders: [孩子/带着/爸爸/去/看/大海/。]
+  sentence: 爸爸/要/带/我/去/看/大海/啦/！
+  pinyin: bà ba yào dài wǒ qù kàn dà hǎi la
+  orders: [爸爸/要/带/我/看/大海/去/啦/！, 我/要/带/爸爸/去/看/大海/啦/！, 我/要/带/爸爸/看/大海/去/啦/！]
   readings: [没 淹没 yān mò]
 - id: 2a-04
   textbook: 阅读2 我是什么、阅读3 植物妈妈有办法
   characters: 灾管植如脚旅准备
   sentence: 我们/准备/坐/火车/去/旅行/。
   pinyin: wǒ men zhǔn bèi zuò huǒ chē qù lǚ xíng
-  orders: [我们/准备/去/坐/火车/旅行/。]
+  orders: [我们/准备/去/坐/火车/旅行/。, 我们/准备/坐/火车/旅行/去/。]
   readings: [种 种子 zhǒng zi]
 - id: 2a-05
   textbook: 阅读3 植物妈妈有办法

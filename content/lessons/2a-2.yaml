@@ -7,9 +7,9 @@
 - id: 2a-08
   textbook: 识字1 场景歌、识字2 树之歌
   characters: 队铜号壮掌枫松柏守
-  sentence: 红红的/枫叶/好像/我的/手掌/。
+  sentence: 红红的/枫叶/好像/我/的/手掌/。
   pinyin: hóng hóng de fēng yè hǎo xiàng wǒ de shǒu zhǎng
-  orders: [我的/手掌/好像/红红的/枫叶/。, 枫叶/红红的/好像/我的/手掌/。, 我的/手掌/红红的/好像/枫叶/。]
+  orders: [我/的/手掌/好像/红红的/枫叶/。, 枫叶/红红的/好像/我/的/手掌/。, 我/的/手掌/红红的/好像/枫叶/。]
 - id: 2a-09
   textbook: 识字2 树之歌、识字3 拍手歌
   characters: 银杏化桂世界孔雀雄鹰

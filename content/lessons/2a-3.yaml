@@ -6,14 +6,14 @@
 - id: 2a-14
   textbook: 阅读4 彩虹、阅读5 去外婆家
   characters: 裙婆候趣舅或留份喂逃
-  sentence: 外婆/讲的/故事/真/有趣/！
+  sentence: 外婆/讲/的/故事/真/有趣/！
   pinyin: wài pó jiǎng de gù shi zhēn yǒu qù
 - id: 2a-15
   textbook: 阅读5 去外婆家、阅读6 数星星的孩子
   characters: 曲者服扑鼻珍撒碧靠仰
-  sentence: 小象/仰着头/，/甩起了/长鼻子/。
+  sentence: 小象/仰着/头/，/甩起了/长鼻子/。
   pinyin: xiǎo xiàng yǎng zhe tóu shuǎi qǐ le cháng bí zi
-  orders: [仰着头/，/小象/甩起了/长鼻子/。]
+  orders: [仰着/头/，/小象/甩起了/长鼻子/。]
 - id: 2a-16
   textbook: 阅读6 数星星的孩子、语文园地三
   characters: 颗变祖勺绕楚汉刻弹

@@ -6,7 +6,7 @@
 - id: 2a-19
   textbook: 阅读7 古诗二首、阅读8 黄山奇石
   characters: 烟遥闻景区省秀神仙
-  sentence: 神仙/住在/遥远的/天边/。
+  sentence: 神仙/住在/遥远/的/天边/。
   pinyin: shén xiān zhù zài yáo yuǎn de tiān biān
   readings: [都 首都 shǒu dū]
 - id: 2a-20
@@ -17,9 +17,9 @@
 - id: 2a-21
   textbook: 阅读9 日月潭
   characters: 盛胜央岛约倒映整
-  sentence: 小鱼/游进了/小岛的/倒影/里/。
+  sentence: 小鱼/游进了/小岛/的/倒影/里/。
   pinyin: xiǎo yú yóu jìn le xiǎo dǎo de dào yǐng lǐ
-  orders: [小岛的/倒影/里/游进了/小鱼/。]
+  orders: [小岛/的/倒影/里/游进了/小鱼/。]
 - id: 2a-22
   textbook: 阅读9 日月潭、阅读10 葡萄沟
   characters: 童吸引客葡萄沟坡密
@@ -35,6 +35,6 @@
 - id: 2a-24
   textbook: 语文园地四
   characters: 订丰付卧铺改退码
-  sentence: 爸爸/订好了/两张/卧铺/票/。
+  sentence: 爸爸/订好了/两张/卧铺票/。
   pinyin: bà ba dìng hǎo le liǎng zhāng wò pù piào
   readings: [更 更换 gēng huàn]

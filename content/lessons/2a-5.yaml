@@ -1,8 +1,8 @@
 - id: 2a-25
   textbook: 阅读11 坐井观天
   characters: 观渴话弄错际抬信
-  sentence: 口渴的/小鹿/抬头/看着/天/。
-  pinyin: kǒu kě de xiǎo lù tái tóu kàn zhe tiān
+  sentence: 小鹿/渴了/，/抬头/等着/下雨/。
+  pinyin: xiǎo lù kě le tái tóu děng zhe xià yǔ
 - id: 2a-26
   textbook: 阅读12 寒号鸟
   characters: 鹊寻枯却劝刮死将且冷

@@ -1,7 +1,7 @@
 - id: 2a-40
   textbook: 阅读21 称赞
   characters: 称赞刺猬板凳但极
-  sentence: 小刺猬/做的/板凳/好看/极了/！
+  sentence: 小刺猬/做/的/板凳/好看/极了/！
   pinyin: xiǎo cì wei zuò de bǎn dèng hǎo kàn jí le
 - id: 2a-41
   textbook: 阅读21 称赞、阅读22 纸船和风筝
