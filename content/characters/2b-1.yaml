@@ -60,7 +60,7 @@
   alike: 蔗遍
   parts: [庶 sound 1-11, 辶 meaning 12-14]
   made: phonetic
-  origin: 它原来是在路上拦住人的意思，所以有走之。里面的部分和它古时候读音相近。
+  origin: 它原来是在路上拦住人的意思，所以有走之底。里面的部分和它古时候读音相近。
 - glyph: 探
   pinyin: tàn
   meaning: 伸出头去看，试着去找
@@ -89,7 +89,7 @@
   write: true
   parts: [口 meaning 1-3, 土 sound 4-6]
   made: phonetic
-  origin: 东西是从嘴里吐出来的，所以是口字旁。“土”是它的读音。
+  origin: 东西是从嘴里吐出来的，所以是口字旁。它和泥土的“土”同音。
 - glyph: 芽
   pinyin: yá
   meaning: 植物刚长出来的小尖尖
@@ -99,7 +99,7 @@
   alike: 牙茅
   parts: [艹 meaning 1-3, 牙 sound 4-7]
   made: phonetic
-  origin: 草字头表示草木，“牙”是读音。小芽冒出来，还真像刚长的小牙。
+  origin: 草字头表示草木，“牙”和它同音。小芽冒出来，还真像刚长的小牙。
 - glyph: 符
   pinyin: fú
   meaning: 记号
@@ -136,7 +136,7 @@
   alike: 果衷
   parts: [衣 meaning 1-2+11-14, 果 sound 3-10]
   made: phonetic
-  origin: 把“衣”上下分开，“果”被包在了中间。“果”也是它的读音。
+  origin: 把“衣”上下分开，“果”被包在了中间。“果”还和它同音。
 - glyph: 颈
   pinyin: jǐng
   meaning: 脖子
@@ -347,7 +347,7 @@
 - glyph: 扶
   pinyin: fú
   meaning: 用手搀着，不让倒下
-  words: [扶起 fú qǐ, 扶手 fú shǒu]
+  words: [扶起 fú qǐ, 扶手 fú shou]
   topic: actions
   alike: 夫抹
   parts: [扌 meaning 1-3, 夫 sound 4-7]
@@ -356,8 +356,9 @@
 - glyph: 亭
   pinyin: tíng
   meaning: 有顶没有墙、让人歇脚的小屋
-  words: [亭子 tíng zi, 凉亭 liáng tíng]
+  words: [亭子 tíng zi @pavilion, 凉亭 liáng tíng]
   topic: town
+  picture: pavilion
   alike: 停亮高
   parts: ['? meaning 1-7', 丁 sound 8-9]
   made: phonetic
@@ -373,13 +374,13 @@
   parts: [居 sound 1-8, 刂 mark 9-10]
   made: phonetic
   traditional: 劇
-  origin: 它原来是很厉害的意思，后来也指演戏。左边的“居”提示读音。
+  origin: 它原来是很厉害的意思，后来也指演戏。左边简化成了“居”，提示读音。
 - glyph: 塔
   pinyin: tǎ
   meaning: 一层一层、又高又尖的建筑
-  words: [宝塔 bǎo tǎ, 铁塔 tiě tǎ @tokyo-tower]
+  words: [宝塔 bǎo tǎ @pagoda, 铁塔 tiě tǎ @tokyo-tower]
   topic: town
-  picture: tokyo-tower
+  picture: pagoda
   alike: 搭答塘
   parts: [土 meaning 1-3, 荅 sound 4-12]
   made: phonetic

@@ -8,7 +8,7 @@
   parts: [亦 sound 1-6, 辶 meaning 7-9]
   made: phonetic
   traditional: 跡
-  origin: 走过的路上会留下脚印，所以用走之。里面的部分提示读音。
+  origin: 走过的路上会留下脚印，所以用走之底。里面的部分提示读音。
 - glyph: 冒
   pinyin: mào
   meaning: 往外钻，往上升
@@ -95,7 +95,7 @@
   alike: 羔糖粒
   parts: [米 meaning 1-6, 羔 sound 7-16]
   made: phonetic
-  origin: 糕常用米粉蒸成，所以是米字旁。羊羔的“羔”是它的读音。
+  origin: 糕常用米粉蒸成，所以是米字旁。它和羊羔的“羔”同音。
 - glyph: 尝
   pinyin: cháng
   meaning: 吃一点，试试味道
@@ -135,7 +135,7 @@
   alike: 塘唐糕
   parts: [米 meaning 1-6, 唐 sound 7-16]
   made: phonetic
-  origin: 古时候的糖是用米和麦芽熬的，所以有米字旁。“唐”是读音。
+  origin: 古时候的糖是用米和麦芽熬的，所以有米字旁。右边的“唐”只管读音。
 - glyph: 料
   pinyin: liào
   meaning: 做东西要用的布、木头、米面等
@@ -251,7 +251,7 @@
   parts: [阝=阜 mark 1-2, 有 mark 3-8, 辶 meaning 9-11]
   made: phonetic
   traditional: 隨
-  origin: 跟随就是跟着走，所以里面有走之。剩下的部分原来合在一起表示读音。
+  origin: 跟随就是跟着走，所以里面有走之底。剩下的部分原来合在一起表示读音。
 - glyph: 芬
   pinyin: fēn
   meaning: 花草的香气
@@ -261,7 +261,7 @@
   write: true
   parts: [艹 meaning 1-3, 分 sound 4-7]
   made: phonetic
-  origin: 它说的是花草散出的香气，所以有草字头。“分”是它的读音。
+  origin: 它说的是花草散出的香气，所以有草字头。它和分开的“分”同音。
 - glyph: 芳
   pinyin: fāng
   meaning: 像花一样香
@@ -302,7 +302,7 @@
   parts: [弟 sound 1-7, 辶 meaning 8-10]
   made: phonetic
   traditional: 遞
-  origin: 把东西送过去要走路，所以用走之。“弟”和它读音一样。
+  origin: 把东西送过去要走路，所以用走之底。“弟”和它读音一样。
 - glyph: 摸
   pinyin: mō
   meaning: 用手轻轻地碰
@@ -331,7 +331,7 @@
   write: true
   parts: [禾 meaning 1-5, 呈 sound 6-12]
   made: phonetic
-  origin: 它原来是称量东西的标准，古人用谷粒来定长短，所以有禾木旁。右边是读音。
+  origin: 它原来是称量东西的标准，古人用谷粒来定长短，所以有禾木旁。右边和它同音。
 - glyph: 魔
   pinyin: mó
   meaning: 故事里神奇的法力，也指妖怪
@@ -345,7 +345,7 @@
 - glyph: 术
   pinyin: shù
   meaning: 学来的本领和方法
-  words: [美术 měi shù @artist-palette, 武术 wǔ shù @martial-arts-uniform]
+  words: [美术 měi shù @artist-palette, 武术 wǔ shù]
   topic: school
   alike: 木本求
   write: true

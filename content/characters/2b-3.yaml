@@ -16,7 +16,7 @@
   parts: [讠 meaning 1-2, '? sound 3-12']
   made: phonetic
   traditional: 謠
-  origin: 歌谣是用嘴念、用嘴唱的，所以有言字旁。右半边是它的读音。
+  origin: 歌谣是用嘴念、用嘴唱的，所以有言字旁。右半边提示读音，“摇”里也有它。
 - glyph: 华
   pinyin: huá
   meaning: 中国，也指光彩好看
@@ -36,7 +36,7 @@
   alike: 桶通勇
   parts: [氵 meaning 1-3, 甬 sound 4-10]
   made: phonetic
-  origin: 泉水往上冒就是涌，所以用三点水。右半边是读音，“勇”里也有它。
+  origin: 泉水往上冒就是涌，所以用三点水。右半边提示读音，“勇”里也有它。
 - glyph: 隔
   pinyin: gé
   meaning: 在中间挡着，分开
@@ -49,7 +49,7 @@
 - glyph: 与
   pinyin: yǔ
   meaning: 和，跟
-  words: [我与他 wǒ yǔ tā, 与众不同 yǔ zhòng bù tóng]
+  words: [你与我 nǐ yǔ wǒ, 与众不同 yǔ zhòng bù tóng]
   topic: function
   alike: 马写鸟
   write: true
@@ -330,7 +330,7 @@
   parts: [贝 meaning 1-4, 才 sound 5-7]
   made: phonetic
   traditional: 財
-  origin: 贝壳在古时候就是钱财，所以用贝字旁。“才”是它的读音。
+  origin: 贝壳在古时候就是钱财，所以用贝字旁。它和刚才的“才”同音。
 - glyph: 赚
   pinyin: zhuàn
   meaning: 做买卖得到了钱
@@ -398,7 +398,7 @@
   alike: 磨府
   parts: [府 sound 1-8, 肉 meaning 9-14]
   made: phonetic
-  origin: 肉放久了会坏，所以里面有个“肉”。外面的“府”是它的读音。
+  origin: 肉放久了会坏，所以里面有个“肉”。外面的“府”和它同音。
 - glyph: 茄
   pinyin: qié
   meaning: 茄子，紫色外皮的蔬菜
@@ -419,7 +419,7 @@
   write: true
   parts: [火 meaning 1-4, 考 sound 5-10]
   made: phonetic
-  origin: 烤东西得靠近火，所以是火字旁。“考”是它的读音。
+  origin: 烤东西得靠近火，所以是火字旁。它和考试没关系，“考”只管读音。
 - glyph: 葱
   pinyin: cōng
   meaning: 叶子像绿管子、有点辣的菜
@@ -429,7 +429,7 @@
   parts: [艹 meaning 1-3, 怱 sound 4-12]
   made: phonetic
   traditional: 蔥
-  origin: 葱是地里长的菜，所以有草字头。下半边是读音，里面藏着匆忙的“匆”。
+  origin: 葱是地里长的菜，所以有草字头。下半边提示读音，里面藏着匆忙的“匆”。
 - glyph: 炖
   pinyin: dùn
   meaning: 加水用小火慢慢煮
@@ -449,7 +449,7 @@
   alike: 磨魔摩
   parts: [艹 meaning 1-3, 磨 sound 4-19]
   made: phonetic
-  origin: 古人把蘑菇看成草木一类，给了它草字头。下面的字是读音，“磨刀”里也有它。
+  origin: 古人把蘑菇看成草木一类，给了它草字头。下面的字提示读音，“磨刀”里也有它。
 - glyph: 菇
   pinyin: gū
   meaning: 香菇、蘑菇这些像小伞的东西
@@ -468,7 +468,7 @@
   alike: 燕煎蔗
   parts: [艹 meaning 1-3, 烝 both 4-13]
   made: phonetic
-  origin: 下半边有火，表示热气往上升，也是读音。有草字头，是因为它原来指麻秆。
+  origin: 下半边有火，表示热气往上升，也提示读音。有草字头，是因为它原来指麻秆。
 - glyph: 饺
   pinyin: jiǎo
   meaning: 面皮包着馅、像小元宝的食物

@@ -55,7 +55,7 @@
   alike: 镜竟墙
   parts: [土 meaning 1-3, 竟 both 4-14]
   made: phonetic
-  origin: “竟”有到头的意思，也是读音。加上提土旁，原来指土地的边界。
+  origin: “竟”有到头的意思，也提示读音。加上提土旁，原来指土地的边界。
 - glyph: 叮
   pinyin: dīng
   meaning: 蚊子咬人，也指清脆的响声
@@ -64,7 +64,7 @@
   alike: 钉订叶
   parts: [口 meaning 1-3, 丁 sound 4-5]
   made: phonetic
-  origin: 叮嘱要用嘴，蚊子叮人也用嘴，所以是口字旁。“丁”是读音。
+  origin: 叮嘱要用嘴，蚊子叮人也用嘴，所以是口字旁。“丁”和它同音。
 - glyph: 匹
   pinyin: pǐ
   meaning: 数马的时候用的字
@@ -82,7 +82,7 @@
   alike: 交校
   parts: [交 sound 1-6, 阝=邑 meaning 7-8]
   made: phonetic
-  origin: 右耳旁表示城，城外的地方就是郊。“交”是它的读音。
+  origin: 右耳旁表示城，城外的地方就是郊。它和交朋友的“交”同音。
 - glyph: 微
   pinyin: wēi
   meaning: 很小，很轻
@@ -201,7 +201,7 @@
   alike: 度席
   parts: [氵 meaning 1-3, 度 sound 4-12]
   made: phonetic
-  origin: 渡河要从水上过，所以有三点水。“度”是它的读音。
+  origin: 渡河要从水上过，所以有三点水。它和温度的“度”同音。
 - glyph: 阿
   pinyin: ā
   meaning: 放在称呼前面，叫起来更亲热
@@ -260,7 +260,7 @@
   alike: 情慌董
   parts: [忄 meaning 1-3, 董 sound 4-15]
   made: phonetic
-  origin: 懂了就是心里明白了，所以用竖心旁。右半边是它的读音。
+  origin: 懂了就是心里明白了，所以用竖心旁。右半边是一个姓，和它同音。
 - glyph: 案
   pinyin: àn
   meaning: 长条桌子，也用在“答案”里
@@ -273,7 +273,7 @@
 - glyph: 翁
   pinyin: wēng
   meaning: 老爷爷
-  words: [老翁 lǎo wēng @old-man, 不倒翁 bù dǎo wēng]
+  words: [老翁 lǎo wēng @old-man, 不倒翁 bù dǎo wēng @roly-poly]
   topic: people
   picture: old-man
   alike: 公扇羽
@@ -355,4 +355,4 @@
   alike: 形坚
   parts: [刑 sound 1-6, 土 meaning 7-9]
   made: phonetic
-  origin: 古人铸铜器，先用泥土做模子，所以下面是“土”。上半边是读音。
+  origin: 古人铸铜器，先用泥土做模子，所以下面是“土”。上半边和它同音。

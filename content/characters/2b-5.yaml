@@ -131,7 +131,7 @@
   alike: 福富
   parts: [巾 meaning 1-3, 畐 sound 4-12]
   made: phonetic
-  origin: 它原来指一块布有多宽，所以是巾字旁。右半边是读音，“福”里也有它。
+  origin: 它原来指一块布有多宽，所以是巾字旁。右半边提示读音，“福”里也有它。
 - glyph: 哈
   pinyin: hā
   meaning: 张开嘴大笑的声音
@@ -160,7 +160,7 @@
   alike: 朋蹦
   parts: [木 meaning 1-4, 朋 sound 5-12]
   made: phonetic
-  origin: 棚子是用木头搭起来的，所以是木字旁。朋友的“朋”是读音。
+  origin: 棚子是用木头搭起来的，所以是木字旁。它和朋友的“朋”同音。
 - glyph: 挡
   pinyin: dǎng
   meaning: 拦住，不让过去
@@ -200,7 +200,7 @@
   parts: [冈 sound 1-4, 刂 meaning 5-6]
   made: phonetic
   traditional: 剛
-  origin: 它原来是像刀一样坚硬的意思，所以有立刀旁。“冈”是它的读音。
+  origin: 它原来是像刀一样坚硬的意思，所以有立刀旁。左边的“冈”只管读音。
 - glyph: 淹
   pinyin: yān
   meaning: 被水盖住了
@@ -271,7 +271,7 @@
   parts: [厂=广 meaning 1-2, 相 sound 3-11]
   made: phonetic
   traditional: 廂
-  origin: 外面的“厂”表示房屋，厢原来是正房两边的屋子。“相”是读音。
+  origin: 外面的“厂”表示房屋，厢原来是正房两边的屋子。它和互相的“相”同音。
 - glyph: 商
   pinyin: shāng
   meaning: 一起想办法，也指做买卖

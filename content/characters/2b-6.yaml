@@ -33,7 +33,7 @@
 - glyph: 泊
   pinyin: bó
   meaning: 船靠岸停下来
-  words: [停泊 tíng bó @anchor, 漂泊 piāo bó]
+  words: [停泊 tíng bó, 漂泊 piāo bó]
   topic: travel
   alike: 伯拍柏
   write: true
@@ -95,8 +95,9 @@
 - glyph: 蝉
   pinyin: chán
   meaning: 知了，夏天在树上叫个不停
-  words: [蝉鸣 chán míng, 金蝉 jīn chán]
+  words: [蝉鸣 chán míng @cicada, 金蝉 jīn chán]
   topic: animals
+  picture: cicada
   alike: 单弹蜂
   parts: [虫 meaning 1-6, 单 sound 7-14]
   made: phonetic
@@ -110,7 +111,7 @@
   alike: 知蛛蝌
   parts: [虫 meaning 1-6, 知 sound 7-14]
   made: phonetic
-  origin: 古人把蜘蛛也叫作虫，所以有虫字旁。知道的“知”是它的读音。
+  origin: 古人把蜘蛛也叫作虫，所以有虫字旁。它和知道的“知”同音。
 - glyph: 蛛
   pinyin: zhū
   meaning: 蜘蛛，会结网捉虫的小动物
@@ -120,7 +121,7 @@
   alike: 珠蜘
   parts: [虫 meaning 1-6, 朱 sound 7-12]
   made: phonetic
-  origin: 虫字旁表示小动物，右边的“朱”是读音，珍珠的“珠”里也有它。
+  origin: 虫字旁表示小动物，右边的“朱”提示读音，珍珠的“珠”里也有它。
 - glyph: 响
   pinyin: xiǎng
   meaning: 发出声音，声音大
@@ -161,7 +162,7 @@
   alike: 流荒谎
   parts: [忄 meaning 1-3, 荒 sound 4-12]
   made: phonetic
-  origin: 一发慌，心就怦怦跳，所以用竖心旁。右半边是它的读音。
+  origin: 一发慌，心就怦怦跳，所以用竖心旁。它和荒地的“荒”同音。
 - glyph: 针
   pinyin: zhēn
   meaning: 缝衣服用的又细又尖的东西
@@ -173,7 +174,7 @@
   parts: [钅 meaning 1-5, 十 mark 6-7]
   made: phonetic
   traditional: 針
-  origin: 针是金属做的，所以有金字旁。右边的“十”，可以想成一根穿着线的针。
+  origin: 针是金属做的，所以有金字旁。右边原来是表示读音的“咸”，后来写成了“十”。
 - glyph: 忠
   pinyin: zhōng
   meaning: 真心实意，不变心
@@ -183,7 +184,7 @@
   write: true
   parts: [中 sound 1-4, 心 meaning 5-8]
   made: phonetic
-  origin: 忠就是拿出真心来，所以下面是“心”。“中”是它的读音。
+  origin: 忠就是拿出真心来，所以下面是“心”。它和中间的“中”同音。
 - glyph: 导
   pinyin: dǎo
   meaning: 在前面带路
@@ -232,7 +233,7 @@
   alike: 移稻希
   parts: [禾 meaning 1-5, 希 sound 6-12]
   made: phonetic
-  origin: 它原来说禾苗长得不密，所以用禾木旁。希望的“希”是读音。
+  origin: 它原来说禾苗长得不密，所以用禾木旁。它和希望的“希”同音。
 - glyph: 宇
   pinyin: yǔ
   meaning: 上下四方所有的地方
@@ -312,7 +313,7 @@
   parts: [太 sound 1-4, 心 meaning 5-8]
   made: phonetic
   traditional: 態
-  origin: 心里怎么想，样子就会露出来，所以下面是“心”。“太”是读音。
+  origin: 心里怎么想，样子就会露出来，所以下面是“心”。它和太阳的“太”同音。
 - glyph: 使
   pinyin: shǐ
   meaning: 用，也指让别人去做
@@ -367,7 +368,7 @@
 - glyph: 简
   pinyin: jiǎn
   meaning: 不复杂，很容易
-  words: [简单 jiǎn dān, 竹简 zhú jiǎn]
+  words: [简单 jiǎn dān, 竹简 zhú jiǎn @bamboo-slips]
   topic: describing
   alike: 间箭
   parts: [⺮ meaning 1-6, 间 sound 7-13]

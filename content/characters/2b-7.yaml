@@ -7,7 +7,7 @@
   write: true
   parts: [禺 sound 1-9, 辶 meaning 10-12]
   made: phonetic
-  origin: 走在路上碰见了，所以用走之。里面的部分提示读音。
+  origin: 走在路上碰见了，所以用走之底。里面的部分提示读音。
 - glyph: 竖
   pinyin: shù
   meaning: 直直地立着
@@ -21,7 +21,7 @@
 - glyph: 竿
   pinyin: gān
   meaning: 长长的竹棍
-  words: [竹竿 zhú gān, 鱼竿 yú gān @fishing-pole]
+  words: [竹竿 zhú gān @bamboo-pole, 鱼竿 yú gān @fishing-pole]
   topic: tools
   alike: 杆笔
   parts: [⺮ meaning 1-6, 干 sound 7-9]
@@ -46,7 +46,7 @@
   write: true
   parts: [疒 meaning 1-5, 甬 sound 6-12]
   made: phonetic
-  origin: 病字头原来是人躺在病床上，生了病就会痛。里面的部分提示读音。
+  origin: 病字旁原来是人躺在病床上，生了病就会痛。里面的部分提示读音。
 - glyph: 烦
   pinyin: fán
   meaning: 心里乱糟糟，不高兴
@@ -186,7 +186,7 @@
   parts: [扌 meaning 1-3, 奂 sound 4-10]
   made: phonetic
   traditional: 換
-  origin: 你递给我，我递给你，交换要用手。右半边是它的读音。
+  origin: 你递给我，我递给你，交换要用手，所以是提手旁。右半边和它同音。
 - glyph: 搬
   pinyin: bān
   meaning: 把东西挪到别处
@@ -196,11 +196,11 @@
   write: true
   parts: [扌 meaning 1-3, 般 sound 4-13]
   made: phonetic
-  origin: 搬东西靠两只手，所以是提手旁。一般的“般”是它的读音。
+  origin: 搬东西靠两只手，所以是提手旁。它和一般的“般”同音。
 - glyph: 坑
   pinyin: kēng
   meaning: 地上凹下去的地方
-  words: [水坑 shuǐ kēng, 土坑 tǔ kēng @hole]
+  words: [水坑 shuǐ kēng @puddle, 土坑 tǔ kēng @hole]
   topic: nature
   alike: 抗
   parts: [土 meaning 1-3, 亢 sound 4-7]
@@ -330,7 +330,7 @@
   write: true
   parts: [亻 meaning 1-2, 弗 sound 3-7]
   made: phonetic
-  origin: 它原来指看人看不真切，只觉得有点像。右半边是它的读音。
+  origin: 它原来指看人看不真切，只觉得有点像。右半边和它同音。
 - glyph: 并
   pinyin: bìng
   meaning: 合在一起，挨着排好
@@ -364,7 +364,7 @@
 - glyph: 纺
   pinyin: fǎng
   meaning: 把棉花或丝拧成线
-  words: [纺线 fǎng xiàn, 纺织 fǎng zhī]
+  words: [纺线 fǎng xiàn @spinning-wheel, 纺织 fǎng zhī]
   topic: clothes
   alike: 仿防
   write: true
@@ -419,11 +419,11 @@
   alike: 偷输喻
   parts: [忄 meaning 1-3, 俞 sound 4-12]
   made: phonetic
-  origin: 高兴是从心里来的，所以用竖心旁。右半边是它的读音。
+  origin: 高兴是从心里来的，所以用竖心旁。去掉竖心旁，读音也不变。
 - glyph: 帚
   pinyin: zhǒu
   meaning: 扫帚，用来扫地的工具
-  words: [扫帚 sào zhou @broom, 竹扫帚 zhú sào zhou]
+  words: [扫帚 sào zhou @broom, 笤帚 tiáo zhou]
   topic: home
   picture: broom
   alike: 扫带

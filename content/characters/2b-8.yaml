@@ -27,7 +27,7 @@
   write: true
   parts: [亻 meaning 1-2, 直 sound 3-10]
   made: phonetic
-  origin: 古人说它原来指人把东西放好，所以有单人旁。“直”是它的读音。
+  origin: 古人说它原来指人把东西放好，所以有单人旁。它和直线的“直”同音。
 - glyph: 类
   pinyin: lèi
   meaning: 相像的东西分在一起，叫一类
@@ -57,7 +57,7 @@
   alike: 播翅
   parts: [番 sound 1-12, 羽 meaning 13-18]
   made: phonetic
-  origin: 它原来指鸟拍着翅膀上下飞，所以右边是“羽”。“番”是读音。
+  origin: 它原来指鸟拍着翅膀上下飞，所以右边是“羽”。它和番茄的“番”同音。
 - glyph: 跨
   pinyin: kuà
   meaning: 抬起腿迈一大步
@@ -84,7 +84,7 @@
   alike: 装烈列
   parts: [列 sound 1-6, 衣 meaning 7-12]
   made: phonetic
-  origin: 它原来指裁衣服剩下的碎布，所以下面是“衣”。“列”是读音。
+  origin: 它原来指裁衣服剩下的碎布，所以下面是“衣”。它和排列的“列”同音。
 - glyph: 炎
   pinyin: yán
   meaning: 非常热
@@ -361,12 +361,12 @@
 - glyph: 功
   pinyin: gōng
   meaning: 做成的事，练出的本领
-  words: [成功 chéng gōng, 功夫 gōng fu @martial-arts-uniform]
+  words: [成功 chéng gōng, 功夫 gōng fu]
   topic: school
   alike: 攻巧劝
   parts: [工 both 1-3, 力 meaning 4-5]
   made: phonetic
-  origin: “工”加上“力”，用力做工，才能成功。“工”也是它的读音。
+  origin: “工”加上“力”，用力做工，才能成功。“工”还和它同音。
 - glyph: 绩
   pinyin: jì
   meaning: 努力以后得到的结果
@@ -387,7 +387,7 @@
   parts: [钅 meaning 1-5, 勾 both 6-9]
   made: phonetic
   traditional: 鉤
-  origin: “勾”是弯弯的意思，也是读音。用金属做成弯弯的样子，就是钩。
+  origin: “勾”是弯弯的意思，也提示读音。用金属做成弯弯的样子，就是钩。
 - glyph: 铲
   pinyin: chǎn
   meaning: 带长柄、能挖土或炒菜的工具
@@ -416,7 +416,7 @@
   alike: 市棉
   parts: [木 meaning 1-4, 市 sound 5-9]
   made: phonetic
-  origin: 柿子长在柿子树上，所以左边是“木”。右边的“市”是读音。
+  origin: 柿子长在柿子树上，所以左边是“木”。它和城市的“市”同音。
 - glyph: 源
   pinyin: yuán
   meaning: 河水开始流出来的地方

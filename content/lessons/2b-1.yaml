@@ -17,7 +17,7 @@
 - id: 2b-04
   textbook: 阅读4 邓小平爷爷植树
   characters: 龄格挖额汗仍肯移挥扶
-  sentence: 哥哥/挖土/挖得/满头/大汗/。
+  sentence: 哥哥/挖土/挖得/满头大汗/。
   pinyin: gē ge wā tǔ wā de mǎn tóu dà hàn
 - id: 2b-05
   textbook: 语文园地一

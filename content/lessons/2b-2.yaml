@@ -12,18 +12,17 @@
 - id: 2b-08
   textbook: 阅读6 千人糕、阅读7 我不是最弱小的
   characters: 售确应弱末亚拥随
-  sentence: 我们/应该/保护/弱小的/动物/。
-  pinyin: wǒ men yīng gāi bǎo hù ruò xiǎo de dòng wù
-  orders: [弱小的/动物/我们/应该/保护/。]
+  sentence: 我/得了/亚军/，/妈妈/跑来/拥抱/我/。
+  pinyin: wǒ dé le yà jūn mā ma pǎo lái yōng bào wǒ
   readings: [的 的确 dí què]
 - id: 2b-09
   textbook: 阅读7 我不是最弱小的
   characters: 芬芳突紧递摸显
-  sentence: 妹妹/递来/一朵/芬芳的/小花/。
+  sentence: 妹妹/递来/一朵/芬芳/的/小花/。
   pinyin: mèi mei dì lái yì duǒ fēn fāng de xiǎo huā
 - id: 2b-10
   textbook: 语文园地二
   characters: 程魔术建筑演营务判养
-  sentence: 叔叔/表演的/魔术/真/神奇/！
+  sentence: 叔叔/表演/的/魔术/真/神奇/！
   pinyin: shū shu biǎo yǎn de mó shù zhēn shén qí
   readings: [发 理发 lǐ fà]

@@ -1,8 +1,8 @@
 - id: 2b-11
   textbook: 识字1 神州谣
   characters: 州谣华涌隔与陆各谊浓
-  sentence: 各地/的/童谣/都/很/好听/。
-  pinyin: gè dì de tóng yáo dōu hěn hǎo tīng
+  sentence: 隔壁/的/奶奶/会/唱/各种/童谣/。
+  pinyin: gé bì de nǎi nai huì chàng gè zhǒng tóng yáo
 - id: 2b-12
   textbook: 识字1 神州谣、识字2 传统节日
   characters: 齐奋传统贴宵潮扫
@@ -11,15 +11,15 @@
 - id: 2b-13
   textbook: 识字2 传统节日、识字3 “贝”的故事
   characters: 艾堂郎饼赏菊甲骨
-  sentence: 中秋节/是/赏月/吃月饼/的/日子/。
-  pinyin: zhōng qiū jié shì shǎng yuè chī yuè bing de rì zi
-  orders: [中秋节/是/吃月饼/赏月/的/日子/。, 赏月/吃月饼/的/日子/是/中秋节/。, 吃月饼/赏月/的/日子/是/中秋节/。]
+  sentence: 我们/一边/赏月/，/一边/吃/月饼/。
+  pinyin: wǒ men yì biān shǎng yuè yì biān chī yuè bing
+  orders: [我们/一边/吃/月饼/，/一边/赏月/。]
   readings: [漂 漂亮 piào liang]
 - id: 2b-14
   textbook: 识字3 “贝”的故事
   characters: 贵饰品易钱币财赚赔购
-  sentence: 爸爸妈妈/赚钱/很/不容易/。
-  pinyin: bà ba mā ma zhuàn qián hěn bù róng yì
+  sentence: 小熊/卖/蜂蜜/，/赚了/五个/金币/。
+  pinyin: xiǎo xióng mài fēng mì zhuàn le wǔ gè jīn bì
 - id: 2b-15
   textbook: 识字4 中国美食
   characters: 拌菠煎腐茄烤葱炖

@@ -1,7 +1,7 @@
 - id: 2b-22
   textbook: 阅读11 寓言二则
   characters: 寓亡补牢修堵悔实
-  sentence: 小熊/把/漏雨的/屋顶/修补好了/。
+  sentence: 小熊/把/漏雨/的/屋顶/修补好了/。
   pinyin: xiǎo xióng bǎ lòu yǔ de wū dǐng xiū bǔ hǎo le
   readings: [圈 羊圈 yáng juàn]
 - id: 2b-23

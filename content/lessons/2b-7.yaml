@@ -13,7 +13,7 @@
 - id: 2b-33
   textbook: 阅读20 青蛙卖泥塘
   characters: 烂换搬坑舒集播砍
-  sentence: 小熊/搬进了/舒服的/新家/。
+  sentence: 小熊/搬进了/舒服/的/新家/。
   pinyin: xiǎo xióng bān jìn le shū fu de xīn jiā
   readings: [喝 喝彩 hè cǎi]
 - id: 2b-34
@@ -25,9 +25,9 @@
 - id: 2b-35
   textbook: 阅读21 小毛虫
   characters: 并任何纺规待醒挣愉
-  sentence: 我/醒了/，/愉快的/一天/开始了/！
+  sentence: 我/醒了/，/愉快/的/一天/开始了/！
   pinyin: wǒ xǐng le yú kuài de yì tiān kāi shǐ le
-  orders: [愉快的/一天/开始了/，/我/醒了/！]
+  orders: [愉快/的/一天/开始了/，/我/醒了/！]
   readings: [尽 尽管 jǐn guǎn]
 - id: 2b-36
   textbook: 语文园地七
