@@ -446,6 +446,38 @@
 - 月饼 yuè bing
 - 左边 zuǒ bian
 - 右边 yòu bian
+- 东边 dōng bian
+- 西边 xī bian
+- 后边 hòu bian
+- 下边 xià bian
+- 找不到 zhǎo bu dào
+- 心脏 xīn zàng
+- 月亮 yuè liang
+- 底下 dǐ xia
+- 小朋友 xiǎo péng yǒu
+- 身上 shēn shang
+- 棉花 mián hua
+- 早上 zǎo shang
+- 晚上 wǎn shang
+- 巴掌 bā zhang
+- 指甲 zhǐ jia
+- 差不多 chà bu duō
+- 福气 fú qi
+- 乡下 xiāng xia
+- 护士 hù shi
+- 困难 kùn nan
+- 舒服 shū fu
+- 心思 xīn si
+- 马虎 mǎ hu
+- 姑娘 gū niang
+- 揉搓 róu cuo
+- 了不起 liǎo bu qǐ
+- 用大人 yòng dà ren
+- 个大人 gè dà ren
+- 像大人 xiàng dà ren
+- 大人的 dà ren de
+- 大人们 dà ren men
+- 大人小孩 dà ren xiǎo hái
 # A sound part that the course does not teach says the reading that it lends.
 - 夆 féng
 - 觜 zuǐ

@@ -345,7 +345,7 @@
   origin: 古书上说，它上面是“日”，下面是“正”，像太阳那样正，就是对的。
 - glyph: 春
   pinyin: chūn
-  meaning: 天气变暖、花儿开放的季节
+  meaning: 天气变暖、到处开花的季节
   words: [春天 chūn tiān @cherry-blossom, 春风 chūn fēng]
   topic: weather
   picture: cherry-blossom

@@ -364,7 +364,7 @@
   origin: “亡”有丢失的意思。心里记着的事丢了，就是忘。
 - glyph: 第
   pinyin: dì
-  meaning: 放在数字前面，表示排在哪儿
+  meaning: 放在数字前面，表示排在哪里
   words: [第一 dì yī @1st-place-medal, 第二 dì èr @2nd-place-medal]
   topic: numbers
   alike: 弟笔等

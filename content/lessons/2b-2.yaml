@@ -25,4 +25,5 @@
   characters: 程魔术建筑演营务判养
   sentence: 叔叔/表演/的/魔术/真/神奇/！
   pinyin: shū shu biǎo yǎn de mó shù zhēn shén qí
+  orders: [叔叔/的/魔术/表演/真/神奇/！]
   readings: [发 理发 lǐ fà]

@@ -21,9 +21,9 @@
   topic: food
   title: 甜点心
   characters: 汁饼蜜糖糕
-  sentence: 小熊的/蛋糕上/涂满了/蜂蜜/。
+  sentence: 小熊/的/蛋糕/上/涂满了/蜂蜜/。
   pinyin: xiǎo xióng de dàn gāo shàng tú mǎn le fēng mì
-  orders: [蛋糕上/涂满了/小熊的/蜂蜜/。]
+  orders: [蛋糕/上/涂满了/小熊/的/蜂蜜/。]
 - id: numbers-3
   topic: numbers
   title: 算一算
@@ -34,9 +34,9 @@
   topic: body
   title: 从头到脚
   characters: 脑指骨腿脚
-  sentence: 我的/手指/能碰到/脚尖/。
+  sentence: 我/的/手指/能/碰到/脚尖/。
   pinyin: wǒ de shǒu zhǐ néng pèng dào jiǎo jiān
-  orders: [我的/脚尖/能碰到/手指/。, 手指/能碰到/我的/脚尖/。, 脚尖/能碰到/我的/手指/。]
+  orders: [我/的/脚尖/能/碰到/手指/。, 手指/能/碰到/我/的/脚尖/。, 脚尖/能/碰到/我/的/手指/。]
 - id: culture-2
   topic: culture
   title: 童话王国
@@ -48,27 +48,27 @@
   topic: tools
   title: 小裁缝
   characters: 布丝针线剪
-  sentence: 奶奶/用针线/缝了/一只/布老虎/。
+  sentence: 奶奶/用/针线/缝了/一只/布老虎/。
   pinyin: nǎi nai yòng zhēn xiàn féng le yì zhī bù lǎo hǔ
 - id: actions-2
   topic: actions
   title: 能干的小手
   characters: 拍推捏捧握
-  sentence: 我/捧着/刚捏好的/小泥人/。
+  sentence: 我/捧着/刚/捏好/的/小泥人/。
   pinyin: wǒ pěng zhe gāng niē hǎo de xiǎo ní rén
 - id: animals-5
   topic: animals
   title: 鸟儿的家
   characters: 鸦鸽燕鹰窝
-  sentence: 小鸽子/来/燕子的/窝里/做客/。
+  sentence: 小鸽子/来/燕子/的/窝里/做客/。
   pinyin: xiǎo gē zi lái yàn zi de wō lǐ zuò kè
 - id: town-2
   topic: town
   title: 去买东西
   characters: 币卡钱袋购
-  sentence: 我的/钱袋里/有/三枚/硬币/。
+  sentence: 我/的/钱袋/里/有/三枚/硬币/。
   pinyin: wǒ de qián dài lǐ yǒu sān méi yìng bì
-  orders: [钱袋里/有/我的/三枚/硬币/。]
+  orders: [钱袋/里/有/我/的/三枚/硬币/。]
 - id: plants-3
   topic: plants
   title: 公园里的花和树
@@ -112,19 +112,19 @@
   topic: body
   title: 看医生
   characters: 病伤痛泪诊
-  sentence: 小熊的/伤口/已经/不痛了/。
+  sentence: 小熊/的/伤口/已经/不/痛了/。
   pinyin: xiǎo xióng de shāng kǒu yǐ jīng bú tòng le
 - id: play-3
   topic: play
   title: 运动会
   characters: 扔举游翻胜
-  sentence: 获胜的/小猴/举起了/奖杯/。
+  sentence: 获胜/的/小猴/举起了/奖杯/。
   pinyin: huò shèng de xiǎo hóu jǔ qǐ le jiǎng bēi
-  orders: [小猴/举起了/获胜的/奖杯/。]
+  orders: [小猴/举起了/获胜/的/奖杯/。]
 - id: nature-4
   topic: nature
   title: 去探险
   characters: 峰湖泉洞漠
-  sentence: 泉水/从/山洞里/流出来/。
+  sentence: 泉水/从/山洞/里/流出来/。
   pinyin: quán shuǐ cóng shān dòng lǐ liú chū lái
-  orders: [从/山洞里/流出来/泉水/。]
+  orders: [从/山洞/里/流出来/泉水/。]

@@ -14,7 +14,7 @@
   topic: numbers
   title: 数到五
   characters: 一二三四五
-  sentence: 一只小猫/有/四条腿/。
+  sentence: 一只/小猫/有/四条/腿/。
   pinyin: yì zhī xiǎo māo yǒu sì tiáo tuǐ
 - id: farm-1
   topic: farm
@@ -27,13 +27,14 @@
   topic: people
   title: 大人和小孩
   characters: 人子女男老
-  sentence: 女孩/堆了/一个雪人/。
+  sentence: 女孩/堆了/一个/雪人/。
   pinyin: nǚ hái duī le yí gè xuě rén
+  orders: [一个/女孩/堆了/雪人/。]
 - id: animals-1
   topic: animals
   title: 小动物
   characters: 鸟虫鱼贝龟
-  sentence: 小鸟/爱吃/虫子/。
+  sentence: 小鸟/爱/吃/虫子/。
   pinyin: xiǎo niǎo ài chī chóng zi
 - id: weather-1
   topic: weather
@@ -45,21 +46,22 @@
   topic: plants
   title: 小树林
   characters: 木林竹花草
-  sentence: 竹林里/有/一朵/小花/。
+  sentence: 竹林/里/有/一朵/小花/。
   pinyin: zhú lín lǐ yǒu yì duǒ xiǎo huā
 - id: family-1
   topic: family
   title: 我的家
   characters: 爸妈爷奶家
-  sentence: 爸爸/带我/去/奶奶家/。
+  sentence: 爸爸/带/我/去/奶奶家/。
   pinyin: bà ba dài wǒ qù nǎi nai jiā
+  orders: [我/带/爸爸/去/奶奶家/。]
 - id: food-1
   topic: food
   title: 好吃的
   characters: 米瓜果豆肉
-  sentence: 小猪/爱吃/西瓜/和/玉米/。
+  sentence: 小猪/爱/吃/西瓜/和/玉米/。
   pinyin: xiǎo zhū ài chī xī guā hé yù mǐ
-  orders: [小猪/爱吃/玉米/和/西瓜/。]
+  orders: [小猪/爱/吃/玉米/和/西瓜/。]
 - id: position-1
   topic: position
   title: 在哪里
@@ -71,7 +73,7 @@
   topic: numbers
   title: 数到十
   characters: 六七八九十
-  sentence: 八只小鸭/捉了/十条鱼/。
+  sentence: 八只/小鸭/捉了/十条/鱼/。
   pinyin: bā zhī xiǎo yā zhuō le shí tiáo yú
 - id: home-1
   topic: home
@@ -83,7 +85,7 @@
   topic: nature
   title: 小河边
   characters: 川土石沙池
-  sentence: 沙子里/藏着/一块/小石头/。
+  sentence: 沙子/里/藏着/一块/小石头/。
   pinyin: shā zi lǐ cáng zhe yí kuài xiǎo shí tou
 - id: clothes-1
   topic: clothes
@@ -108,7 +110,7 @@
   topic: school
   title: 我的小书包
   characters: 书本尺笔纸
-  sentence: 这本书里/有/一只/大恐龙/。
+  sentence: 这本/书里/有/一只/大恐龙/。
   pinyin: zhè běn shū lǐ yǒu yì zhī dà kǒng lóng
 - id: colours-1
   topic: colours

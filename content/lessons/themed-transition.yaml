@@ -2,19 +2,19 @@
   topic: feelings
   title: 我的心情
   characters: 笑哭怕爱想
-  sentence: 爱笑的/宝宝/不怕/打针/。
+  sentence: 爱笑/的/宝宝/不怕/打针/。
   pinyin: ài xiào de bǎo bao bú pà dǎ zhēn
 - id: body-2
   topic: body
   title: 我的小脸
   characters: 牙舌眼鼻脸
-  sentence: 小狗的/舌头/能舔到/鼻子/。
+  sentence: 小狗/的/舌头/能/舔到/鼻子/。
   pinyin: xiǎo gǒu de shé tou néng tiǎn dào bí zi
 - id: animals-2
   topic: animals
   title: 动物园
   characters: 虎象鹿猴熊
-  sentence: 小猴/坐在/大象的/背上/。
+  sentence: 小猴/坐在/大象/的/背上/。
   pinyin: xiǎo hóu zuò zài dà xiàng de bèi shàng
 - id: food-2
   topic: food
@@ -34,14 +34,14 @@
   topic: family
   title: 一家老小
   characters: 父母儿婆翁
-  sentence: 外婆/教/我/唱儿歌/。
+  sentence: 外婆/教/我/唱/儿歌/。
   pinyin: wài pó jiāo wǒ chàng ér gē
-  orders: [我/教/外婆/唱儿歌/。]
+  orders: [我/教/外婆/唱/儿歌/。]
 - id: play-1
   topic: play
   title: 一起玩
   characters: 球画泡棋筝
-  sentence: 我/吹的/泡泡/像/皮球/。
+  sentence: 我/吹/的/泡泡/像/皮球/。
   pinyin: wǒ chuī de pào pao xiàng pí qiú
 - id: plants-2
   topic: plants
@@ -53,9 +53,9 @@
   topic: tools
   title: 好用的工具
   characters: 刀弓钩绳梯
-  sentence: 小猴/顺着/绳梯/往上爬/。
+  sentence: 小猴/顺着/绳梯/往上/爬/。
   pinyin: xiǎo hóu shùn zhe shéng tī wǎng shàng pá
-  orders: [顺着/绳梯/小猴/往上爬/。]
+  orders: [顺着/绳梯/小猴/往上/爬/。]
 - id: colours-2
   topic: colours
   title: 各种形状
@@ -72,9 +72,9 @@
   topic: farm
   title: 小村庄
   characters: 村井院屋柴
-  sentence: 爷爷的/院子里/有/一口井/。
+  sentence: 爷爷/的/院子/里/有/一口/井/。
   pinyin: yé ye de yuàn zi lǐ yǒu yì kǒu jǐng
-  orders: [院子里/有/爷爷的/一口井/。]
+  orders: [院子/里/有/爷爷/的/一口/井/。, 院子/里/有/一口/爷爷/的/井/。]
 - id: food-3
   topic: food
   title: 水果甜甜
@@ -86,14 +86,14 @@
   topic: people
   title: 他们在忙什么
   characters: 工农医师厨
-  sentence: 厨师/给/医生/做了/一碗面/。
+  sentence: 厨师/给/医生/做了/一碗/面/。
   pinyin: chú shī gěi yī shēng zuò le yì wǎn miàn
-  orders: [厨师/做了/一碗面/给/医生/。, 医生/给/厨师/做了/一碗面/。, 医生/做了/一碗面/给/厨师/。]
+  orders: [厨师/做了/一碗/面/给/医生/。, 医生/给/厨师/做了/一碗/面/。, 医生/做了/一碗/面/给/厨师/。]
 - id: animals-3
   topic: animals
   title: 动物的身体
   characters: 爪羽角尾翅
-  sentence: 小猫/用爪子/抓/尾巴/。
+  sentence: 小猫/用/爪子/抓/尾巴/。
   pinyin: xiǎo māo yòng zhuǎ zi zhuā wěi ba
 - id: clothes-2
   topic: clothes
@@ -106,7 +106,7 @@
   topic: culture
   title: 过节啦
   characters: 龙礼炮饺粽
-  sentence: 我们/吃着粽子/看/龙舟/。
+  sentence: 我们/吃着/粽子/看/龙舟/。
   pinyin: wǒ men chī zhe zòng zi kàn lóng zhōu
 - id: nature-3
   topic: nature
