@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { SHARED_MEDIA_KEY } from '../src/course/keys.js';
-import { QUEUE_KEY } from '../src/stores/savedFormat.js';
+import { parseEntry, QUEUE_KEY } from '../src/stores/savedFormat.js';
 import { shown } from './support/family.js';
 import { AT_NOON, familyWith, openAs, serverRows, started } from './support/history.js';
 import { course, pickWrong, playLesson, positionOf, readAloud, scriptSpeech } from './support/lesson.js';
@@ -36,7 +36,7 @@ async function expectLessonDownloaded(page) {
 async function queuedAttempts(page) {
   const entries = await page.evaluate(() => Object.entries(localStorage));
   return entries
-    .flatMap(([key, text]) => (QUEUE_KEY.test(key) ? JSON.parse(text).events : []))
+    .flatMap(([key, text]) => (QUEUE_KEY.test(key) ? parseEntry(key, text).events : []))
     .filter(({ type }) => type === 'attempt');
 }
 

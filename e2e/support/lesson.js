@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { openCourse } from '../../scripts/content/openCourse.js';
 import { GRID } from '../../src/learning/judgeStroke.js';
 import { placeAt } from '../../src/learning/testing/places.js';
-import { childFolder, KEY_PREFIX } from '../../src/stores/savedFormat.js';
+import { childFolder, copiesOf } from '../../src/stores/savedFormat.js';
 import { shown } from './family.js';
 import { playSegment } from './games.js';
 
@@ -21,7 +21,7 @@ export async function savePlace(page, { uid, childId }, lessonId, where) {
   const entry = JSON.stringify({ events: [], places: [{ lessonId, place }], recentAnswers: [] });
   await page.addInitScript(
     ([key, value]) => localStorage.length === 0 && localStorage.setItem(key, value),
-    [`${KEY_PREFIX}${childFolder(uid, childId)}queue/00000000`, entry],
+    [copiesOf(`${childFolder(uid, childId)}queue/00000000`)[0], entry],
   );
 }
 

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { packEvents, unpackEvents } from './packedEvents';
+import { packEvents, unpackEvents } from './packedEvents.js';
 
 // Everything on the device is saved under one format version. docs/data.md lists the entries.
 const KEY_PREFIX = 'ziya/1/';
