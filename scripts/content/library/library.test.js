@@ -117,6 +117,11 @@ describe('an edited book', () => {
     expect([typed.read('mine'), typed.read('mine/1')]).toEqual([clean.read('mine'), clean.read('mine/1')]);
   });
 
+  test('stresses both 一 of a repeated count, and not the 一 of a repeated verb', () => {
+    const [{ pinyin }] = buildFrom(BOOK.replace('我站一。', '一片一片，一朵一朵，看一看。')).read('mine').pages;
+    expect(pinyin).toBe('yí piàn yí piàn yì duǒ yì duǒ kàn yi kàn');
+  });
+
   test("downloads a page's recording, which its audioKey then names", () => {
     const { read, recordings } = buildFrom(BOOK);
     const { pages, mediaKeys } = read('mine');

@@ -18,6 +18,14 @@ function overlay(syllables, glyphs, words) {
   return syllables;
 }
 
+// The draft takes the second 一 of 一片一片 for the unstressed one of 看一看.
+function stressCounting(syllables, glyphs) {
+  const repeatsCount = (place) => glyphs[place - 2] === '一' && glyphs[place - 1] === glyphs[place + 1];
+  return syllables.map((syllable, place) =>
+    glyphs[place] === '一' && repeatsCount(place) ? syllables[place - 2] : syllable,
+  );
+}
+
 function readCorrections(build) {
   const corrections = new Map();
   const lines = build.readList(CORRECTIONS);
@@ -37,7 +45,7 @@ export function createReader(build) {
 
   function readRun(run) {
     const glyphs = [...run];
-    return glyphs.length === 1 ? [readAlone(run)] : overlay(draft(run), glyphs, corrections);
+    return glyphs.length === 1 ? [readAlone(run)] : overlay(stressCounting(draft(run), glyphs), glyphs, corrections);
   }
 
   return { readAlone, readRun };
