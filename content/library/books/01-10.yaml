@@ -6,7 +6,7 @@
     - text: 你坐，我坐。
       scene: garden, sun 84 24 18, seesaw 54 76 50, elephant 24 97 44 flip, mouse 80 95 18
     - text: 你一坐，我上天！
-      scene: garden, seesaw 50 95 90, elephant 22 78 40 flip turn -20, mouse 82 28 18 turn 30, dashing-away 82 44 12 turn 90
+      scene: garden, seesaw 50 95 90, elephant 22 78 40 flip turn -20, mouse 82 28 18 turn 30, speed-lines 82 44 12 turn 90
     - text: 我站，我坐，我下不(bu)来。
       scene: garden, seesaw 50 95 90, elephant 22 78 40 flip turn -20, mouse 82 53 18 turn -20, sweat-droplets 91 35 10
     - text: 他坐上来。一、二、三！下不(bu)来。
@@ -25,7 +25,7 @@
     - text: 爸爸是大马。我上马！
       scene: garden, house 18 72 38, dad 48 95 54 sit laugh, girl 78 95 38 laugh cheer
     - text: 大马上路。一、二、三、四、五！
-      scene: road, girl 58 60 32 sit laugh cheer, dad 50 96 52 laugh, dashing-away 76 94 14
+      scene: road, girl 58 60 32 sit laugh cheer, dad 50 96 52 laugh, speed-lines 76 94 14
     - text: 大马上山。六、七、八……九……十……
       scene: mountains, girl 58 60 32 sit laugh cheer, dad 50 96 52 sad, sweat-droplets 30 60 12 flip
     - text: 大马一下坐地上。我下马。
@@ -35,7 +35,7 @@
     - text: 山下，妈妈大叫：“开饭了！”
       scene: mountains dusk, house 20 78 38, mum 44 96 50 laugh wave flip, table 76 98 30, steaming-bowl 76 78 18
     - text: 大马飞下山！“爸爸，我还没上马！”
-      scene: mountains dusk, girl 84 74 26 surprised wave, dad 22 97 50 laugh turn -18, dashing-away 52 92 20
+      scene: mountains dusk, girl 84 74 26 surprised wave, dad 22 97 50 laugh turn -18, speed-lines 52 92 20
 - id: brothers-name
   title: 弟弟画花
   lesson: 1a-09
@@ -52,7 +52,7 @@
     - text: 哥哥要去学校读书。学校里，人好多好多！
       scene: square, school 30 72 52, girl 12 84 26, boy 30 86 26 green, girl 46 84 26 purple, backpack 85 90 16, boy 74 97 44
     - text: 弟弟大叫：“哥哥，站住！手，手！”
-      scene: garden, boy 28 95 50 surprised flip, boy 74 95 38 surprised wave yellow, crayon 58 74 13, dashing-away 92 94 12
+      scene: garden, boy 28 95 50 surprised flip, boy 74 95 38 surprised wave yellow, crayon 58 74 13, speed-lines 92 94 12
     - text: 哥哥手上，画上了花。“我的哥哥！”
       scene: garden, boy 30 95 52 laugh point flip, cherry-blossom 48 81 12, boy 72 95 38 laugh cheer yellow, red-heart 56 44 14
 - id: crow-counts
@@ -79,17 +79,17 @@
   lesson: 1a-15
   cover: snowfield, snowflake 18 30 16, snowflake 82 36 14, snowman-without-snow 56 74 38, bicycle 50 96 50
   pages:
-    - text: 书上，花开了，一朵一朵，美美的。小雪人也想看花。
+    - text: 书上，花开了，一朵一朵，真好看。小雪人也想看花。
       scene: snowfield, open-book 28 94 36, tulip 21 85 14, cherry-blossom 35 84 12, snowman-without-snow 70 93 46
     - text: 小雪人坐上自行车，上路了。
-      scene: road winter, snowman-without-snow 58 75 34, bicycle 52 96 44, dashing-away 84 94 14
+      scene: road winter, snowman-without-snow 58 75 34, bicycle 52 96 44, speed-lines 84 94 14
     - text: 小桥下，花开了吗？没有。小桥下是冰。
-      scene: river winter, stone-bridge 36 80 56, ice 28 82 13, ice 42 83 13, snowman-without-snow 80 98 34
+      scene: river winter, stone-bridge 36 76 56, ice-floe 36 80 30, ice-floe 78 68 24, snowman-without-snow 80 98 34
     - text: 草原上，花开了吗？没有。草原上是蓝天、白云、白雪。
       scene: snowfield, cloud 24 36 28, cloud 74 28 22, snowman-without-snow 54 76 20, bicycle 51 88 26
-    - text: 夜色下，小雪人下了车，坐在路上：“花，你在哪里？”
-      scene: road night winter, bicycle 78 88 30, snowman-without-snow 32 95 40 turn -10, droplet 22 76 6
-    - text: 一朵，两朵，三朵……天上下来了白色的小花。
+    - text: 天黑了，小雪人下了车，坐在路边：“花，你在哪里？”
+      scene: road night winter, bicycle 78 88 30, snowman-without-snow 20 88 38 turn -10, droplet 11 70 6
+    - text: 一朵，两朵，三朵……天上飘下了白色的小花。
       scene: snowfield night, snowflake 22 26 16, snowflake 72 30 16, snowflake 46 50 16, snowman-without-snow 54 97 42 turn 10
     - text: 雪花！雪花开了！“原来，我就是花做的！”
       scene: snowfield night snow, snowflake 14 30 18, snowflake 44 22 14, snowflake 82 28 20, snowflake 14 64 14, snowflake 86 66 16, snowman 50 96 58
@@ -104,7 +104,7 @@
       scene: meadow autumn, bare-tree 72 104 100, yellow-leaf 40 54 26, sweat-droplets 22 36 10 flip
     - text: 乌鸦来了：“昨天你说明天。今天飞不(bu)飞？”“明天，明天！”
       scene: meadow autumn, bare-tree 64 94 72, yellow-leaf 42 56 18, crow 20 95 28 flip, red-question-mark 16 62 12
-    - text: 一天，一天，树上只(zhǐ)有这一片叶子了。
+    - text: 一天又一天，树上只(zhǐ)有这一片叶子了。
       scene: meadow autumn dusk, bare-tree 64 94 72, yellow-leaf 42 54 16, fallen-leaf 22 94 14, fallen-leaf 86 97 14
     - text: 晚上，树下来了一只小虫：“这天气，好冷，好冷！”
       scene: meadow autumn night wind, bare-tree 64 94 72, yellow-leaf 42 54 16 turn 15, lady-beetle 34 95 16
@@ -118,8 +118,8 @@
   cover: paper, boy 40 90 62 surprised flip, tooth 74 56 24 turn 15
   pages:
     - text: 学校明天演戏，东东要参加。他要演大老虎！
-      scene: room, thought-balloon 30 56 48, tiger 31 42 26, boy 66 95 44 laugh cheer
-    - text: 晚上，东东一口下去，牙没了一个！
+      scene: room, thought-balloon 30 56 48 flip, tiger 29 42 26, boy 66 95 44 laugh cheer
+    - text: 晚上，东东咬了一口苹果，门牙掉了！
       scene: room night, table 26 96 36, red-apple 26 71 15, boy 68 95 46 surprised, tooth 48 62 12 turn -25
     - text: 没了牙，可怎么演？东东不开口了。
       scene: room night, table 24 96 34, mirror 24 71 24, boy 62 95 46 sad
@@ -127,7 +127,7 @@
       scene: road, school 80 66 30, bamboo 14 78 34, backpack 61 90 15, boy 50 96 42 sad
     - text: 他演小鸡，她演莲花。可没牙的老爷爷，谁来演？
       scene: classroom, boy 18 95 38 green flip, baby-chick 18 63 16 flip, girl 46 95 38, lotus 46 64 16, mum 80 95 52 surprised, red-question-mark 66 38 14
-    - text: 东东开口了：“我来！我的牙，不用画！”
+    - text: 东东开口了：“我来！我正好少了一颗牙！”
       scene: classroom, boy 32 95 46 laugh wave flip, mum 76 95 52 laugh, light-bulb 32 44 14
     - text: 东东演得(de)真像！大家都问：“我的牙，哪天才掉？”
       scene: classroom petals, boy 50 88 44 laugh point brown, stick 34 89 20 turn -40, boy 14 98 34 green flip, girl 84 98 36 laugh cheer
@@ -140,9 +140,9 @@
       scene: pond, cherry-blossom 22 30 16, sun 50 26 18, maple-leaf 78 30 16, lily-pad 50 94 48, sitting-frog 50 86 34
     - text: 小鸟说：“还有冬天！冬天是白色的。”
       scene: river, thought-balloon 62 52 44, snowman-without-snow 63 39 22, sitting-frog 18 97 28, bird 48 97 28
-    - text: “我可没见过。今年，我就坐着等！”
+    - text: “我可没见过(guo)。今年，我就坐着等！”
       scene: forest autumn, fallen-leaf 18 92 14, sitting-frog 46 93 36, bird 80 90 24
-    - text: 树叶飞了。青蛙坐在家里，等着，等着……
+    - text: 树叶落了。青蛙坐在家里，等着，等着……
       scene: burrow autumn, fallen-leaf 22 14 12, fallen-leaf 74 13 11, sitting-frog 46 90 36 turn -15, alarm-clock 76 90 16
     - text: 外面正下着大雪。小鸟说：“冬天来了！”可青蛙睡着(zháo)了。
       scene: burrow winter, snowflake 16 12 10, snowflake 38 10 8, snowflake 88 11 10, bird 66 17 16, sitting-frog 46 94 36 turn -85, zzz 40 56 16

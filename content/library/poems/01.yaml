@@ -5,7 +5,7 @@
   national: true
   text: 鹅，鹅，鹅，曲(qū)项向天歌。白毛浮绿水，红掌拨清波。
   meaning: 大白鹅弯着长长的脖子，朝着天空唱歌。雪白的身子浮在绿绿的水上，红红的脚掌像小船桨，拨出一圈圈水波。
-  scene: pond, willow 14 50 36, ancient-boy 82 50 28 point laugh, white-goose 40 90 42, white-goose 78 80 24, lily-pad 84 98 20
+  scene: pond, willow 14 50 36, ancient-boy 82 50 28 point laugh, swimming-goose 40 90 42, swimming-goose 78 80 24, lily-pad 84 98 20
 - id: jing-ye-si
   title: 静夜思
   author: 李白
@@ -20,7 +20,7 @@
   dynasty: 唐
   national: true
   text: 春眠不觉晓，处处闻啼鸟。夜来风雨声，花落知多少。
-  meaning: 春天睡得(de)真香，天亮了都不知道，醒来到处是小鸟的叫声。想起昨夜又刮风又下雨，不知道花儿落了多少呢。
+  meaning: 春天睡得(de)真香，天亮了都不知道，醒来到处是小鸟的叫声。想起昨夜又刮风又下雨，不知道花儿落了多少(shao)呢。
   scene: courtyard dawn petals, peach-tree 26 90 60, oriole 30 38 16 flip, oriole 56 33 14, poet 74 96 46 hold
 - id: min-nong-2
   title: 悯农（其二）
@@ -43,7 +43,7 @@
   author: 佚名
   dynasty: 古代
   text: 远看山有色，近听水无声。春去花还在，人来鸟不惊。
-  meaning: 远远看，山是青青的；走近听，流水却没有声音。春天过去了，花还开着；人来了，鸟也不飞。猜猜是什么？是一幅画！
+  meaning: 远远看，山是青青的；走近听，流水却没有声音。春天过去了，花还开着；人来了，鸟也不飞。猜猜(cai)是什么？是一幅画！
   scene: waterfall, peach-tree 22 88 44, oriole 24 50 15 flip, ink-brush 88 98 40 turn 35
 - id: gu-lang-yue-xing
   title: 古朗月行（节选）
@@ -75,7 +75,7 @@
   dynasty: 唐
   national: true
   text: 松下问童子，言师采药去。只(zhǐ)在此山中，云深不知处。
-  meaning: 诗人在松树下问小徒弟：“你的师父呢？”小徒弟说：“采药去了。就在这座山里，可是云太多，不知道他在哪里。”
+  meaning: 诗人在松树下问小徒弟(di)：“你的师父呢？”小徒弟(di)说：“采药去了。就在这座山里，可是云太多，不知道他在哪里。”
   scene: mountains mist, old-pine 84 86 58, cloud 20 44 26, ancient-boy 34 94 34 point, poet 64 97 46 hold
 - id: chi-shang
   title: 池上
@@ -84,7 +84,7 @@
   national: true
   text: 小娃撑小艇，偷采白莲回。不解藏踪迹，浮萍一道开。
   meaning: 小娃娃撑着小船，偷偷采了白莲回来。他以为谁也不知道，可是小船把水上的浮萍分开了，留下长长的一条路。
-  scene: pond, lily-pad 80 68 20, lily-pad 90 94 22, lily-pad 64 99 18, lotus-bud 90 64 20, ancient-boy 44 78 38 point laugh, lotus-flower 29 68 20, small-boat 42 86 58
+  scene: pond, lily-pad 80 68 20, lily-pad 90 94 22, lily-pad 64 99 18, lotus-bud 90 64 20, ancient-boy 44 78 38 point laugh, white-lotus 29 68 20, small-boat 42 86 58
 - id: xiao-chi
   title: 小池
   author: 杨万里
@@ -92,7 +92,7 @@
   national: true
   text: 泉眼无声惜细流，树阴照水爱晴柔。小荷才露尖尖角，早有蜻蜓立上头。
   meaning: 泉水悄悄地(de)流，细细的，像是舍不得流走。大树把池水当(dàng)镜子。小荷叶刚露(lù)出尖尖的角，蜻蜓就站了上去。
-  scene: pond, deciduous-tree 16 52 42, rock 88 58 20, lily-pad 26 88 28, lily-pad 76 96 26, lotus-bud 52 92 40, dragonfly 57 62 24 turn -15
+  scene: pond, deciduous-tree 16 52 42, rock 88 58 20, lily-pad 26 88 28, lily-pad 76 96 26, furled-lotus-leaf 52 92 40, dragonfly 57 62 24 turn -15
 - id: hua-ji
   title: 画鸡
   author: 唐寅
@@ -113,7 +113,7 @@
   dynasty: 唐
   national: true
   text: 蓬头稚子学垂纶，侧坐莓苔草映身。路人借问遥招手，怕得鱼惊不应人。
-  meaning: 头发乱蓬蓬的小孩学钓鱼，侧着身子坐在草丛里。有人来问路，他远远地(de)摆摆手，不敢出声，怕把小鱼吓跑了。
+  meaning: 头发乱蓬蓬的小孩学钓鱼，侧着身子坐在草丛里。有人来问路，他远远地(de)摆摆(bai)手，不敢出声，怕把小鱼吓跑了。
   scene: river, fish 10 77 11 flip, bamboo-rod 27 82 28 turn 10, ancient-boy 48 94 36 sit wave flip, grass 34 98 16, grass 60 99 15, scholar 86 97 40 hold
 - id: deng-guan-que-lou
   title: 登鹳雀楼
@@ -122,7 +122,7 @@
   national: true
   text: 白日依山尽，黄河入海流。欲穷千里目，更上一层楼。
   meaning: 太阳挨着大山慢慢落下，黄河向着大海流去。要是想看到更远更远的地方，那就再往上爬一层楼吧。
-  scene: river dusk, sun 26 48 18, old-tower 74 92 64, poet 34 97 32 point
+  scene: river dusk, sun 30 38 18, green-peak 22 57 36, old-tower 74 92 64, poet 34 97 32 point
 - id: wang-lu-shan-pu-bu
   title: 望庐山瀑布
   author: 李白
@@ -137,7 +137,7 @@
   dynasty: 唐
   national: true
   text: 千山鸟飞绝，万径人踪灭。孤舟蓑笠翁，独钓寒江雪。
-  meaning: 下大雪了，山上看不见一只鸟，路上找不到一个脚印。只有一位披蓑衣、戴斗(dǒu)笠的老爷爷，独自坐在小船上钓鱼。
+  meaning: 下大雪了，山上看不(bu)见一只鸟，路上找不(bu)到一个脚印。只有一位披蓑衣、戴斗(dǒu)笠的老爷爷，独自坐在小船上钓鱼。
   scene: lake winter grey snow, bamboo-rod 34 84 30, farmer 56 82 32 sit calm point, small-boat 58 88 48
 - id: ye-su-shan-si
   title: 夜宿山寺
@@ -152,5 +152,5 @@
   dynasty: 北朝
   national: true
   text: 敕勒川，阴山下。天似穹庐，笼(lǒng)盖四野。天苍苍，野茫茫，风吹草低见(xiàn)牛羊。
-  meaning: 阴山脚下有一片大草原。天空像圆圆的大帐篷，盖住了四面八方。天蓝蓝的，草原望不到边，风把草吹低，牛羊就露(lù)出来了。
-  scene: meadow wind, yurt 78 68 28, ox 26 84 30 flip, ewe 58 90 22, ewe 84 94 18, grass 14 97 22 turn 20, grass 40 99 22 turn 20, grass 70 102 18 turn 20
+  meaning: 阴山脚下有一片大草原。天空像圆圆的大帐篷(peng)，盖住了四面八方。天蓝蓝的，草原望不(bu)到边，风把草吹低，牛羊就露(lù)出来了。
+  scene: meadow wind, yurt 78 68 28, ox 26 84 30 flip, white-sheep 58 90 22, white-sheep 84 94 18, grass 14 97 22 turn 20, grass 40 99 22 turn 20, grass 70 102 18 turn 20

@@ -13,7 +13,7 @@
   national: true
   text: 碧玉妆成一树高，万条垂下绿丝绦。不知细叶谁裁出，二月春风似剪刀。
   meaning: 高高的柳树像是用绿玉打扮的，垂下来的柳条像许多绿丝带。细细的叶子是谁剪出来的？原来二月的春风就是剪刀呀。
-  scene: river wind, willow 40 94 72, swallow 82 30 15 turn -50, scissors 84 58 15 turn 90
+  scene: river wind, willow 40 94 72, swallow 82 30 15 turn -50, swallow 86 52 12 turn -60
 - id: gu-yuan-cao
   title: 赋得古原草送别
   author: 白居易
@@ -21,9 +21,9 @@
   national: true
   text: 离离原上草，一岁一枯荣。野火烧不尽，春风吹又生。远芳侵古道，晴翠接荒城。又送王孙去，萋萋满别情。
   meaning:
-    - 原野上的草真茂盛，每年秋天变黄，春天变绿。野火也烧不完它，春风一吹，它又长出来了。
+    - 原野上的草真茂盛，每年秋天变黄，春天变绿。野火也烧不(bu)完它，春风一吹，它又长出来了。
     - 香香的青草长满了古老的小路，一直绿到远处的旧城。又要送朋友走了，连小草都好像舍不得他。
-  scene: road, city-gate 62 64 20, scholar 54 80 22 wave, poet 28 97 38 wave flip, grass 8 86 20, grass 78 84 18, grass 90 99 24, grass 24 70 11
+  scene: road, city-gate 62 64 20, scholar 54 80 22 wave, poet 28 97 38 wave flip, grass 8 86 20, grass 78 84 18, grass 90 99 24, grass 10 70 11
 - id: xiao-chu-jing-ci-si
   title: 晓出净慈寺送林子(zǐ)方
   author: 杨万里
@@ -83,7 +83,7 @@
   author: 叶绍翁
   dynasty: 宋
   text: 萧萧梧叶送寒声，江上秋风动客情。知有儿童挑(tiǎo)促织，夜深篱落一灯明。
-  meaning: 秋风吹得(de)梧桐叶沙沙响，出门在外的诗人想家了。夜深了，篱笆边还亮着一盏灯，一定是孩子们在捉蟋蟀吧。
+  meaning: 秋风吹得(de)梧桐叶沙沙响，出门在外的诗人想家了。夜深了，篱笆(ba)边还亮着一盏灯，一定是孩子们在捉蟋蟀吧。
   scene: meadow night autumn, maple-tree 14 70 38, fallen-leaf 40 44 12, bamboo-fence 76 74 44, cricket 26 94 16 flip, ancient-boy 56 96 36 sit point laugh, ancient-girl 84 94 34 hold, red-paper-lantern 83 96 12
 - id: wang-tian-men-shan
   title: 望天门山
@@ -116,13 +116,13 @@
   national: true
   text: 朝(zhāo)辞白帝彩云间，千里江陵一日还(huán)。两岸猿声啼不住，轻舟已过万重(chóng)山。
   meaning: 早上离开彩云里的白帝城，一天就能回到千里外的江陵。两岸的猿猴还在叫个不停，轻快的小船已经穿过了好多好多座山。
-  scene: gorge dawn, city-gate 52 54 15, monkey 16 50 18 flip, monkey 86 46 16, poet 50 88 30 laugh point, small-boat 50 94 44 turn -4
+  scene: gorge dawn, city-gate 52 44 15, cloud 45 50 14, cloud 58 50 14, monkey 16 50 18 flip, monkey 86 46 16, poet 50 88 30 laugh point, small-boat 50 94 44 turn -4
 - id: cai-lian-qu
   title: 采莲曲
   author: 王昌龄
   dynasty: 唐
   text: 荷叶罗裙一色裁，芙蓉向脸两边开。乱入池中看不见，闻歌始觉有人来。
-  meaning: 采莲姑娘的裙子和荷叶一样绿，脸蛋和荷花一样红。她进了荷塘，就找不到了。听见歌声，才知道她来啦。
+  meaning: 采莲姑娘的裙子和荷叶一样绿，脸蛋和荷花一样红。她进了荷塘，就找不(bu)到了。听见歌声，才知道她来啦。
   scene: pond, ancient-girl 50 82 42 green laugh hold, small-boat 50 88 48, lily-pad 24 97 36, lily-pad 78 98 36, lotus-flower 24 90 40, lotus-flower 77 91 42, musical-notes 72 38 14
 - id: jue-ju-chi-ri
   title: 绝句
@@ -131,7 +131,7 @@
   national: true
   text: 迟日江山丽，春风花草香。泥融飞燕子(zi)，沙暖睡鸳鸯。
   meaning: 春天的太阳照着山和江，风里有花草的香味。泥土变软了，燕子飞来飞去衔泥做窝；沙滩晒暖了，鸳鸯在上面睡觉。
-  scene: river, sun 18 26 20, swallow 54 34 17 turn -50, swallow 80 26 14 turn -60, duck 42 96 22 flip, duck 64 96 20, zzz 56 74 10, tulip 12 96 16, blossom 88 97 16
+  scene: river, sun 18 26 20, swallow 54 34 17 turn -50, swallow 80 26 14 turn -60, mandarin-duck 40 97 24 flip, mandarin-duck 64 97 22, zzz 56 74 10, cherry-blossom 12 96 13, blossom 88 97 16
 - id: hui-chong-chun-jiang
   title: 惠崇春江晚景
   author: 苏轼
@@ -154,5 +154,5 @@
   dynasty: 唐
   national: true
   text: 江南好，风景旧曾谙。日出江花红胜火，春来江水绿如蓝。能不忆江南？
-  meaning: 江南真好，那里的风景诗人很熟悉。太阳一出来，江边的花比火还红；春天一到，江水绿得(de)像蓝草染过一样。怎么能不想念江南呢？
-  scene: river dawn, sun 56 48 22, awning-boat 52 74 28, willow 90 86 38, hibiscus 10 92 18, hibiscus 28 98 16, hibiscus 48 97 13, hibiscus 68 99 16
+  meaning: 江南真好，那里的风景诗人很熟悉。太阳一出来，江边的花比火还红；春天一到，江水绿得(de)像蓝草染过(guo)一样。怎么能不想念江南呢？
+  scene: river dawn, sun 58 44 22, awning-boat 52 74 28, willow 90 86 38, hibiscus 10 92 18, hibiscus 28 98 16, hibiscus 48 97 13, hibiscus 68 99 16

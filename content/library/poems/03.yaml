@@ -5,14 +5,14 @@
   national: true
   text: 爆竹声中一岁除，春风送暖入屠苏。千门万户曈曈日，总把新桃换旧符。
   meaning: 鞭炮噼里啪啦，旧的一年过去了。春风暖暖的，大人们喝起屠苏酒。太阳照亮千家万户，家家门上都换了新的桃符。
-  scene: old-street dawn, sun 16 26 20, firecracker 50 84 20, sparkles 60 68 12, ancient-boy 22 97 38 red laugh cheer, ancient-girl 80 97 38 laugh cheer
+  scene: old-street dawn, sun 16 26 20, firecracker-string 67 62 28, firecracker-string 33 62 28, sparkles 50 74 10, ancient-boy 22 97 38 red laugh cheer, ancient-girl 80 97 38 laugh cheer
 - id: qing-ming
   title: 清明
   author: 杜牧
   dynasty: 唐
   national: true
   text: 清明时节雨纷纷，路上(shàng)行人欲断魂。借问酒家何处有？牧童遥指杏花村。
-  meaning: 清明节，小雨下个不停，赶路的人心里很难过。他问：“哪里有小酒馆可以歇歇脚？”放牛的孩子指了指远处开满杏花的村子。
+  meaning: 清明节，小雨下个不停，赶路的人心里很难过。他问：“哪里有小酒馆可以歇歇(xie)脚？”放牛的孩子指了指远处开满杏花的村子。
   scene: road grey rain, peach-tree 8 64 20, thatched-hut 22 64 17, peach-tree 35 63 15, water-buffalo 42 98 38, ancient-boy 47 74 27 sit point, poet 82 97 42 calm hold
 - id: jiu-yue-jiu-ri
   title: 九月九日忆山东兄弟
@@ -35,7 +35,7 @@
   author: 白居易
   dynasty: 唐
   text: 人间四月芳菲尽，山寺桃花始盛开。长恨春归无觅处，不知转入此中来。
-  meaning: 四月里，山下的花都谢了，山上寺庙的桃花却刚刚盛开。诗人正发愁找不到春天，原来春天躲到这里来啦！
+  meaning: 四月里，山下的花都谢了，山上寺庙的桃花却刚刚盛开。诗人正发愁找不(bu)到春天，原来春天躲到这里来啦！
   scene: mountains petals, pagoda 52 70 36, peach-tree 18 88 44, peach-tree 88 80 32, poet 62 98 36 laugh point
 - id: lu-zhai
   title: 鹿柴(zhài)
@@ -43,7 +43,7 @@
   dynasty: 唐
   national: true
   text: 空山不见人，但闻人语响。返景入深林，复照青苔上。
-  meaning: 空空的山里看不见人，只(zhǐ)听到说话的声音。傍晚的阳光钻(zuān)进深深的树林，又照在绿绿的青苔上。
+  meaning: 空空的山里看不(bu)见人，只(zhǐ)听到说话的声音。傍晚的阳光钻(zuān)进深深的树林，又照在绿绿的青苔上。
   scene: forest dusk, sun 52 16 14, old-pine 18 90 54, evergreen-tree 86 88 46, rock 52 92 20, grass 40 95 11, grass 64 96 12
 - id: mu-jiang-yin
   title: 暮江吟
@@ -51,21 +51,21 @@
   dynasty: 唐
   text: 一道残阳铺(pū)水中，半江瑟瑟半江红。可怜九月初三夜，露似真珠月似弓。
   meaning: 夕阳照在江上，江水一半绿，一半红。九月初三的夜晚多可爱呀，露水像一颗颗珍珠，月亮像一张弯弯的弓。
-  scene: river dusk, sun 26 54 20, crescent-moon 80 24 16, dewdrops 14 98 18, poet 72 97 38 hold, reeds 93 96 24
+  scene: river dusk, sun 27 42 18, crescent-moon 80 24 16, dewdrops 14 98 18, poet 72 97 38 hold, reeds 93 96 24
 - id: ti-xi-lin-bi
   title: 题西林壁
   author: 苏轼
   dynasty: 宋
   national: true
   text: 横看成岭侧成峰，远近高低各不同。不识庐山真面目，只(zhǐ)缘身在此山中。
-  meaning: 庐山横着看是长长的山岭，侧着看是尖尖的山峰，远近高低都不一样。为什么看不清它真正的样子？因为自己就在山里呀。
+  meaning: 庐山横着看是长长的山岭，侧着看是尖尖的山峰，远近高低都不一样。为什么看不(bu)清它真正的样子？因为自己就在山里呀。
   scene: mountains mist, green-peak 18 86 56, green-peak 86 84 46 flip, poet 52 96 34 point, red-question-mark 60 60 11
 - id: xue-mei
   title: 雪梅
   author: 卢钺
   dynasty: 宋
   text: 梅雪争春未肯降(xiáng)，骚人阁(gē)笔费评章。梅须逊雪三分白，雪却输梅一段香。
-  meaning: 梅花和雪花比谁更美，谁也不认输，诗人放下笔，也评不出来。比白，梅花差(chà)一点；比香，雪花可就输啦(la)。
+  meaning: 梅花和雪花比谁更美，谁也不认输，诗人放下笔，也评不(bu)出来。比白，梅花差(chà)一点；比香，雪花可就输啦(la)。
   scene: snowfield snow, plum-branch 76 72 54, snowflake 22 42 24, poet 32 96 42 blue hold flip
 - id: chang-e
   title: 嫦娥
@@ -73,7 +73,7 @@
   dynasty: 唐
   text: 云母屏风烛影深，长河渐落晓星沉。嫦娥应(yīng)悔偷灵药，碧海青天夜夜心。
   meaning: 烛光映在屏风上，银河慢慢落下，天快亮了。嫦娥一定后悔偷吃了仙药吧？她住在月亮上，每个夜晚都孤孤单单的。
-  scene: sky night, full-moon 52 76 66, lady 46 74 44 pink sad hold, rabbit 70 72 17, cloud 46 94 32
+  scene: sky night, full-moon 52 76 66, lady 46 74 44 pink sad hold, rabbit 68 75 15, cloud 66 91 24, cloud 46 94 32
 - id: chu-sai
   title: 出塞
   author: 王昌龄
@@ -89,14 +89,14 @@
   national: true
   text: 葡萄美酒夜光杯，欲饮琵琶(pá)马上催。醉卧沙场君莫笑，古来征战几人回？
   meaning: 杯子里装满葡萄酒，正要喝，琵琶声响了起来。要是醉倒(dǎo)在战场上，请不要笑，从古到今，去打仗的人有几个能回家呢？
-  scene: desert night, yurt 18 66 28, horse 84 78 30, general 50 88 44 sit laugh wave, low-desk 48 99 44, grapes 40 86 11, wine-glass 32 68 11, wine-jar 14 97 22
+  scene: desert night, yurt 18 66 28, horse 84 78 30, general 50 88 44 sit laugh wave, low-desk 48 99 44, grapes 40 86 11, jade-cup 32 68 11, wine-jar 14 97 22
 - id: xia-ri-jue-ju
   title: 夏日绝句
   author: 李清照
   dynasty: 宋
   national: true
   text: 生当(dāng)作人杰，死亦为(wéi)鬼雄。至今思项羽，不肯过江东。
-  meaning: 活着要做了(liǎo)不起的人，就是死了，也要做英雄。人们到今天还想念项羽，因为他打了败仗，也不肯过江逃走。
+  meaning: 活着要做了(liǎo)不(bu)起的人，就是死了，也要做英雄。人们到今天还想念项羽，因为他打了败仗，也不肯过江逃走。
   scene: river dusk wind, small-boat 16 65 20, horse 82 94 34, general 48 97 50 calm, war-banner 18 98 30
 - id: bie-dong-da
   title: 别董大
@@ -112,14 +112,14 @@
   dynasty: 宋
   national: true
   text: 梅子金黄杏子肥，麦花雪白菜花稀。日长篱落无人过，惟有蜻蜓蛱蝶飞。
-  meaning: 梅子(zi)金黄，杏子(zi)胖胖，麦花雪白，菜花快落完了。白天变长(cháng)了，大家都在田里忙，篱笆边只有蜻蜓和蝴蝶飞来飞去。
+  meaning: 梅子(zi)金黄，杏子(zi)胖胖，麦花雪白，菜花快落完了。白天变长(cháng)了，大家都在田里忙，篱笆(ba)边只有蜻蜓和蝴蝶飞来飞去。
   scene: field, deciduous-tree 18 88 50, peach 11 66 9, peach 25 68 9, peach 18 54 9, bamboo-fence 68 97 50, dragonfly 54 50 18, butterfly 82 62 16 turn 20, blossom 36 99 14
 - id: su-xin-shi
   title: 宿新市徐公店
   author: 杨万里
   dynasty: 宋
   text: 篱落疏疏一径深，树头新绿未成阴。儿童急走追黄蝶，飞入菜花无处寻。
-  meaning: 稀稀的篱笆旁有一条小路，树上的新叶还不多。孩子跑着追黄蝴蝶，蝴蝶飞进黄黄的菜花里，就再也找不到了。
+  meaning: 稀稀的篱笆(ba)旁有一条小路，树上的新叶还不多。孩子跑着追黄蝴蝶，蝴蝶飞进黄黄的菜花里，就再也找不(bu)到了。
   scene: road, bamboo-fence 86 74 28, ancient-boy 66 95 40 wave laugh turn -12, rape-flowers 10 80 24, rape-flowers 28 78 20, rape-flowers 12 101 30, rape-flowers 34 100 26, yellow-butterfly 34 60 15 turn -20
 - id: qing-ping-yue-cun-ju
   title: 清平乐(yuè)·村居
@@ -145,11 +145,11 @@
   national: true
   text: 不论平地与山尖，无限风光尽被占。采得百花成蜜后，为谁辛苦为谁甜？
   meaning: 不管是平地还是山顶，哪里有花，哪里就有蜜蜂。它们采了那么多花，酿成了蜜，是为谁辛苦，又让谁尝到了甜呢？
-  scene: mountains, honeybee 30 56 22 flip, honeybee 70 42 16, tulip 12 94 22, sunflower 36 96 28, blossom 60 90 18, honey-pot 84 97 24
+  scene: mountains, honeybee 30 56 22 flip, honeybee 70 42 16, rape-flowers 13 96 26, chrysanthemum 38 96 26, blossom 60 90 18, honey-pot 84 97 24
 - id: du-zuo-jing-ting-shan
   title: 独坐敬亭山
   author: 李白
   dynasty: 唐
   text: 众鸟高飞尽，孤云独去闲。相看两不厌，只(zhǐ)有敬亭山。
-  meaning: 鸟儿都飞走了，最后一朵云也慢慢飘远了。诗人看着山，山也看着诗人。怎么看也看不够的，只有这座敬亭山。
+  meaning: 鸟儿都飞走了，最后一朵云也慢慢飘远了。诗人看着山，山也看着诗人。怎么看也看不(bu)够的，只有这座敬亭山。
   scene: meadow, green-peak 32 76 66, cloud 84 28 20, wild-goose 60 16 8 flip, poet 78 96 38 sit

@@ -20,7 +20,7 @@
   dynasty: 元
   national: true
   text: 我家洗砚池头树，朵朵花开淡墨痕。不要人夸好颜色，只(zhǐ)留清气满乾坤。
-  meaning: 我家洗砚台的水池边有一棵梅树，朵朵梅花都带着淡淡的墨色。它不要别人夸颜色好看，只(zhǐ)想把清香留在天地间。
+  meaning: 我家洗砚台(tai)的水池边有一棵梅树，朵朵梅花都带着淡淡的墨色。它不要别人夸颜色好看，只(zhǐ)想把清香留在天地间。
   scene: paper, white-plum-branch 64 70 66, inkstone 28 94 36, ink-brush 58 98 30 turn 50
 - id: qi-qiao
   title: 乞巧
@@ -28,7 +28,7 @@
   dynasty: 唐
   text: 七夕今宵看碧霄，牵牛织女渡河桥。家家乞巧望秋月，穿尽红丝几万条。
   meaning: 七夕的晚上，大家抬头看天，传说牛郎和织女要过桥相会。家家的女孩对着月亮穿针，盼着(zhe)手更巧，红线用了好多好多。
-  scene: sky night, crescent-moon 16 24 18, stone-bridge 50 98 76, farmer 34 68 30 point flip, lady 66 68 30 point, swallow 12 66 12 turn 50, swallow 88 66 12 turn -50, sparkles 52 32 12
+  scene: sky night, crescent-moon 16 24 18, stone-bridge 50 98 76, farmer 34 68 30 point flip, lady 66 68 30 point, magpie 12 72 15 flip, magpie 88 72 15, sparkles 52 32 12
 - id: shi-er
   title: 示儿
   author: 陆游
@@ -59,7 +59,7 @@
   dynasty: 唐
   text: 空山新雨后，天气晚来秋。明月松间照，清泉石上流。竹喧归浣女，莲动下渔舟。随意春芳歇，王孙自可留。
   meaning:
-    - 山里刚下过雨，傍晚凉凉的，是秋天了。月光从松树中间照下来，清清的泉水在石头上流。
+    - 山里刚下过(guo)雨，傍晚凉凉的，是秋天了。月光从松树中间照下来，清清的泉水在石头上流。
     - 竹林里有笑声，是洗衣服的姑娘回来了；莲叶摇动，是渔船划过来了。春天的花谢了也没关系(xi)，诗人愿意留在这里。
   scene: waterfall night, full-moon 32 26 18, old-pine 14 82 44, bamboo 6 100 26, lady 30 98 28 laugh hold, small-boat 80 94 26, lily-pad 64 96 14
 - id: feng-qiao-ye-bo
@@ -68,7 +68,7 @@
   dynasty: 唐
   national: true
   text: 月落乌啼霜满天，江枫渔火对愁眠。姑苏城外寒山寺，夜半钟声到客船。
-  meaning: 月亮落了，乌鸦在叫，天好冷。诗人对着江边的枫树和渔船的灯火，愁得(de)睡不着(zháo)。半夜，寒山寺的钟声传到了小船上。
+  meaning: 月亮落了，乌鸦在叫，天好冷。诗人对着江边的枫树和渔船的灯火，愁得(de)睡不(bu)着(zháo)。半夜，寒山寺的钟声传到了小船上。
   scene: river night autumn, crescent-moon 14 38 14, pagoda 40 57 28, maple-tree 86 94 42, crow 84 57 13, poet 30 76 22 sit sad hold, awning-boat 38 80 42, red-paper-lantern 17 71 9
 - id: yu-ge-zi
   title: 渔歌子
@@ -100,14 +100,14 @@
   dynasty: 宋
   text: 稚子金盆脱晓冰，彩丝穿取当(dàng)银钲。敲成玉磬穿林响，忽作玻璃(lí)碎地声。
   meaning: 早上，孩子从盆里取出一块冰，穿上彩线当(dàng)锣敲。叮叮的声音穿过树林，真好听。忽然哗啦一声，冰掉在地上摔碎了！
-  scene: snowfield dawn, bare-tree 14 68 34, bare-tree 88 66 26, ancient-boy 58 94 48 red surprised point, ice 32 90 20 turn 20, basin 86 97 20, musical-notes 32 58 12
+  scene: snowfield dawn, bare-tree 14 68 34, bare-tree 88 66 26, ancient-boy 58 94 48 red surprised point, ice-on-string 41 97 24, brass-basin 86 97 20, musical-notes 32 58 12
 - id: cun-wan
   title: 村晚
   author: 雷震
   dynasty: 宋
   text: 草满池塘水满陂，山衔落日浸寒漪。牧童归去横牛背，短笛无腔信口吹。
   meaning: 池塘边长满青草，水满满的。大山含着(zhe)落日，影子映在水里。放牛的孩子横坐在牛背(bèi)上回家，拿着短笛，想怎么吹就怎么吹。
-  scene: river dusk, sun 26 50 18, water-buffalo 58 99 42, ancient-boy 64 73 31 sit asleep hold, flute 56 68 15 turn 35, musical-notes 46 48 11, grass 12 95 20, grass 90 97 16
+  scene: river dusk, sun 26 44 16, water-buffalo 58 99 42, ancient-boy 64 73 31 sit asleep hold, flute 56 68 15 turn 35, musical-notes 46 48 11, grass 12 95 20, grass 90 97 16
 - id: you-zi-yin
   title: 游子吟
   author: 孟郊
@@ -137,7 +137,7 @@
   dynasty: 唐
   national: true
   text: 黄河远上白云间，一片孤城万仞山。羌笛何须怨杨柳，春风不度玉门关。
-  meaning: 黄河远远的，好像流到了白云里。高山中间，只有一座孤单的城。笛子(zi)呀，别再吹想家的曲子了，春风是吹不到玉门关的。
+  meaning: 黄河远远的，好像流到了白云里。高山中间，只有一座孤单的城。笛子(zi)呀，别再吹想家的曲子了，春风是吹不(bu)到玉门关的。
   scene: frontier, cloud 20 22 22, city-gate 66 70 40, soldier 28 96 40 sit asleep hold, flute 19 89 17 turn 35, musical-notes 48 80 10
 - id: huang-he-lou
   title: 黄鹤楼送孟浩然之广陵
@@ -145,7 +145,7 @@
   dynasty: 唐
   national: true
   text: 故人西辞黄鹤楼，烟花三月下扬州。孤帆远影碧空尽，唯见长江天际流。
-  meaning: 三月里开满了花，老朋友告别黄鹤楼，坐船去扬州。小船越走越远，看不见了，诗人还在望，只(zhǐ)看见长江流向天边。
+  meaning: 三月里开满了花，老朋友告别黄鹤楼，坐船去扬州。小船越走越远，看不(bu)见了，诗人还在望，只(zhǐ)看见长江流向天边。
   scene: river petals, sailing-junk 16 64 17, old-tower 82 90 54, poet 48 97 36 wave, peach-tree 10 99 24
 - id: xiang-cun-si-yue
   title: 乡村四月

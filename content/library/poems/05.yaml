@@ -12,7 +12,7 @@
   national: true
   text: 黑云翻墨未遮山，白雨跳珠乱入船。卷(juǎn)地风来忽吹散，望湖楼下水如天。
   meaning: 黑云像打翻的墨水，还没遮住山，雨点就像白珠子(zi)一样跳进船里。忽然一阵大风把云吹散(sàn)，湖水又像天空一样平静了。
-  scene: lake grey rain, cloud-with-rain 30 36 36, cloud-with-lightning-and-rain 60 26 24, old-tower 84 60 36, awning-boat 40 90 50, sweat-droplets 24 74 11
+  scene: lake grey rain, dark-cloud 26 36 40, dark-cloud 60 27 28, old-tower 84 60 36, awning-boat 40 90 50, sweat-droplets 24 74 11
 - id: xi-jiang-yue
   title: 西江月·夜行黄沙道中
   author: 辛弃疾
@@ -21,7 +21,7 @@
   meaning:
     - 月光惊醒了枝头的喜鹊，半夜的凉风送来蝉的叫声。稻花香香的，青蛙呱呱叫，好像在说：今年要大丰收啦(la)！
     - 天边有七八颗星星，山前落下两三点雨。从前那家小茅店在哪里呢？拐个弯，走过小桥，它一下子就在眼前了。
-  scene: field night, full-moon 22 24 18, thatched-hut 84 62 20, stone-bridge 62 66 18, bare-tree 10 70 34, crow 14 42 11 flip, ripe-grain 12 98 26, sitting-frog 32 97 16, sitting-frog 48 92 11, poet 76 97 36 laugh
+  scene: field night, full-moon 22 24 18, thatched-hut 84 62 20, stone-bridge 62 66 18, deciduous-tree 13 72 34, magpie 15 42 13 flip, ripe-grain 12 98 26, sitting-frog 32 97 16, sitting-frog 48 92 11, poet 76 97 36 laugh
 - id: chun-ri
   title: 春日
   author: 朱熹
@@ -29,7 +29,7 @@
   national: true
   text: 胜日寻芳泗水滨，无边光景一时新。等闲识得东风面，万紫千红总是春。
   meaning: 天气真好，诗人到泗水边看花，到处都换上了新模(mú)样。春风长(zhǎng)什么样？一看就知道：红的花，紫的花，全都是春天。
-  scene: river petals, sun 50 24 18, peach-tree 14 88 40, willow 88 86 36, scholar 52 95 38 laugh cheer, tulip 28 99 14, hibiscus 74 99 13, blossom 90 100 13
+  scene: river petals, sun 50 24 18, peach-tree 14 88 40, willow 88 86 36, scholar 52 95 38 laugh cheer, cherry-blossom 28 99 12, hibiscus 74 99 13, blossom 90 100 13
 - id: hui-xiang-ou-shu
   title: 回乡偶书
   author: 贺知章
@@ -61,7 +61,7 @@
   national: true
   text: 茅檐长扫净无苔，花木成畦手自栽。一水护田将绿绕，两山排闼送青来。
   meaning: 小院常常打扫，干干净净，一排排花木都是主人自己种(zhòng)的。小河抱着绿绿的田，两座山好像推开门，把青色送了进来。
-  scene: field, green-peak 60 60 36, green-peak 88 60 30 flip, thatched-hut 22 86 42, elder 54 96 34 point flip, tulip 74 97 13, blossom 84 97 13, tulip 94 97 13
+  scene: field, green-peak 60 60 36, green-peak 88 60 30 flip, thatched-hut 22 86 42, elder 54 96 34 point flip, chrysanthemum 73 97 15, blossom 83 97 13, chrysanthemum 93 97 15
 - id: han-shi
   title: 寒食
   author: 韩翃
@@ -84,8 +84,8 @@
   text: 青青园中葵，朝(zhāo)露待日晞。阳春布德泽，万物生光辉。常恐秋节至，焜黄华(huā)叶衰。百川东到海，何时复西归？少(shào)壮不努力，老大徒伤悲！
   meaning:
     - 园子(zi)里的葵菜绿油油的，太阳一出来，露水就干(gān)了。春天送来阳光，万物都亮闪闪的。就怕秋天一到，花和叶都枯黄了。
-    - 河水向东流进大海，不会再流回来，时间也是这样。小时候不努力，等到老了，再难过也来不及啦(la)。
-  scene: river dawn, sun 78 32 22, leafy-plant 10 96 22, leafy-plant 28 98 18, ancient-boy 58 97 40 blue sit hold, stitched-book 52 95 14 turn -15, dewdrops 86 98 16
+    - 河水向东流进大海，不会再流回来，时间也是这样。小时候不努力，等到老了，再难过也来不(bu)及啦(la)。
+  scene: river dawn, sun 78 32 22, leafy-plant 10 96 22, leafy-plant 28 98 18, ancient-boy 58 97 40 blue sit hold, bamboo-slips 52 95 14 turn -15, dewdrops 86 98 16
 - id: ma-shi
   title: 马诗
   author: 李贺
@@ -107,15 +107,15 @@
   dynasty: 清
   national: true
   text: 咬定青山不放松，立根原在破岩中。千磨万击还坚劲(jìng)，任尔东西(xī)南北风。
-  meaning: 竹子紧紧咬住青山，把根扎(zhā)在石头缝(fèng)里。不管被吹打多少次，它还是那么结(jiē)实。东西(xī)南北的风，你们尽(jǐn)管吹吧！
-  scene: hilltop wind, bamboo 50 78 62 turn 5, rock 38 92 28, rock 62 93 24 flip, leaf-fluttering-in-wind 86 40 13
+  meaning: 竹子紧紧咬住青山，把根扎(zhā)在石头缝(fèng)里。不管被吹打多少(shao)次，它还是那么结(jiē)实。东西(xī)南北的风，你们尽(jǐn)管吹吧！
+  scene: hilltop wind, bamboo 50 84 62 turn 5, rock 38 96 30, rock 59 97 28 flip, leaf-fluttering-in-wind 86 40 13
 - id: song-yuan-er
   title: 送元二使安西
   author: 王维
   dynasty: 唐
   national: true
   text: 渭城朝(zhāo)雨浥轻尘，客舍青青柳色新。劝君更尽一杯酒，西出阳关无故人。
-  meaning: 早上的小雨打湿了尘土，旅店旁的柳树又绿又新。朋友，再喝一杯吧！往西走出阳关，就见不到老朋友了。
+  meaning: 早上的小雨打湿了尘土，旅店旁的柳树又绿又新。朋友，再喝一杯吧！往西走出阳关，就见不(bu)到老朋友了。
   scene: road dawn rain, tiled-house 18 68 32, willow 86 72 38, poet 30 97 42 point flip, wine-jar 51 97 15, official 72 97 42 calm hold
 - id: chun-ye-xi-yu
   title: 春夜喜雨
@@ -133,7 +133,7 @@
   dynasty: 唐
   national: true
   text: 天街小雨润如酥，草色遥看近却无。最是一年春好处，绝胜烟柳满皇都(dū)。
-  meaning: 京城的小雨又细又滑。小草刚发芽，远看绿绿一片，走近却看不见。这是春天最好的时候，比满城绿柳的时候还要美。
+  meaning: 京城的小雨又细又滑。小草刚发芽，远看绿绿一片，走近却看不(bu)见。这是春天最好的时候，比满城绿柳的时候还要美。
   scene: road rain, city-gate 60 64 30, seedling 10 76 8, seedling 22 70 6, seedling 80 80 8, seedling 90 94 10, poet 44 97 40 point flip
 - id: jiang-shang-yu-zhe
   title: 江上渔者
@@ -142,7 +142,7 @@
   national: true
   text: 江上往来人，但爱鲈鱼美。君看一叶舟，出没(mò)风波里。
   meaning: 江边来来往往的人，只(zhǐ)知道鲈鱼好吃。请你看看那条打鱼的小船吧，它像一片树叶，在大风大浪里一上一下，多危险啊。
-  scene: sea grey wind, farmer 50 70 30 sit calm point turn -14, small-boat 49 77 44 turn -14, water-wave 86 106 40, water-wave 12 104 34 flip, fish 46 96 14
+  scene: sea grey wind, farmer 50 70 30 sit calm point turn -14, small-boat 49 77 44 turn -14, rolling-wave 86 106 40, rolling-wave 12 104 34 flip, fish 46 96 14
 - id: bo-chuan-gua-zhou
   title: 泊船瓜洲
   author: 王安石
@@ -157,5 +157,5 @@
   dynasty: 宋
   national: true
   text: 应(yīng)怜屐齿印苍苔，小扣柴扉久不开。春色满园关不住，一枝红杏出墙来。
-  meaning: 诗人轻轻敲门，好久也没人开，主人大概怕青苔被踩坏吧。可是满园的春天关不住，一枝红杏花已经伸出墙来啦！
+  meaning: 诗人轻轻敲门，好久也没人开，主人大概怕青苔被踩坏吧。可是满园的春天关不(bu)住，一枝红杏花已经伸出墙来啦！
   scene: courtyard, plum-branch 28 36 38 flip, wooden-gate 72 72 44, poet 44 96 42 wave flip, grass 10 76 11, grass 88 84 10

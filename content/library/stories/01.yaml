@@ -66,7 +66,7 @@
       scene: paper, iron-rod 30 48 36, sewing-needle 72 38 16, old-lady 26 94 46 flip, ancient-boy 74 94 42 white surprised
     - text: 婆婆笑着说：“今天细一点，明天再细一点。只要不停下，总有磨(mó)好的那天。”
       scene: river dusk, rock 44 98 20, old-lady 24 98 42 sit point flip, iron-rod 44 94 26 turn 8, sparkles 52 76 10, ancient-boy 74 98 40 white
-    - text: 李白跑回去，把难懂的书一点一(yì)点读完。后来他成了大诗人，“床前明月光”就是他写的。
+    - text: 李白跑回去，把难懂的书一点一点读完。后来他成了大诗人，“床前明月光”就是他写的。
       scene: old-room night, full-moon 69 36 14, poet 40 86 52 sit point, ink-brush 23 77 17, low-desk 40 98 56, scroll 82 95 20
 
 - id: da-yu
@@ -74,12 +74,12 @@
   figure: 大禹
   dynasty: 上古
   legend: true
-  cover: river, water-wave 22 76 30, hoe 48 97 32, farmer 70 98 54 point
+  cover: river, rolling-wave 22 76 30, hoe 48 97 32, farmer 70 98 54 point
   pages:
     - text: 传说四千多年前，大地上发了洪水。田淹了，房子也淹了，人们只好躲到山上。
-      scene: lake grey rain, thatched-hut 28 80 32 turn -12, water-wave 20 92 28, water-wave 44 92 26, green-peak 78 92 46
+      scene: lake grey rain, thatched-hut 28 80 32 turn -12, rolling-wave 20 92 28, rolling-wave 44 92 26, green-peak 78 92 46
     - text: 禹的父亲(qin)用土去堵水。可是这边堵住了，那边又冲开了，忙了九年也没治好。
-      scene: river grey, water-wave 22 82 34, soil 22 98 26, soil 50 98 26, elder 80 98 48 sad
+      scene: river grey, rolling-wave 22 82 34, soil 22 98 26, soil 50 98 26, elder 80 98 48 sad
     - text: 禹翻山越岭，到处察看。他想：水总往低处流，给它开一条路，它不就走了吗？
       scene: waterfall, farmer 20 94 46 point flip
     - text: 他带着大家挖河道，一挖就是十三年。有三次路过家门口，他都没顾上进去。
@@ -174,7 +174,7 @@
       scene: old-room night, lit-wall-hole 22 84 36, ancient-boy 66 96 44 brown laugh cheer
     - text: 光只有一点点。他捧着竹简凑过去，读完一行(háng)，挪一挪，再读一行(háng)。
       scene: old-room night, lit-wall-hole 24 88 42, ancient-boy 54 97 46 brown sit hold, bamboo-slips 40 92 20
-    - text: 后来他帮人做工，不要工钱，只要借书看。书越读越多，他成了很有学问(wen)的人。
+    - text: 后来他帮人做工，不要工钱(qian)，只要借书看。书越读越多，他成了很有学问(wen)的人。
       scene: courtyard, elder 22 95 50 point flip, bamboo-slips 48 96 18, scholar 76 96 50 brown hold, bamboo-slips 76 92 15
 
 - id: lu-ban

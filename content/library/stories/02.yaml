@@ -20,30 +20,30 @@
   figure: 仓颉(jié)
   dynasty: 上古
   legend: true
-  cover: mountains, sun 20 28 20, water-writing 30 96 44, elder 74 96 52 point
+  cover: mountains, sun 20 28 20, first-characters 28 96 48, elder 74 96 52 point
   pages:
     - text: 传说很久很久以前，世上还没有字。仓颉(jié)帮黄帝记事，有一件事，就在绳子上打一个结(jié)。
       scene: meadow, thatched-hut 18 74 30, cord-knotted-twice 46 92 30, elder 74 96 52 point
     - text: 结(jié)越打越多。这个是说牛，还是说羊？仓颉(jié)自己也糊涂(tu)了。
       scene: meadow, ox 16 78 26 flip, goat 42 76 20, cord-knotted-twice 22 99 20, cord-knotted-twice 44 99 20, elder 76 96 50 sad, red-question-mark 76 42 14
     - text: 一天，他看见地上有许多脚印。鸟有鸟的，兽有兽的，一看就知道谁来过(guo)。
-      scene: snowfield, deer 16 76 28, oriole 42 76 13, paw-prints 20 94 14, paw-prints 42 94 14, elder 76 96 50 point
+      scene: snowfield, deer 16 76 28, oriole 42 76 13, animal-tracks 30 100 32, elder 76 96 50 point
     - text: 有办法了！太阳圆，就画个圆；月亮弯，就画个弯；山有尖，就画三个尖。一个图就是一个字。
-      scene: paper, sun 22 42 22, crescent-moon 50 34 20, three-peaks 78 42 24, elder 50 96 50 laugh
+      scene: paper, sun 28 28 19, crescent-moon 51 27 16, three-peaks 71 28 19, first-characters 50 56 68, elder 50 99 40 laugh
     - text: 其实，汉字是许许多多人，用了很久才造出来的。你今天认的字里，还藏(cáng)着他们的画呢！
-      scene: garden, water-writing 50 96 40, boy 16 96 40 flip, girl 84 96 40 laugh cheer
+      scene: garden, first-characters 50 94 40, boy 16 96 40 flip, girl 84 96 40 laugh cheer
 
 - id: wang-xizhi
   title: 王羲之写字换鹅
   figure: 王羲之
   dynasty: 东晋
   legend: true
-  cover: river, white-goose 20 78 24 flip, white-goose 44 76 20 flip, poet 76 98 52 laugh
+  cover: river, swimming-goose 20 78 24 flip, swimming-goose 44 76 20 flip, poet 76 98 52 laugh
   pages:
     - text: 一千六百多年前，有位书法家叫王羲之。他最爱两件事：一是写字，二是看鹅。
       scene: old-room, poet 44 86 52 sit point, ink-brush 27 77 17, low-desk 42 98 56, white-goose 85 96 26
     - text: 鹅的脖子一弯一转(zhuǎn)，又柔软又有力。他看得(de)入了迷：写字也该这样呀！
-      scene: river, white-goose 28 79 34 flip, poet 76 98 48 point
+      scene: river, swimming-goose 28 79 34 flip, poet 76 98 48 point
     - text: 相传，一位道士(shi)养了一群好鹅。王羲之想买，道士(shi)说：“不卖。您替我抄一卷(juàn)经，就全送您！”
       scene: courtyard, elder 16 92 48 point flip, white-goose 40 98 20, white-goose 56 88 18, poet 82 96 50
     - text: 王羲之坐下就写。一笔一画，像白鹅在水上游，又轻快又好看。
@@ -55,7 +55,7 @@
   title: 蔡伦造纸
   figure: 蔡伦
   dynasty: 东汉
-  cover: courtyard, basin 18 98 26, blank-sheet 46 86 24, scholar 74 96 52 point
+  cover: courtyard, wooden-tub 18 98 26, blank-sheet 46 86 24, scholar 74 96 52 point
   pages:
     - text: 一千九百多年前，人们常把字写在竹片上。竹片做的书真沉，多了就得(děi)用车拉。
       scene: old-street, ox 18 94 32, old-carriage 52 94 42, bamboo-slips 56 78 14, bamboo-slips 84 96 20
@@ -64,7 +64,7 @@
     - text: 他和工匠找来树皮、破布和旧渔网，剪碎，泡软，再捣成烂烂的浆(jiāng)。
       scene: courtyard, wood 10 96 16, net-on-poles 18 80 24, draped-cloth 28 98 14, wooden-pestle 54 78 26, water-vat 54 96 30, scholar 80 96 50 point
     - text: 把浆(jiāng)放进水里搅匀，捞起薄(báo)薄(báo)的一层。晒干(gān)，揭下来，就是一张纸！
-      scene: courtyard, sun 80 22 18, blank-sheet 14 74 18, blank-sheet 36 74 18, basin 34 101 28, scholar 74 96 50 laugh cheer
+      scene: courtyard, sun 80 22 18, blank-sheet 14 74 18, blank-sheet 36 74 18, wooden-tub 32 97 30, scholar 74 96 50 laugh cheer
     - text: 这种纸又轻又好写，皇帝看了直夸。后来，造纸的办法传到了全世界。
       scene: palace, emperor 32 86 50 laugh flip, scholar 78 98 50 point, blank-sheet 56 86 18
 
@@ -96,7 +96,7 @@
     - text: 他说：“门轴天天转(zhuàn)，就不容易烂。身体也一样，要常常动一动。”
       scene: meadow, wooden-gate 28 90 48, elder 76 96 52 point
     - text: 怎么动呢？跟动物学！学老虎扑一扑，学小鹿伸伸(shen)脖子，学大熊晃(huàng)一(yi)晃(huàng)。
-      scene: forest, bear 86 70 16, grass 86 79 18, deer 18 76 26 flip, tiger 20 99 30 flip, elder 58 96 48 laugh cheer turn -14
+      scene: forest, brown-bear 87 84 28 turn 10, deer 18 76 26 flip, tiger 20 99 30 flip, elder 58 96 48 laugh cheer turn -14
     - text: 再学猿猴跳一跳，学大鸟张开翅膀。五种动物学一遍，就叫“五禽戏”。
       scene: forest, monkey 18 95 28 flip, egret 82 48 26, elder 54 92 48 laugh cheer turn 10
     - text: 他的学生(sheng)吴普天天练，到九十多岁，耳朵还灵，眼睛还亮。你也来学小鸟飞一飞吧！
@@ -114,9 +114,9 @@
       scene: meadow night, yurt 72 80 38, crescent-moon 20 26 14, soldier 86 97 38, poet 34 96 48 red sad
     - text: 他终于找到机会逃了出来。他没有回家，而是穿过沙漠，翻过雪山，接着往西走。
       scene: desert wind, snow-peak 18 68 34, poet 42 96 44 red point, two-hump-camel 78 94 38
-    - text: 在西域，他见到了高大的骏马、成串的葡萄(tao)。离家十三年后，他把见闻带回了长(cháng)安。
+    - text: 在西域，他见到了高大的骏马、成串的葡萄。离家十三年后，他把见闻带回了长(cháng)安。
       scene: meadow, horse 24 90 44 flip, grapes 54 96 18, poet 80 96 50 red laugh
-    - text: 后来，走这条路的人越来越多。丝绸运过去，葡萄(tao)传过来，人们叫它“丝绸之路”。
+    - text: 后来，走这条路的人越来越多。丝绸运过去，葡萄传过来，人们叫它“丝绸之路”。
       scene: desert dusk, two-hump-camel 26 92 40, cloth-roll 33 69 14, two-hump-camel 74 94 40 flip, grapes 67 69 14
 
 - id: xuan-zang
@@ -131,7 +131,7 @@
       scene: desert, sun 78 26 20, monk 34 92 38 hold, horse 66 92 34
     - text: 水袋打翻了！他四夜五天没喝上水。幸好老马带着他，找到了一片青草和一池清水。
       scene: desert, grass 10 86 16, puddle 26 98 38, horse 54 86 32, monk 82 97 44 laugh cheer
-    - text: 到了印度，他跟着老师学了好多年。遇到不懂的，就一遍一(yí)遍地(de)问。
+    - text: 到了印度，他跟着老师学了好多年。遇到不懂的，就一遍一遍地(de)问。
       scene: meadow, palm-tree 12 74 34, elephant 86 74 22, monk 34 96 46 red sit flip, monk 66 96 44 sit
     - text: 他带着六百多部经书回到长(cháng)安，又用十九年翻译。放经书的大雁塔，今天还在西安呢。
       scene: meadow, pagoda 28 88 64, scroll 52 96 14, monk 76 96 48 hold
@@ -147,11 +147,11 @@
     - text: 大海没有边，怎么认路呢？他们看指南针，到了夜里，还看天上的星星。
       scene: sea night, glowing-star 24 26 13, sailing-junk 62 88 50, compass 18 94 24
     - text: 大风来了，浪像小山一样高。郑和跟水手们一起稳住船，闯了过去。
-      scene: sea grey rain, sailing-junk 56 86 52 turn 12, water-wave 18 96 38 flip, water-wave 86 98 30
+      scene: sea grey rain, sailing-junk 56 86 52 turn 12, rolling-wave 18 96 38 flip, rolling-wave 86 98 30
     - text: 每到一个地方(fang)，他们就拿出丝绸和瓷器，换来香料和宝石。还有人送给他们长(cháng)颈鹿！
       scene: beach, giraffe 20 92 52 flip, gem-stone 44 97 10, cloth-roll 58 97 16, scholar 82 97 48 red point
     - text: 郑和一共远航了七次。船队到过(guo)三十多个国家和地区，最远到了非洲。
-      scene: paper, world-map 50 60 50, sailing-junk 26 92 30, scholar 76 96 40 red point
+      scene: sea dawn, desert-island 12 62 22, sailing-junk 40 64 18, sailing-junk 62 64 18, sailing-junk 84 66 20, sailing-junk 24 90 36, sailing-junk 68 98 46
 
 - id: sun-bin
   title: 孙膑巧赛马
@@ -182,8 +182,8 @@
       scene: meadow, deciduous-tree 22 84 56, hole 36 98 28, leather-ball 38 92 11, ancient-girl 76 96 40 surprised
     - text: 用树枝拨，够不(bu)着(zháo)；换根长(cháng)的，还是拨不(bu)上来。洞里黑黑的，谁也不能下去。
       scene: meadow, deciduous-tree 22 84 56, hole 36 98 28, stick 46 92 22, ancient-boy 64 96 38 point, ancient-girl 87 97 36 cry hold
-    - text: 文彦博想起来，球是会浮在水上的！他叫大家提来水，一桶一(yì)桶往洞里倒(dào)。
-      scene: meadow, deciduous-tree 22 84 56, hole 36 98 28, droplet 40 89 8, bucket 52 86 17 turn -70, ancient-boy 72 96 42 blue point, bucket 92 97 14
+    - text: 文彦博想起来，球是会浮在水上的！他叫大家提来水，一桶一桶往洞里倒(dào)。
+      scene: meadow, deciduous-tree 22 84 56, hole 36 98 28, droplet 40 89 8, wooden-bucket 52 86 17 turn -70, ancient-boy 72 96 42 blue point, wooden-bucket 92 97 14
     - text: 水越来越高，球也越来越高。瞧，它自己浮上来啦(la)！
       scene: meadow, deciduous-tree 22 84 56, puddle 36 98 30, leather-ball 36 93 13, ancient-boy 64 96 40 blue laugh, ancient-girl 87 97 36 laugh cheer
 

@@ -8,7 +8,7 @@
       scene: courtyard, ancient-boy 50 96 50 hold, scroll 50 93 17
     - text: 可是家里常常买不(bu)起灯油。太阳一落山，他就只好把书收起来。
       scene: old-room dusk, low-desk 30 96 46, scroll 30 80 14, ancient-boy 74 96 44 sad
-    - text: 一个夏夜，草丛里一闪一(yì)闪，飞出好多萤火虫。车胤眼睛一亮：这不是小灯笼吗？
+    - text: 一个夏夜，草丛里一闪一闪，飞出好多萤火虫。车胤眼睛一亮：这不是小灯笼吗？
       scene: meadow night, grass 16 94 22, firefly 16 62 13, firefly 38 48 12, firefly 42 78 13, ancient-boy 76 96 44 laugh cheer
     - text: 他把几十只萤火虫装进薄(báo)薄(báo)的白布袋。一点光加一点光，能看见字了！
       scene: old-room night, low-desk 34 97 54, firefly-bag 24 78 20, scroll 44 78 15, ancient-boy 76 96 44 point
@@ -22,14 +22,14 @@
   legend: true
   pages:
     - text: 唐朝有个孩子叫骆宾王。他家附近有个池塘，他最爱去那里看白鹅。
-      scene: river, white-goose 22 76 22, white-goose 46 78 20, ancient-boy 80 98 42 laugh cheer
-    - text: 相传他七岁那年，有位客人(ren)想考考(kao)他：“你能给这些鹅作一首诗吗？”
-      scene: river, white-goose 16 76 20, poet 56 98 48 point, ancient-boy 85 98 36
+      scene: river, swimming-goose 22 76 22, swimming-goose 46 78 20, ancient-boy 80 98 42 laugh cheer
+    - text: 相传他七岁那年，有位客人想考考(kao)他：“你能给这些鹅作一首诗吗？”
+      scene: river, swimming-goose 16 76 20, poet 56 98 48 point, ancient-boy 85 98 36
     - text: 骆宾王仔细看：鹅弯着脖子朝天叫。毛是白的，水是绿的，脚掌是红的。
-      scene: pond, white-goose 50 90 48, musical-notes 24 44 14, lily-pad 86 92 18
+      scene: pond, swimming-goose 50 90 48, musical-notes 24 44 14, lily-pad 86 92 18
     - text: 他张口就念：“鹅，鹅，鹅，曲(qū)项向天歌。白毛浮绿水，红掌拨清波。”
-      scene: river, white-goose 16 74 18 flip, white-goose 40 79 26 flip, ancient-boy 76 98 46 point
-    - text: 客人(ren)连声叫好。一千三百多年过去了，小朋友们还在念这首七岁孩子写的诗。
+      scene: river, swimming-goose 16 74 18 flip, swimming-goose 40 79 26 flip, ancient-boy 76 98 46 point
+    - text: 客人连声叫好。一千三百多年过去了，小朋友们还在念这首七岁孩子写的诗。
       scene: classroom, white-goose 50 46 24, boy 28 96 42 flip, girl 72 96 42 laugh cheer
 
 - id: wang-mian
@@ -125,13 +125,13 @@
   cover: river, rock 18 76 16, rock 32 76 16, rock 46 76 16, poet 78 98 50 red point
   pages:
     - text: 两千二百多年前，四川的岷江常常闹脾气(qi)。这边的田被水淹了，那边的田却干(gān)得(de)裂开。
-      scene: river grey rain, water-wave 20 80 30, water-wave 48 78 24, farmer 80 98 46 sad
+      scene: river grey rain, rolling-wave 20 80 30, rolling-wave 48 78 24, farmer 80 98 46 sad
     - text: 李冰来这里做官。他沿着江看了又看，说：“我们把江水分(fēn)成两股吧！”
       scene: river, farmer 22 98 44 flip, poet 72 98 50 red point
     - text: 石头小，会被水冲走。人们就把石头装进竹笼，在江心堆起一道分水的堤。
       scene: river, rock 18 74 14, rock 30 74 14, rock 42 74 14, bamboo-fence 21 76 20, bamboo-fence 39 76 20, bamboo 10 99 20, farmer 76 98 44 point
     - text: 他们又在山边凿开一个口子(zi)。一股水从这里流去浇田，多余的水从另一边流走。
-      scene: gorge, rock 50 78 16, water-wave 30 94 18, water-wave 70 94 18 flip
+      scene: gorge, rock 50 78 16, rolling-wave 30 94 18, rolling-wave 70 94 18 flip
     - text: 从此，成都(dū)平原成了大粮仓。这就是都(dū)江堰，直到今天，它还在给田地送水呢。
       scene: field, ripe-grain 10 94 24, farmer 34 96 46 laugh cheer, poet 66 96 48 red laugh, ripe-grain 90 94 24
 
@@ -163,7 +163,7 @@
     - text: 忽然，雪下大了。叔叔高兴地(de)问：“你们看，这纷纷扬扬的白雪像什么？”
       scene: courtyard winter snow, ancient-boy 16 97 36 flip, ancient-girl 42 97 36 flip, poet 78 96 52 blue laugh
     - text: 堂哥抢着说：“像有人在天上撒(sǎ)盐！”盐倒(dào)是白的，可它一下子就落地了。
-      scene: paper, thought-balloon 68 56 52, salt 70 39 22, ancient-boy 28 94 48 point flip
+      scene: paper, thought-balloon 68 56 52, salt-bowl 70 39 22, ancient-boy 28 94 48 point flip
     - text: 谢道韫(yùn)说：“更像春风吹起的柳絮。”又白，又轻，还会满天飞舞！
       scene: paper, thought-balloon 68 56 52, willow 70 41 26, ancient-girl 28 94 48 laugh cheer
     - text: 叔叔听了哈哈大笑。后来，谢道韫(yùn)成了有名的诗人。你觉得，雪还像什么？

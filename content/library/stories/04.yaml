@@ -8,8 +8,8 @@
       scene: old-street, scholar 30 96 50 flip, scholar 70 96 50 red point
     - text: 一天半夜，公鸡忽然叫了。祖逖叫醒朋友：“这声音不讨厌，它在催我们起床练功呢！”
       scene: old-room night, rooster 69 49 20, scholar 28 96 46 red sit asleep, zzz 14 54 11, scholar 66 97 48 point
-    - text: 从那以后，鸡一叫，他们就到院子里练武。夏天一身汗，冬天一身雪。
-      scene: courtyard dawn winter snow, rooster 9 80 15 flip, scholar 26 96 46 point flip, spear 42 92 40, spear 60 92 40, scholar 76 96 46 red point
+    - text: 从那以后，鸡一叫，他们就到院子里舞剑。夏天一身汗，冬天一身雪。
+      scene: courtyard dawn winter snow, rooster 50 33 16, scholar 20 96 46 point flip, dagger 40 80 16 turn 180, dagger 60 80 16 flip turn 180, scholar 80 96 46 red point
     - text: 后来，两个人都当上了将(jiāng)军。人们夸谁有志气、肯用功，就说他“闻鸡起舞”。
       scene: frontier, war-banner 52 84 26, general 20 96 52 laugh flip, general 82 96 52
 
@@ -60,7 +60,7 @@
     - text: 伯牙心里想着高山。子(zǐ)期说：“真好啊，我好像看见一座大山，高到云里去了！”
       scene: paper, green-peak 50 54 44, little-cloud 66 30 18, farmer 20 96 42 point flip, poet 76 90 40 blue sit, zither 76 97 36
     - text: 伯牙心里想着流水。子(zǐ)期说：“真好啊，我好像听见一条大河，哗哗地(de)向前跑！”
-      scene: paper, water-wave 50 50 36, farmer 20 96 42 laugh cheer, poet 76 90 40 blue sit, zither 76 97 36
+      scene: paper, rolling-wave 50 50 36, farmer 20 96 42 laugh cheer, poet 76 90 40 blue sit, zither 76 97 36
     - text: 伯牙高兴极了：“我的心里话，你全听懂了！”从此，人们把最懂自己的朋友叫作“知音”。
       scene: mountains dusk, farmer 26 96 50 laugh cheer, zither 52 98 24, poet 76 96 52 blue laugh
 
@@ -89,7 +89,7 @@
   pages:
     - text: 大约两千三百年前，赵国的蔺相(xiàng)如保住了宝玉，又立了大功，官比老将(jiàng)廉颇还大。
       scene: palace, emperor 50 78 42 laugh, general 16 98 44 angry flip, poet 82 98 48 red hold, jade-pendant 82 95 14
-    - text: 廉颇很不服气：“我打了那么多仗，他只(zhǐ)会动嘴！等我见到他，一定要他难看！”
+    - text: 廉颇很不服气：“我打了那么多仗，他只(zhǐ)会动嘴！等我见到他，一定要让他出丑！”
       scene: courtyard, spear 24 94 50, general 56 96 58 angry, anger-symbol 80 46 12
     - text: 蔺相(xiàng)如在街上远远看见廉颇，就叫马车掉头让路。身边的人问：“您怕他吗？”
       scene: old-street, general 10 76 26 angry flip, old-carriage 58 95 32 flip, horse 85 95 28 flip, poet 32 98 38 red point flip
@@ -120,14 +120,14 @@
   title: 欧阳修沙地学字
   figure: 欧阳修
   dynasty: 北宋
-  cover: beach, reeds 10 86 26, lady 30 94 46 sit point flip, water-writing 56 98 30, ancient-boy 83 97 38
+  cover: river autumn, reeds 10 86 26, lady 30 94 46 sit point flip, sand-writing 56 98 30, ancient-boy 83 97 38
   pages:
     - text: 一千多年前，有个孩子叫欧阳修。他四岁就没了爸爸，家里穷得(de)买不(bu)起纸和笔。
       scene: meadow autumn, thatched-hut 24 80 42, lady 58 96 50 sad flip, ancient-boy 84 97 34 sad
     - text: 妈妈看见水边长(zhǎng)着荻草，秆子(zi)又直又硬，就折(zhé)下一根：“瞧，这就是笔！”
       scene: river autumn, reeds 12 96 32, reeds 30 97 28, lady 58 98 48 point, ancient-boy 86 98 34
     - text: 她把沙子铺(pū)平：“瞧，这就是纸！”妈妈写一笔，他学一笔。写满了，抹(mǒ)平再写。
-      scene: courtyard, lady 20 96 48 sit point flip, water-writing 50 98 36, stick 38 92 14 flip, ancient-boy 82 97 38 point
+      scene: courtyard, lady 20 96 48 sit point flip, sand-writing 52 98 36, stick 34 92 13 flip, ancient-boy 82 97 38 point
     - text: 字认得(de)多了，他就去邻居家借书来抄。常常还没抄完，就已经会背(bèi)了。
       scene: old-street, elder 26 96 50 laugh flip, ancient-boy 68 97 42 hold, stitched-book 68 94 14
     - text: 在沙地上学字的孩子，后来成了大文学家。他的第一位老师，就是妈妈。
@@ -143,7 +143,7 @@
     - text: 吃过(guo)饭，他们煮好茶，玩一个游戏：说一件事，猜它写在哪本书、哪一页。猜中(zhòng)的先喝茶。
       scene: old-room, scholar 16 96 48 point flip, low-desk 50 97 40, teapot 45 84 15, teacup-without-handle 59 84 9, lady 84 96 48
     - text: 李清照记性(xing)好，连第几行(háng)都说得(de)出。翻开书一看，一点不错！
-      scene: old-room, scholar 20 96 48 surprised flip, open-book 48 96 24, lady 78 96 52 point
+      scene: old-room, scholar 20 96 48 surprised flip, open-stitched-book 48 96 24, lady 78 96 52 point
     - text: 她举起茶杯，笑得(de)前仰后合。哎呀，茶全洒在衣服上，一口也没喝着(zháo)！
       scene: old-room, scholar 22 96 48 laugh cheer, lady 70 96 52 laugh turn 10, teacup-without-handle 52 78 12 turn 70, sweat-droplets 62 90 11
     - text: 许多年后，她把这件开心的小事写了下来。她写花、写雨、写小船的词，今天还有好多人会背(bèi)。
@@ -159,10 +159,10 @@
       scene: paper, thought-balloon 68 56 52, green-peak 70 39 24, scholar 28 94 50 flip, stitched-book 54 94 16
     - text: 妈妈说：“去吧，别惦记我。”还亲手给他做了一顶出远门戴的帽子。
       scene: road dawn, tiled-house 20 74 34, old-lady 34 96 46 laugh flip, scholar 72 96 50
-    - text: 他爬过(guo)高山，看过(guo)瀑布，还考察了许多山洞。三十多年里，好多路都是一步一(yí)步走过来的。
+    - text: 他爬过(guo)高山，看过(guo)瀑布，还考察了许多山洞。三十多年里，好多路都是一步一步走过来的。
       scene: waterfall, scholar 20 94 44 point flip
     - text: 白天再累(lèi)，晚上他也要点起灯，记下山有多高，水往哪里流。
-      scene: mountains night, cave-mouth 20 80 38, lamp-with-flame 24 97 15, open-book 42 98 17, ink-brush 54 90 14, scholar 72 97 48 sit point
+      scene: mountains night, cave-mouth 20 80 38, lamp-with-flame 24 97 15, open-stitched-book 42 98 17, ink-brush 54 90 14, scholar 72 97 48 sit point
     - text: 这些日记，后来编成了《徐霞客游记》。下回和家人出门，你也把看见的画下来吧！
       scene: paper, green-peak 24 48 28, stitched-book 50 78 42, crayon 80 84 20
 
@@ -172,7 +172,7 @@
   dynasty: 清代
   cover: courtyard night, full-moon 24 28 22, lady 64 96 54 blue point
   pages:
-    - text: 两百多年前，圆圆的月亮忽然缺了一块，许多人就会喊：“天狗吃月亮啦(la)！”
+    - text: 两百多年前，圆圆的月亮要是忽然缺了一块，许多人就会喊：“天狗吃月亮啦(la)！”
       scene: old-street night, waning-gibbous-moon 78 20 16, ancient-boy 28 97 40 surprised cheer flip, ancient-girl 62 97 40 surprised flip
     - text: 有个姑娘叫王贞仪，爱算术，也爱看星星。她不信有天狗，要自己弄个明白(bai)。
       scene: old-room night, full-moon 69 36 14, stitched-book 16 95 18, lady 46 96 52 blue point flip
@@ -196,6 +196,6 @@
     - text: 山挡住了路，就挖隧道。两头一起挖，再从山顶打井下去，从中间往两边挖，快多了！
       scene: mountains, cave-mouth 50 88 46, farmer 12 96 34 point flip, pick 28 88 13 flip, pick 72 88 13, farmer 88 96 34 point
     - text: 坡太陡，他就把铁路铺(pū)成“人”字形，再用两个火车头，一个拉，一个推。
-      scene: mountains, locomotive 20 90 30, goods-wagon 50 90 32, locomotive 80 90 30 flip
+      scene: mountains, switchback 50 72 60, locomotive 22 97 28, goods-wagon 50 97 30, locomotive 78 97 28 flip
     - text: 呜，火车翻过大山啦(la)！只(zhǐ)用四年，铁路就修好了。今天，青龙桥车站还立着他的铜像。
-      scene: mountains petals, locomotive 24 90 40, dad 62 96 48 black laugh, ancient-girl 87 97 34 laugh cheer
+      scene: mountains petals, locomotive 24 90 40, dad 62 96 48 black laugh, girl 87 97 34 laugh cheer
