@@ -87,7 +87,7 @@
   author: 王翰
   dynasty: 唐
   national: true
-  text: 葡萄美酒夜光杯，欲饮琵琶(pá)马上催。醉卧沙场君莫笑，古来征战几人回？
+  text: 葡萄(táo)美酒夜光杯，欲饮琵琶(pá)马上催。醉卧沙场君莫笑，古来征战几人回？
   meaning: 杯子里装满葡萄酒，正要喝，琵琶声响了起来。要是醉倒(dǎo)在战场上，请不要笑，从古到今，去打仗的人有几个能回家呢？
   scene: desert night, yurt 18 66 28, horse 84 78 30, general 50 88 44 sit laugh wave, low-desk 48 99 44, grapes 40 86 11, jade-cup 32 68 11, wine-jar 14 97 22
 - id: xia-ri-jue-ju
