@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { shown, startFamily } from './support/family.js';
-import { BACKEND } from './support/history.js';
+import { openParentArea, shown, startFamily } from './support/family.js';
+import { BACKEND, goOffline } from './support/history.js';
 
 const headers = { 'Access-Control-Allow-Origin': '*' };
 
@@ -28,4 +28,21 @@ test('the app opens on Home whatever the network answers, and with a damaged ent
   );
   await page.reload();
   await expect(shown(page, 'home')).toBeVisible();
+});
+
+test("a second tab waits for the first to close, and then has the first one's unsynced work", async ({
+  page,
+  context,
+}) => {
+  await startFamily(page);
+  await goOffline(context);
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(shown(second, 'other-tab')).toBeVisible();
+  await openParentArea(page);
+  await shown(page, 'open-controls').click();
+  await page.getByRole('button', { name: '每天 15 分钟' }).click();
+  await expect(shown(page, 'controls-status')).toContainText('等待同步');
+  await page.close();
+  await expect(shown(second, 'time-left')).toContainText(/1[45] 分钟/);
 });

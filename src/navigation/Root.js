@@ -7,8 +7,9 @@ import { useLoaded } from '../components/useLoaded';
 import { OnlineProvider } from '../context/online';
 import { openSavedData, startSync } from '../sync';
 import { Flows } from './Flows';
+import { OneWindow } from './OneWindow';
 
-export function Root() {
+function OpenedApp() {
   const { value: opened, failed, retry } = useLoaded(() => openSavedData().then(() => true));
   useEffect(() => (opened ? startSync() : undefined), [opened]);
 
@@ -20,3 +21,9 @@ export function Root() {
     </OnlineProvider>
   );
 }
+
+export const Root = () => (
+  <OneWindow>
+    <OpenedApp />
+  </OneWindow>
+);
