@@ -95,10 +95,14 @@ test('a parent jumps to a textbook unit, and handing over for a new test closes 
   await expect(shown(page, 'gate')).toBeVisible();
 });
 
-test('the export holds every attempt, and deleting the account leaves nothing on server or device', async ({
+test('the export holds every attempt, and deleting the account leaves nothing on the server or either device', async ({
   page,
+  browser,
 }) => {
   const family = await familyWith(history());
+  const tablet = await browser.newPage();
+  await openAs(tablet, family);
+  await tablet.goto('about:blank');
   await openAs(page, family);
   await openParentArea(page);
   await shown(page, 'open-privacy').click();
@@ -113,6 +117,11 @@ test('the export holds every attempt, and deleting the account leaves nothing on
   await expect(shown(page, 'welcome')).toBeVisible();
   const traces = [family.uid, family.childId, family.email];
   expect(await scanDatabase(...traces)).toEqual([]);
-  const onDevice = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
-  await expect.poll(onDevice).not.toMatch(new RegExp([...traces, '朵朵'].join('|')));
+  await tablet.goto('/');
+  await expect(shown(tablet, 'welcome')).toBeVisible();
+  for (const device of [page, tablet]) {
+    const saved = async () => JSON.stringify(await device.context().storageState({ indexedDB: true }));
+    await expect.poll(saved).not.toMatch(new RegExp([...traces, '朵朵'].join('|')));
+  }
+  await tablet.close();
 });

@@ -31,7 +31,8 @@ describe('a refusal changes nothing', () => {
 
   test.each([undefined, 'not-a-token'])('with the token %s', (token) =>
     expectOfEveryCall(
-      (name) => postJson(`${apiUrl()}/${name}`, { childId: family.childId, confirm: true }, token),
+      (name) =>
+        postJson(`${apiUrl()}/${name}`, { childId: family.childId, savedUid: family.uid, confirm: true }, token),
       [401, 'unauthenticated'],
     ),
   );

@@ -64,7 +64,7 @@ export function saveChoices(uid, { consent, speech }, now) {
 
 /** The mark stops new children, and their documents go first to stop uploads. Safe to repeat after a failure. */
 export async function deleteFamily(uid) {
-  await parentRef(uid).set({ deleting: true }, { merge: true });
+  await parentRef(uid).set({ deleting: true });
   const children = await parentRef(uid).collection('children').get();
   const elsewhere = await Promise.all(FAMILY_COLLECTIONS.map((collection) => documentsOf(uid, collection)));
   await Promise.all([children, ...elsewhere].flatMap(({ docs }) => docs.map(({ ref }) => ref.delete())));

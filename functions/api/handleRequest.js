@@ -1,18 +1,11 @@
 import { error as logError } from 'firebase-functions/logger';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { verifiedUid } from './caller.js';
 import * as calls from './calls/index.js';
-import { auth } from './firebase.js';
 import { parseOrRefuse, Refusal } from './refusal.js';
 
 const MAX_BODY_BYTES = 128 * 1024;
 const DEFAULT_CALLS_PER_MINUTE = 30;
-const BAD_TOKEN_CODES = [
-  'auth/argument-error',
-  'auth/invalid-id-token',
-  'auth/id-token-expired',
-  'auth/id-token-revoked',
-  'auth/user-disabled',
-];
 
 // Counted in each instance's memory, because a shared counter would cost every poll a write.
 const routes = new Map(
@@ -21,17 +14,6 @@ const routes = new Map(
     { ...call, limiter: new RateLimiterMemory({ points: call.perMinute ?? DEFAULT_CALLS_PER_MINUTE, duration: 60 }) },
   ]),
 );
-
-async function verifiedUid(request) {
-  const [, token] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
-  if (!token) throw new Refusal('unauthenticated');
-  try {
-    return (await auth.verifyIdToken(token, true)).uid;
-  } catch (error) {
-    if (error.code === 'auth/user-not-found') throw new Refusal('familyDeleted');
-    throw BAD_TOKEN_CODES.includes(error.code) ? new Refusal('unauthenticated') : error;
-  }
-}
 
 async function answer(request) {
   const route = routes.get(request.path);

@@ -1,3 +1,4 @@
+import { buyer } from './buyer';
 import { getUid, openFamily, updateFamily, useFamily } from './family';
 import { rebuildRecords } from './records';
 import { readSaved, removeSaved, savedKeys } from './saved';
@@ -18,13 +19,18 @@ export function keepOnlyChildren(children) {
   return saved;
 }
 
+export function wipeFamily(uid) {
+  if (buyer.get() === uid) buyer.set(undefined);
+  return removeSaved(savedKeys(familyFolder(uid)));
+}
+
 const holdsUnsyncedWork = (key) => QUEUE_KEY.test(key) && readSaved(key).events.length > 0;
 
 /** Kept work stays under its parent's uid, unseen by anyone else, and uploads when that parent signs in again. */
 export function closeFamily({ keepUnsynced }) {
-  const saved = removeSaved(
-    savedKeys(familyFolder(getUid())).filter((key) => !(keepUnsynced && holdsUnsyncedWork(key))),
-  );
+  const saved = keepUnsynced
+    ? removeSaved(savedKeys(familyFolder(getUid())).filter((key) => !holdsUnsyncedWork(key)))
+    : wipeFamily(getUid());
   openFamily();
   rebuildRecords();
   endSession();

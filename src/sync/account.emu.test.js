@@ -34,7 +34,7 @@ async function takeLesson(device) {
 }
 
 test('a lesson done offline reaches a second device, the report and the export, each attempt once', async () => {
-  const { phone, tablet, childId } = await familyOnTwoDevices();
+  const { phone, tablet, childId, email } = await familyOnTwoDevices();
   phone.network = offline;
   await takeLesson(phone);
   phone.network = (deliver) => deliver().then(offline);
@@ -51,7 +51,9 @@ test('a lesson done offline reaches a second device, the report and the export, 
     hard: [{ characterId: '日', wrongCount: 1, miss: { picked: '目' } }],
     lastSeenAt: expect.any(Number),
   });
-  const [exported] = (await tablet.exportFamily()).children;
+  const { parent, children } = await tablet.exportFamily();
+  const [exported] = children;
+  expect(parent.email).toBe(email);
   expect(exported.placement.correctCount).toBe(15);
   expect(Object.values(exported.attempts)).toMatchObject([{ characterId: '日', childId, synced: true }]);
 });
@@ -81,6 +83,7 @@ test('a deleted child leaves no trace on the server or either device, and a late
   await takeLesson(tablet);
   expect((await scanDatabase(childId)).length).toBeGreaterThan(10);
 
+  phone.disk.entries.set('sharedFile', JSON.stringify(await phone.exportFamily()));
   await phone.deleteChild(childId);
   await tablet.uploadQueues();
   expect(await scanDatabase(childId, nickname)).toEqual([]);
@@ -97,6 +100,8 @@ test('a deleted account leaves no trace, and its unexpired token can save nothin
   await takeLesson(tablet);
   await parentRef(uid).collection('entitlements').doc('lifetime').set({ active: true, expiresAt: null });
   for (const collection of FAMILY_COLLECTIONS) await db.collection(collection).add({ uid });
+  phone.disk.entries.set('sharedFile', JSON.stringify(await phone.exportFamily()));
+  await phone.deviceNote('buyer').set(uid);
 
   await phone.deleteAccount();
   await tablet.uploadQueues();
@@ -104,4 +109,24 @@ test('a deleted account leaves no trace, and its unexpired token can save nothin
   expect(await scanDatabase(uid, childId, email)).toEqual([]);
   await expect(auth.getUser(uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
   for (const device of [phone, tablet]) expect([...device.disk.entries.keys()]).toEqual(['ziya/1/device/clock']);
+});
+
+test('a device whose sign-in has lapsed, or that signed out with unsynced work, wipes an account once it is deleted', async () => {
+  const { phone, tablet, email, childId } = await familyOnTwoDevices();
+  const borrowed = await signedInDevice(emulatorServer, { email, password: PASSWORD, childId });
+  borrowed.network = offline;
+  for (const device of [tablet, borrowed]) await takeLesson(device);
+  await borrowed.signOut();
+  borrowed.network = online;
+  tablet.user = null;
+
+  for (const device of [tablet, borrowed]) {
+    await device.syncNow().then(device.wipeDeletedFamilies);
+    expect(device.diskText()).toContain('日');
+  }
+  await phone.deleteAccount();
+  for (const device of [tablet, borrowed]) {
+    await device.syncNow().then(device.wipeDeletedFamilies);
+    expect([...device.disk.entries.keys()]).toEqual(['ziya/1/device/clock']);
+  }
 });

@@ -9,6 +9,7 @@ import { useCounting } from '../stores/limits';
 import { onEventsAdded, rebuildRecords } from '../stores/records';
 import { loadSaved } from '../stores/saved';
 import { setTrouble } from '../stores/trouble';
+import { wipeDeletedFamilies } from './deletedFamilies';
 import { keepLessonsReady } from './downloads';
 import { poll, syncNow, uploadQueues } from './exchange';
 import { createMeter } from './meter';
@@ -61,7 +62,9 @@ export function startSync() {
   const inForeground = () => AppState.currentState !== 'background';
   const measure = () => meter(inForeground());
   const catchUp = () =>
-    syncNow().then((reached) => Promise.all([keepLessonsReady(), deliverPurchases(), reached && sharePushToken()]));
+    syncNow().then((reached) =>
+      Promise.all([keepLessonsReady(), deliverPurchases(), wipeDeletedFamilies(), reached && sharePushToken()]),
+    );
 
   function followAppState(state) {
     measure();
@@ -87,6 +90,8 @@ export function startSync() {
     billingService.onEntitlementChange(deliverPurchases),
     onPush(syncNow),
     useCounting.subscribe(measure),
+    // A poll covers only the active child, and a parent who takes over is shown the siblings too.
+    useCounting.subscribe((counting) => counting || syncNow()),
     onChange(useFamily, ({ activeChildId }) => activeChildId, catchUp),
     // The server confirms each new day at once, or takes it back if only a turned clock began it.
     onChange(useClock, ({ allowanceDay }) => allowanceDay, catchUp),

@@ -184,6 +184,14 @@ test('two devices share one allowance and one grant', async () => {
   expect(device.getSecondsLeft()).toBe(600);
 });
 
+test("a parent who takes over sees a sibling's limit as it is now", async () => {
+  server.changeControls('doudou', { dailyMinutes: 15 });
+  await play(1);
+  device.setCounting(false);
+  await wait();
+  expect(device.getRecord('doudou').child.controls.dailyMinutes).toBe(15);
+});
+
 test('a grant gives its full minutes even after the limit was lowered below the time used', async () => {
   await device.setControls('duoduo', { dailyMinutes: 30 });
   await play(25);

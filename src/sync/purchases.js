@@ -1,15 +1,12 @@
 import { create } from 'zustand';
 import { failure } from '../services/auth/failure';
 import { billingService } from '../services/billing';
+import { buyer } from '../stores/buyer';
 import { getUid, hasMembership } from '../stores/family';
-import { deviceNote } from '../stores/notes';
 import { inBackground } from './exchange';
 import { request } from './request';
 
 const ENDED = { expired: 'purchaseExpired', refunded: 'purchaseRefunded' };
-
-// Whose unfinished purchases these are, so that they do not go to another parent who signs in on this device.
-const buyer = deviceNote('buyer', null);
 
 /** Purchases that the store still holds open: awaiting payment, or paid and not yet recorded by the server. */
 export const useUnfinishedPurchases = create(() => []);

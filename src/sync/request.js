@@ -1,6 +1,7 @@
 import { callApi } from '../services/api';
 import { signOutUser } from '../services/auth';
 import { failure } from '../services/auth/failure';
+import { removeSharedFiles } from '../services/share';
 import { setServerTime } from '../stores/clock';
 import { getChild, getUid, updateFamily, useFamily } from '../stores/family';
 import { settleUpload } from '../stores/records';
@@ -14,6 +15,7 @@ let lastTurn = Promise.resolve();
 /** The app is signed out once its own record is gone, so the SDK, which may be waiting on the network, is not awaited. */
 export function leaveFamily({ keepUnsynced }) {
   signOutUser().catch(() => {});
+  removeSharedFiles();
   return closeFamily({ keepUnsynced });
 }
 
@@ -36,8 +38,10 @@ export function absorb({ parent, entitlements, children, child, changes, refused
   ]);
 }
 
-export const forgetChild = (childId) =>
-  keepOnlyChildren(useFamily.getState().children.filter(({ id }) => id !== childId));
+export function forgetChild(childId) {
+  removeSharedFiles();
+  return keepOnlyChildren(useFamily.getState().children.filter(({ id }) => id !== childId));
+}
 
 async function heed(code, sent) {
   setTrouble('unreachable', code === 'offline' || code === 'server');

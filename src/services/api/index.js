@@ -5,8 +5,7 @@ import { failure } from '../auth/failure';
 
 const TIME_LIMIT_MS = 20_000;
 
-async function post(name, body, { uid, refresh, timeout = TIME_LIMIT_MS }) {
-  const headers = { Authorization: `Bearer ${await getToken({ uid, refresh })}` };
+async function post(name, body, { headers = {}, timeout = TIME_LIMIT_MS } = {}) {
   const { status, data } = await axios
     .post(`${settings.apiUrl}/${name}`, body, { headers, timeout, validateStatus: null })
     .catch((error) => {
@@ -19,11 +18,20 @@ async function post(name, body, { uid, refresh, timeout = TIME_LIMIT_MS }) {
 }
 
 /** The one way to the server. Options are `timeout`, and `uid` to insist on whose call it is. */
-export async function callApi(name, body = {}, options = {}) {
+export async function callApi(name, body = {}, { uid, timeout } = {}) {
+  const postSignedIn = async ({ refresh }) =>
+    post(name, body, { headers: { Authorization: `Bearer ${await getToken({ uid, refresh })}` }, timeout });
   try {
-    return await post(name, body, options);
+    return await postSignedIn({ refresh: false });
   } catch (error) {
     if (error.code !== 'unauthenticated') throw error;
-    return post(name, body, { ...options, refresh: true });
+    return postSignedIn({ refresh: true });
   }
 }
+
+/** For a family whose token the device no longer has. True only on the server's word. */
+export const isFamilyDeleted = (savedUid) =>
+  post('family', { savedUid }).then(
+    () => false,
+    ({ code }) => code === 'familyDeleted',
+  );

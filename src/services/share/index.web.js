@@ -4,3 +4,6 @@ export async function shareJson(name, data) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
 }
+
+/** The app keeps no copy of a download. */
+export function removeSharedFiles() {}

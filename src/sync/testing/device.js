@@ -41,7 +41,7 @@ function mockSurroundings(device) {
       const sent = JSON.parse(JSON.stringify(body));
       const name = url.slice(1);
       device.calls.push(name);
-      return device.network(() => device.server.post(name, sent, headers.Authorization.replace('Bearer ', '')));
+      return device.network(() => device.server.post(name, sent, headers.Authorization?.replace('Bearer ', '')));
     },
   }));
   jest.doMock('../../config/settings', () => ({ settings: { apiUrl: '' } }));
@@ -60,6 +60,7 @@ function mockSurroundings(device) {
       return () => {};
     },
   }));
+  jest.doMock('../../services/share', () => ({ removeSharedFiles: () => device.disk.entries.delete('sharedFile') }));
   jest.doMock('../../course', () => ({
     units: [],
     characters: [],
@@ -106,6 +107,7 @@ export async function createDevice(server, entries = []) {
       device,
       require('..'),
       require('../account'),
+      require('../deletedFamilies'),
       require('../exchange'),
       require('../purchases'),
       ...stores.map((name) => require(`../../stores/${name}`)),

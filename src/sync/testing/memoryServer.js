@@ -17,7 +17,7 @@ export function memoryServer() {
     now: () => Date.now(),
     authenticate: async (_action, email) => ({ email, uid: email.split('@')[0], token: email.split('@')[0] }),
     async post(name, { childId, events, since, token, productId }, uid) {
-      if (uid === 'expired') return refusal(401, 'unauthenticated');
+      if (!uid || uid === 'expired') return refusal(401, 'unauthenticated');
       if (childId && records[childId]?.child.parentId !== uid) return refusal(410, 'childDeleted');
       const children = Object.values(records)
         .map(({ child }) => child)
