@@ -10,7 +10,7 @@ export function numberOf(text) {
   return Nzh.encodeS(number) === standard ? number : NaN;
 }
 
-const HOURS = `(?:(?<hours>${NUMBER})(?:个(?<andHalf>半)?)?|(?<half>半)个?)(?:小时|钟头|h)`;
+const HOURS = `(?:(?<hours>${NUMBER})(?:个(?<andHalf>半)?)?|(?<half>半)个?)(?:小时|钟头|h)(?<thenHalf>半)?`;
 const MINUTES = `(?<quarters>${NUMBER})刻钟?|(?<minutes>${NUMBER})(?:分钟?|mins?|m)?`;
 const DURATION = new RegExp(`^(?=.)(?:${HOURS}零?)?(?:${MINUTES})?$`);
 
@@ -18,6 +18,6 @@ const DURATION = new RegExp(`^(?=.)(?:${HOURS}零?)?(?:${MINUTES})?$`);
 export function minutesOf(text) {
   const { groups } = DURATION.exec(text) ?? {};
   if (!groups) return NaN;
-  const { hours = '0', quarters = '0', minutes = '0', half, andHalf } = groups;
-  return 60 * numberOf(hours) + (half || andHalf ? 30 : 0) + 15 * numberOf(quarters) + numberOf(minutes);
+  const { hours = '0', quarters = '0', minutes = '0', half, andHalf, thenHalf } = groups;
+  return 60 * numberOf(hours) + (half || andHalf || thenHalf ? 30 : 0) + 15 * numberOf(quarters) + numberOf(minutes);
 }

@@ -35,7 +35,7 @@ export function lastSeenText({ lastSeenAt }, now) {
 
 export const LOCK_TEXT = {
   forced: '“休息”还没有解除，可以发送“解锁”。',
-  time: '今天的时间已经用完，加时要在设备上解锁。',
+  time: '今天的时间已经用完，要加时请在设备上点“家长解锁”。',
 };
 
 const SENT = {
@@ -54,7 +54,8 @@ export const sentText = (type, outcomes, now) =>
       type !== 'close' && LOCK_TEXT[lock],
       lastSeenText(child, now),
     ]),
-    '应用开着且联网时，一分钟内生效；否则等下次联网。',
+    (type !== 'unlock' || outcomes.some(({ before }) => before.controls.forceClosedAt)) &&
+      '应用开着且联网时，一分钟内生效；否则等下次联网。',
   );
 
 export function membershipText(entitlements, now) {
@@ -66,10 +67,10 @@ export function membershipText(entitlements, now) {
 const REFUSALS = {
   nicknameEmpty: '昵称不能是空的。',
   nicknameLong: `昵称最多 ${MAX_NICKNAME_LENGTH} 个字。`,
-  age: `课程适合 ${MIN_AGE} 到 ${MAX_AGE} 岁的孩子，请核对出生年份。`,
+  age: `课程适合 ${MIN_AGE} 到 ${MAX_AGE} 岁的孩子，请核对年龄或出生年份。`,
   birthYear: '出生年份要写四位数。',
   tooManyChildren: `一个账号最多有 ${MAX_CHILDREN} 个孩子。`,
-  childDeleted: '这个孩子的档案已经删除了。',
+  childDeleted: '这个孩子的资料已经删除了。',
   deletionUnfinished: '这个账号正在注销。',
 };
 
@@ -90,7 +91,7 @@ export const SAY = {
   unlinked: '已解绑。孩子的设置保持不变。',
   textOnly: '我只看得懂文字。发送“帮助”看看可以怎么说。',
   tooFast: `消息太多了，请过几分钟再发。${UNCHANGED}`,
-  noChildren: '还没有孩子的档案。可以发送：添加孩子 朵朵 5岁',
+  noChildren: '还没有添加孩子。可以发送：添加孩子 朵朵 5岁',
   whichChild: (children) =>
     lines(
       '是哪个孩子？请回复序号、名字或“全部”。',
@@ -108,8 +109,10 @@ export const SAY = {
     ),
   howTo: {
     limit: `${UNCHANGED}每天可以限 ${MIN_DAILY_MINUTES} 到 ${MAX_DAILY_MINUTES} 分钟，比如“限时30分钟”，或者“不限时”。`,
+    duration: `${UNCHANGED}如果是每天的限时，请在时长前加上“每天”，比如“每天半小时”。`,
+    moreTime: `${UNCHANGED}只给今天加时，请在设备的休息画面点“家长解锁”。要改每天的限时，可以发送“限时40分钟”。`,
     pace: `${UNCHANGED}请发送“节奏 慢”“节奏 正常”或“节奏 快”，分别是每天最多 1、2、3 节新课。`,
-    add: `${UNCHANGED}请写上昵称和年龄（或出生年份），比如“添加孩子 果果 5岁”。`,
+    add: `${UNCHANGED}一次添加一个孩子，只写昵称和年龄（或出生年份），比如“添加孩子 果果 5岁”。`,
     rename: `${UNCHANGED}请写上一个孩子现在的昵称和新昵称，比如“朵朵 改名为 果果”。`,
     onDevice: `购买会员、删除孩子和注销账号，只能在应用的家长中心里做。${UNCHANGED}`,
   },
