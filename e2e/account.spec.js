@@ -73,7 +73,7 @@ test('after a restart, editing and deleting a child need the gate, and deleting 
   await passGate(page);
   await shown(page, 'delete-child').click();
   await expect(shown(page, 'delete-confirm')).toBeDisabled();
-  await shown(page, 'delete-word').fill('删除 ');
+  await shown(page, 'delete-word').fill('「刪除」！ ');
   await shown(page, 'delete-confirm').click();
   await expect(page.getByText('添加第一个孩子')).toBeVisible();
 });

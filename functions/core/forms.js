@@ -26,10 +26,15 @@ const FLAGS = /[\u{1f1e6}-\u{1f1ff}]{2}/gu;
 const visibleLength = (text) => [...text.replace(JOINED_PIECES, '').replace(FLAGS, 'F').trim()].length;
 
 const typed = (code, clean) => z.pipe(z.string(code), z.transform(clean));
-const halfWidth = (text) => text.normalize('NFKC').replace(/\s/g, '');
+const plain = (text) =>
+  text
+    .normalize('NFKC')
+    .replace(/[\s\p{Cf}]/gu, '')
+    .replace(/。/g, '.')
+    .replace(/[.,;!、]$/, '');
 
 export const emailRule = z.pipe(
-  typed('email', (text) => halfWidth(text).replace(/。/g, '.').toLowerCase()),
+  typed('email', (text) => plain(text).toLowerCase()),
   z.email('email').check(z.maxLength(254, 'email')),
 );
 
@@ -50,10 +55,15 @@ export const nicknameRule = z.pipe(
   ),
 );
 
+const NUMERALS = '〇一二三四五六七八九';
+const inDigits = (text) =>
+  text.replace(/零/g, '〇').replace(/[〇一二三四五六七八九]/g, (numeral) => NUMERALS.indexOf(numeral));
+
+/** A whole birthday gives its year. */
 export const birthYearRule = z.pipe(
   z.pipe(
     z.union([z.string(), z.number()], 'birthYear'),
-    z.transform((year) => Number(/^(\d{4})年?$/.exec(halfWidth(String(year)))?.[1])),
+    z.transform((year) => Number(/^(\d{4})(?:$|年|[-/.]\d\d?\b)/.exec(inDigits(plain(String(year))))?.[1])),
   ),
   z.number('birthYear'),
 );

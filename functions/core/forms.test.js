@@ -8,6 +8,7 @@ function outcome(rule, typed) {
 test.each([
   [' Mum@Example.COM ', 'mum@example.com'],
   ['ｍｕｍ１２ ＠ qq。com', 'mum12@qq.com'],
+  ['\u200bmum@qq.com。', 'mum@qq.com'],
   ['mum@qq', 'email'],
   [`${'a'.repeat(300)}@qq.com`, 'email'],
 ])('address %#', (typed, expected) => expect(outcome(emailRule, typed)).toBe(expected));
@@ -25,6 +26,12 @@ test.each([
 test.each([
   ['２０２１', 2021],
   [' 2021 年', 2021],
+  ['2021。', 2021],
+  ['二零二一年', 2021],
+  ['2021年3月', 2021],
+  ['2021-03-05', 2021],
+  ['2021-2022', 'birthYear'],
+  ['20211', 'birthYear'],
   [2024, 2024],
   [2019, 2019],
   [2017, 2017],

@@ -12,7 +12,7 @@ export function ConfirmDelete({ title, body, onDelete, onCancel }) {
   const { t } = useTranslation('account');
   const { busy, problem, send } = useRequest();
   const [typed, setTyped] = useState('');
-  const confirmed = typed.replace(/[\s“”"。]/g, '') === t('confirmDelete.word');
+  const confirmed = typed.replace(/[\s\p{P}]/gu, '').replace('刪', '删') === t('confirmDelete.word');
 
   return (
     <Dialog label={title} color={colors.paper} onDismiss={onCancel}>

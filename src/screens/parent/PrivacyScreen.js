@@ -60,7 +60,7 @@ export function PrivacyScreen({ navigation }) {
       {deleting && (
         <ConfirmDelete
           title={t('privacy.delete')}
-          body={t('privacy.deleteBody') + t('privacy.deleteSubscription')}
+          body={t('privacy.deleteBody')}
           onDelete={deleteAccount}
           onCancel={() => setDeleting(false)}
         />
