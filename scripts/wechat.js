@@ -1,27 +1,32 @@
 // A chat with the official account of a running `npm start`, over WeChat's real protocol.
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 import { inProject, main, Refusal } from './run/commands.js';
+import { joinLocalBackend } from './run/localBackend.js';
 
-const NOT_RUNNING = 'The local backend is not running: run "npm start" in another terminal first.';
+const { button: groups } = JSON.parse(readFileSync(inProject('functions/wechat/menu.json'), 'utf8'));
+const menu = groups.flatMap((group) => group.sub_button);
 
-const readJson = (path) => JSON.parse(readFileSync(inProject(path), 'utf8'));
-const menu = readJson('functions/wechat/menu.json').button.flatMap((group) => group.sub_button);
+function chosenName() {
+  try {
+    return parseArgs({ options: { as: { type: 'string', default: '妈妈' } } }).values.as;
+  } catch {
+    throw new Refusal('Usage: npm run wechat [-- --as NAME]');
+  }
+}
 
 function act(user, line) {
-  if (!line.startsWith('/')) return user.say(line);
-  const action = line.slice(1);
+  const [, action] = /^\/(\w*)$/.exec(line.normalize('NFKC')) ?? [];
+  if (action === undefined) return user.say(line);
   if (['subscribe', 'unsubscribe'].includes(action)) return user.cause(action);
   if (menu[action - 1]) return user.cause('CLICK', menu[action - 1].key);
   return menu.map(({ name }, index) => `/${index + 1}\t${name}`).join('\n');
 }
 
 await main(async () => {
-  const { as: name } = parseArgs({ options: { as: { type: 'string', default: '妈妈' } } }).values;
-  const port = readJson('firebase.json').emulators.functions.port + Number(process.env.ZIYA_PORT_SHIFT ?? 0);
-  process.env.FUNCTIONS_EMULATOR_HOST ??= `127.0.0.1:${port}`;
-  if (!existsSync(inProject('node_modules'))) throw new Refusal(NOT_RUNNING);
+  const name = chosenName();
+  await joinLocalBackend();
   const { wechatUser } = await import('../functions/wechat/testing/wechatUser.js');
   const user = wechatUser(name);
 
@@ -40,6 +45,6 @@ await main(async () => {
       if (open) terminal.prompt();
     }
   } catch (error) {
-    throw error.cause?.code === 'ECONNREFUSED' ? new Refusal(NOT_RUNNING) : error;
+    throw error.cause?.code === 'ECONNREFUSED' ? new Refusal('The local backend has stopped.') : error;
   }
 });
