@@ -1,23 +1,15 @@
 import { consentingParent } from '../api/families.js';
 import { db, hashedId, parentRef } from '../api/firebase.js';
 import { Refusal } from '../api/refusal.js';
-import { MINUTE_MS } from '../core/days.js';
 import { PRODUCT_IDS } from '../core/membership.js';
 
-// A renewing membership outlasts its month by enough for the renewal to be fetched and to reach the devices.
-export const RENEWAL_MARGIN_MS = 60 * MINUTE_MS;
 const ENDED = ['expired', 'refunded'];
 
 const worth = ({ state, expiresAt }) => (state === 'active' ? (expiresAt ?? Number.MAX_SAFE_INTEGER) : 0);
 
 function entitlementFrom(purchases) {
   const [{ state, expiresAt, renews, store }] = purchases.toSorted((a, b) => worth(b) - worth(a));
-  return {
-    active: state === 'active',
-    expiresAt: renews ? expiresAt + RENEWAL_MARGIN_MS : expiresAt,
-    renews,
-    source: store,
-  };
+  return { active: state === 'active', expiresAt, renews, source: store };
 }
 
 export const purchaseRef = (store, id) => db.collection('purchases').doc(hashedId(`${store}:${id}`));
