@@ -22,12 +22,12 @@ function recordStore(transaction, child) {
   };
 }
 
-export function syncRecords(uid, { childId, since, events }, now) {
+export function syncRecords(uid, { childId, ...upload }, now) {
   const ref = childRef(uid, childId);
   return db.runTransaction(
     async (transaction) =>
-      acceptUpload(recordStore(transaction, ref), { child: childOf(await transaction.get(ref)), since, events, now }),
-    { readOnly: events.length === 0 },
+      acceptUpload(recordStore(transaction, ref), { child: childOf(await transaction.get(ref)), ...upload, now }),
+    { readOnly: upload.events.length === 0 },
   );
 }
 

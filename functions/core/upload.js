@@ -69,7 +69,7 @@ function fold(before, events) {
   return { ...after, reviewItems, sessions };
 }
 
-function commit(store, { before, events, summary, now }) {
+function commit(store, { before, events, summary, zone, now }) {
   const after = fold(before, events);
   const revision = before.child.revision + 1;
   for (const event of events.filter(logOf))
@@ -78,7 +78,7 @@ function commit(store, { before, events, summary, now }) {
     const changedRows = Object.entries(after[table]).filter(([id, row]) => row !== before[table][id]);
     for (const [id, row] of changedRows) store.write(table, id, { ...row, revision });
   }
-  const child = { ...after.child, revision, lastSeenAt: now };
+  const child = { ...after.child, revision, lastSeenAt: now, ...(zone !== undefined && { zone }) };
   store.writeChild(child, before.child);
   store.writeSummary(addToSummary(summary, { before, after, attempts: events.filter(isAttempt) }));
   return { ...after, child };
@@ -92,7 +92,7 @@ function forDevice(rows) {
  * The server's half of a sync. `store` is one transaction over one child's records. The cost follows the events
  * sent and the rows changed since the device's revision, never the length of the history.
  */
-export async function acceptUpload(store, { child, since, events: sentEvents, now }) {
+export async function acceptUpload(store, { child, since, events: sentEvents, zone, now }) {
   const { valid, refused } = sortOut(sentEvents, now);
   const touchedIds = (table) =>
     unique(valid.flatMap(rowChangesOf).flatMap(([name, id]) => (name === table ? [id] : [])));
@@ -104,7 +104,7 @@ export async function acceptUpload(store, { child, since, events: sentEvents, no
     valid.length > 0 ? store.readSummary() : undefined,
   ]);
   const before = { child, ...touched, sessions };
-  const after = events.length > 0 ? commit(store, { before, events, summary, now }) : before;
+  const after = events.length > 0 ? commit(store, { before, events, summary, zone, now }) : before;
   return {
     child: after.child,
     changes: await byTable((table) => forDevice({ ...missed[table], ...after[table] })),

@@ -6,8 +6,11 @@ import { restLock } from '../core/usage.js';
 import { briefReport, fullReport } from './reportText.js';
 import { SAY, sentText } from './wording.js';
 
+/** A child's days are counted where their device last was. */
+const todayOf = ({ zone = CHINA_ZONE }, now) => dayOf(now, zone);
+
 async function lockOf({ uid, now }, child) {
-  const usage = await childRef(uid, child.id).collection('usageDays').doc(dayOf(now, CHINA_ZONE)).get();
+  const usage = await childRef(uid, child.id).collection('usageDays').doc(todayOf(child, now)).get();
   return restLock(child.controls, usage.data());
 }
 
@@ -33,7 +36,7 @@ async function control(chat, command, children) {
 
 async function report(chat, _command, children) {
   const { uid, now } = chat;
-  const reports = await Promise.all(children.map(({ id }) => readReport(uid, id, dayOf(now, CHINA_ZONE))));
+  const reports = await Promise.all(children.map((child) => readReport(uid, child.id, todayOf(child, now))));
   if (children.length > 1) return children.map((child, index) => briefReport(child, reports[index], now)).join('\n\n');
   return fullReport(children[0], reports[0], await lockOf(chat, children[0]), now);
 }

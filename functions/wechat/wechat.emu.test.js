@@ -84,7 +84,7 @@ test('orders by text and by menu are stored, and answered with "sent" and when t
   expect(await sayLater(mum, '朵朵 休息。', 3)).toMatch(/已发送：请朵朵休息.*3 分钟前/s);
   expect(await controls()).toMatchObject({ dailyMinutes: 45, pace: 1, forceClosedAt: expect.any(Number) });
   expect(await mum.say('解锁')).toContain('今天的时间已经用完');
-  expect(await mum.say('解锁')).toContain('没有被远程锁定');
+  expect(await mum.say('解锁')).toMatch(/没有被远程锁定(?!.*生效)/s);
   expect(await mum.say('限时5')).toContain('10 到 120');
   expect(await controls()).toMatchObject({ dailyMinutes: 45, forceClosedAt: null });
 });
@@ -103,6 +103,14 @@ test('the report and the membership are told as they are', async () => {
   expect(await mum.say('会员')).toContain('2099-05-01');
   await monthly.update({ expiresAt: Date.now() - 1 });
   expect(await mum.say('会员')).toContain('不是会员');
+});
+
+test('"today" is the day where the child\'s device is', async () => {
+  const events = [usage('2026-03-02', 'phone', 30 * 60)];
+  await family.call('sync', { childId: family.childId, since: 0, zone: -480, events });
+  const eveningInVancouver = Date.parse('2026-03-02T19:00-08:00');
+  const reply = await receive({ ...mum.text('报告'), MsgId: randomUUID() }, eveningInVancouver);
+  expect(reply).toMatch(/今天用了 30 分钟.*今天的时间已经用完/s);
 });
 
 test('a retried message acts once and gets the same reply, even while the first is still at work', async () => {

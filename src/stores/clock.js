@@ -3,7 +3,7 @@ import { advanceDay, dayOf, greatest } from '../../functions/core/days.js';
 import { readSaved, save } from './saved';
 import { CLOCK_KEY } from './savedFormat';
 
-const deviceZone = () => -new Date().getTimezoneOffset();
+export const deviceZone = () => -new Date().getTimezoneOffset();
 export const localDay = (time) => dayOf(time, deviceZone());
 
 function startingClock(saved) {

@@ -1,4 +1,5 @@
 import { MAX_EVENTS_PER_UPLOAD } from '../../functions/core/record.js';
+import { deviceZone } from '../stores/clock';
 import { getActiveChildId, getChild, useFamily } from '../stores/family';
 import { queuedEvents } from '../stores/queue';
 import { getRecord } from '../stores/records';
@@ -14,6 +15,7 @@ export async function syncChild(childId) {
     await request('sync', () => ({
       childId,
       since: getRecord(childId).revision,
+      zone: deviceZone(),
       events: queuedEvents(childId).slice(0, MAX_EVENTS_PER_UPLOAD),
     }));
   }

@@ -99,6 +99,7 @@ test('the lock falls on the second that the time runs out, and the server hears 
   expect(device.getRestLock()).toBe('time');
   await play(3);
   expect(server.records.duoduo.tables.usageDays['2027-03-01'].minutesUsed).toBe(10);
+  expect(server.records.duoduo.child.zone).toBe(480);
 });
 
 test('parent screens and the background are not counted, and a long pause begins a new session', async () => {
@@ -254,4 +255,14 @@ test('a membership expires offline, keeps progress, and a turned-back clock does
   await reopen();
   expect(device.lessonAccess('c12')).toBe('membership');
   expect(device.getRecord().progress.c12.state).toBe('inProgress');
+});
+
+test('a renewing membership outlasts its stated end by an hour', async () => {
+  server.entitlements = [{ productId: 'monthly', active: true, expiresAt: EVENING, renews: true }];
+  await device.syncNow();
+  device.network = offline;
+  await reopen({ after: 59 * MINUTE });
+  expect(device.hasMembership()).toBe(true);
+  await play(1.25);
+  expect(device.hasMembership()).toBe(false);
 });

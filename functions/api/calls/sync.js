@@ -8,6 +8,7 @@ export const sync = {
   body: z.object({
     childId: idRule,
     since: z.int().check(z.gte(0)),
+    zone: z.optional(z.int().check(z.gte(-720), z.lte(840))),
     events: z.array(z.unknown()).check(z.maxLength(MAX_EVENTS_PER_UPLOAD)),
   }),
   perMinute: 240,

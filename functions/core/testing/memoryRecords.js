@@ -16,8 +16,8 @@ export function memoryRecords(profile = {}, now = Date.now()) {
       { id: 'duoduo', parentId: 'mum', nickname: '朵朵', birthYear: thisYear - 6, avatarId: 'panda', ...profile },
       { now, thisYear },
     ),
-    upload: (events, since = records.child.revision, time = Date.now()) =>
-      acceptUpload(store, { child: records.child, since, events, now: time }),
+    upload: (events, since = records.child.revision, time = Date.now(), zone) =>
+      acceptUpload(store, { child: records.child, since, events, zone, now: time }),
     report(today) {
       const hardest = Object.entries(tables.reviewItems)
         .filter(([, { difficulty }]) => difficulty > 0)

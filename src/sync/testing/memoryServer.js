@@ -16,7 +16,7 @@ export function memoryServer() {
     buyers: [],
     now: () => Date.now(),
     authenticate: async (_action, email) => ({ email, uid: email.split('@')[0], token: email.split('@')[0] }),
-    async post(name, { childId, events, since, token, productId }, uid) {
+    async post(name, { childId, events, since, zone, token, productId }, uid) {
       if (!uid || uid === 'expired') return refusal(401, 'unauthenticated');
       if (childId && records[childId]?.child.parentId !== uid) return refusal(410, 'childDeleted');
       const children = Object.values(records)
@@ -35,7 +35,7 @@ export function memoryServer() {
           return { state: 'active', entitlements: server.entitlements };
         },
         savePushToken: () => void server.pushTokens.push(token),
-        sync: () => records[childId].upload(events, since, server.now()),
+        sync: () => records[childId].upload(events, since, server.now(), zone),
       };
       return { status: 200, data: JSON.parse(JSON.stringify({ ...(await calls[name]()), serverTime: server.now() })) };
     },
