@@ -443,6 +443,7 @@
 - 一五一十地数 yì wǔ yì shí de shǔ
 - 行不行 xíng bu xíng
 - 葡萄 pú tao
+- 葡萄美酒 pú táo měi jiǔ
 - 月饼 yuè bing
 - 左边 zuǒ bian
 - 右边 yòu bian

@@ -24,6 +24,6 @@
 - id: 1b-24
   textbook: 语文园地四
   characters: 册支台电视部机衣裤被
-  sentence: 我/的/上衣/和/裤子/被/风/吹走/了/。
+  sentence: 我/的/上衣/和/裤子/被/风/吹走了/。
   pinyin: wǒ de shàng yī hé kù zi bèi fēng chuī zǒu le
-  orders: [我/的/裤子/和/上衣/被/风/吹走/了/。]
+  orders: [我/的/裤子/和/上衣/被/风/吹走了/。]
