@@ -1,5 +1,8 @@
 import { isMap, isSeq, LineCounter, parseDocument } from 'yaml';
 
+// A Chinese keyboard types `topic：family`, and YAML's own message does not point at the colon.
+const MISTYPED_FIELD = /^[ -]*([a-z]+)(?: *：|:\S)/i;
+
 export function decodeText(bytes) {
   return new TextDecoder()
     .decode(bytes)
@@ -29,7 +32,12 @@ export function parseYaml(text) {
   const damagedAt = text.indexOf('\ufffd');
   if (damagedAt >= 0) return { error: { line: lineAt(damagedAt), cause: 'unreadable text; save the file as UTF-8' } };
   const [error] = document.errors;
-  if (error) return { error: { line: lineAt(error.pos[0]), cause: `not valid YAML: ${error.message}` } };
+  if (error) {
+    const line = lineAt(error.pos[0]);
+    const [, field] = text.split('\n')[line - 1].match(MISTYPED_FIELD) ?? [];
+    const cause = field ? `write "${field}: " with a Latin colon and a space` : `not valid YAML: ${error.message}`;
+    return { error: { line, cause } };
+  }
   try {
     return { value: document.toJS(), lines: document.contents && linesOf(document.contents, lineAt) };
   } catch ({ message }) {

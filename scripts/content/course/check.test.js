@@ -48,6 +48,11 @@ test.each([
   [LESSONS, /(?<=characters: )天/, '龘', '龘 is not in content/characters'],
   [LESSONS, /(?<=id: )1a-02/, '1a-01', 'already used'],
   [LESSONS, /(?<=sentence: ).*/, '你/好/。', 'fewer than 2'],
+  [LESSONS, /\/。/, '。', '"地球人。" is not one word'],
+  [LESSONS, /。/, '.', '"." is not one word'],
+  [LESSONS, /\//, '、', '"你、和" is not one word'],
+  [CHARACTERS, /topic: /, 'topic：', 'write "topic: " with a Latin colon'],
+  [CHARACTERS, /origin: /, 'origin:', 'write "origin: " with a Latin colon and a space'],
 ])('%s: %s as "%s" is refused with its line and cause', (file, pattern, typed, cause) => {
   const original = readFileSync(file, 'utf8');
   const line = original.slice(0, original.search(pattern)).split('\n').length;
@@ -58,6 +63,7 @@ test.each([
 test.each([
   ['on Windows', (text) => `\ufeff${text.replaceAll('\n', '\r\n')}`],
   ['with tone marks as separate accents', (text) => text.normalize('NFD')],
+  ['with a long note wrapped', (text) => text.replace(/(?<=origin: .{5})/, '\n    ')],
   ['with Chinese commas and spaces', (text) => text.replace(/(?<=words: .*), /g, '，').replaceAll(': ', ':\u3000')],
 ])('files saved %s build the same course', (_how, edit) => {
   const build = buildFirstUnit(edit);

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 export const text = z.string('expected text').trim().min(1, 'is empty');
-const upTo = (length) => text.max(length, `is longer than ${length} characters`);
+// YAML joins a wrapped line with a space, which Chinese does not have.
+const prose = text.overwrite((line) => line.replaceAll(' ', ''));
+const upTo = (length) => prose.max(length, `is longer than ${length} characters`);
 const glyphs = (least, most) =>
   text.regex(
     new RegExp(`^\\p{Script=Han}{${least},${most}}$`, 'u'),

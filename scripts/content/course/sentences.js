@@ -5,6 +5,7 @@ const LEAST_NEW_CHARACTERS = 2;
 const FIRST_READABLE_LESSON = 21;
 const MOST_UNTAUGHT = 2;
 const LEAST_TAUGHT_SHARE = 0.9;
+const WORD_OR_MARK = /^(?:\p{Script=Han}+|[，。！？：；、“”])$/u;
 
 const splitWords = (sentence) =>
   sentence
@@ -20,6 +21,13 @@ export function readSentence(build, entry, taught) {
   const pinyin = syllables.join(' ');
   const tokens = words.map((word) => ({ text: word, pinyin: syllables.splice(0, hanOf(word).length).join(' ') }));
 
+  const malformed = words.find((word) => !WORD_OR_MARK.test(word));
+  if (malformed) {
+    build.report(
+      build.at(entry, 'sentence'),
+      `"${malformed}" is not one word or one Chinese punctuation mark; write the sentence like 我/爱/你/。`,
+    );
+  }
   if ([...entry.characters].filter((glyph) => text.includes(glyph)).length < LEAST_NEW_CHARACTERS) {
     build.report(
       build.at(entry, 'sentence'),
