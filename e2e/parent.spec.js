@@ -38,13 +38,14 @@ test('the report shows the figures of a known history, prints its hard character
 
   await expect(shown(page, 'verdict')).toContainText('近 7 天学了 2 天，新学 3 个字');
   await expect(shown(page, 'total-weekMinutes')).toContainText('13');
+  await expect(shown(page, 'report')).toContainText('记录截至今天');
   await expect(shown(page, 'tonight')).toContainText('复习 1 个字');
   await expect(shown(page, 'growth').getByRole('img')).toHaveAccessibleName(/已学 3 个字，已掌握 0 个字/);
   await expect(shown(page, 'steps-test')).toHaveText('测答对 1 / 333%');
   await expect(shown(page, 'steps-read')).toHaveText('读未评');
   await expect(shown(page, 'abilities-remember')).toContainText('50%');
   await expect(shown(page, 'session')).toContainText(['3 分钟复习 · 答对 1 / 2', '10 分钟']);
-  const hard = ['把“目”认成“日”答错 2 次 · 今天复习', '“火”的第 2 笔方向写反了答错 1 次 · 明天复习'];
+  const hard = ['把“目”认成“日”答错 2 次 · 今天复习', '“火”的第 2 笔方向反了答错 1 次 · 明天复习'];
   await expect(shown(page, 'hard-character')).toContainText(hard);
 
   await shown(page, 'back').click();

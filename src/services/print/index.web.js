@@ -1,3 +1,9 @@
+function appFonts() {
+  const rules = [...document.querySelectorAll('style')].flatMap(({ sheet }) => [...sheet.cssRules]);
+  const faces = rules.filter((rule) => rule instanceof CSSFontFaceRule).map(({ cssText }) => cssText);
+  return Object.assign(document.createElement('style'), { textContent: faces.join('') });
+}
+
 /** In a browser expo-print prints the app itself, so the page goes into a frame of its own. */
 export async function printPage(html) {
   const frame = Object.assign(document.createElement('iframe'), {
@@ -9,6 +15,8 @@ export async function printPage(html) {
     frame.onload = resolve;
     document.body.append(frame);
   });
+  frame.contentDocument.head.append(appFonts());
+  await Promise.allSettled([...frame.contentDocument.fonts].map((font) => font.load()));
   frame.contentWindow.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
   frame.contentWindow.print();
 }

@@ -1,4 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { childScreen } from '../childScreen';
+import { timeName } from '../dates';
+import { Note } from '../Section';
 import { Accuracies } from './Accuracies';
 import { GrowthChart } from './GrowthChart';
 import { HardCharacters } from './HardCharacters';
@@ -11,11 +14,13 @@ import { useReport } from './useReport';
 import { NoVerdict, Verdict } from './Verdict';
 
 function Report({ record }) {
+  const { t } = useTranslation('parent');
   const { report, whole, error, retry } = useReport(record);
   return (
     <>
       {whole ? <Verdict report={report} /> : <NoVerdict error={error} onRetry={retry} />}
       <Totals report={report} />
+      {report.lastSeenAt && <Note>{t('report.asOf', { time: timeName(report.lastSeenAt, report.today) })}</Note>}
       <Tonight record={record} report={report} />
       {report.growth.length > 0 && <GrowthChart report={report} />}
       {whole && <Accuracies name="steps" figures={report.steps} />}

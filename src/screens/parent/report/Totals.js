@@ -6,10 +6,11 @@ import { colors, radii, spacing } from '../../../theme';
 
 export function Totals({ report: { learned, mastered, week } }) {
   const { t } = useTranslation('parent', { keyPrefix: 'report' });
-  const tile = (name, figure, color) => (
+  const tile = (name, figure, unit, color) => (
     <Panel accessible testID={`total-${name}`} color={color} style={styles.tile}>
       <Label size={28} maxFontSizeMultiplier={1.1}>
         {figure}
+        <Label size={12}>{t(`unit.${unit}`)}</Label>
       </Label>
       <Label center size={14}>
         {t(name)}
@@ -18,9 +19,9 @@ export function Totals({ report: { learned, mastered, week } }) {
   );
   return (
     <View style={styles.row}>
-      {tile('learned', learned, colors.mustard)}
-      {tile('mastered', mastered, colors.meadow)}
-      {tile('weekMinutes', week?.minutes ?? '–', colors.water)}
+      {tile('learned', learned, 'characters', colors.mustard)}
+      {tile('mastered', mastered, 'characters', colors.meadow)}
+      {tile('weekMinutes', week?.minutes ?? '–', 'minutes', colors.water)}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 import { GRID } from '../../../learning/judgeStroke.js';
-import { colors } from '../../../theme/index.js';
+import { colors, fonts } from '../../../theme/index.js';
 
 // That makes them 15 mm, as in a school exercise book, and fits ten rows on a page.
 const SQUARES_A_ROW = 12;
@@ -12,7 +12,7 @@ const WIDTH = SQUARES_A_ROW * GRID;
 
 const STYLE = `
 @page { size: A4; margin: 14mm }
-body { margin: 0; font-family: 'Kaiti SC', KaiTi, STKaiti, sans-serif; color: ${colors.ink} }
+body { margin: 0; font-family: ${fonts.text}, 'Kaiti SC', KaiTi, STKaiti, sans-serif; color: ${colors.ink} }
 header { display: flex; justify-content: space-between; align-items: baseline; gap: 8mm; font-size: 11pt }
 h1 { flex: 1; margin: 0; font-size: 17pt; font-weight: normal }
 svg { display: block; width: 100%; margin-top: 1.8mm; overflow: visible; break-inside: avoid; page-break-inside: avoid }`;
@@ -44,7 +44,7 @@ function squares(strokes) {
 
 const row = ({ glyph, pinyin, strokes }) => `
 <svg role="img" aria-label="${glyph}" viewBox="-10 0 ${WIDTH + 20} ${HEADING + GRID + 10}">
-<text x="${GRID / 2}" y="${0.38 * GRID}" font-size="270" font-family="sans-serif" text-anchor="middle">${pinyin}</text>
+<text x="${GRID / 2}" y="${0.38 * GRID}" font-size="270" font-family="${fonts.pinyin}, sans-serif" text-anchor="middle">${pinyin}</text>
 ${strokeOrder(strokes)}${squares(strokes)}</svg>`;
 
 /** A4 pages of 田字格, a row for each card. Characters are drawn from their strokes, so no font is needed. */
