@@ -2,7 +2,10 @@ import { create } from 'zustand';
 
 const MOST_URGENT_FIRST = ['storageFull', 'signInAgain', 'damaged', 'refused', 'unreachable'];
 
-const useTroubles = create(() => ({}));
+/** These tell of something past, so only the parent's reading ends them. */
+export const DISMISSIBLE = ['damaged', 'refused'];
+
+export const useTroubles = create(() => ({}));
 
 export function setTrouble(kind, present) {
   if (hasTrouble(kind) !== present) useTroubles.setState({ [kind]: present });

@@ -172,14 +172,19 @@ test('a damaged queue page loses no answer, place, limit or time used, and is wh
   }
 });
 
-test('one refused attempt never blocks the queue', async () => {
+test('one refused attempt never blocks the queue, and its notice waits for the parent', async () => {
   await device.answer('山', true);
   await device.answer('水', true, { score: 9000 });
   await device.answer('火', true);
   await device.syncNow();
   expect(storedGlyphs()).toBe('山火');
   expect(device.queuedEvents('duoduo')).toEqual([]);
+  await device.restart();
   expect(device.getDataTrouble()).toBe('refused');
+  device.dismissTrouble('refused');
+  await jest.advanceTimersByTimeAsync(0);
+  await device.restart();
+  expect(device.getDataTrouble()).toBeNull();
 });
 
 test('work unsynced at sign-out waits for its own parent, and the next parent sees none of it', async () => {

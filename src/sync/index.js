@@ -9,6 +9,7 @@ import { useCounting } from '../stores/limits';
 import { onEventsAdded, rebuildRecords } from '../stores/records';
 import { loadSaved } from '../stores/saved';
 import { setTrouble } from '../stores/trouble';
+import { openUnreadTroubles } from '../stores/unreadTroubles';
 import { wipeDeletedFamilies } from './deletedFamilies';
 import { keepLessonsReady } from './downloads';
 import { poll, syncNow, uploadQueues } from './exchange';
@@ -26,6 +27,7 @@ export async function openSavedData() {
   await loadSaved();
   openClock();
   openFamily();
+  openUnreadTroubles();
   rebuildRecords();
 }
 

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Label } from '../../components/Label';
 import { useRequest } from '../../components/useRequest';
 import { useFamily } from '../../stores/family';
-import { dismissTrouble, useDataTrouble } from '../../stores/trouble';
+import { DISMISSIBLE, dismissTrouble, useDataTrouble } from '../../stores/trouble';
 import { syncNow } from '../../sync';
 import { colors } from '../../theme';
 import { AccountForm } from '../account/AccountForm';
@@ -24,7 +24,7 @@ export function TroubleNotice() {
       {trouble === 'unreachable' && (
         <Button icon="refresh-cw" title={t('retry')} busy={busy} onPress={() => send(syncNow)} />
       )}
-      {['damaged', 'refused'].includes(trouble) && <Button title={t('ok')} onPress={() => dismissTrouble(trouble)} />}
+      {DISMISSIBLE.includes(trouble) && <Button title={t('ok')} onPress={() => dismissTrouble(trouble)} />}
     </Section>
   );
 }
