@@ -163,6 +163,7 @@
   seal: lexicon
 - glyph: 目
   picture: almond-eye
+  lying: [oracle]
   oracle:
     after: 甲骨文 目
     lines:

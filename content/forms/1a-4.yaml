@@ -174,6 +174,7 @@
       - M65 41 Q59 48 59 56 C59 64 68 68 69 76 Q70 85 64 93
 - glyph: 车
   picture: chariot-from-above
+  lying: [oracle]
   oracle: lexicon 車
   bronze: lexicon 車
   seal: lexicon 車

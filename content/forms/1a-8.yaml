@@ -73,6 +73,7 @@
       - M54 44 Q53 53 58 58 C63 64 73 60 78 66 Q86 76 82 92
 - glyph: 兔
   picture: rabbit
+  lying: [oracle]
   oracle:
     after: 甲骨文 兔
     lines:
@@ -275,13 +276,13 @@
   seal: lexicon
 - glyph: 爪
   picture: grasping-hand
+  lying: [oracle]
   oracle:
     after: 甲骨文 爪
     lines:
       - M34 12 Q38 20 38 28 C38 41 26 49 27 62 C28 70 31 77 38 82 Q51 92 70 88
       - M38 28 L76 30
       - M30 50 Q50 60 74 60
-  bronze: lexicon
   seal: lexicon
 - glyph: 元
   picture: big-head-in-profile

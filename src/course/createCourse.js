@@ -2,6 +2,7 @@ import { toneOf } from '../utils/pinyin.js';
 import { createLibrary } from './createLibrary.js';
 import { unpackIndex } from './indexFormat.js';
 import { cardKey, glyphKey, packKey, SHARED_MEDIA_KEY } from './keys.js';
+import { unpackStory } from './storyFormat.js';
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
@@ -52,7 +53,7 @@ export function createCourse(index, media) {
     lessonsOf: (mode) => lessonsByMode[mode],
     loadCards,
     loadLessonPack,
-    loadEvolution: (id) => media.readJson(glyphKey('evolution', id)),
+    loadEvolution: (id) => media.readJson(glyphKey('evolution', id)).then(unpackStory),
     keepDownloaded,
     library: createLibrary(media),
   };

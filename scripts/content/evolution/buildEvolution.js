@@ -1,4 +1,5 @@
 import { glyphKey, pictureKey } from '../../../src/course/keys.js';
+import { packStory } from '../../../src/course/storyFormat.js';
 import { inWorker } from '../build/workers.js';
 import { readForms } from './forms.js';
 
@@ -20,6 +21,7 @@ function subjectOf(build, forms, { glyph, made, aid, traditional, parts, strokes
     parts: parts.map((part) => ({
       ...part,
       entry: entryOf(part.base),
+      isTaught: build.characters.has(part.glyph),
       traditional: build.characters.get(part.glyph)?.traditional,
     })),
   };
@@ -33,7 +35,7 @@ export async function buildEvolution(build) {
       const subject = subjectOf(build, forms, card);
       const story = await build.cached('evolution', subject, () => inWorker(COMPILE_STORY, subject));
       const pictures = story.actors.flatMap(({ picture }) => (picture ? [pictureKey(picture)] : []));
-      card.mediaKeys.push(build.emit(glyphKey('evolution', card.id), story), ...pictures);
+      card.mediaKeys.push(build.emit(glyphKey('evolution', card.id), packStory(story)), ...pictures);
       build.progress(++done, build.characters.size);
     }),
   );

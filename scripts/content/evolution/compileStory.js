@@ -1,12 +1,10 @@
 import { fitPicture } from './fitPicture.js';
-import { boxOf, GRID } from './geometry/lines.js';
+import { boxOf } from './geometry/lines.js';
 import { morphInks, penInk } from './morph.js';
 import { planStory } from './planStory.js';
-import { linesOf } from './staging.js';
 
 const GHOST = 0.26;
 const WAITING = 0.7;
-const ENTRANCE = 420;
 
 const poseOf = ([x, y, scale], opacity = 1, turn = 0) => [
   Math.round(x),
@@ -16,10 +14,12 @@ const poseOf = ([x, y, scale], opacity = 1, turn = 0) => [
   turn,
 ];
 
-function offstage(figure) {
-  const { pose } = figure;
-  const side = boxOf(linesOf(figure)).x < GRID / 2 - 1 ? -1 : 1;
-  return poseOf([pose[0] + side * ENTRANCE, pose[1], pose[2]], 0);
+const offstage = ({ pose: [x, y, scale], entrance: [dx, dy] }) => poseOf([x + dx, y + dy, scale], 0);
+
+// Ink moves out of the way before a pen writes beside it, and waits until what is rubbed out has gone.
+function paceAmong(inks) {
+  const [adds, erases] = ['add', 'erase'].map((pen) => inks.some(({ kind }) => kind === pen));
+  if (adds !== erases) return adds ? 'early' : 'late';
 }
 
 function pictureActors(stops) {
@@ -53,12 +53,12 @@ export default function compileStory(card) {
       if (!heirs.length) return [penInk('erase', source)];
       return heirs[0].shape === source.shape ? [] : morphInks(source, heirs);
     });
-    const pen = changes.length ? 'add' : 'draw';
+    const pen = before.figures.length ? 'add' : 'draw';
     for (const newcomer of figures.filter((figure) => !before.figures.flatMap(heirsOf).includes(figure))) {
       if (era === 'parts') actors.get(newcomer.shape).poses[move] = offstage(newcomer);
       else changes.push(penInk(pen, newcomer));
     }
-    return changes.map((ink) => ({ move, ...ink }));
+    return changes.map((ink) => ({ move, pace: paceAmong(changes), ...ink }));
   });
 
   return {

@@ -24,6 +24,13 @@ function silhouetteOf({ svg, flip, turn = 0 }) {
   });
 }
 
+function paintBox(silhouette) {
+  const box = boxOf([silhouette]);
+  return { ...box, width: box.width + CELL, height: box.height + CELL };
+}
+
+const longerSide = ({ width, height }) => Math.max(width, height);
+
 // How far ink lies from the posed paint, and paint from ink.
 function misfit(ink, paint, [dx, dy, scale]) {
   const inkMisses = new Float64Array(ink.length / 2).fill(Infinity);
@@ -45,11 +52,13 @@ function misfit(ink, paint, [dx, dy, scale]) {
 // Where a picture stands by itself, and where it lies best under the `points` of a form once flipped and turned.
 export function fitPicture({ entry, points, isPart }, index, count) {
   const silhouette = silhouetteOf(entry);
-  const [picture, form] = [boxOf([silhouette]), boxOf([points])];
+  const [picture, form] = [paintBox(silhouette), boxOf([points])];
   const paint = coordinatesOf([silhouette]);
   const ink = coordinatesOf([points.filter((_, i) => i % Math.ceil(points.length / INK_SAMPLES) === 0)]);
-  const side = Math.max(picture.width, picture.height) + CELL;
-  const reach = Math.max(SMALLEST, isPart ? Math.sqrt(form.width * form.height) : Math.max(form.width, form.height));
+  const side = longerSide(picture);
+  // A part's picture covers about as much of the stage as its lines do, so as to keep clear of the other parts.
+  const asLarge = isPart ? side * Math.sqrt((form.width * form.height) / (picture.width * picture.height)) : Infinity;
+  const reach = Math.max(SMALLEST, Math.min(asLarge, longerSide(form)));
   const missOf = (pose) => misfit(ink, paint, pose);
   const fits = GROWTHS.map((growth) => {
     const nudged = (dx, dy) =>
@@ -58,5 +67,8 @@ export function fitPicture({ entry, points, isPart }, index, count) {
     const dy = leastBy(NUDGES, (nudge) => missOf(nudged(dx, nudge)));
     return nudged(dx, dy);
   });
-  return { alone: pictureInRow(side, index, count), under: leastBy(fits, missOf) };
+  return {
+    alone: pictureInRow(paintBox(silhouetteOf({ svg: entry.svg })), index, count),
+    under: leastBy(fits, missOf),
+  };
 }

@@ -26,6 +26,7 @@ const entrySchema = z.strictObject({
   turn: z.number('expected degrees').min(-360).max(360).optional(),
   partPictures: z.boolean('expected true or false').default(true),
   mirrored: eraList,
+  lying: eraList,
   replaced: eraList,
   ...Object.fromEntries(ANCIENT_ERAS.map((era) => [era, form.optional()])),
 });
@@ -56,7 +57,7 @@ export function readForms(build) {
   const forms = new Map();
   const files = build.list('content/forms').filter((file) => !file.endsWith('/parts.yaml'));
   for (const entry of files.flatMap((file) => build.readEntries(file, entrySchema))) {
-    const { glyph, flip, turn, partPictures, mirrored, replaced } = entry;
+    const { glyph, flip, turn, partPictures, mirrored, lying, replaced } = entry;
     const given = ANCIENT_ERAS.filter((era) => entry[era]);
     const byEra = Object.fromEntries(given.flatMap((era) => readForm(build, entry, era)));
     const eras = Object.keys(byEra);
@@ -68,7 +69,7 @@ export function readForms(build) {
     else if (eras.length || picture)
       forms.set(
         glyph,
-        build.madeFrom(entry, { glyph, eras, byEra, picture, flip, turn, partPictures, mirrored, replaced }),
+        build.madeFrom(entry, { glyph, eras, byEra, picture, flip, turn, partPictures, mirrored, lying, replaced }),
       );
   }
   return forms;

@@ -1,5 +1,5 @@
 import { distance } from '../../../src/learning/polyline.js';
-import { leastBy, mirror, simplify, spread } from './geometry/lines.js';
+import { leastBy, mirror, quarterTurn, simplify, spread } from './geometry/lines.js';
 import { carryOutline, matchLines } from './geometry/matchLines.js';
 import { dealOut } from './geometry/ownership.js';
 import { remember } from './remember.js';
@@ -8,6 +8,7 @@ import { isSameShape } from './traditional.js';
 
 const TOLERANCE = 4;
 const STROKE_POINTS = 24;
+const FEW_LINES = 3;
 
 // Even numbers are finer than the eye can tell in motion, and compress better.
 const pack = (lines) =>
@@ -24,7 +25,9 @@ const pointsOf = (travels) => travels.map(({ points }) => points);
 const matchOnce = remember((from) => remember((to) => matchLines(from, to), new WeakMap()), new WeakMap());
 
 function travelsBetween(from, to, isBrushed) {
-  if (!isBrushed || !isSameShape(from, to)) return matchOnce(from)(to);
+  // Only brush strokes, or very few lines, are sure to come in the same order.
+  const isInOrder = isBrushed || from.length <= FEW_LINES;
+  if (!isInOrder || !isSameShape(from, to)) return matchOnce(from)(to);
   return from.map((stroke, index) => {
     const ends = spread(to[index], STROKE_POINTS);
     return { points: spread(stroke, STROKE_POINTS).map(([x, y], i) => [x, y, ends[i][0], ends[i][1]]) };
@@ -32,8 +35,8 @@ function travelsBetween(from, to, isBrushed) {
 }
 
 // Part by part where the old form comes apart cleanly; else as a whole, each line going to the part it lands on.
-function travelsByPart({ lines, isBrushed }, parts) {
-  const hands = parts.length > 1 ? dealOut(lines, parts) : [lines];
+function travelsByPart({ lines, isBrushed }, parts, staysWhole) {
+  const hands = parts.length > 1 ? dealOut(lines, parts, { insists: !staysWhole }) : [lines];
   if (hands) return hands.map((hand, i) => travelsBetween(hand, parts[i], isBrushed));
   const travels = matchLines(lines, parts.flat());
   const owners = travels.map(({ points }) => {
@@ -43,18 +46,21 @@ function travelsByPart({ lines, isBrushed }, parts) {
   return parts.map((_, owner) => travels.filter((__, index) => owners[index] === owner));
 }
 
-// A form that faces the other way turns over like a card, so that each side lands on the part that it is.
-const turningOver = (shape, parts) =>
-  travelsByPart({ lines: mirror(shape.lines) }, parts).map((travels) =>
-    travels.map((travel) => ({ ...travel, points: mirror([travel.points])[0] })),
+// A form that faces the other way turns over like a card, and one that lies stands up, so that each line lands on
+// the line that it is. It is matched in its new bearing, and sets out from its old one.
+function travelsFrom({ shape, isMirrored, isLying }, parts, staysWhole) {
+  if (!isMirrored && !isLying) return travelsByPart(shape, parts, staysWhole);
+  const [turn, turnBack] = isMirrored ? [mirror, mirror] : [quarterTurn(1), quarterTurn(-1)];
+  return travelsByPart({ lines: turn(shape.lines) }, parts, staysWhole).map((travels) =>
+    travels.map((travel) => ({ ...travel, points: turnBack([travel.points])[0] })),
   );
+}
 
 // The moving ink that turns one figure into one or several. Shapes are matched as written, and posed afterwards.
 export function morphInks(source, targets) {
-  const byPart = (source.isMirrored ? turningOver : travelsByPart)(
-    source.shape,
-    targets.map(({ shape }) => shape.lines),
-  );
+  const staysWhole = targets.every(({ pose }) => pose === targets[0].pose);
+  const parts = targets.map(({ shape }) => shape.lines);
+  const byPart = travelsFrom(source, parts, staysWhole);
   const staged = (lines, { pose }) =>
     pack(lines.map((line) => line.map((point) => place(point, source.pose).concat(place(point.slice(2), pose)))));
 
@@ -79,13 +85,8 @@ export function morphInks(source, targets) {
       { kind: 'swell', tone, lines: staged(rings.map(backwards), target) },
     ];
   });
-  const rings = carryOutline(
-    source.shape.solid ?? [],
-    pointsOf(byPart.flat()).flat(),
-    targets.flatMap(({ shape }) => shape.lines),
-  );
+  const rings = carryOutline(source.shape.solid ?? [], pointsOf(byPart.flat()).flat(), parts.flat());
   // A solid outline would tear between parts that move apart.
-  const staysWhole = targets.every(({ pose }) => pose === targets[0].pose);
   const melt = { kind: 'melt', tone: source.tone, lines: staysWhole ? staged(rings, targets[0]) : [] };
   return [melt, ...inks].filter(({ lines }) => lines.length);
 }

@@ -80,8 +80,7 @@ function partStory(card) {
   const isOriginal = (part) => (traditional.length ? isShared(part) : card.parts.some(givesSound));
   const leads = chooseLeads(card, today, isOriginal);
   const eras = sharedEras(leads);
-  const shownEras = traditional.length ? [eras[0]] : [...new Set([eras[0], eras.at(-1)])];
-  const stops = leads.length ? ancientStops(leads, shownEras) : [];
+  const stops = leads.length ? ancientStops(leads, [...new Set([eras[0], eras.at(-1)])]) : [];
   const keptItsParts = traditional.length === today.length && traditional.every((figure) => figure.isShared);
   if (!traditional.length) stops.push(partsStop(card, today));
   else if (keptItsParts) stops.push(partsStop(card, traditional), traditionalStop(traditional, []));

@@ -1,4 +1,5 @@
-import { GRID, boxOf, sum } from './geometry/lines.js';
+import { distance } from '../../../src/learning/polyline.js';
+import { GRID, boxOf, leastBy, mix, spreadEvery, sum } from './geometry/lines.js';
 
 // A pose is [x, y, scale]: scaled about the stage's centre, then moved.
 
@@ -8,6 +9,8 @@ const COLUMN = { x: 610, y: 510, width: 520, height: 700, gap: 110, captionX: 17
 const WINGS = { x: 230, y: 528, width: 230, height: 280, step: 330 };
 const STACKED = 0.3;
 const LONE_PICTURE = 740;
+const ENTRANCE = 300;
+const CLASH = { moments: [0.2, 0.35, 0.5, 0.65, 0.8], reach: 34, unnoticed: 4 };
 
 const AT_CENTRE = [0, 16, 1];
 export const BESIDE_WINGS = [160, 16, 0.6];
@@ -36,24 +39,28 @@ const cellOf = (index, count) => ({ ...ROW, x: rowX(index, count), width: (ROW.f
 export const sideBySide = (shape, index, count) =>
   count === 1 ? AT_CENTRE : poseWithin(shape, { ...cellOf(index, count), y: CENTRE });
 
-// Where a picture whose paint is `side` across stands before any line is drawn.
-export const pictureInRow = (side, index, count) => [
+// Where a picture whose paint fills `width` by `height` stands before any line is drawn.
+export const pictureInRow = ({ width, height }, index, count) => [
   rowX(index, count) - CENTRE,
   AT_CENTRE[1],
-  Math.min(LONE_PICTURE, (0.9 * ROW.width) / count) / side,
+  Math.min(LONE_PICTURE / Math.max(width, height) / Math.cbrt(count), (0.9 * ROW.width) / count / width),
 ];
 
-const liesAbove = (upper, lower) => lower.y - upper.y > STACKED * (upper.height + lower.height);
+// Where a part comes from to join a row without crossing another: its own end, or the side if it goes between.
+function entranceOf(index, count) {
+  if (index === 0) return [-ENTRANCE, 0];
+  return index === count - 1 ? [ENTRANCE, 0] : [0, ENTRANCE];
+}
 
-// Parts drawn apart, each with the middle of its caption: in a column if they are written so, else in a row.
-export function apart(shapes) {
+const inRow = (shapes) =>
+  shapes.map((shape, i) => ({
+    pose: poseWithin(shape, cellOf(i, shapes.length)),
+    caption: [rowX(i, shapes.length), ROW.captionY],
+    entrance: entranceOf(i, shapes.length),
+  }));
+
+function inColumn(shapes) {
   const boxes = shapes.map(({ lines }) => boxOf(lines));
-  if (!boxes.slice(1).every((box, i) => liesAbove(boxes[i], box))) {
-    return shapes.map((shape, i) => ({
-      pose: poseWithin(shape, cellOf(i, shapes.length)),
-      caption: [rowX(i, shapes.length), ROW.captionY],
-    }));
-  }
   const heights = boxes.map(({ height }) => Math.max(height, COLUMN.gap));
   const gaps = COLUMN.gap * (boxes.length - 1);
   const scale = Math.min(
@@ -64,8 +71,40 @@ export function apart(shapes) {
   const top = COLUMN.y - (sum(heights) * scale + gaps) / 2;
   return boxes.map((box, i) => {
     const y = top + (sum(heights.slice(0, i)) + heights[i] / 2) * scale + COLUMN.gap * i;
-    return { pose: poseAt(box, COLUMN.x, y, scale), caption: [COLUMN.captionX, y] };
+    return {
+      pose: poseAt(box, COLUMN.x, y, scale),
+      caption: [COLUMN.captionX, y],
+      entrance: entranceOf(i, boxes.length).toReversed(),
+    };
   });
+}
+
+// How much of the parts' ink runs over another part's as they slide from `places` to where they are written.
+function clashOf(shapes, places) {
+  const clashes = CLASH.moments.flatMap((share) => {
+    const inks = shapes.map(({ lines }, i) => {
+      const pose = mix(places[i].pose, AS_WRITTEN, share);
+      return lines.flatMap((line) => spreadEvery(line, CLASH.reach)).map((point) => place(point, pose));
+    });
+    return inks.flatMap((ink, i) => {
+      const others = inks.slice(i + 1).flat();
+      return ink.filter((point) => others.some((other) => distance(point, other) < CLASH.reach));
+    });
+  });
+  return clashes.length;
+}
+
+const liesAbove = (upper, lower) => lower.y - upper.y > STACKED * (upper.height + lower.height);
+
+// Parts drawn apart: in a column if they are written so, else in a row, unless that sends 口 through the side of 门.
+export function apart(shapes) {
+  const boxes = shapes.map(({ lines }) => boxOf(lines));
+  if (boxes.slice(1).every((box, i) => liesAbove(boxes[i], box))) return inColumn(shapes);
+  const row = inRow(shapes);
+  const rowClash = clashOf(shapes, row) - CLASH.unnoticed;
+  if (rowClash <= 0) return row;
+  const layouts = [row, inColumn(shapes), inRow(shapes.toReversed()).toReversed()];
+  return leastBy(layouts, (places) => (places === row ? rowClash / 2 : clashOf(shapes, places)));
 }
 
 export const inWings = (shape, index, count) =>

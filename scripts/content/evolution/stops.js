@@ -1,3 +1,4 @@
+import { ANCIENT_ERAS } from '../../../src/components/evolution/story.js';
 import { ancientShape, modernShape, traditionalShape } from './shapes.js';
 import { AS_WRITTEN, BESIDE_WINGS, apart, inWings, linesOf, sideBySide } from './staging.js';
 import { findParts, strokesOf } from './traditional.js';
@@ -32,17 +33,25 @@ export function todaysFigures(card, isColoured) {
   }));
 }
 
+// The 丁 of 灯 was put in place of 登, where the 娄 of 楼 is 婁 written quickly.
+function areSwappedIn(parts, oldStrokes) {
+  const shareLeft = parts.flatMap(({ strokes }) => strokes).length / oldStrokes.length;
+  return parts.every(({ glyph, isTaught }) => glyph && shareLeft < (isTaught ? 1 : 0.5));
+}
+
 // The parts that the traditional form shares with today's, then the rest of it as one figure.
 export function traditionalFigures(card, today) {
   const strokes = card.traditional && strokesOf(card.traditional);
   if (!strokes) return [];
-  const isReplaced = card.made === 'substituted';
-  const found = isReplaced ? [] : findParts(card, partsOf(card));
+  const isSubstitute = card.made === 'substituted';
+  const found = isSubstitute ? [] : findParts(card, partsOf(card));
   const shared = today.flatMap((figure, i) =>
     found[i] ? [{ ...figure, shape: traditionalShape(found[i].map((index) => strokes[index])), isShared: true }] : [],
   );
   const rest = strokes.filter((_, index) => !found.flat().includes(index));
   const parts = today.flatMap((figure, i) => (found[i] ? [] : figure.parts));
+  const newParts = parts.map((part) => partsOf(card)[part]);
+  const isReplaced = isSubstitute || areSwappedIn(newParts, rest);
   return rest.length
     ? [...shared, { shape: traditionalShape(rest), tone: 'ink', parts: parts.length ? parts : [DROPPED], isReplaced }]
     : shared;
@@ -60,7 +69,7 @@ export function partsStop(card, figures) {
   const row = readingOrder(card, figures, ({ parts }) => parts[0]);
   const places = apart(row.map(({ shape }) => shape));
   const captions = row.map(({ parts, tone }, i) => ({ part: parts[0], tone, at: places[i].caption.map(Math.round) }));
-  return { era: 'parts', figures: posed(row, (_, i) => places[i].pose), captions };
+  return { era: 'parts', figures: row.map((figure, i) => ({ ...figure, ...places[i] })), captions };
 }
 
 export const pictureStops = (pictures) =>
@@ -69,19 +78,19 @@ export const pictureStops = (pictures) =>
 // `leads` are the characters or parts whose old forms are shown, side by side if there are several.
 export function ancientStops(leads, eras) {
   const of = leads.map(({ entry }) => entry.glyph);
-  const stops = eras.map((era) => ({
-    era,
-    of,
-    figures: posed(
-      leads.map(({ entry, ...figure }) => ({
-        ...figure,
-        shape: ancientShape(entry.byEra[era]),
-        isMirrored: entry.mirrored.includes(era),
-        isReplaced: entry.replaced.includes(era),
-      })),
-      sideBySide,
-    ),
-  }));
+  const stops = eras.map((era, i) => {
+    // What happened in an era that the story leaves out happens on the way to the next one shown.
+    const passed = ANCIENT_ERAS.slice(ANCIENT_ERAS.indexOf(era), eras[i + 1] && ANCIENT_ERAS.indexOf(eras[i + 1]));
+    const timesIn = (list) => passed.filter((one) => list.includes(one)).length;
+    const figures = leads.map(({ entry, ...figure }) => ({
+      ...figure,
+      shape: ancientShape(entry.byEra[era]),
+      isMirrored: timesIn(entry.mirrored) % 2 === 1,
+      isLying: timesIn(entry.lying) > 0,
+      isReplaced: timesIn(entry.replaced) > 0,
+    }));
+    return { era, of, figures: posed(figures, sideBySide) };
+  });
   const pictures = leads.map(({ entry }, i) => ({ entry, points: linesOf(stops[0].figures[i]).flat() }));
   return leads.every(({ entry }) => entry.picture) ? [...pictureStops(pictures), ...stops] : stops;
 }

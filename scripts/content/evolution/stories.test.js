@@ -114,7 +114,16 @@ describe('history', () => {
   });
 
   test.each([...'个几后处'])('the seal of %s waits beside its traditional form and never becomes it', (glyph) => {
-    expect(kindsLeaving(glyph, 'seal')).toEqual(['draw']);
+    expect(kindsLeaving(glyph, 'seal')).toEqual(['add']);
+  });
+
+  test('a part that simplifying swapped is rubbed out, and one that it shortened is not', () => {
+    expect(kindsLeaving('灯', 'traditional')).toEqual(['erase', 'morph']);
+    expect(kindsLeaving('楼', 'traditional')).toEqual(['morph']);
+  });
+
+  test('a meaning part passes through its seal form on the way to a traditional character', () => {
+    expect(told('妈')).toEqual(['picture 女', 'oracle 女', 'seal 女', 'traditional 妈', 'modern 妈']);
   });
 
   test('医 keeps its corner of 醫 and drops the rest', () => {
@@ -125,6 +134,24 @@ describe('history', () => {
     const [[fromX, , toX]] = inksLeaving('和', 'seal').findLast(({ tone }) => tone === 'meaning').lines;
     expect(fromX).toBeLessThan(GRID / 2);
     expect(toX).toBeGreaterThan(GRID / 2);
+  });
+});
+
+describe('staging', () => {
+  const captionsOf = (glyph) => find(glyph).story.stops.find(({ captions }) => captions).captions;
+
+  test('the 口 of 问 leaves by the open foot of 门, and that of 可 by the left', () => {
+    const [door, mouth] = captionsOf('问').map(({ at }) => at);
+    expect(mouth[0]).toBe(door[0]);
+    expect(mouth[1]).toBeGreaterThan(door[1]);
+    expect(captionsOf('可').find(({ tone }) => tone === 'meaning').at[0]).toBeLessThan(GRID / 2);
+  });
+
+  test('the 化 of 花 comes from below, and not across the grass', () => {
+    const { poses } = find('花').story.actors.find(({ tone }) => tone === 'sound');
+    const [entrance, place] = poses.filter(Boolean);
+    expect(entrance[0]).toBe(place[0]);
+    expect(entrance[1]).toBeGreaterThan(place[1]);
   });
 });
 

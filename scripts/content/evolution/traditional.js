@@ -56,14 +56,17 @@ function findShape(old, shapes, fits) {
 export function findParts(card, parts) {
   const old = mediansOf(card.traditional);
   const medians = card.strokes.map(({ median }) => median);
-  // 业 is a corner of 業, far from where it now stands.
-  const isCorner = (place) => areaOf(place.medians) < LARGEST_CORNER * areaOf(old);
+  const within = (all, part) => part.strokes.map((index) => all[index]);
+  // 业 is a corner of 業, far from where it now stands. Each part must match too, or 点 would pass for the 黑 of 點.
+  const isCorner = (place) =>
+    areaOf(place.medians) < LARGEST_CORNER * areaOf(old) &&
+    parts.every((part) => isSameShape(within(medians, part), within(place.medians, part)));
   const corner = findShape(old, [medians], isCorner);
-  if (corner) return parts.map((part) => part.strokes.map((index) => corner[index]));
+  if (corner) return parts.map((part) => within(corner, part));
 
   const taken = new Set();
   return parts.map((part) => {
-    const today = part.strokes.map((index) => medians[index]);
+    const today = within(medians, part);
     const home = boxOf(today);
     const [model, length] = OLD_SIDE_FORMS[part.glyph] ?? [part.traditional];
     const found = findShape(old, [today, model && mediansOf(model)?.slice(0, length)].filter(Boolean), (place) => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { loadEvolution } from '../../course';
+import { getCharacter, loadEvolution } from '../../course';
 import { colors, outline, radii, spacing } from '../../theme';
 import { Label } from '../Label';
 import { LoadFailed } from '../LoadFailed';
@@ -15,6 +15,9 @@ import { usePlayback } from './usePlayback';
 
 const within = (least, value, most) => Math.round(Math.max(least, Math.min(most, value)));
 
+// Nobody knows 艸 or 辵, but a child has heard of 草字头 and 走之底.
+const nameOf = (glyph, card) => (getCharacter(glyph) ? glyph : card.parts.find(({ base }) => base === glyph).name);
+
 function Story({ story, card, box, skippable, onDone }) {
   const { t } = useTranslation('evolution');
   const { clock, position, current, isDone, replay, choose, skip } = usePlayback(story, card, onDone);
@@ -22,7 +25,9 @@ function Story({ story, card, box, skippable, onDone }) {
   const isOfPart = !of.includes(card.glyph);
   // A memory aid's parts are labelled from the start, so that their old forms are not taken for its history.
   const showsKind = era === 'modern' || era === 'parts' || (card.aid && isOfPart);
-  const title = isOfPart ? t('titleOfPart', { of: of.join('、'), era: t(`stop.${era}`) }) : t(`title.${era}`);
+  const title = isOfPart
+    ? t('titleOfPart', { of: of.map((glyph) => nameOf(glyph, card)).join('、'), era: t(`stop.${era}`) })
+    : t(`title.${era}`);
   const side = Math.min(box.width, box.height);
   const textSize = within(13, side / 22, 24);
 
@@ -93,5 +98,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
   },
   kind: { backgroundColor: colors.mustard },
-  corner: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+  // Astride the panel's corner, so that on a small phone it covers none of the glyph.
+  corner: { position: 'absolute', right: -spacing.sm, bottom: -spacing.sm },
 });

@@ -12,7 +12,7 @@ jest.useFakeTimers();
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-test('a part story says its sound part, then the origin, and is done once within 6 to 10 seconds', async () => {
+test('a part story tells of the meaning, then says its sound part as that arrives, and is done once within 6 to 10 seconds', async () => {
   const [card] = await loadCards(['妈']);
   const say = jest.spyOn(voice, 'say').mockImplementation(async () => {});
   const onDone = jest.fn();
@@ -23,11 +23,14 @@ test('a part story says its sound part, then the origin, and is done once within
   );
   await wait(100);
   expect(screen.getByTestId('evolution-title')).toHaveTextContent('“女”的图画');
+  const [ofMeaning, ofSound] = card.origin.split(/(?<=。)/);
+  await wait(3000);
+  expect(say.mock.calls).toEqual([[[card, ofMeaning]]]);
 
-  await wait(5900);
-  expect(say).toHaveBeenLastCalledWith([{ text: '马', pinyin: 'mǎ' }, card.origin]);
+  await wait(2900);
+  expect(say).toHaveBeenLastCalledWith([{ text: '马', pinyin: 'mǎ' }, ofSound]);
   expect(onDone).not.toHaveBeenCalled();
-  await wait(4000);
+  await wait(4100);
   expect(screen.getByTestId('evolution-title')).toHaveTextContent('今天的字');
 
   fireEvent.press(screen.getByTestId('evolution-replay'));

@@ -7,19 +7,23 @@ export const GRID = 1024;
 const INK_IN = [0.1, 0.15];
 const OUTLINE_OUT = [0.14, 0.22];
 const TRAVEL = [0.18, 0.82];
+// Ink that makes room goes early, and what needs that room comes late.
+const PACES = { early: [0.16, 0.6], late: [0.36, 0.84] };
 const PICTURE_TURN = [0.08, 0.34];
 const PICTURE_FADE = [0.3, 0.85];
-const ERASE = [0.2, 0.48];
+const ERASE = [0.18, 0.48];
 const DRAW = [0.32, 0.8];
-const ADD = [0.47, 0.82];
-const SPARE_OUT = [0.1, 0.8];
+const ADD = [0.48, 0.84];
+const SPARE_OUT = [0.05, 0.7];
 const SOLID_OUT = [0.5, 0.85];
 
 const MOVE_MS = 2100;
+const CAPTIONS_MS = 1200;
 const STORY_MS = [6000, 10000];
 
 export function durationOf({ stops }) {
-  return Math.max(STORY_MS[0], Math.min(STORY_MS[1], (stops.length - 1) * MOVE_MS));
+  const reading = stops.some(({ captions }) => captions) ? CAPTIONS_MS : 0;
+  return Math.max(STORY_MS[0], Math.min(STORY_MS[1], (stops.length - 1) * MOVE_MS + reading));
 }
 
 function ramp(value, span) {
@@ -55,7 +59,8 @@ export function actorFrame(poses, isPicture, position) {
   const [here, next] = [poses[index], poses[index + 1]];
   if (!here && !next) return { x: 0, y: 0, scale: 1, opacity: 0, turn: 0 };
   const [from, to] = [here ?? next, next ?? here];
-  const moved = eased(position - index, isPicture ? PICTURE_TURN : TRAVEL);
+  const travel = from[3] === 0 ? PACES.late : to[3] < 1 ? PACES.early : TRAVEL;
+  const moved = eased(position - index, isPicture ? PICTURE_TURN : travel);
   const faded = isPicture ? eased(position - index, PICTURE_FADE) : moved;
   const presence = here && next ? 1 : restAt(here ? index : index + 1, position);
   return {
@@ -103,10 +108,10 @@ function writtenPath(lines, share) {
   return path;
 }
 
-export function inkFrame({ move, kind, lines, widths }, position) {
+export function inkFrame({ move, kind, pace, lines, widths }, position) {
   'worklet';
   const along = position - move;
-  const share = eased(along, TRAVEL);
+  const share = eased(along, pace ? PACES[pace] : TRAVEL);
   let opacity = ramp(Math.min(along, 1 - along), INK_IN);
   if (kind === 'melt') opacity *= 1 - ramp(share, SOLID_OUT);
   if (kind === 'swell') opacity *= 1 - ramp(1 - share, SOLID_OUT);
@@ -118,7 +123,9 @@ export function inkFrame({ move, kind, lines, widths }, position) {
     else path = travelledPath(lines, share);
   }
   if (!widths) return { d: path || 'M0 0', opacity };
-  // Ink that the next form has no use for thins away early, before it can clot.
-  const strokeWidth = blend(widths[0], widths[1], widths[1] ? share : ramp(share, SPARE_OUT));
+  // Ink that the next form has no use for thins away early, before it can clot, and pales before it is a hairline.
+  const thinned = widths[1] ? 0 : ramp(share, SPARE_OUT);
+  const strokeWidth = blend(widths[0], widths[1], widths[1] ? share : thinned);
+  opacity *= 1 - thinned * thinned;
   return { d: path || 'M0 0', opacity, strokeWidth };
 }

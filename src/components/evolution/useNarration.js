@@ -1,15 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { line } from '../../locales';
 import { voice } from '../../services/voice';
 import { useOnScreen } from '../useOnScreen';
-
-// The origin is told from the start, unless a sound part is coming: then it waits for that part to say its sound.
-function cueOf({ stops }, card) {
-  const stop = stops.findIndex(({ captions }) => captions);
-  const sound = card.parts[stops[stop]?.captions.find(({ tone }) => tone === 'sound')?.part];
-  if (!sound?.pinyin || !sound.glyph) return { stop: 0, speech: card.origin };
-  return { stop, speech: [{ text: sound.glyph, pinyin: sound.pinyin }, card.origin] };
-}
+import { scriptOf } from './script';
 
 export function useNarration(story, card, current) {
   const onScreen = useOnScreen();
@@ -33,10 +25,10 @@ export function useNarration(story, card, current) {
   }, []);
 
   const begin = useCallback(() => {
-    const next = cueOf(story, card);
+    const script = scriptOf(story, card);
     setIsTold(false);
-    setCue(next);
-    if (next.stop > 0) speak([card, line('evolution:say.opening')]);
+    setCue(null);
+    speak(script.opening).then((isLatest) => isLatest && (script.cue ? setCue(script.cue) : setIsTold(true)));
   }, [card, speak, story]);
 
   const hush = useCallback(() => {

@@ -7,7 +7,7 @@ const CURVE_STEPS = 8;
 export const sum = (values) => values.reduce((total, value) => total + value, 0);
 export const mean = (values) => sum(values) / values.length;
 
-function mix(a, b, t) {
+export function mix(a, b, t) {
   const mixed = [];
   for (let axis = 0; axis < a.length; axis++) mixed.push(a[axis] + (b[axis] - a[axis]) * t);
   return mixed;
@@ -37,6 +37,10 @@ export function boxOf(lines) {
 }
 
 export const mirror = (lines) => lines.map((line) => line.map(([x, ...rest]) => [GRID - x, ...rest]));
+
+// About the grid's centre: clockwise for 1, and back for -1.
+export const quarterTurn = (way) => (lines) =>
+  lines.map((line) => line.map(([x, y, ...rest]) => (way > 0 ? [GRID - y, x, ...rest] : [y, GRID - x, ...rest])));
 
 // x, y, x, y…
 export function coordinatesOf(lines) {

@@ -36,16 +36,21 @@ function patchesOf(lines) {
 }
 
 // Deals an old form's lines out to the parts that they become, keeping joined ink together where it clearly agrees.
-export function dealOut(lines, parts) {
+// Parts that move apart would tear a line that they shared, so with `insists` a bare majority will do.
+export function dealOut(lines, parts, { insists } = {}) {
   const { coarse, votes } = voteOnOwners(lines, parts);
   const shareOf = (ballots, owner) => ballots.filter((vote) => vote === owner).length / ballots.length;
   const winnerOf = (ballots) => leastBy(parts.keys(), (owner) => -shareOf(ballots, owner));
   const patches = patchesOf(coarse);
-  const owners = votes.map((own, index) => {
-    const patch = votes.filter((_, other) => patches[other] === patches[index]).flat();
-    const ballots = [patch, own].find((some) => shareOf(some, winnerOf(some)) >= CLEAR_MAJORITY);
-    return ballots ? winnerOf(ballots) : null;
-  });
-  const hands = parts.map((_, owner) => lines.filter((__, index) => owners[index] === owner));
-  return owners.includes(null) || hands.some((hand) => !hand.length) ? null : hands;
+
+  function deal(patchMajority, lineMajority) {
+    const owners = votes.map((own, index) => {
+      const patch = votes.filter((_, other) => patches[other] === patches[index]).flat();
+      if (shareOf(patch, winnerOf(patch)) >= patchMajority) return winnerOf(patch);
+      return shareOf(own, winnerOf(own)) >= lineMajority ? winnerOf(own) : null;
+    });
+    const hands = parts.map((_, owner) => lines.filter((__, index) => owners[index] === owner));
+    return owners.includes(null) || hands.some((hand) => !hand.length) ? null : hands;
+  }
+  return deal(CLEAR_MAJORITY, CLEAR_MAJORITY) ?? (insists ? (deal(0, 0) ?? deal(CLEAR_MAJORITY, 0)) : null);
 }
