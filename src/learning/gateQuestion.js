@@ -1,4 +1,4 @@
-const CAPITAL_NUMERALS = '零壹贰叁肆伍陆柒捌玖';
+export const CAPITAL_NUMERALS = '零壹贰叁肆伍陆柒捌玖';
 
 /** An eight-year-old can do the sum, but cannot read bankers' numerals. */
 export function gateQuestion(random) {

@@ -1,3 +1,4 @@
+import { CAPITAL_NUMERALS } from '../../../src/learning/gateQuestion.js';
 import { packageFile } from '../paths.js';
 import { makeKai } from './kai.js';
 import { readFont, writeFont } from './truetype.js';
@@ -17,7 +18,7 @@ export async function buildFonts(build) {
       .forEach((line, index) => build.useText(line.replace(/(^|\s)#.*|\s/g, ''), { file, line: index + 1 }));
   }
 
-  const codePoints = codePointsOf([...PINYIN, ...PUNCTUATION, ...build.shownGlyphs.keys()]);
+  const codePoints = codePointsOf([...PINYIN, ...PUNCTUATION, ...CAPITAL_NUMERALS, ...build.shownGlyphs.keys()]);
   const { bytes, missing } = await build.cached('fonts/kai', codePoints, () => makeKai(build, codePoints));
   build.generate('fonts/ZiyaKai.ttf', bytes);
   for (const [glyph, at] of build.shownGlyphs) {
