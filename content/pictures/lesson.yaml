@@ -6,3 +6,5 @@
 - cloud
 - tulip
 - sunflower
+- magnifying-glass-tilted-left
+- musical-notes

@@ -1,25 +1,23 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, outline, sizes } from '../theme';
+import { colors, outline } from '../theme';
+import { Meadow } from './Meadow';
+import { useAppWidth } from './useAppWidth';
 import { noteTouch } from './useStillness';
 
-const NARROWEST = 360;
-const UPRIGHT_RATIO = 0.6;
-
-/** The app is upright: in a wide window it stands in the middle. */
+/** In a wide window the app stands in the middle of a meadow. */
 export function AppFrame({ children }) {
-  const { width, height } = useWindowDimensions();
-  const framed = width > height && width > sizes.column;
+  const width = useAppWidth();
+  const framed = width < useWindowDimensions().width;
   return (
     <View style={styles.desk} onTouchStart={noteTouch} onPointerDown={noteTouch}>
-      <View style={[styles.app, framed && [styles.framed, { width: Math.max(NARROWEST, height * UPRIGHT_RATIO) }]]}>
-        {children}
-      </View>
+      {framed && <Meadow />}
+      <View style={[styles.app, framed && [styles.framed, { width }]]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  desk: { flex: 1, alignItems: 'center', backgroundColor: colors.meadow },
+  desk: { flex: 1, alignItems: 'center', backgroundColor: colors.mist },
   app: { flex: 1, width: '100%', overflow: 'hidden', backgroundColor: colors.paper },
   framed: { ...outline, borderTopWidth: 0, borderBottomWidth: 0 },
 });

@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../theme';
 import { Host } from './Host';
 import { Icon } from './Icon';
 import { Label } from './Label';
 import { Tap } from './Tap';
+import { useAppWidth } from './useAppWidth';
 import { usePrompt } from './usePrompt';
 
 /** The foot of a child's screen: 芽芽, the spoken instruction with its replay, and room for one action. */
 export function PromptBar({ text, speech, mood, action, hideHost, quiet, style }) {
   const { t } = useTranslation();
   const replay = usePrompt(speech ?? text, quiet);
-  const narrow = useWindowDimensions().width < 360;
+  const narrow = useAppWidth() < 360;
   return (
-    <View style={[styles.bar, style]}>
+    <View style={[styles.bar, hideHost && styles.hostless, style]}>
       {!hideHost && <Host size={narrow ? 56 : 72} mood={mood} />}
       <Tap quiet testID="prompt" label={t('replay', { text })} onPress={replay} style={styles.bubble}>
         <Icon name="volume-2" size={22} />
@@ -39,6 +40,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
     paddingBottom: spacing.sm,
   },
+  hostless: { paddingLeft: spacing.md },
   bubble: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.sm },
   words: { flexShrink: 1 },
 });

@@ -1,12 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../theme';
 import { Label } from './Label';
 import { Picture } from './Picture';
 import { Tap } from './Tap';
+import { useAppWidth } from './useAppWidth';
 
-/** A row of `{ id, title, picture? }` choices, one of them chosen. */
-export function Switcher({ choices, chosen, onChoose, color = colors.peach, style }) {
-  const roomy = useWindowDimensions().width / choices.length > 140;
+/** A row of `{ id, title, picture? }` choices, one of them chosen. `stacked` puts each picture over its title. */
+export function Switcher({ choices, chosen, onChoose, color = colors.peach, stacked, style }) {
+  const roomy = useAppWidth() / choices.length > 140 && !stacked;
   return (
     <View style={[styles.row, style]}>
       {choices.map(({ id, title, picture }) => (
@@ -17,10 +18,10 @@ export function Switcher({ choices, chosen, onChoose, color = colors.peach, styl
           selected={id === chosen}
           color={id === chosen ? color : colors.white}
           onPress={() => onChoose(id)}
-          style={[styles.choice, id !== chosen && styles.flat]}
+          style={[styles.choice, !stacked && styles.inLine, id !== chosen && styles.flat]}
         >
           {picture && <Picture name={picture} size={roomy ? 32 : 28} />}
-          <Label size={roomy ? 19 : 15} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+          <Label size={roomy ? 19 : stacked ? 13 : 15} numberOfLines={1} maxFontSizeMultiplier={1.1}>
             {title}
           </Label>
         </Tap>
@@ -31,6 +32,7 @@ export function Switcher({ choices, chosen, onChoose, color = colors.peach, styl
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  choice: { flex: 1, flexDirection: 'row', gap: spacing.xs },
+  choice: { flex: 1 },
+  inLine: { flexDirection: 'row', gap: spacing.xs },
   flat: { boxShadow: 'none' },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Picture } from '../../components/Picture';
 import { RoundButton } from '../../components/RoundButton';
 import { colors, outline, radii, sizes, spacing } from '../../theme';
 
@@ -13,18 +14,22 @@ export function TaskHeader({ onClose, children }) {
   );
 }
 
-export function ProgressTrack({ share, height, color = colors.mustard }) {
+/** `marker` names a picture that travels along it. */
+export function ProgressTrack({ share, height, color = colors.mustard, marker, label }) {
   const { t } = useTranslation('lesson');
   const percent = Math.round(100 * share);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('progress')}
-      aria-valuenow={percent}
-      style={[styles.track, { height }]}
-    >
-      <View style={{ width: `${percent}%`, backgroundColor: color }} />
+    <View accessible role="progressbar" aria-label={label ?? t('progress')} aria-valuenow={percent}>
+      <View style={[styles.track, { height }]}>
+        <View style={{ width: `${percent}%`, backgroundColor: color }} />
+      </View>
+      {marker && (
+        <Picture
+          name={marker}
+          size={2 * height}
+          style={[styles.marker, { left: `${percent}%`, top: -0.6 * height, marginLeft: -2 * height * share }]}
+        />
+      )}
     </View>
   );
 }
@@ -42,6 +47,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   middle: { flex: 1, gap: spacing.xs + 1 },
+  marker: { position: 'absolute' },
   track: {
     ...outline,
     flexDirection: 'row',

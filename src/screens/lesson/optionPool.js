@@ -7,6 +7,11 @@ import { createRandom, sample } from '../../utils/random';
 /** Each is checked for fairness against every answer, so a few dozen keep a question quick to make. */
 const ENOUGH_LEARNED = 60;
 
+const YOUNG_OPTION_COUNT = 3;
+
+/** For quick checks and review. The test is the same for all. */
+export const optionCountFor = (band) => (band === 'young' ? YOUNG_OPTION_COUNT : FULL_OPTION_COUNT);
+
 /** Wrong options come from the cards in hand and from what the child has learned. */
 export function optionPool(cards, seed, optionCount = FULL_OPTION_COUNT) {
   const reviewItems = getReviewItems();
