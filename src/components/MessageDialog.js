@@ -5,7 +5,7 @@ import { colors, spacing } from '../theme';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Label } from './Label';
-import { usePrompt } from './usePrompt';
+import { PictureQuestion } from './PictureQuestion';
 
 const TONES = {
   info: { ground: colors.mist, button: colors.sky },
@@ -16,8 +16,8 @@ const TONES = {
 export function MessageDialog() {
   const { t } = useTranslation();
   const message = useMessage();
-  usePrompt(message?.speech);
   if (!message) return null;
+  if (message.speech) return <PictureQuestion {...message} onAnswer={answerMessage} />;
 
   const { tone = 'info', title, body, confirm = t('ok'), cancel } = message;
   return (

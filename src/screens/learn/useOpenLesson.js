@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/showToast';
-import { voice } from '../../services/voice';
+import { tellChild } from '../../components/tellChild';
 import { lessonAccess } from '../../stores/learner';
 import { startLesson } from '../../stores/learnerActions';
 import { showMessage } from '../../stores/message';
+import { colors } from '../../theme';
 import { useThroughGate } from '../account/ParentDoor';
 
 /** Opens a lesson, or one of its games, or tells the child why not. */
@@ -18,8 +18,8 @@ export function useOpenLesson() {
       title: t('pace.title'),
       body: t('pace.body'),
       speech: t('say.pace'),
-      confirm: t('pace.review'),
-      cancel: t('common:close'),
+      confirm: { title: t('pace.review'), picture: 'watering-can', color: colors.sky },
+      cancel: { title: t('pace.stay'), picture: 'world-map' },
     };
     if (await showMessage(question)) navigation.popTo('Home', { screen: 'Review' });
   }
@@ -31,8 +31,7 @@ export function useOpenLesson() {
       case 'pace':
         return offerReview();
       case 'sequence':
-        showToast(t('say.sequence'), { id: 'sequence' });
-        return voice.say(t('say.sequence'));
+        return tellChild(t('say.sequence'));
       case 'open':
         if (segmentId) return navigation.navigate('GameReplay', { lessonId, segmentId });
         startLesson(lessonId);

@@ -4,6 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import { useOnScreen } from '../../components/useOnScreen';
 import { speechService } from '../../services/speech';
 import { showMessage } from '../../stores/message';
+import { colors } from '../../theme';
 
 /** The way out for the close button and Android's Back. In the middle of a task it asks first. */
 export function useAskToLeave(navigation, midTask) {
@@ -15,8 +16,8 @@ export function useAskToLeave(navigation, midTask) {
     const question = {
       title: t('leave.title'),
       body: t('leave.body'),
-      confirm: t('leave.confirm'),
-      cancel: t('leave.cancel'),
+      confirm: { title: t('leave.confirm'), picture: 'house-with-garden' },
+      cancel: { title: t('leave.cancel'), picture: 'play-triangle', color: colors.coral },
       speech: t('say.leave'),
     };
     if (!midTask || (await showMessage(question))) navigation.goBack();
