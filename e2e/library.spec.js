@@ -61,3 +61,34 @@ test('reciting hides more each round, and a tap uncovers one character', async (
   }
   await expect(shown(page, 'prompt')).toContainText('背完啦');
 });
+
+test('a swipe turns the page either way, and stops at the first', async ({ page }) => {
+  await page.goto('/?stage=reader&item=seesaw');
+  for (const [from, to, reached] of [
+    [80, 300, 1],
+    [300, 80, 2],
+    [80, 300, 1],
+  ]) {
+    await shown(page, 'illustration').hover();
+    await page.mouse.move(from, 250);
+    await page.mouse.down();
+    await page.mouse.move(to, 260, { steps: 6 });
+    await page.mouse.up();
+    await expectPage(page, reached);
+  }
+});
+
+test('with no device voice, each character of a poem lights up as its recording plays', async ({ page }) => {
+  await page.goto('/?stage=reader&item=jing-ye-si');
+  await shown(page, 'prompt').click();
+  await page.evaluate(() => {
+    window.lit = '';
+    new MutationObserver((changes) => {
+      for (const { target, addedNodes } of changes)
+        if (addedNodes[0]?.dataset?.testid === 'being-read') window.lit += target.ariaLabel;
+    }).observe(document, { childList: true, subtree: true });
+  });
+  await expect.poll(() => page.evaluate(() => window.lit)).toContain('疑是地上霜');
+  await shown(page, 'recite').click();
+  await expect(shown(page, 'being-read')).toHaveCount(0);
+});

@@ -1,22 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { voice } from '../services/voice';
+import { useBeingSaid, voice } from '../services/voice';
 import { colors, radii } from '../theme';
+import { clustersOf } from '../utils/clusters';
 import { Glyph } from './Glyph';
 import { Pinyin } from './Pinyin';
 
-// Punctuation stays with its character, so that no line starts with a comma or ends on an opening quote.
-const CLUSTER = /([“‘《（]*)([\u3400-\u9fff])([^\u3400-\u9fff“‘《（]*)/g;
-
 export const pinyinSizeFor = (size) => Math.max(11, size * 0.4);
 
+function ReadingLight({ passage, place }) {
+  return useBeingSaid(passage, place) && <View testID="being-read" style={styles.light} />;
+}
+
 /**
- * Running text whose characters speak when tapped. `highlight` holds the characters to colour, `pitch` is the least
- * width of one in sizes, and `isCovered` and `onTap` are given a character's place in the text.
+ * Running text whose characters speak when tapped and light up as they are read aloud. `highlight` holds the characters
+ * to colour, `pitch` is the least width of one in sizes, and `isCovered` and `onTap` are given a character's place in
+ * the text. A line that is read as part of a longer passage gives that one's pinyin, and its own `start` in it.
  */
 export function RubyText({
   text,
   pinyin,
+  passage = pinyin,
+  start = 0,
   showPinyin = false,
   highlight = '',
   size = 32,
@@ -29,12 +34,12 @@ export function RubyText({
   const { t } = useTranslation();
   const syllables = pinyin.split(' ').filter(Boolean);
   const shows = typeof showPinyin === 'function' ? showPinyin : () => showPinyin;
-  const clusters = [...text.matchAll(CLUSTER)];
-  const annotated = clusters.some(([, , glyph]) => shows(glyph));
+  const clusters = clustersOf(text);
+  const annotated = clusters.some(({ glyph }) => shows(glyph));
 
   return (
     <View style={[styles.text, { justifyContent: align }, style]}>
-      {clusters.map(([, before, glyph, after], index) => (
+      {clusters.map(({ before, glyph, after }, index) => (
         <View key={index} style={styles.cluster}>
           {before !== '' && <Glyph glyph={before} size={size} />}
           <Pressable
@@ -51,6 +56,7 @@ export function RubyText({
               pressed && styles.pressed,
             ]}
           >
+            <ReadingLight passage={passage} place={start + index} />
             {annotated && (
               <Pinyin size={pinyinSizeFor(size)} color={colors.muted} style={styles.reading}>
                 {shows(glyph) ? syllables[index] : '\u00a0'}
@@ -72,5 +78,6 @@ const styles = StyleSheet.create({
   character: { alignItems: 'center', borderRadius: radii.small },
   reading: { paddingHorizontal: 2 },
   cover: { position: 'absolute', inset: 1, borderWidth: 2, borderColor: colors.ink, backgroundColor: colors.meadow },
+  light: { position: 'absolute', inset: 0, borderRadius: radii.small, backgroundColor: colors.glow },
   pressed: { backgroundColor: colors.mustard },
 });

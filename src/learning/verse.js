@@ -2,12 +2,15 @@
 const LINE = /(?:.，){2,}|[^，。！？；]+[，。！？；]*/g;
 const HAN = /[\u3400-\u9fff]/g;
 
-/** A poem as lines of `{ text, pinyin }`. */
+/** A poem as lines of `{ text, pinyin, start }`, where `start` counts the characters before the line. */
 export function linesOf({ text, pinyin }) {
   const syllables = pinyin.split(' ');
-  return text
-    .match(LINE)
-    .map((line) => ({ text: line, pinyin: syllables.splice(0, line.match(HAN).length).join(' ') }));
+  let end = 0;
+  return text.match(LINE).map((line) => {
+    const start = end;
+    end += line.match(HAN).length;
+    return { text: line, pinyin: syllables.slice(start, end).join(' '), start };
+  });
 }
 
 /** Pairs the lines, never across the end of a sentence. */

@@ -2,8 +2,8 @@ import { coupletsOf, linesOf, RECITE_ROUNDS } from './verse.js';
 
 test('a poem breaks at its punctuation, each line with its own pinyin', () => {
   expect(linesOf({ text: '鹅，鹅，鹅，曲项向天歌。', pinyin: 'é é é qū xiàng xiàng tiān gē' })).toEqual([
-    { text: '鹅，鹅，鹅，', pinyin: 'é é é' },
-    { text: '曲项向天歌。', pinyin: 'qū xiàng xiàng tiān gē' },
+    { text: '鹅，鹅，鹅，', pinyin: 'é é é', start: 0 },
+    { text: '曲项向天歌。', pinyin: 'qū xiàng xiàng tiān gē', start: 3 },
   ]);
 });
 

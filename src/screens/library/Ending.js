@@ -32,7 +32,6 @@ export function Ending({ recited, onAgain, onRecite, onClose }) {
         hideHost
         text={text}
         action={<NextButton testID="to-shelf" icon="check" label={t('toShelf')} onPress={onClose} />}
-        style={styles.foot}
       />
       {recited && <Confetti />}
     </>
@@ -42,5 +41,4 @@ export function Ending({ recited, onAgain, onRecite, onClose }) {
 const styles = StyleSheet.create({
   middle: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
   choices: { flexDirection: 'row', gap: spacing.xl },
-  foot: { paddingLeft: spacing.lg },
 });

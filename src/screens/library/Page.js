@@ -26,8 +26,12 @@ function Words({ page, verse, showPinyin, shownOf, box }) {
     <ScrollView testID="page-text" style={styles.words} contentContainerStyle={styles.rows}>
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={verse && styles.couplet}>
-          {row.map(({ text, pinyin }, index) => (
-            <Line key={index} {...{ text, pinyin, size, pitch, align, showPinyin, shownOf }} />
+          {row.map(({ text, pinyin, start }, index) => (
+            <Line
+              key={index}
+              passage={page.pinyin}
+              {...{ text, pinyin, start, size, pitch, align, showPinyin, shownOf }}
+            />
           ))}
         </View>
       ))}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PromptBar } from '../../components/PromptBar';
 import { RoundButton } from '../../components/RoundButton';
 import { RECITE_ROUNDS } from '../../learning/verse';
+import { feedback } from '../../services/feedback';
 import { bookmarks, setBookmark } from '../../stores/library';
 import { column, spacing } from '../../theme';
 import { NextButton } from '../lesson/NextButton';
@@ -11,6 +12,7 @@ import { Ending } from './Ending';
 import { Page } from './Page';
 import { PageDots } from './PageDots';
 import { ReciteButton } from './ReciteButton';
+import { Swipeable } from './Swipeable';
 
 const aloud = ({ text, spoken = text, pinyin, audioKey }) => ({ text: spoken, pinyin, audioKey });
 
@@ -48,16 +50,25 @@ export function Reader({ item, showPinyin, onClose }) {
 
   const page = pages[reciting ? 0 : turn];
   const atStart = !reciting && turn === 0;
+
+  function swipe(by) {
+    if (atStart && by < 0) return;
+    feedback('flip');
+    turnTo(turn + by);
+  }
+
   return (
     <>
       <PageDots turn={turn} count={count} />
-      <Page
-        turn={`${reciting}-${turn}`}
-        page={page}
-        verse={kind === 'poem' && page === pages[0]}
-        showPinyin={showPinyin}
-        shownOf={reciting ? RECITE_ROUNDS[turn] : null}
-      />
+      <Swipeable onTurn={swipe}>
+        <Page
+          turn={`${reciting}-${turn}`}
+          page={page}
+          verse={kind === 'poem' && page === pages[0]}
+          showPinyin={showPinyin}
+          shownOf={reciting ? RECITE_ROUNDS[turn] : null}
+        />
+      </Swipeable>
       <View style={styles.foot}>
         {!atStart && (
           <RoundButton

@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Grid } from '../../components/Grid';
+import { IdleHand } from '../../components/IdleHand';
+import { Ledge } from '../../components/Ledge';
 import { PromptBar } from '../../components/PromptBar';
 import { RoundButton } from '../../components/RoundButton';
-import { showToast } from '../../components/showToast';
+import { tellChild } from '../../components/tellChild';
 import { useAfterPause } from '../../components/useAfterPause';
 import { useBox } from '../../components/useBox';
 import { useOnline } from '../../context/online';
 import { library } from '../../course';
-import { voice } from '../../services/voice';
 import { useMembership } from '../../stores/family';
 import { downloadItems, useDownloads } from '../../stores/library';
 import { useThroughGate } from '../account/ParentDoor';
@@ -40,14 +41,13 @@ export function Shelf({ kind, items }) {
   function open(itemId, mark) {
     if (mark === 'premium') return throughGate('Paywall', { itemId });
     if (mark !== 'unavailable') return navigation.navigate('Reader', { itemId });
-    showToast(t('say.unavailable'), { id: 'library' });
-    voice.say(t('say.unavailable'));
+    tellChild(t('say.unavailable'));
   }
 
   const missing = items.filter((item) => ['absent', 'failed'].includes(markOf(item))).map(({ id }) => id);
   const offersDownload = missing.length > 0 && !Object.values(downloads).includes('downloading');
   async function downloadShelf() {
-    if (!(await downloadItems(missing))) showToast(t('downloadFailed'), { id: 'library' });
+    if (!(await downloadItems(missing))) tellChild(t('say.downloadFailed'));
   }
 
   const columns = box && Math.max(2, Math.floor(box.width / CELL_WIDTH));
@@ -65,15 +65,18 @@ export function Shelf({ kind, items }) {
     <>
       <View testID={`shelf-${kind}`} onLayout={onLayout} style={styles.shelf}>
         {box && <Grid data={items} numColumns={columns} renderItem={renderItem} keyExtractor={({ id }) => id} />}
+        {box && <IdleHand x={box.width / columns / 2} y={box.width / columns / 2} />}
       </View>
-      <PromptBar
-        text={t(readable.size > 0 ? 'say.readable' : `say.shelf.${kind}`)}
-        action={
-          offersDownload && (
-            <RoundButton testID="download-shelf" icon="download" label={t('downloadShelf')} onPress={downloadShelf} />
-          )
-        }
-      />
+      <Ledge>
+        <PromptBar
+          text={t(readable.size > 0 ? 'say.readable' : `say.shelf.${kind}`)}
+          action={
+            offersDownload && (
+              <RoundButton testID="download-shelf" icon="download" label={t('downloadShelf')} onPress={downloadShelf} />
+            )
+          }
+        />
+      </Ledge>
     </>
   );
 }

@@ -16,8 +16,11 @@ export async function findDeviceVoice() {
 
 export const hasDeviceVoice = () => Boolean(mandarin);
 
-/** Like a clip, except that `play` resolves false when the device could not say it. */
-export function openSentence(text) {
+/**
+ * Like a clip, except that `play` resolves false when the device could not say it. `onWord(start, end)` follows the
+ * voice through the text, on devices that report it.
+ */
+export function openSentence(text, onWord) {
   let finish;
   return {
     play: () =>
@@ -43,6 +46,7 @@ export function openSentence(text) {
             clearTimeout(watchdog);
             watchdog = setTimeout(done, START_LIMIT_MS + text.length * MS_PER_CHARACTER);
           },
+          onBoundary: ({ charIndex, charLength }) => finish && onWord(charIndex, charIndex + (charLength || 1)),
           onDone: done,
           onStopped: done,
           onError: giveUp,

@@ -4,7 +4,7 @@ import { soundKey } from '../../utils/pinyin';
 import { mediaStore } from '../media';
 import { enablePlayback, openClip } from './clips';
 import { findDeviceVoice, hasDeviceVoice, openSentence } from './deviceVoice';
-import { spokenClauses } from './syllables';
+import { countHan, spokenClauses } from './syllables';
 
 export { enablePlayback };
 
@@ -17,6 +17,12 @@ const NO_READINGS = { chars: {}, phrases: {}, recordings: {} };
 
 export const useSpeaking = create(() => false);
 
+// Which characters, counted from 0, are being said of the passage that has this pinyin.
+const useSpokenSpan = create(() => null);
+
+export const useBeingSaid = (pinyin, place) =>
+  useSpokenSpan((span) => span !== null && span.pinyin === pinyin && span.from <= place && place < span.to);
+
 let readings;
 let turn = null;
 
@@ -27,7 +33,7 @@ async function loadReadings() {
 
 const breathe = () => new Promise((resolve) => setTimeout(resolve, BREATH_MS));
 
-async function playJoined(keys, mine) {
+async function playJoined(keys, mine, onClip) {
   const waiting = [...keys];
   const opened = await Promise.all(waiting.splice(0, CLIPS_AHEAD).map(openClip));
   while (opened.length > 0) {
@@ -35,6 +41,7 @@ async function playJoined(keys, mine) {
     if (turn === mine) {
       if (waiting.length > 0) opened.push(openClip(waiting.shift()));
       mine.sound = clip;
+      onClip?.();
       await clip.play();
     } else clip.close();
   }
@@ -48,15 +55,19 @@ async function sayPart(part, mine) {
   const recording = table.recordings[audioKey] ?? table.recordings[text];
   if (recording) return playJoined([recording], mine);
 
+  const pointAt = (from, to) => turn === mine && useSpokenSpan.setState({ pinyin, from, to }, true);
   if (hasDeviceVoice() && (!pinyin || text.length > LONGEST_WORD)) {
-    const sentence = openSentence(text);
+    const sentence = openSentence(text, (start, end) =>
+      pointAt(countHan(text.slice(0, start)), countHan(text.slice(0, end))),
+    );
     mine.sound = sentence;
     if (await sentence.play()) return;
   }
+  let said = 0;
   for (const [index, clause] of spokenClauses({ text, pinyin }, table).entries()) {
     if (index > 0) await breathe();
     if (turn !== mine) return;
-    await playJoined(clause.map(soundKey), mine);
+    await playJoined(clause.map(soundKey), mine, () => pointAt(said, ++said));
   }
 }
 
@@ -64,6 +75,7 @@ function stop() {
   const stopped = turn;
   turn = null;
   stopped?.sound?.close();
+  useSpokenSpan.setState(null, true);
   useSpeaking.setState(false, true);
 }
 
@@ -76,6 +88,7 @@ async function say(utterance) {
   for (const [index, part] of [utterance].flat(Infinity).filter(Boolean).entries()) {
     if (index > 0 && turn === mine) await breathe();
     await sayPart(part, mine).catch(() => {});
+    if (turn === mine) useSpokenSpan.setState(null, true);
   }
   if (turn !== mine) return false;
   turn = null;
@@ -95,6 +108,10 @@ export const voice = { say, stop, announce };
 export function startVoice() {
   enablePlayback().catch(() => {});
   findDeviceVoice().catch(() => {});
-  const subscription = AppState.addEventListener('change', (state) => state !== 'active' && stop());
+  const subscription = AppState.addEventListener('change', (state) => {
+    // A voice may have been installed meanwhile, and one that was slow to start deserves another try.
+    if (state === 'active') findDeviceVoice().catch(() => {});
+    else stop();
+  });
   return () => subscription.remove();
 }

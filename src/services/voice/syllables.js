@@ -6,6 +6,8 @@ const DIGITS = '零一二三四五六七八九';
 const PLACES = ['', '十', '百', '千'];
 const COUNTED = /^\s*[个颗棵张本首次遍分天条块笔]/;
 
+export const countHan = (text) => (text.match(HAN_RUN) ?? []).join('').length;
+
 function numberInWords(digits) {
   if (Number(digits) === 0) return DIGITS[0];
   if (digits.length > PLACES.length) return [...digits].map((digit) => DIGITS[digit]).join('');

@@ -96,3 +96,12 @@ test('the voice stops when the app goes to the background', async () => {
   expect(await saying).toBe(false);
   expect(played).toEqual([]);
 });
+
+test('a Mandarin voice that was installed meanwhile is used on coming back', async () => {
+  startVoice();
+  await voice.say('真');
+  getAvailableVoicesAsync.mockResolvedValue([{ language: 'zh-CN', identifier: 'local' }]);
+  AppState.addEventListener.mock.lastCall[1]('active');
+  await voice.say('真棒');
+  expect(played).toEqual(['sounds/zhen1.mp3', '真棒']);
+});
