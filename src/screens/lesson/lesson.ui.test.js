@@ -13,6 +13,7 @@ import { getPlace, getReviewItems } from '../../stores/learner';
 import { recordItem } from '../../stores/learnerActions';
 import { queuedEvents } from '../../stores/queue';
 import { ReviewSittingScreen } from '../review/ReviewSittingScreen';
+import { WATERING_MS } from '../review/Watering';
 import { LessonScreen } from './LessonScreen';
 
 jest.mock('../../services/auth', () => ({}));
@@ -193,7 +194,12 @@ test('a review asks each character as it was missed, and shows its evolution aft
   seedLearner({ due: [{ characterId: '山', step: 'write' }, { characterId: '水', step: 'read' }, '日'] });
   await show(<ReviewSittingScreen navigation={navigation} />);
   await write('山');
-  for (const option of ['option-水', /^option-[^日]/, 'option-日']) {
+  await wait(WATERING_MS);
+  await wait(500);
+  await press('option-水', 1000);
+  expect(screen.getByTestId('watering')).toHaveTextContent('水');
+  await wait(WATERING_MS);
+  for (const option of [/^option-[^日]/, 'option-日']) {
     await wait(500);
     await press(option, 1000);
   }

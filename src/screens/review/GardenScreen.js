@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Beckon } from '../../components/Beckon';
 import { Grid } from '../../components/Grid';
 import { Hills } from '../../components/Hills';
+import { IdleHand } from '../../components/IdleHand';
 import { Label } from '../../components/Label';
+import { Ledge } from '../../components/Ledge';
 import { Picture } from '../../components/Picture';
 import { PromptBar } from '../../components/PromptBar';
 import { Screen } from '../../components/Screen';
@@ -60,28 +62,30 @@ export function GardenScreen({ navigation }) {
               )}
             />
           )}
+          {thirstyFirst.length > 0 && due.length === 0 && <IdleHand x={PLOT_WIDTH * 0.6} y={PLOT_WIDTH} />}
         </View>
-        <PromptBar
-          text={headline}
-          speech={[headline, advice]}
-          mood={due.length > 0 ? 'point' : 'idle'}
-          action={
-            due.length > 0 && (
-              <Beckon>
-                <Tap
-                  testID="start-review"
-                  label={t('water')}
-                  color={colors.sky}
-                  onPress={() => navigation.navigate('ReviewSitting')}
-                  style={styles.water}
-                >
-                  <Picture name="droplet" size={36} />
-                  <Label maxFontSizeMultiplier={1}>{t('water')}</Label>
-                </Tap>
-              </Beckon>
-            )
-          }
-        />
+        <Ledge color={colors.grass}>
+          <PromptBar
+            text={headline}
+            speech={[thirstyFirst.length > 0 && headline, advice]}
+            mood={due.length > 0 ? 'point' : 'idle'}
+            action={
+              due.length > 0 && (
+                <Beckon>
+                  <Tap
+                    testID="start-review"
+                    label={t('water')}
+                    color={colors.sky}
+                    onPress={() => navigation.navigate('ReviewSitting')}
+                    style={styles.water}
+                  >
+                    <Picture name="watering-can" size={58} />
+                  </Tap>
+                </Beckon>
+              )
+            }
+          />
+        </Ledge>
       </View>
     </Screen>
   );
@@ -97,5 +101,5 @@ const styles = StyleSheet.create({
   },
   land: { flex: 1 },
   bed: { flex: 1, marginTop: 30 },
-  water: { flexDirection: 'row', height: 64, paddingRight: spacing.md, paddingLeft: spacing.xs },
+  water: { width: 96, height: 66 },
 });

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Beckon } from '../../components/Beckon';
 import { Label } from '../../components/Label';
 import { Picture } from '../../components/Picture';
-import { RoundButton } from '../../components/RoundButton';
-import { colors, spacing } from '../../theme';
+import { Tap } from '../../components/Tap';
+import { colors, sizes, spacing } from '../../theme';
 
 /** An empty collection, with the way to the lesson that will start it. */
 export function NothingYet({ picture, text }) {
@@ -16,18 +16,21 @@ export function NothingYet({ picture, text }) {
       <Picture name={picture} size={96} />
       <Label center>{text}</Label>
       <Beckon>
-        <RoundButton
-          icon="play"
-          size={80}
+        <Tap
+          round
           color={colors.coral}
           label={t('learn')}
           onPress={() => navigation.navigate('Learn')}
-        />
+          style={styles.play}
+        >
+          <Picture name="play-triangle" size={sizes.tile / 2} />
+        </Tap>
       </Beckon>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  empty: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.lg },
+  empty: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
+  play: { width: sizes.tile, height: sizes.tile },
 });

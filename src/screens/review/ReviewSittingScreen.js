@@ -2,7 +2,7 @@ import { useLoaded } from '../../components/useLoaded';
 import { getCharacter, loadCards } from '../../course';
 import { planSitting, SITTING_LENGTH } from '../../learning/reviewSitting';
 import { getDueReviews, getLearner } from '../../stores/learner';
-import { optionPool } from '../lesson/optionPool';
+import { optionCountFor, optionPool } from '../lesson/optionPool';
 import { Preparing } from '../lesson/Preparing';
 import { Sitting } from './Sitting';
 
@@ -11,11 +11,12 @@ async function loadTasks() {
     .filter(({ characterId }) => getCharacter(characterId))
     .slice(0, SITTING_LENGTH);
   const cards = await loadCards(due.map(({ characterId }) => characterId));
+  const { band } = getLearner();
   return planSitting({
     due,
     cards,
-    band: getLearner().band,
-    pool: optionPool(cards, Date.now()),
+    band,
+    pool: optionPool(cards, Date.now(), optionCountFor(band)),
     findCharacter: getCharacter,
   });
 }

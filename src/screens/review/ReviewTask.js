@@ -2,13 +2,16 @@ import { useRef, useState } from 'react';
 import { Question } from '../../components/questions/Question';
 import { WritingTask } from '../../components/writing/WritingTask';
 import { writingAttempt } from '../../learning/writing';
+import { getReviewItems } from '../../stores/learner';
 import { recordItem } from '../../stores/learnerActions';
 import { ReadTask } from '../lesson/read/ReadTask';
 import { MeetByEvolution } from '../lesson/recognise/MeetByEvolution';
+import { Watering } from './Watering';
 
-/** One due character: asked once, and shown its evolution after a miss. */
+/** One due character: asked once, and then watered, or shown its evolution after a miss. */
 export function ReviewTask({ task: { kind, card, guide, question }, onDone }) {
   const [showing, setShowing] = useState(kind);
+  const [boxBefore] = useState(() => getReviewItems()[card.id].box);
   const answer = useRef(null);
 
   function record(step, attempt) {
@@ -16,8 +19,7 @@ export function ReviewTask({ task: { kind, card, guide, question }, onDone }) {
   }
 
   async function conclude() {
-    if ((await answer.current).correct) onDone();
-    else setShowing('evolution');
+    setShowing((await answer.current).correct ? 'watering' : 'evolution');
   }
 
   function concludeReading(best) {
@@ -26,6 +28,7 @@ export function ReviewTask({ task: { kind, card, guide, question }, onDone }) {
     conclude();
   }
 
+  if (showing === 'watering') return <Watering card={card} boxBefore={boxBefore} onDone={onDone} />;
   if (showing === 'evolution') return <MeetByEvolution seen card={card} onDone={onDone} />;
   if (showing === 'write') {
     return (

@@ -14,11 +14,11 @@ export function Sitting({ tasks, navigation, onAnother }) {
   return (
     <Screen
       testID={`sitting ${index}`}
-      color={task ? colors.paper : colors.mist}
-      backdrop={<Hills top={task ? '89%' : '20%'} color={colors.meadow} />}
+      color={colors.mist}
+      backdrop={<Hills top={task ? '52%' : '20%'} color={colors.meadow} />}
     >
       <TaskHeader onClose={leave}>
-        <ProgressTrack share={task ? index / tasks.length : 1} height={22} color={colors.sky} />
+        <ProgressTrack share={task ? index / tasks.length : 1} height={22} color={colors.sky} marker="watering-can" />
       </TaskHeader>
       {task ? (
         <ReviewTask key={index} task={task} onDone={() => setIndex(index + 1)} />
