@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, hardShadow, outline, radii, spacing } from '../../theme';
 import { Glyph } from '../Glyph';
@@ -6,27 +5,15 @@ import { HintHand } from '../HintHand';
 import { Icon } from '../Icon';
 import { Picture } from '../Picture';
 import { PopIn } from '../PopIn';
+import { Sparkles } from '../Sparkles';
 import { Tap } from '../Tap';
-import { useStillness } from '../useStillness';
+import { useVisitedTile } from './useVisitedTile';
 
 const GAP = spacing.lg;
-const HAND_VISIT_MS = 1100;
-const GROUNDS = { right: colors.grass, wrong: colors.faint, shown: colors.mustard };
+const GROUNDS = { right: colors.leaf, wrong: colors.faint, shown: colors.mustard };
 
 /** The side of a tile when two rows of them share `box` with a cue. */
 export const tileSizeIn = ({ width, height }) => Math.round(Math.max(96, Math.min(width * 0.34, height * 0.2, 190)));
-
-/** A still child sees the hand visit every tile, which shows what to do without giving the answer away. */
-function useVisitedTile(options) {
-  const still = useStillness(options);
-  const [visits, setVisits] = useState(0);
-  useEffect(() => {
-    if (!still) return;
-    const timer = setInterval(() => setVisits((count) => count + 1), HAND_VISIT_MS);
-    return () => clearInterval(timer);
-  }, [still]);
-  return still ? options[visits % options.length] : null;
-}
 
 /** Options, two to a row, as characters or as their `pictures`. `stateOf(option)` is right, wrong, shown or nothing. */
 export function AnswerTiles({ options, pictures, size, stateOf, onPick }) {
@@ -37,7 +24,7 @@ export function AnswerTiles({ options, pictures, size, stateOf, onPick }) {
       {options.map((option) => {
         const state = stateOf(option);
         return (
-          <View key={option.glyph} style={option === pointedAt && styles.raised}>
+          <View key={option.glyph} style={(option === pointedAt || state === 'right') && styles.raised}>
             <Tap
               quiet
               testID={`option-${option.glyph}`}
@@ -53,6 +40,7 @@ export function AnswerTiles({ options, pictures, size, stateOf, onPick }) {
                 <Glyph glyph={option.glyph} size={size * 0.62} />
               )}
             </Tap>
+            {state === 'right' && <Sparkles />}
             {state === 'right' && (
               <PopIn style={styles.tick}>
                 <Icon name="check" size={20} />

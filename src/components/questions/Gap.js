@@ -28,8 +28,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.small,
     borderStyle: 'dashed',
     borderColor: colors.coral,
-    backgroundColor: colors.cream,
+    backgroundColor: colors.white,
   },
-  waiting: { borderColor: colors.muted, backgroundColor: colors.white, opacity: 0.5 },
+  waiting: { borderColor: colors.muted, opacity: 0.5 },
   filled: { borderStyle: 'solid', borderColor: colors.ink, backgroundColor: colors.meadow },
 });

@@ -64,7 +64,13 @@ export function Question({ question, earlierAnswers, onFirstTry, onDone }) {
       >
         {layout && (
           <>
-            <Tap quiet label={t('hearQuestion')} color={colors.mist} onPress={hearCue} style={[styles.cue, layout.cue]}>
+            <Tap
+              quiet
+              label={t('hearQuestion')}
+              color={colors.cream}
+              onPress={hearCue}
+              style={[styles.cue, layout.cue]}
+            >
               <Cue question={question} stateOf={stateOfGap} room={layout.room} showPinyin={showPinyin} />
               {(question.phrase || gap.picture) && (
                 <View style={styles.hear}>

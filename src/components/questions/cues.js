@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, outline, radii, spacing } from '../../theme';
+import { clustersOf } from '../../utils/clusters';
 import { Glyph } from '../Glyph';
 import { Icon } from '../Icon';
 import { Picture } from '../Picture';
 import { Pinyin } from '../Pinyin';
-import { fittingGlyphSize } from './fittingGlyphSize';
+import { CELL_WIDTH, fitEvenly } from './fitEvenly';
 import { Gap } from './Gap';
 
 // Each cue draws a question inside `room`, a width and height. `stateOf(gap)` is that gap's state.
-
-const CHARACTER_AND_MARKS = /([^\u3400-\u9fff]*)([\u3400-\u9fff])([^\u3400-\u9fff“]*)/g;
 
 export function Speaker({ size }) {
   return (
@@ -47,7 +46,7 @@ export function GappedText({ question: { phrase, gaps }, stateOf, size, showPiny
   const syllables = phrase.pinyin.split(' ').filter(Boolean);
   return (
     <View style={styles.text}>
-      {[...phrase.text.matchAll(CHARACTER_AND_MARKS)].map(([, before, glyph, after], index) => {
+      {clustersOf(phrase.text).map(({ before, glyph, after }, index) => {
         const gap = gaps.find(({ card }) => card.glyph === glyph);
         return (
           <View key={index} style={styles.cluster}>
@@ -58,7 +57,7 @@ export function GappedText({ question: { phrase, gaps }, stateOf, size, showPiny
                   {syllables[index]}
                 </Pinyin>
               )}
-              <View style={[styles.character, { width: size * 1.35, height: size * 1.3 }]}>
+              <View style={[styles.character, { width: size * CELL_WIDTH, height: size * 1.3 }]}>
                 {gap ? (
                   <Gap card={gap.card} state={stateOf(gap)} size={size * 1.28} />
                 ) : (
@@ -86,7 +85,12 @@ function WordCue({ room, ...rest }) {
 }
 
 function SentenceCue({ room, ...rest }) {
-  return <GappedText {...rest} size={fittingGlyphSize(rest.question.phrase.text, room, rest.showPinyin)} />;
+  const { size, width } = fitEvenly(rest.question.phrase.text, room, rest.showPinyin);
+  return (
+    <View style={{ width }}>
+      <GappedText {...rest} size={size} />
+    </View>
+  );
 }
 
 export const CUES = { match: MatchCue, meaning: MeaningCue, word: WordCue, sentence: SentenceCue };

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { colors, hardShadow, outline, radii } from '../../theme';
-import { sceneTints } from '../../theme/scenes';
 import { Glyph } from '../Glyph';
 import { HintHand } from '../HintHand';
 import { Picture } from '../Picture';
@@ -37,7 +36,7 @@ export function Figure({ figure, index, frame, motion, label, flat, starred, nam
           {flat && <Picture name={figure.picture} size={side} style={{ top: figure.foot * side }} />}
           {starred && (
             <PopIn delay={300} style={[styles.star, { bottom: figure.height * side + 2 }]}>
-              <Picture name="star" size={side * 0.54} />
+              <Picture name="star" size={side * 0.42} />
             </PopIn>
           )}
         </Animated.View>
@@ -55,8 +54,15 @@ export function Figure({ figure, index, frame, motion, label, flat, starred, nam
 const styles = StyleSheet.create({
   figure: { position: 'absolute' },
   untouchable: { pointerEvents: 'none' },
-  ripple: { position: 'absolute', borderWidth: 5, borderColor: sceneTints.gold, borderRadius: radii.round },
-  star: { position: 'absolute', alignSelf: 'center' },
+  ripple: { position: 'absolute', borderWidth: 5, borderColor: colors.coral, borderRadius: radii.round },
+  star: {
+    ...outline,
+    position: 'absolute',
+    alignSelf: 'center',
+    padding: 3,
+    borderRadius: radii.round,
+    backgroundColor: colors.coral,
+  },
   name: {
     ...outline,
     ...hardShadow(2),

@@ -14,13 +14,16 @@ import { useBox } from '../useBox';
 import { useStopwatch } from '../useStopwatch';
 import { GridLines } from './GridLines';
 import { InkPad } from './InkPad';
+import { StrokeOrder } from './StrokeOrder';
 import { useDemonstration } from './useDemonstration';
 import { WritingCue } from './WritingCue';
 import { WritingPrompt } from './WritingPrompt';
 import { DemonstrationSheet, WritingSheet } from './WritingSheet';
 
 const ADMIRE_MS = 1700;
-const TALLEST_CUE = 88;
+const TALLEST_CUE = 96;
+const STRIP = { least: 36, most: 56 };
+const WIDEST_DESK = 720;
 const NOTES = 5;
 
 /** The strokes of a character climb a scale, and the last one resolves it. */
@@ -30,8 +33,10 @@ function soundOf({ ink, reason }, strokeCount) {
 }
 
 function layOut({ width, height }) {
-  const side = Math.floor(Math.min(width, height - sizes.childTarget) - 2 * spacing.lg);
-  return { side, size: side - 2 * outline.borderWidth, cue: Math.min(TALLEST_CUE, height - side - 2 * spacing.lg) };
+  const side = Math.floor(Math.min(width, WIDEST_DESK, height - sizes.childTarget) - 2 * spacing.lg);
+  const cue = Math.min(TALLEST_CUE, height - side - 2 * spacing.lg);
+  const strip = Math.min(STRIP.most, Math.floor(height - side - cue - 3 * spacing.lg));
+  return { side, size: side - 2 * outline.borderWidth, cue, strip };
 }
 
 /**
@@ -65,7 +70,7 @@ export function WritingTask({ card, guide, demonstrate, footer, onWritten, onDon
     if (after.ink.length === strokes.length) onWritten?.({ ...resultOf(after), durationMs: lap() });
   }
 
-  const { side, size, cue } = box ? layOut(box) : {};
+  const { side, size, cue, strip } = box ? layOut(box) : {};
   return (
     <View testID={`writing-${guide}`} style={styles.fill}>
       <View onLayout={onLayout} style={styles.desk}>
@@ -93,6 +98,9 @@ export function WritingTask({ card, guide, demonstrate, footer, onWritten, onDon
                 onLine={takeLine}
               />
             </Panel>
+            {strip >= STRIP.least && guide !== 'memory' && (
+              <StrokeOrder strokes={strokes} current={shown ?? written} width={side} size={strip} />
+            )}
           </>
         )}
         {result?.correct && <Confetti />}

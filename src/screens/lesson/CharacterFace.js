@@ -14,7 +14,7 @@ import { WordText } from './recognise/WordText';
 export function CharacterFace({ card, showPinyin, bare, caption, onPress }) {
   const [box, onLayout] = useBox();
   const spoken = spokenForm(card);
-  const size = box && Math.min(box.width * 0.68, box.height * (showPinyin || caption ? 0.58 : 0.8));
+  const size = box && Math.min(box.width * 0.78, box.height * (showPinyin || caption ? 0.58 : 0.8));
   return (
     <View onLayout={onLayout} style={styles.fill}>
       <Tap quiet testID="hear-character" label={spoken.text} onPress={onPress} style={styles.card}>

@@ -34,7 +34,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     width: '100%',
-    aspectRatio: 8,
+    minHeight: 40,
+    paddingVertical: spacing.xs / 2,
     gap: spacing.xs,
   },
   cell: {

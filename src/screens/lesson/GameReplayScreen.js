@@ -5,6 +5,7 @@ import { Beckon } from '../../components/Beckon';
 import { Host } from '../../components/Host';
 import { LoadFailed } from '../../components/LoadFailed';
 import { Loading } from '../../components/Loading';
+import { Meadow } from '../../components/Meadow';
 import { PromptBar } from '../../components/PromptBar';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
@@ -37,7 +38,7 @@ export function GameReplayScreen({ navigation, route }) {
 
   if (finished) {
     return (
-      <Screen color={colors.cream}>
+      <Screen color={colors.mist} backdrop={<Meadow />}>
         <View style={styles.middle}>
           <Host size={180} mood="cheer" />
           <View style={styles.choices}>

@@ -2,16 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { GameSegment } from '../../games/GameSegment';
 import { RESULTS } from '../../learning/lessonFlow';
-import { colors } from '../../theme';
 import { ITEM_VIEWS } from './lessonItems';
 import { Results } from './results/Results';
 import { StepBreak } from './StepBreak';
 import { StepHeader } from './StepHeader';
+import { STEP_PLACES } from './stepPlaces';
 import { useAskToLeave } from './useAskToLeave';
 import { useLessonRun } from './useLessonRun';
 
 const BREAK = 'break';
-const GROUNDS = { recognise: colors.paper, read: colors.mist, write: colors.cream, test: colors.apricot };
 
 export function LessonPlayer({ pack, navigation }) {
   const run = useLessonRun(pack);
@@ -39,7 +38,7 @@ export function LessonPlayer({ pack, navigation }) {
     if (kind === BREAK) return <StepBreak header={header} nextStep={place.step} onContinue={run.enterStep} />;
     const Item = ITEM_VIEWS[kind];
     return (
-      <Screen color={GROUNDS[place.step]}>
+      <Screen {...STEP_PLACES[place.step]}>
         {header}
         <Item key={position} pack={pack} run={run} />
       </Screen>

@@ -6,6 +6,7 @@ import { Confetti } from '../../components/Confetti';
 import { Glyph } from '../../components/Glyph';
 import { Host } from '../../components/Host';
 import { Icon } from '../../components/Icon';
+import { Meadow } from '../../components/Meadow';
 import { Picture } from '../../components/Picture';
 import { PromptBar } from '../../components/PromptBar';
 import { Screen } from '../../components/Screen';
@@ -15,10 +16,8 @@ import { useLine } from '../../components/useLine';
 import { feedback } from '../../services/feedback';
 import { useLearner } from '../../stores/learner';
 import { colors, radii, spacing } from '../../theme';
-import { Meadow } from './Meadow';
+import { STEP_PICTURES, StepTrail } from './StepTrail';
 import { TaskArea } from './TaskArea';
-
-const PICTURES = { read: 'microphone', write: 'pencil', practise: 'puzzle-piece', test: 'trophy' };
 
 /** The pause between two steps: a place to stop, or to start the next. */
 export function StepBreak({ header, nextStep, onContinue }) {
@@ -28,7 +27,7 @@ export function StepBreak({ header, nextStep, onContinue }) {
   const praise = useLine('lesson:say.stepDone');
   const invitation = t(`say.begin.${nextStep}`);
   const name = t(`step.${nextStep}.name`);
-  const size = box && Math.min(box.width * 0.62, box.height * 0.45, 400);
+  const size = box && Math.min(box.width * 0.62, box.height * 0.4, 400);
   useEffect(() => {
     feedback('sparkle');
   }, []);
@@ -42,11 +41,12 @@ export function StepBreak({ header, nextStep, onContinue }) {
             <Host size={size} mood="cheer" />
             <Beckon>
               <Tap testID="begin-step" label={name} color={colors.mustard} onPress={onContinue} style={styles.begin}>
-                <Picture name={PICTURES[nextStep]} size={size * 0.34} />
+                <Picture name={STEP_PICTURES[nextStep]} size={size * 0.34} />
                 <Glyph glyph={name} size={size * 0.18} />
                 <Icon name="arrow-right-circle" size={size * 0.22} />
               </Tap>
             </Beckon>
+            <StepTrail nextStep={nextStep} size={Math.min(box.width / 7.4, 76)} />
           </>
         )}
         <Confetti />
@@ -57,6 +57,6 @@ export function StepBreak({ header, nextStep, onContinue }) {
 }
 
 const styles = StyleSheet.create({
-  area: { alignItems: 'center', gap: spacing.xl },
+  area: { alignItems: 'center', justifyContent: 'space-evenly' },
   begin: { flexDirection: 'row', gap: spacing.md, padding: spacing.xl, borderRadius: radii.large },
 });

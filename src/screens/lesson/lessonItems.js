@@ -9,7 +9,7 @@ import { buildTest } from '../../learning/testItems';
 import { tracingGuideFor, writesFromMemory, writingAttempt } from '../../learning/writing';
 import { useLearner } from '../../stores/learner';
 import { CharacterStrip } from './CharacterStrip';
-import { optionPool } from './optionPool';
+import { optionCountFor, optionPool } from './optionPool';
 import { ReadTask } from './read/ReadTask';
 import { MeetByEvolution } from './recognise/MeetByEvolution';
 import { MeetInScene } from './recognise/MeetInScene';
@@ -18,8 +18,6 @@ import { SentencePage } from './recognise/SentencePage';
 import { WordCards } from './recognise/WordCards';
 
 // Each of these joins one kind of item to the lesson's `run`.
-
-const YOUNG_OPTION_COUNT = 3;
 
 const Teach = ({ pack, run }) =>
   pack.scene ? (
@@ -74,7 +72,7 @@ function Check({ pack, run }) {
   const { card } = run.item;
   const { seed } = run.place;
   const question = useMemo(
-    () => quickCheck(card, optionPool(pack.cards, seed + card.id, band === 'young' ? YOUNG_OPTION_COUNT : undefined)),
+    () => quickCheck(card, optionPool(pack.cards, seed + card.id, optionCountFor(band))),
     [band, card, pack, seed],
   );
   return <ScoredQuestion question={question} run={run} />;

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { Hills } from '../../../components/Hills';
+import { Host } from '../../../components/Host';
 import { Panel } from '../../../components/Panel';
 import { Picture } from '../../../components/Picture';
 import { PopIn } from '../../../components/PopIn';
 import { PromptBar } from '../../../components/PromptBar';
-import { fittingGlyphSize } from '../../../components/questions/fittingGlyphSize';
+import { CELL_WIDTH, fitEvenly } from '../../../components/questions/fitEvenly';
 import { RubyText } from '../../../components/RubyText';
 import { useBox } from '../../../components/useBox';
 import { useLine } from '../../../components/useLine';
@@ -24,34 +26,35 @@ export function SentencePage({ pack: { cards, sentence }, onDone }) {
     card.words.find((word) => word.picture && sentence.text.includes(word.text))?.picture ?? card.picture;
   const pictures = [...new Set(used.map(pictureOf).filter(Boolean))].slice(0, PICTURES_SHOWN);
 
+  const { size, width } = box
+    ? fitEvenly(sentence.text, { width: box.width - 2 * spacing.lg, height: box.height * 0.72 - 80 }, true)
+    : {};
+
   return (
     <>
       <TaskArea testID="sentence" onLayout={onLayout}>
         {box && (
           <Panel style={styles.page}>
-            {pictures.length > 0 && (
-              <View style={styles.pictures}>
-                {pictures.map((name, index) => (
-                  <PopIn key={name} delay={index * 140}>
-                    <Picture
-                      name={name}
-                      size={Math.min(box.height * 0.24, (box.width - 48) / pictures.length - spacing.sm)}
-                    />
-                  </PopIn>
-                ))}
-              </View>
-            )}
+            <View style={styles.pictures}>
+              <Hills top="62%" />
+              {pictures.length === 0 && <Host size={box.height * 0.24} />}
+              {pictures.map((name, index) => (
+                <PopIn key={name} delay={index * 140}>
+                  <Picture
+                    name={name}
+                    size={Math.min(box.height * 0.26, (box.width - 48) / pictures.length - spacing.sm)}
+                  />
+                </PopIn>
+              ))}
+            </View>
             <RubyText
               text={sentence.text}
               pinyin={sentence.pinyin}
               highlight={used.map(({ glyph }) => glyph)}
               showPinyin={(glyph) => showPinyin || (band !== 'young' && sentence.untaught.includes(glyph))}
-              size={fittingGlyphSize(
-                sentence.text,
-                { width: box.width - 2 * spacing.lg, height: box.height * 0.72 - 80 },
-                true,
-              )}
-              style={styles.words}
+              size={size}
+              pitch={CELL_WIDTH}
+              style={[styles.words, { width }]}
             />
           </Panel>
         )}
@@ -62,15 +65,16 @@ export function SentencePage({ pack: { cards, sentence }, onDone }) {
 }
 
 const styles = StyleSheet.create({
-  page: { overflow: 'hidden' },
+  page: { flex: 1, overflow: 'hidden' },
   pictures: {
+    flex: 2,
+    alignItems: 'center',
     flexDirection: 'row',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.lg,
     borderBottomWidth: outline.borderWidth,
     borderColor: colors.ink,
     backgroundColor: colors.mist,
   },
-  words: { paddingHorizontal: spacing.md, paddingVertical: spacing.xl },
+  words: { flexGrow: 1, alignContent: 'center', alignSelf: 'center', paddingVertical: spacing.xl },
 });

@@ -2,8 +2,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Confetti } from '../../../components/Confetti';
-import { Panel } from '../../../components/Panel';
-import { Picture } from '../../../components/Picture';
 import { PopIn } from '../../../components/PopIn';
 import { PromptBar } from '../../../components/PromptBar';
 import { Stars } from '../../../components/Stars';
@@ -11,9 +9,9 @@ import { useBox } from '../../../components/useBox';
 import { useLine } from '../../../components/useLine';
 import { starsFor, stickerFor } from '../../../learning/rewards';
 import { feedback } from '../../../services/feedback';
-import { radii } from '../../../theme';
 import { NextButton } from '../NextButton';
 import { TaskArea } from '../TaskArea';
+import { Gift } from './Gift';
 import { OwnWriting } from './OwnWriting';
 
 export function Passed({ pack, stepScores, samples, onDone }) {
@@ -34,14 +32,7 @@ export function Passed({ pack, stepScores, samples, onDone }) {
               <Stars count={starsFor(stepScores)} size={unit * 1.15} />
             </PopIn>
             <PopIn delay={350}>
-              <Panel
-                accessible
-                role="img"
-                aria-label={t('sticker')}
-                style={[styles.sticker, { padding: box.height * 0.045 }]}
-              >
-                <Picture name={stickerFor(pack.lesson)} size={box.height * 0.21} />
-              </Panel>
+              <Gift sticker={stickerFor(pack.lesson)} size={box.height * 0.31} />
             </PopIn>
             {samples.length > 0 && (
               <PopIn delay={700}>
@@ -64,5 +55,4 @@ export function Passed({ pack, stepScores, samples, onDone }) {
 
 const styles = StyleSheet.create({
   area: { alignItems: 'center', justifyContent: 'space-evenly', gap: 0 },
-  sticker: { borderRadius: radii.round, transform: [{ rotate: '-6deg' }] },
 });

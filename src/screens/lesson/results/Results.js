@@ -1,4 +1,5 @@
 import { passes } from '../../../../functions/core/progress.js';
+import { Meadow } from '../../../components/Meadow';
 import { Screen } from '../../../components/Screen';
 import { stepScoresAt } from '../../../learning/lessonFlow';
 import { colors } from '../../../theme';
@@ -12,7 +13,7 @@ export function Results({ pack, place, onRetest, onLeave }) {
   const stepScores = stepScoresAt(place);
   const passed = passes(stepScores);
   return (
-    <Screen testID="results" color={colors.cream} backdrop={passed && <Sunburst />}>
+    <Screen testID="results" color={passed ? colors.cream : colors.mist} backdrop={passed ? <Sunburst /> : <Meadow />}>
       <TaskHeader onClose={onLeave}>
         <StepScores stepScores={stepScores} />
       </TaskHeader>
