@@ -85,7 +85,8 @@ const WALKS = {
     'back',
     'back tab-Me',
     'switch-stickers',
-    'switch-child',
+    'sticker-1a-01',
+    'replay-close switch-child',
   ],
   'the library': [
     seededApp({ age: 6 }),
@@ -104,7 +105,9 @@ const WALKS = {
     'age=3&item=3',
     'age=6&lesson=1a-01&item=12',
     'age=6&lesson=1a-01&item=13',
-  ].map(lessonAt),
+  ]
+    .map(lessonAt)
+    .concat('leave'),
   'the other steps and the results': [
     'age=6&step=read',
     'age=6&step=read&item=1',

@@ -56,7 +56,7 @@ test('the empty picker leads to the child form, which refuses 2010', async () =>
 test('Home leads to the garden, the character book and the map, where a premium lesson asks for a parent', async () => {
   seedLearner({ completed: 10, due: '目' });
   await openApp();
-  expect(screen.getByText('第 11 课')).toBeOnTheScreen();
+  expect(screen.getByText('下一课：第 11 课')).toBeOnTheScreen();
   await press('tab-Review');
   expect(screen.getByText('1 个字口渴啦')).toBeOnTheScreen();
   await press('tab-Me');

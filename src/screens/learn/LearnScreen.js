@@ -9,6 +9,7 @@ import { Switcher } from '../../components/Switcher';
 import { Tap } from '../../components/Tap';
 import { useGamesReady } from '../../games/loadGames';
 import { nextStep } from '../../learning/nextStep';
+import { voice } from '../../services/voice';
 import { useMembership } from '../../stores/family';
 import {
   lessonAccess,
@@ -41,7 +42,8 @@ export function LearnScreen({ navigation }) {
   const learner = useLearner();
   const lesson = useCurrentLesson();
   const access = useLessonAccess(learner.id, lesson.id);
-  const dueCount = useDueReviews().length;
+  const due = useDueReviews();
+  const dueCount = due.length;
   const today = useToday();
   const reviewedToday = Object.values(useReviewItems()).some(({ reviewDays }) => reviewDays.at(-1) === today);
   const step = nextStep({ state: useProgress()[lesson.id]?.state, access, dueCount, reviewedToday });
@@ -52,6 +54,11 @@ export function LearnScreen({ navigation }) {
     if (step === 'review') navigation.navigate('ReviewSitting');
     else if (step === 'read') navigation.navigate('Library');
     else openLesson(lesson.id);
+  }
+
+  function switchMode(mode) {
+    voice.say(t(`say.mode.${mode}`));
+    setMode(mode);
   }
 
   const door = [styles.door, { height: short ? 60 : 88 }];
@@ -67,9 +74,9 @@ export function LearnScreen({ navigation }) {
             title: t(`common:mode.${id}`),
           }))}
           chosen={learner.mode}
-          onChoose={setMode}
+          onChoose={switchMode}
         />
-        <LessonCard lesson={lesson} step={step} needsMembership={access === 'membership'} onGo={go} />
+        <LessonCard lesson={lesson} step={step} due={due} needsMembership={access === 'membership'} onGo={go} />
         <View style={styles.doors}>
           <Tap testID="open-map" label={t('map')} onPress={() => navigation.navigate('Map')} style={door}>
             <Picture name="world-map" size={44} />
@@ -81,7 +88,7 @@ export function LearnScreen({ navigation }) {
             onPress={() => navigation.navigate('Review')}
             style={door}
           >
-            <Picture name="potted-plant" size={44} />
+            <Picture name="watering-can" size={44} />
             <Label size={20}>{t('water')}</Label>
             {dueCount > 0 && <Badge text={dueCount} />}
           </Tap>

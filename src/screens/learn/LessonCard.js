@@ -2,9 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
 import { Beckon } from '../../components/Beckon';
-import { Glyph } from '../../components/Glyph';
 import { Hills } from '../../components/Hills';
 import { Host } from '../../components/Host';
 import { Icon } from '../../components/Icon';
@@ -17,94 +15,92 @@ import { useLine } from '../../components/useLine';
 import { useLoop } from '../../components/useLoop';
 import { usePrompt } from '../../components/usePrompt';
 import { colors, outline, radii, spacing } from '../../theme';
+import { PLANT_HEIGHT_IN_WIDTHS, PottedPlant } from '../review/PottedPlant';
+import { Balloons } from './Balloons';
 import { lessonSubtitle } from './lessonTitle';
 
-const DETOURS = {
-  review: { picture: 'droplet', color: colors.white },
-  read: { picture: 'books', color: colors.cream },
+const LESSON_LOOK = { picture: 'play-triangle', color: colors.coral, share: 0.5 };
+const DETOUR_LOOKS = {
+  review: { picture: 'watering-can', color: colors.sky, share: 0.68 },
+  read: { picture: 'books', color: colors.mustard, share: 0.58 },
 };
+const HEADING_HEIGHT = 64;
+const PLANTS_SHOWN = 3;
 
 function BigButton({ step, size, onPress }) {
   const { t } = useTranslation('home');
   const phase = useLoop(1800);
   const pulse = useAnimatedStyle(() => ({ transform: [{ scale: 1 + 0.12 * Math.sin(phase.get() * Math.PI) ** 2 }] }));
-  const detour = DETOURS[step];
+  const { picture, color, share } = DETOUR_LOOKS[step] ?? LESSON_LOOK;
   return (
     <Beckon>
       <Tap
         round
         testID="go"
         label={t(`step.${step}`)}
-        color={detour?.color ?? colors.coral}
+        color={color}
         onPress={onPress}
         style={{ width: size, height: size }}
       >
         <Animated.View style={pulse}>
-          {detour ? (
-            <Picture name={detour.picture} size={size / 2} />
-          ) : (
-            <Svg width={size / 2} height={size / 2} viewBox="0 0 24 24">
-              <Path
-                d="M7 3l14 9-14 9z"
-                fill={colors.white}
-                stroke={colors.ink}
-                strokeWidth={2}
-                strokeLinejoin="round"
-              />
-            </Svg>
-          )}
+          <Picture name={picture} size={size * share} />
         </Animated.View>
       </Tap>
     </Beckon>
   );
 }
 
-function Characters({ glyphs, box }) {
-  const rows = glyphs.length > 5 && box.height > 340 ? 2 : 1;
-  const perRow = Math.ceil(glyphs.length / rows);
-  const pitch = Math.min((box.width - 2 * spacing.lg) / perRow, box.height * (rows > 1 ? 0.17 : 0.22));
-  const size = pitch * 0.88;
+function ThirstyPlants({ due, room }) {
+  const size = Math.min(room.width / PLANTS_SHOWN - spacing.lg, room.height / PLANT_HEIGHT_IN_WIDTHS);
   return (
-    <View style={[styles.characters, { width: pitch * perRow + 1 }]}>
-      {glyphs.map((glyph) => (
-        <View
-          key={glyph}
-          style={[
-            styles.character,
-            size > 36 && styles.tile,
-            { width: size, height: size, margin: (pitch - size) / 2 },
-          ]}
-        >
-          <Glyph glyph={glyph} size={size > 36 ? size * 0.66 : size * 0.84} />
-        </View>
+    <View style={styles.plants}>
+      {due.slice(0, PLANTS_SHOWN).map(({ characterId, box }) => (
+        <PottedPlant key={characterId} thirsty characterId={characterId} box={box} size={size} />
       ))}
     </View>
   );
 }
 
-export function LessonCard({ lesson, step, needsMembership, onGo }) {
+function layOut({ width, height }) {
+  const figure = Math.min(width * 0.36, height * 0.3);
+  return { figure, room: { width: width - spacing.xl, height: height - HEADING_HEIGHT - figure - spacing.xl } };
+}
+
+/** The picture of the next thing to do, with the big button that does it. */
+export function LessonCard({ lesson, step, due, needsMembership, onGo }) {
   const { t } = useTranslation();
   const [box, onLayout] = useBox();
   const prompt = useLine(`home:say.${needsMembership && step === 'read' ? 'askParent' : step}`);
   const replay = usePrompt(prompt);
-  const figure = box && Math.min(box.width * 0.36, box.height * 0.34);
+  const { figure, room } = box ? layOut(box) : {};
+  const reviewing = step === 'review';
+  const title = t('lesson', { ordinal: lesson.ordinal });
 
   return (
     <Panel testID="lesson-card" color={colors.mist} onLayout={onLayout} style={styles.card}>
       <LinearGradient colors={[colors.mist, colors.cream]} style={StyleSheet.absoluteFill} />
-      <Hills top="68%" />
+      {reviewing && <Hills top="42%" color={colors.meadow} />}
+      <Hills top="72%" />
       <View style={styles.heading}>
-        <View>
-          <Label role="heading" size={26}>
-            {t('lesson', { ordinal: lesson.ordinal })}
+        <View style={styles.fill}>
+          <Label role="heading" size={24} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+            {reviewing ? t('home:thirsty', { count: due.length }) : title}
           </Label>
-          <Label size={15}>{lessonSubtitle(lesson)}</Label>
+          <Label size={14} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+            {reviewing ? t('home:upNext', { title }) : lessonSubtitle(lesson)}
+          </Label>
         </View>
-        <Picture name={needsMembership ? 'locked' : 'sun'} size={56} />
+        <Picture name={needsMembership && !reviewing ? 'locked' : 'sun'} size={52} />
       </View>
       {box && (
         <>
-          <Characters glyphs={lesson.characterIds} box={box} />
+          <View style={styles.room}>
+            {reviewing ? (
+              <ThirstyPlants due={due} room={room} />
+            ) : (
+              <Balloons characterIds={lesson.characterIds} room={room} />
+            )}
+          </View>
           <View style={styles.foot}>
             <Tap bare quiet testID="prompt" label={t('replay', { text: prompt })} onPress={replay}>
               <Host size={figure} mood="point" />
@@ -121,22 +117,11 @@ export function LessonCard({ lesson, step, needsMembership, onGo }) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flex: 1,
-    justifyContent: 'space-between',
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-    overflow: 'hidden',
-  },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.lg,
-  },
-  characters: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignSelf: 'center' },
-  character: { alignItems: 'center', justifyContent: 'center' },
-  tile: { ...outline, borderRadius: radii.small, backgroundColor: colors.white },
+  card: { flex: 1, paddingBottom: spacing.md, overflow: 'hidden' },
+  fill: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'flex-end', height: HEADING_HEIGHT, paddingHorizontal: spacing.lg },
+  room: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  plants: { flexDirection: 'row', gap: spacing.lg },
   foot: { flexDirection: 'row', justifyContent: 'space-evenly', alignItems: 'center' },
   speaker: {
     ...outline,

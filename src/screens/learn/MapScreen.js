@@ -11,8 +11,9 @@ import { starsFor } from '../../learning/rewards';
 import { useMembership } from '../../stores/family';
 import { lessonAccess, useCurrentLesson, useLessonStates, useProgress } from '../../stores/learner';
 import { colors, column, outline, spacing } from '../../theme';
+import { STOP_HEIGHT } from './mapLayout';
 import { STAGE_SCENERY } from './mapScenery';
-import { MapStop, STOP_HEIGHT } from './MapStop';
+import { MapStop } from './MapStop';
 import { ReplayDialog } from './ReplayDialog';
 import { useOpenLesson } from './useOpenLesson';
 
@@ -75,17 +76,17 @@ export function MapScreen({ navigation }) {
   const mayReplay = ({ id }) => progress[id]?.state === 'complete' && lessonAccess(id) === 'open';
   const press = (lesson) => (mayReplay(lesson) ? setReplaying(lesson) : openLesson(lesson.id));
 
-  function replay(segmentId) {
-    setReplaying(null);
-    openLesson(replaying.id, segmentId);
-  }
-
   return (
     <Screen testID="map" color={STAGE_SCENERY[stage].ground}>
       <View style={styles.header}>
         <RoundButton testID="back" icon="arrow-left" label={t('common:back')} onPress={navigation.goBack} />
         <Switcher
-          choices={Object.keys(STAGE_SCENERY).map((id) => ({ id, title: t(`common:stage.${id}`) }))}
+          stacked
+          choices={Object.entries(STAGE_SCENERY).map(([id, { emblem }]) => ({
+            id,
+            picture: emblem,
+            title: t(`common:stage.${id}`),
+          }))}
           chosen={stage}
           onChoose={setStage}
           color={colors.mustard}
@@ -96,7 +97,7 @@ export function MapScreen({ navigation }) {
         {box && <StagePath key={stage} stage={stage} current={current} box={box} onPress={press} />}
       </View>
       <PromptBar text={t(stage === current.stage ? 'say.map' : 'say.otherStage')} hideHost style={styles.prompt} />
-      {replaying && <ReplayDialog lesson={replaying} onChoose={replay} onClose={() => setReplaying(null)} />}
+      {replaying && <ReplayDialog lesson={replaying} onClose={() => setReplaying(null)} />}
     </Screen>
   );
 }
@@ -105,5 +106,5 @@ const styles = StyleSheet.create({
   header: { ...column, flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
   fill: { flex: 1 },
   land: { ...outline, flex: 1, borderLeftWidth: 0, borderRightWidth: 0 },
-  prompt: { paddingLeft: spacing.md, paddingBottom: spacing.xs },
+  prompt: { paddingBottom: spacing.xs },
 });

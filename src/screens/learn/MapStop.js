@@ -1,45 +1,51 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Beckon } from '../../components/Beckon';
 import { Host } from '../../components/Host';
 import { Icon } from '../../components/Icon';
 import { Label } from '../../components/Label';
 import { Picture } from '../../components/Picture';
+import { Ripple } from '../../components/Ripple';
 import { Stars } from '../../components/Stars';
 import { Tap } from '../../components/Tap';
 import { topics } from '../../course';
+import { stickerFor } from '../../learning/rewards';
 import { colors, outline, radii, spacing } from '../../theme';
+import { MapGround } from './MapGround';
+import { DISC, layOutStop, MIDDLE, SIGN_WIDTH, STOP_HEIGHT } from './mapLayout';
 import { STAGE_SCENERY } from './mapScenery';
 
-export const STOP_HEIGHT = 132;
-const MIDDLE = STOP_HEIGHT / 2;
-const DISC = 78;
-const ASIDE = 104;
 const RIVER_EVERY = 7;
 
 const STATE_COLORS = {
   locked: colors.faint,
   available: colors.mustard,
   inProgress: colors.coral,
-  complete: colors.sage,
+  complete: colors.white,
 };
-const STATE_ICONS = { available: 'play', inProgress: 'more-horizontal' };
-const BENDS = [-0.9, 0.8, -0.6, 1, -1, 0.6];
 
-const stopX = (index, width) => width / 2 + BENDS.at(index % BENDS.length) * Math.min(width * 0.22, 150);
-
-function Ground({ index, width, scenery, hasRiver }) {
-  const [below, here, above] = [index - 1, index, index + 1].map((stop) => stopX(stop, width));
-  const path = `M${below} ${MIDDLE + STOP_HEIGHT}C${below} ${STOP_HEIGHT} ${here} ${STOP_HEIGHT} ${here} ${MIDDLE}C${here} 0 ${above} 0 ${above} ${-MIDDLE}`;
-  const river = `M-20 ${MIDDLE}Q${width / 4} ${MIDDLE - 36} ${width / 2} ${MIDDLE}T${width + 20} ${MIDDLE}`;
+/** A locked stop shows only its number, an open one the play triangle, and a complete one its sticker and stars. */
+function Face({ lesson, state, stars }) {
+  const locked = state === 'locked';
+  const number = (
+    <Label center size={locked ? 26 : 14} allowFontScaling={false} color={locked ? colors.muted : colors.ink}>
+      {lesson.ordinal}
+    </Label>
+  );
+  if (locked) return number;
+  const complete = state === 'complete';
   return (
-    <Svg aria-hidden width={width} height={STOP_HEIGHT} fill="none">
-      {hasRiver && <Path d={river} stroke={colors.ink} strokeWidth={66} />}
-      {hasRiver && <Path d={river} stroke={colors.water} strokeWidth={60} />}
-      <Path d={path} stroke={colors.ink} strokeWidth={38} />
-      <Path d={path} stroke={scenery.path} strokeWidth={32} />
-    </Svg>
+    <>
+      <Picture name={complete ? stickerFor(lesson) : 'play-triangle'} size={complete ? 50 : 40} />
+      <View style={[styles.tag, styles.number]}>{number}</View>
+      {complete && <Stars count={stars} size={26} style={styles.stars} />}
+      {state === 'inProgress' && (
+        <View style={[styles.tag, styles.unfinished]}>
+          <Icon name="more-horizontal" size={18} />
+        </View>
+      )}
+    </>
   );
 }
 
@@ -56,7 +62,7 @@ function Signpost({ lesson }) {
             {t(`volume.${lesson.volume}`)}
           </Label>
         )}
-        <Label size={16} allowFontScaling={false}>
+        <Label size={15} allowFontScaling={false}>
           {topic ? topic.name : t('unit', { unit: lesson.unit })}
         </Label>
       </View>
@@ -79,10 +85,9 @@ export const MapStop = memo(function MapStop({
 }) {
   const { t } = useTranslation('home');
   const scenery = STAGE_SCENERY[lesson.stage];
-  const x = stopX(index, width);
-  const onLeft = x < width / 2;
+  const { x, signX, host, spots } = layOutStop({ index, width, signed, current });
   const hasRiver = index % RIVER_EVERY === 3 && !signed;
-  const margin = Math.max(spacing.sm, width / 2 - 280);
+  const Place = current ? Beckon : View;
   const label = [
     t('common:lesson', { ordinal: lesson.ordinal }),
     lesson.characterIds.join(''),
@@ -92,52 +97,59 @@ export const MapStop = memo(function MapStop({
 
   return (
     <View style={styles.stop}>
-      <Ground index={index} width={width} scenery={scenery} hasRiver={hasRiver} />
-      <View style={[styles.aside, onLeft ? { right: margin } : { left: margin }]}>
-        {signed ? (
+      <MapGround index={index} width={width} scenery={scenery} spots={spots} hasRiver={hasRiver} />
+      {signed && (
+        <View style={[styles.aside, { left: signX - SIGN_WIDTH / 2 }]}>
           <Signpost lesson={lesson} />
-        ) : (
-          <Picture
-            name={hasRiver ? scenery.swimmer : scenery.pictures[index % scenery.pictures.length]}
-            size={index % 2 ? 52 : 76}
-          />
-        )}
-      </View>
-      {current && (
-        <Host size={72} mood="point" style={[styles.host, { left: onLeft ? x + DISC / 2 - 4 : x - DISC / 2 - 70 }]} />
+        </View>
       )}
-      <Tap
-        round
-        testID={`lesson-${lesson.id}`}
-        label={label.filter(Boolean).join('，')}
-        color={STATE_COLORS[state]}
-        onPress={() => onPress(lesson)}
-        style={[styles.disc, state === 'locked' && styles.flat, { left: x - DISC / 2 }]}
-      >
-        <Label size={26} allowFontScaling={false} color={state === 'locked' ? colors.muted : colors.ink}>
-          {lesson.ordinal}
-        </Label>
-        {STATE_ICONS[state] && <Icon name={STATE_ICONS[state]} size={18} />}
-        {state === 'complete' && <Stars count={stars} size={26} style={styles.stars} />}
-        {needsMembership && <Picture name="locked" size={34} style={styles.padlock} />}
-      </Tap>
+      {current && (
+        <View style={[styles.host, { left: host.x - host.size / 2, transform: [{ scaleX: host.facing }] }]}>
+          <Host size={host.size} mood="point" />
+        </View>
+      )}
+      <Place style={[styles.place, { left: x - DISC / 2 }]}>
+        {current && <Ripple color={colors.coral} />}
+        <Tap
+          round
+          testID={`lesson-${lesson.id}`}
+          label={label.filter(Boolean).join('，')}
+          color={STATE_COLORS[state]}
+          onPress={() => onPress(lesson)}
+          style={[styles.disc, state === 'locked' && styles.flat]}
+        >
+          <Face lesson={lesson} state={state} stars={stars} />
+          {needsMembership && <Picture name="locked" size={34} style={styles.padlock} />}
+        </Tap>
+      </Place>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   stop: { height: STOP_HEIGHT },
-  disc: { position: 'absolute', top: MIDDLE - DISC / 2, width: DISC, height: DISC },
+  place: { position: 'absolute', top: MIDDLE - DISC / 2 },
+  disc: { width: DISC, height: DISC },
   flat: { boxShadow: 'none' },
+  tag: {
+    ...outline,
+    position: 'absolute',
+    paddingHorizontal: spacing.xs,
+    borderWidth: 2,
+    borderRadius: radii.round,
+    backgroundColor: colors.cream,
+  },
+  number: { top: -10, left: -10, minWidth: 26 },
+  unfinished: { bottom: -12 },
   stars: { position: 'absolute', bottom: -16 },
   padlock: { position: 'absolute', top: -14, right: -14 },
-  host: { position: 'absolute', top: MIDDLE - 46 },
-  aside: { position: 'absolute', top: 0, bottom: 0, width: ASIDE, alignItems: 'center', justifyContent: 'center' },
+  host: { position: 'absolute', bottom: MIDDLE - DISC / 2 },
+  aside: { position: 'absolute', top: 0, bottom: 0, width: SIGN_WIDTH, alignItems: 'center', justifyContent: 'center' },
   sign: {
     ...outline,
     alignItems: 'center',
     paddingVertical: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     borderRadius: radii.small,
     backgroundColor: colors.cream,
   },

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Beckon } from '../../components/Beckon';
 import { Glyph } from '../../components/Glyph';
+import { HintHand } from '../../components/HintHand';
 import { Icon } from '../../components/Icon';
 import { Label } from '../../components/Label';
 import { Panel } from '../../components/Panel';
 import { Picture } from '../../components/Picture';
 import { PromptBar } from '../../components/PromptBar';
+import { useVisitedTile } from '../../components/questions/useVisitedTile';
 import { RoundButton } from '../../components/RoundButton';
 import { Tap } from '../../components/Tap';
 import { characters } from '../../course';
@@ -22,7 +24,9 @@ export function PlacementQuestion({ card, explain, onAnswer }) {
   const { t } = useTranslation('placement');
   const [options] = useState(() => placementOptions(card, characters, Math.random));
   const [chosen, setChosen] = useState(null);
+  const visited = useVisitedTile(options);
   const tile = Math.min(useWindowDimensions().height * 0.16, 160);
+  const centreOf = (index) => ({ x: tile * (0.65 + (index % 2)), y: tile * (0.6 + Math.floor(index / 2)) });
   const question = t(card.picture ? 'say.picture' : 'say.sound');
 
   function listen(option) {
@@ -81,8 +85,9 @@ export function PlacementQuestion({ card, explain, onAnswer }) {
               )}
             </Tap>
           ))}
+          {visited && !chosen && <HintHand from={centreOf(options.indexOf(visited))} />}
         </View>
-        {chosen ? unknown : <Beckon>{unknown}</Beckon>}
+        {unknown}
       </View>
       <PromptBar text={question} speech={[question, explain && t('say.unknown')]} action={confirm} />
     </>

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Beckon } from '../../components/Beckon';
 import { Button } from '../../components/Button';
 import { Confetti } from '../../components/Confetti';
@@ -8,6 +8,7 @@ import { Host } from '../../components/Host';
 import { Label } from '../../components/Label';
 import { LoadFailed } from '../../components/LoadFailed';
 import { Loading } from '../../components/Loading';
+import { Meadow } from '../../components/Meadow';
 import { PromptBar } from '../../components/PromptBar';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
@@ -17,23 +18,29 @@ import { createPlacement, PLACEMENT_LENGTH } from '../../learning/placement';
 import { askGate } from '../../stores/gate';
 import { useLearner } from '../../stores/learner';
 import { savePlacement } from '../../stores/learnerActions';
-import { colors, column, outline, radii, spacing } from '../../theme';
+import { colors, column, spacing } from '../../theme';
 import { SwitchChild } from '../account/SwitchChild';
+import { STEP_PLACES } from '../lesson/stepPlaces';
+import { ProgressTrack } from '../lesson/TaskHeader';
 import { PlacementQuestion } from './PlacementQuestion';
 
 function Interlude({ title, detail, prompt, mood, button }) {
   return (
     <>
+      <View style={styles.hilltop}>
+        <Host size={useWindowDimensions().height * 0.26} mood={mood} />
+      </View>
       <View style={styles.interlude}>
-        <Host size={140} mood={mood} />
-        <Label center role="heading" size={26}>
-          {title}
-        </Label>
-        {detail && (
-          <Label center size={16}>
-            {detail}
+        <View>
+          <Label center role="heading" size={26}>
+            {title}
           </Label>
-        )}
+          {detail && (
+            <Label center size={16}>
+              {detail}
+            </Label>
+          )}
+        </View>
         <Beckon>
           <RoundButton icon="arrow-right" size={104} color={colors.coral} {...button} />
         </Beckon>
@@ -67,6 +74,7 @@ export function PlacementScreen({ navigation }) {
   const placement = useMemo(() => createPlacement({ characters, lessonsOf }, learner.age), [learner.age]);
   const [answers, setAnswers] = useState(null);
   const done = answers?.length ?? 0;
+  const asking = answers && done < PLACEMENT_LENGTH;
 
   function finish(given) {
     const startLessonIds = placement.startLessonIds(given);
@@ -76,7 +84,12 @@ export function PlacementScreen({ navigation }) {
   }
 
   return (
-    <Screen testID="placement" color={colors.mist} style={column}>
+    <Screen
+      testID="placement"
+      color={colors.mist}
+      backdrop={asking ? STEP_PLACES.recognise.backdrop : <Meadow />}
+      style={column}
+    >
       <View style={styles.header}>
         {learner.placed ? (
           <RoundButton icon="x" label={t('common:close')} onPress={navigation.goBack} />
@@ -84,12 +97,14 @@ export function PlacementScreen({ navigation }) {
           <SwitchChild learner={learner} />
         )}
         {answers && (
-          <View
-            role="progressbar"
-            aria-label={t('progress', { done: Math.min(done + 1, PLACEMENT_LENGTH), total: PLACEMENT_LENGTH })}
-            style={styles.track}
-          >
-            <View style={[styles.travelled, { width: `${(100 * done) / PLACEMENT_LENGTH}%` }]} />
+          <View style={styles.fill}>
+            <ProgressTrack
+              label={t('progress', { done: Math.min(done + 1, PLACEMENT_LENGTH), total: PLACEMENT_LENGTH })}
+              share={done / PLACEMENT_LENGTH}
+              height={22}
+              color={colors.teal}
+              marker="seedling"
+            />
           </View>
         )}
         {!answers && !learner.placed && (
@@ -110,7 +125,7 @@ export function PlacementScreen({ navigation }) {
           button={{ testID: 'start-placement', label: t('start'), onPress: () => setAnswers([]) }}
         />
       )}
-      {answers && done < PLACEMENT_LENGTH && (
+      {asking && (
         <NextQuestion placement={placement} answers={answers} onAnswer={(answer) => setAnswers([...answers, answer])} />
       )}
       {done === PLACEMENT_LENGTH && (
@@ -137,20 +152,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
   },
-  track: {
-    ...outline,
-    flex: 1,
-    height: 22,
-    borderRadius: radii.round,
-    overflow: 'hidden',
-    backgroundColor: colors.white,
-  },
-  travelled: { height: '100%', backgroundColor: colors.teal },
+  fill: { flex: 1 },
+  hilltop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   interlude: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
+    justifyContent: 'space-evenly',
+    paddingHorizontal: spacing.sm,
   },
 });

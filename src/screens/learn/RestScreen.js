@@ -1,6 +1,7 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Hills } from '../../components/Hills';
 import { Host } from '../../components/Host';
@@ -8,12 +9,14 @@ import { Label } from '../../components/Label';
 import { Panel } from '../../components/Panel';
 import { Picture } from '../../components/Picture';
 import { PromptBar } from '../../components/PromptBar';
+import { Scatter } from '../../components/Scatter';
 import { Screen } from '../../components/Screen';
 import { useLine } from '../../components/useLine';
 import { useLongAbsence } from '../../components/useLongAbsence';
+import { useOnScreen } from '../../components/useOnScreen';
 import { askGate } from '../../stores/gate';
 import { clearForceClose, grantMinutes } from '../../stores/limits';
-import { colors, column, spacing } from '../../theme';
+import { colors, column, radii, spacing } from '../../theme';
 import { ParentDoor } from '../account/ParentDoor';
 import { SwitchChild } from '../account/SwitchChild';
 
@@ -28,15 +31,15 @@ const SKY = [
 
 const night = (
   <>
-    {SKY.map(({ name, size, ...place }) => (
-      <Picture key={place.left} name={name} size={size} style={{ position: 'absolute', ...place }} />
-    ))}
-    <Hills top="52%" color={colors.sage} />
+    <Hills top="56%" color={colors.nightHill} />
+    <Scatter pictures={SKY} />
   </>
 );
 
 export function RestScreen({ learner, lock }) {
   const { t } = useTranslation('rest');
+  const onScreen = useOnScreen();
+  const { height } = useWindowDimensions();
   const [granting, setGranting] = useState(false);
   useLongAbsence(() => setGranting(false));
 
@@ -48,6 +51,7 @@ export function RestScreen({ learner, lock }) {
 
   return (
     <Screen testID="rest" color={colors.night} backdrop={night} style={column}>
+      {onScreen && <StatusBar style="light" />}
       <View style={styles.header}>
         <SwitchChild learner={learner} />
         <ParentDoor />
@@ -74,7 +78,8 @@ export function RestScreen({ learner, lock }) {
             </Label>
             <Label color={colors.cream}>{t(`reason.${lock}`)}</Label>
             <View style={styles.glow}>
-              <Host size={150} mood="sleep" />
+              <Host size={height * 0.24} mood="sleep" />
+              <Picture name="zzz" size={52} style={styles.snore} />
             </View>
             <Button testID="unlock" icon="unlock" title={t('unlock')} onPress={unlock} />
           </>
@@ -88,6 +93,7 @@ export function RestScreen({ learner, lock }) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.lg },
   middle: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, padding: spacing.lg },
-  glow: { padding: spacing.lg, borderRadius: 100, backgroundColor: colors.cream },
+  glow: { padding: spacing.lg, borderRadius: radii.round, backgroundColor: colors.cream },
+  snore: { position: 'absolute', top: 14, right: -4 },
   grants: { alignSelf: 'stretch', gap: spacing.md, padding: spacing.lg },
 });

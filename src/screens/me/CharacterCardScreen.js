@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Beckon } from '../../components/Beckon';
 import { EvolutionPlayer } from '../../components/evolution/EvolutionPlayer';
 import { Glyph } from '../../components/Glyph';
 import { LoadFailed } from '../../components/LoadFailed';
@@ -14,9 +15,12 @@ import { Tap } from '../../components/Tap';
 import { useLoaded } from '../../components/useLoaded';
 import { WritingTask } from '../../components/writing/WritingTask';
 import { loadCards } from '../../course';
+import { tracingGuideFor } from '../../learning/writing';
 import { voice } from '../../services/voice';
 import { useLearner } from '../../stores/learner';
 import { colors, column, spacing } from '../../theme';
+import { WordText } from '../lesson/recognise/WordText';
+import { STEP_PLACES } from '../lesson/stepPlaces';
 
 export function CharacterCardScreen({
   navigation,
@@ -30,7 +34,7 @@ export function CharacterCardScreen({
   const [writing, setWriting] = useState(false);
 
   return (
-    <Screen testID="character-card" style={column}>
+    <Screen testID="character-card" {...STEP_PLACES[writing ? 'write' : 'recognise']} style={column}>
       <View style={styles.row}>
         <RoundButton
           testID="back"
@@ -52,12 +56,7 @@ export function CharacterCardScreen({
       </View>
       {!card && (failed ? <LoadFailed onRetry={retry} /> : <Loading />)}
       {card && writing && (
-        <WritingTask
-          card={card}
-          guide={band === 'young' ? 'guided' : 'outline'}
-          demonstrate
-          onDone={() => setWriting(false)}
-        />
+        <WritingTask card={card} guide={tracingGuideFor(band)} demonstrate onDone={() => setWriting(false)} />
       )}
       {card && !writing && (
         <>
@@ -73,7 +72,7 @@ export function CharacterCardScreen({
                 onPress={() => voice.say(word)}
                 style={styles.tile}
               >
-                <Glyph glyph={word.text} size={26} />
+                <WordText word={word} highlight={card.glyph} size={26} showPinyin={showPinyin} />
               </Tap>
             ))}
           </View>
@@ -81,16 +80,18 @@ export function CharacterCardScreen({
             text={card.meaning}
             speech={[card, card.meaning]}
             action={
-              <Tap
-                round
-                testID="write-again"
-                label={t('write')}
-                color={colors.mustard}
-                onPress={() => setWriting(true)}
-                style={styles.write}
-              >
-                <Picture name="pencil" size={36} />
-              </Tap>
+              <Beckon>
+                <Tap
+                  round
+                  testID="write-again"
+                  label={t('write')}
+                  color={colors.mustard}
+                  onPress={() => setWriting(true)}
+                  style={styles.write}
+                >
+                  <Picture name="pencil" size={36} />
+                </Tap>
+              </Beckon>
             }
           />
         </>

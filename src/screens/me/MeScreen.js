@@ -1,7 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { IdleHand } from '../../components/IdleHand';
 import { Label } from '../../components/Label';
+import { Ledge } from '../../components/Ledge';
 import { PromptBar } from '../../components/PromptBar';
 import { Screen } from '../../components/Screen';
 import { Switcher } from '../../components/Switcher';
@@ -54,12 +56,15 @@ export function MeScreen() {
       />
       <View onLayout={onLayout} style={styles.shelf}>
         {empty && <NothingYet picture={stickers ? 'wrapped-gift' : 'open-book'} text={prompt} />}
-        {!empty && box && stickers && <StickerAlbum lessons={completed} columns={columns} />}
+        {!empty && box && stickers && <StickerAlbum lessons={completed} width={box.width} />}
         {!empty && box && !stickers && (
           <CharacterBook learned={learned} by={shelf} columns={columns} showPinyin={learner.showPinyin} />
         )}
+        {!empty && <IdleHand x={CELL_WIDTH / 2} y={stickers ? CELL_WIDTH / 2 : CELL_WIDTH} />}
       </View>
-      <PromptBar text={prompt} />
+      <Ledge color={colors.lilac}>
+        <PromptBar text={prompt} />
+      </Ledge>
     </Screen>
   );
 }
