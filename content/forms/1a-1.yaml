@@ -333,7 +333,7 @@
       - M36 10 Q42 18 41 26 C40 36 31 42 29 52 Q24 71 27 92
       - M64 10 Q58 18 59 26 C60 36 69 42 71 52 Q76 71 73 92
 - glyph: 九
-  picture: flexed-biceps
+  picture: bent-arm
   oracle: lexicon
   bronze: lexicon
   seal: lexicon

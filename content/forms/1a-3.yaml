@@ -80,7 +80,7 @@
       - M53 70 L46 70 Q38 70 38 78 L38 86 Q38 94 46 94 L60 94 Q68 94 68 86 L68 78 Q68 70 60 70 L53 70 Z
       - M38 82 L68 82
 - glyph: 鱼
-  picture: fish
+  picture: scaly-fish
   turn: 90
   oracle: lexicon 魚
   bronze: lexicon 魚
@@ -127,6 +127,21 @@
       - M12 37 L77 34
       - M55 38 Q40 67 6 69
     flared: M29 41 Q53 61 70 71 Q81 76 94 72
+- glyph: 写
+  picture: roof-and-walls
+  seal:
+    after: 说文小篆 寫
+    lines:
+      - M51 10 L51 17
+      - M26 92 L26 27 Q26 17 36 17 L66 17 Q76 17 76 27 L76 92
+      - M46 24 Q36 26 36 34 Q36 44 44 44 L58 44 Q66 44 66 34 Q66 25 56 25
+      - M36 34 L46 34
+      - M56 34 L66 34
+      - M46 44 Q35 48 35 58 L35 90
+      - M35 56 L62 55 Q68 55 68 62 L68 90
+      - M35 66 L53 66 Q59 66 59 72 L59 92
+      - M50 73 L50 90
+      - M42 73 L42 90
 - glyph: 会
   picture: lid-over-pot
   bronze: lexicon 會

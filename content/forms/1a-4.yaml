@@ -14,8 +14,23 @@
       - M27 39 L94 36 L89 73
       - M27 55 L89 55
       - M13 75 L89 73
+- glyph: 菜
+  seal:
+    after: 说文小篆 菜
+    lines:
+      - M38 10 L38 30
+      - M30 14 Q30 24 38 24 Q47 24 47 14
+      - M61 10 L61 30
+      - M53 14 Q53 24 61 24 Q69 24 69 14
+      - M33 43 Q34 35 44 35 L66 36
+      - M47 36 L42 46
+      - M58 36 L53 46
+      - M66 41 L61 47
+      - M47 50 L47 92
+      - M34 53 Q34 63 47 63 Q61 63 61 53
+      - M30 91 Q30 70 47 70 Q63 70 63 91
 - glyph: 西
-  picture: empty-nest
+  picture: woven-nest
   oracle: lexicon
   bronze: lexicon
   seal:
@@ -52,7 +67,24 @@
       - M50 8 L50 92
       - M30 16 Q32 36 30 56 Q29 71 25 86
       - M70 16 Q68 36 70 56 Q71 71 75 86
+- glyph: 流
+  seal:
+    after: 说文小篆 流
+    lines:
+      - M36 17 Q28 36 33 54 Q31 76 38 91
+      - M27 24 L24 42
+      - M25 53 Q22 74 29 89
+      - M42 23 L41 38
+      - M42 53 Q40 74 47 90
+      - M54 12 Q61 15 61 23
+      - M47 30 Q60 18 75 28
+      - M61 23 Q51 36 51 45 Q52 53 63 53 Q74 53 74 45 Q73 39 65 38
+      - M51 60 Q54 68 52 76 L56 91
+      - M62 60 Q65 68 63 76 L67 91
+      - M72 60 Q75 68 73 76 L78 90
 - glyph: 柳
+  picture: tree-with-roots
+  pictureLines: [1, 2, 3]
   oracle:
     after: 甲骨文 柳
     lines:
@@ -63,6 +95,16 @@
       - M58 54 L58 94
       - M42 56 L26 73 L42 84
       - M58 56 L74 73 L58 84
+  seal:
+    after: 说文小篆 桺
+    lines:
+      - M35 12 L35 90
+      - M26 19 L26 28 Q26 36 35 36 Q44 36 44 28 L44 19
+      - M24 84 L26 54 Q27 45 35 45 Q44 45 44 54 L44 85
+      - M50 16 L75 16
+      - M58 50 Q50 52 50 42 L50 30 Q50 24 58 26 L59 60 Q58 80 52 92
+      - M67 50 Q76 52 76 42 L76 30 Q76 24 67 26 L66 60 Q67 80 72 92
+      - M50 37 L76 37
 - glyph: 开
   picture: hands-on-door-bar
   seal:
@@ -78,7 +120,29 @@
       - M28 66 L72 66
       - M41 49 L41 92
       - M59 49 L59 92
+- glyph: 雪
+  seal:
+    after: 说文小篆 䨮
+    lines:
+      - M30 13 L71 13
+      - M50 13 L50 40
+      - M28 40 L28 28 Q28 22 35 22 L65 22 Q72 22 72 28 L72 40
+      - M35 29 L44 29
+      - M35 36 L44 36
+      - M56 29 L65 29
+      - M56 36 L65 36
+      - M38 43 L38 63
+      - M29 47 Q38 53 47 47
+      - M29 56 L47 56
+      - M27 63 L47 63
+      - M62 43 L62 63
+      - M53 47 Q62 53 71 47
+      - M53 56 L71 56
+      - M53 63 L73 63
+      - M32 71 L58 71 Q66 71 66 78 Q66 88 32 88
+      - M32 79 L56 79 Q68 82 74 93
 - glyph: 夜
+  picture: person-under-moon
   seal:
     after: 说文小篆 夜
     lines:
@@ -91,6 +155,7 @@
       - M56 42 Q67 34 74 40 C79 44 78 51 76 56 Q70 75 48 84
       - M66 50 L60 58
 - glyph: 色
+  partPictures: false
   seal: lexicon
 - glyph: 美
   picture: feather-headdress
@@ -208,6 +273,7 @@
   picture: bamboo-sprig
   seal: lexicon
 - glyph: 去
+  picture: leaving-the-doorway
   oracle: lexicon
   seal: lexicon
 - glyph: 年

@@ -15,8 +15,10 @@
   picture: drifting-vapour
   seal: lexicon
 - glyph: 了
+  picture: baby-in-bundle
   seal: lexicon
 - glyph: 黄
+  picture: jade-at-waist
   oracle: lexicon 黃
   bronze: lexicon 黃
   seal:
@@ -54,7 +56,7 @@
   bronze: lexicon 來
   seal: lexicon 來
 - glyph: 飞
-  picture: dove
+  picture: bird-taking-off
   seal: lexicon 飛
 - glyph: 江
   seal:
@@ -136,6 +138,16 @@
       - M74 45 L58 49
       - M57 36 L56 58
     flared: M56 58 Q66 62 77 61 Q86 61 94 57
+- glyph: 的
+  picture: sun
+  pictureLines: [1, 2]
+  seal:
+    after: 说文小篆 旳
+    lines:
+      - M34 18 Q25 18 25 26 L25 46 Q25 54 34 54 Q43 54 43 46 L43 26 Q43 18 34 18 Z
+      - M25 36 L43 36
+      - M53 13 L71 12 Q77 12 77 20 L77 44 Q76 56 62 61 Q56 63 56 70 L56 91
+      - M52 38 Q62 36 70 30
 - glyph: 家
   picture: pig-under-roof
   oracle: lexicon
@@ -166,11 +178,11 @@
       - M16 68 L16 45 Q16 28 30 28 Q44 28 44 45 L44 68
       - M84 68 L84 45 Q84 28 70 28 Q56 28 56 45 L56 68
 - glyph: 牙
-  picture: tooth
+  picture: teeth-biting
   bronze: lexicon
   seal: lexicon
 - glyph: 用
-  picture: bucket
+  picture: wooden-pail
   oracle:
     after: 甲骨文 用
     lines:
@@ -199,6 +211,7 @@
 - glyph: 没
   seal: lexicon 沒
 - glyph: 参
+  picture: stars-overhead
   bronze: lexicon 參
   seal: lexicon 參
 - glyph: 加
@@ -212,7 +225,7 @@
       - M60 36 L60 57 Q60 74 73 74 Q86 74 86 57 L86 36
       - M60 48 L86 48
 - glyph: 鸟
-  picture: bird
+  picture: long-tailed-bird
   oracle: lexicon 鳥
   bronze: lexicon 鳥
   seal: lexicon 鳥
@@ -227,6 +240,7 @@
       - M50 69 L72 69
       - M30 62 L30 82 Q30 90 38 90 L78 90
 - glyph: 春
+  picture: shoots-over-sun
   seal:
     after: 说文小篆 萅
     lines:
@@ -252,8 +266,26 @@
       - M50 57 L50 63
       - M26 73 L74 73
 - glyph: 夏
+  picture: person-under-sun
   bronze: lexicon
+  seal:
+    after: 说文小篆 夏
+    lines:
+      - M34 13 L67 13
+      - M50 13 L46 20
+      - M35 20 L65 20 L65 42 L35 42 Z
+      - M35 27 L65 27
+      - M35 35 L65 35
+      - M28 40 Q27 58 42 57
+      - M29 49 L41 49
+      - M72 40 Q73 58 58 57
+      - M71 49 L59 49
+      - M47 43 L46 58
+      - M54 43 L54 58
+      - M33 66 L60 63 Q66 64 65 70 Q62 76 31 76
+      - M45 65 Q56 76 64 93
 - glyph: 皮
+  picture: hand-and-hide
   bronze: lexicon
   seal:
     after: 说文小篆 皮
@@ -263,6 +295,19 @@
       - M34 28 Q29 42 26 56 Q23 73 22 90
       - M42 44 L60 44 Q68 44 68 52 L68 64 Q68 72 60 72 L40 72
       - M42 58 Q56 52 66 58 C71 61 72 66 74 72 Q77 82 76 93
+- glyph: 就
+  seal:
+    after: 说文小篆 就
+    lines:
+      - M37 12 L37 21
+      - M23 33 Q30 29 37 21 Q44 28 51 32
+      - M37 35 Q29 35 29 41 Q29 48 37 48 Q45 48 45 41 Q45 35 37 35 Z
+      - M37 48 L37 92
+      - M26 88 L26 68 Q26 57 37 57 Q47 57 47 68 L47 88
+      - M54 20 Q74 16 74 25 Q74 36 56 42
+      - M56 30 Q66 28 66 40 Q56 58 56 70 L55 92
+      - M62 50 Q68 56 68 68 Q68 84 76 92
+      - M75 38 Q74 46 69 50
 - glyph: 冬
   picture: cord-knotted-twice
   oracle:
@@ -360,6 +405,7 @@
       - M44 48 L44 67 Q44 84 60 84 Q76 84 76 67 L76 48
       - M44 58 L76 58
 - glyph: 内
+  picture: way-indoors
   oracle:
     after: 甲骨文 内
     lines:
@@ -385,6 +431,7 @@
       - M64 8 L64 92
       - M64 42 L86 42
 - glyph: 叶
+  picture: leaves-on-tree
   seal:
     after: 说文小篆 葉
     lines:

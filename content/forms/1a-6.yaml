@@ -3,7 +3,7 @@
   bronze: lexicon 對
   seal: lexicon 對
 - glyph: 雨
-  picture: cloud-with-rain
+  picture: rain-from-cloud
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
@@ -109,6 +109,7 @@
       - M65 42 L74 42 Q82 42 82 50 L84 92
       - M72 42 Q73 70 67 88
 - glyph: 双
+  picture: two-birds-in-hand
   seal:
     after: 说文小篆 雙
     lines:
@@ -179,10 +180,11 @@
       - M14 93 L14 92 Q14 75 28 75 Q42 75 42 92 L42 93
       - M86 93 L86 92 Q86 75 72 75 Q58 75 58 92 L58 93
 - glyph: 不
+  picture: calyx-and-roots
   oracle: lexicon
   seal: lexicon
 - glyph: 心
-  picture: anatomical-heart
+  picture: heart-with-chambers
   oracle:
     after: 甲骨文 心
     lines:
@@ -219,6 +221,7 @@
   picture: baby-wrapped-round
   seal: lexicon
 - glyph: 尺
+  picture: mark-on-shin
   bronze: lexicon
   seal: lexicon
 - glyph: 作
@@ -232,6 +235,7 @@
       - M54 38 L70 30 L83 38
       - M53 50 L81 50
 - glyph: 业
+  picture: bell-stand
   bronze: lexicon 業
   seal: lexicon 業
 - glyph: 笔
@@ -274,6 +278,24 @@
       - M34 76 L66 76
       - M34 90 L66 90
   bronze: lexicon 寶
+  seal:
+    after: 说文小篆 寶
+    lines:
+      - M51 11 L51 19
+      - M27 92 L27 28 Q27 19 36 19 L66 19 Q75 19 75 28 L75 92
+      - M34 28 L47 28
+      - M34 36 L47 36
+      - M34 44 L47 44
+      - M40 28 L40 44
+      - M53 31 L60 25 L68 31
+      - M54 36 L67 36
+      - M60 27 L60 45
+      - M53 40 L54 45 L67 45 L68 40
+      - M41 52 L61 52 L61 76 L41 76 Z
+      - M41 60 L61 60
+      - M41 68 L61 68
+      - M46 76 L43 91
+      - M56 76 L59 91
 - glyph: 贝
   picture: cowrie
   oracle:
@@ -333,6 +355,22 @@
       - M37 42 L36 42 Q28 42 28 50 L28 52 Q28 60 36 60 L38 60 Q46 60 46 52 L46 50 Q46 42 38 42 L37 42 Z
       - M26 72 L48 70
       - M66 16 L72 20
+- glyph: 旗
+  picture: streaming-flag
+  seal:
+    after: 说文小篆 旗
+    lines:
+      - M36 12 L36 48 Q34 68 23 78
+      - M26 20 Q25 29 36 29 Q50 28 58 21 Q68 22 78 31
+      - M58 12 L58 21
+      - M36 36 Q47 38 46 52 Q45 78 33 92
+      - M53 31 L53 52 Q53 59 61 59 Q70 59 70 52 L70 31
+      - M48 38 L77 38
+      - M55 42 L68 55
+      - M68 42 L55 55
+      - M49 66 L78 66
+      - M56 66 Q56 82 52 92
+      - M67 66 Q67 82 71 92
 - glyph: 中
   picture: banner-pole
   oracle:
@@ -354,6 +392,7 @@
       - M6 29 L94 29 L88 57
       - M10 59 L88 57
 - glyph: 声
+  picture: chime-and-ear
   seal:
     after: 说文小篆 聲
     lines:
@@ -471,6 +510,7 @@
       - M61 28 L93 28
       - M61 41 L93 41
 - glyph: 卫
+  picture: feet-round-town
   oracle: lexicon 衛
   bronze: lexicon 衛
   seal: lexicon 衛

@@ -17,6 +17,7 @@
   bronze: lexicon 兒
   seal: lexicon 兒
 - glyph: 两
+  picture: matching-pair
   seal:
     after: 说文小篆 兩
     lines:
@@ -28,6 +29,8 @@
       - M28 74 L35 54 L43 74
       - M72 74 L65 54 L57 74
 - glyph: 头
+  picture: big-head-in-profile
+  pictureLines: [6, 7, 8, 9, 10, 11, 12]
   seal:
     after: 说文小篆 頭
     lines:
@@ -47,6 +50,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 里
+  picture: field-over-earth
   seal:
     after: 说文小篆 里
     lines:
@@ -92,6 +96,7 @@
       - M36 50 L50 50 Q58 50 58 58 L58 66 Q58 74 61 82 L64 92
       - M45 50 Q46 74 36 90
 - glyph: 前
+  picture: foot-on-boat
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
@@ -115,6 +120,13 @@
 - glyph: 它
   picture: big-headed-snake
   bronze: lexicon
+  seal:
+    after: 说文小篆 它
+    lines:
+      - M50 12 L50 21
+      - M44 58 Q29 62 29 46 L29 30 Q29 21 40 21 L60 21 Q71 21 71 30 L71 48 Q71 58 57 58 L51 74
+      - M29 31 Q44 28 44 40 L44 62 Q45 76 68 92
+      - M71 31 Q57 28 57 40 L57 58
 - glyph: 好
   picture: mother-and-baby
   mirrored: [oracle]
@@ -213,10 +225,14 @@
       - M26 12 Q46 3 60 12 C65 15 68 22 68 28 C68 36 65 44 58 48 Q44 57 24 50
       - M24 31 Q43 24 58 31 C65 34 69 41 72 48 Q80 68 76 92
 - glyph: 才
+  picture: shoot-breaking-ground
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 能
+  picture: walking-bear
+  flip: true
+  turn: -90
   seal: lexicon
 - glyph: 叔
   seal:

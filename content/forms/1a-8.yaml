@@ -93,6 +93,18 @@
       - M48 28 Q46 38 50 46 C54 53 67 54 66 62 C65 69 53 66 50 72 Q46 82 55 93
       - M40 36 Q43 46 40 56 C38 63 31 67 30 74 Q28 83 32 93
       - M62 70 Q63 84 74 92
+- glyph: 最
+  seal:
+    after: 说文小篆 最
+    lines:
+      - M27 92 L27 22 Q27 14 35 14 L65 14 Q73 14 73 22 L73 92
+      - M35 23 L65 23
+      - M35 33 L65 33
+      - M52 43 L39 43 Q35 43 35 48 L35 67 Q35 73 46 73
+      - M35 53 L46 53 L46 92
+      - M35 63 L46 63
+      - M53 52 Q66 50 66 61 Q66 72 53 72
+      - M53 62 Q61 62 61 72 L63 92
 - glyph: 公
   oracle:
     after: 甲骨文 公
@@ -116,6 +128,7 @@
       - M41 46 Q39 76 30 92
       - M59 46 Q61 76 70 92
 - glyph: 处
+  picture: resting-by-stand
   seal:
     after: 说文小篆 処，即 处
     lines:
@@ -190,6 +203,25 @@
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
+- glyph: 点
+  seal:
+    after: 说文小篆 點
+    lines:
+      - M39 12 Q25 11 25 20 Q25 29 39 29 Q53 29 53 20 Q53 11 39 12 Z
+      - M32 17 L34 23
+      - M46 17 L44 23
+      - M39 12 L39 38 Q34 50 21 56
+      - M39 38 Q44 49 56 54
+      - M27 35 L31 40
+      - M51 35 L47 40
+      - M39 50 L39 68 Q36 82 25 92
+      - M39 68 Q42 82 52 92
+      - M31 58 L24 68
+      - M47 58 L53 67
+      - M67 13 L67 63
+      - M67 34 L78 34
+      - M58 56 L58 71 Q58 78 67 78 Q77 78 77 71 L77 56
+      - M58 63 L77 63
 - glyph: 半
   seal: lexicon
 - glyph: 空
@@ -228,7 +260,7 @@
       - M36 52 L36 63 Q36 80 50 80 Q64 80 64 63 L64 52
       - M36 61 L64 61
 - glyph: 回
-  picture: cyclone
+  picture: whirlpool
   bronze: lexicon
   seal:
     after: 说文小篆 回
@@ -236,6 +268,7 @@
       - M50 12 L37 12 Q20 12 20 29 L20 71 Q20 88 37 88 L63 88 Q80 88 80 71 L80 29 Q80 12 63 12 L50 12 Z
       - M50 34 L45 34 Q37 34 37 42 L37 60 Q37 68 45 68 L55 68 Q63 68 63 60 L63 42 Q63 34 55 34 L50 34 Z
 - glyph: 方
+  picture: plough-with-crossbar
   oracle:
     after: 甲骨文 方
     lines:

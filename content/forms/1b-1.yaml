@@ -19,7 +19,24 @@
       - M60 48 Q69 48 72 54 C75 61 66 67 68 74 Q71 85 82 92
 - glyph: 降
   oracle: lexicon
+  seal:
+    after: 说文小篆 降
+    lines:
+      - M26 90 L26 20 Q26 15 42 15
+      - M26 28 Q38 30 38 16
+      - M26 39 L42 38
+      - M26 52 Q38 54 38 39
+      - M26 62 L42 61
+      - M26 75 Q38 77 38 62
+      - M70 12 Q70 21 60 21 L48 21
+      - M59 21 L59 33
+      - M48 34 Q64 34 70 22
+      - M64 31 Q72 34 72 46 L73 92
+      - M49 47 Q64 48 66 41
+      - M49 58 L66 57
+      - M58 47 L60 91
 - glyph: 入
+  picture: arrowhead
   oracle: lexicon
   bronze: lexicon
   seal:
@@ -113,6 +130,7 @@
       - M24 70 L76 70
       - M50 48 L50 92
 - glyph: 事
+  picture: hand-with-forked-tool
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
@@ -152,6 +170,7 @@
       - M50 58 Q65 52 76 58 C81 61 83 66 85 72 Q88 82 86 94
       - M52 82 L70 82
 - glyph: 令
+  picture: kneeling-under-mouth
   oracle: lexicon
   bronze: lexicon
   seal: lexicon

@@ -1,6 +1,7 @@
 - glyph: 爱
   seal: lexicon 愛
 - glyph: 共
+  picture: two-hands-offering
   bronze: lexicon
   seal: lexicon
 - glyph: 阳
@@ -46,7 +47,21 @@
       - M76 42 Q83 47 84 54 Q86 74 68 90
       - M60 42 L76 42
       - M53 58 L83 58
+  seal:
+    after: 说文小篆 福
+    lines:
+      - M26 17 L46 17
+      - M22 27 L49 27
+      - M35 27 L35 92
+      - M28 37 Q28 70 23 84
+      - M44 37 Q43 70 47 84
+      - M55 16 L77 16
+      - M66 25 Q56 25 56 31 Q56 38 66 38 Q76 38 76 31 Q76 25 66 25 Z
+      - M66 48 Q54 47 54 56 L54 74 Q54 82 66 82 Q77 82 77 74 L77 56 Q77 47 66 48 Z
+      - M66 48 L66 82
+      - M54 65 L77 65
 - glyph: 成
+  picture: axe-beside-town
   oracle:
     after: 甲骨文 成
     lines:
@@ -57,6 +72,16 @@
       - M34 36 L74 42
       - M74 12 L74 48
       - M52 60 L74 60 L74 82 L52 82 L52 60 Z
+  seal:
+    after: 说文小篆 成
+    lines:
+      - M33 21 Q36 66 27 88
+      - M33 26 L72 23
+      - M54 11 Q54 60 75 89
+      - M71 31 Q72 42 61 53
+      - M46 34 L46 41
+      - M38 48 L46 41 L54 48
+      - M46 41 L44 88
 - glyph: 井
   picture: well
   oracle: lexicon
@@ -81,9 +106,11 @@
   picture: lamp-with-flame
   seal: lexicon
 - glyph: 乡
+  picture: two-sharing-a-meal
   bronze: lexicon 鄉
   seal: lexicon 鄉
 - glyph: 士
+  picture: axe-blade-down
   bronze: lexicon
   seal: lexicon
 - glyph: 念

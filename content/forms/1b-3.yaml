@@ -2,6 +2,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 直
+  picture: eye-looking-straight
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
@@ -19,6 +20,7 @@
   bronze: lexicon 單
   seal: lexicon 單
 - glyph: 每
+  picture: woman-with-headdress
   oracle: lexicon
   bronze: lexicon
 - glyph: 居
@@ -39,6 +41,7 @@
       - M54 12 L72 13 Q80 14 79 22 Q78 30 70 31 L62 31 Q54 32 54 24 L54 22
       - M54 32 Q52 40 56 44 C62 50 73 42 78 48 C82 54 80 62 76 68 C72 74 64 72 60 78 Q56 84 58 93
 - glyph: 乐
+  picture: strings-on-wood
   bronze: lexicon 樂
   seal: lexicon 樂
 - glyph: 羽
@@ -126,6 +129,8 @@
       - M28 38 L72 38
       - M20 84 L80 84
 - glyph: 听
+  picture: ear
+  pictureLines: [1, 2, 3]
   seal:
     after: 说文小篆 聽
     lines:

@@ -1,11 +1,12 @@
 - glyph: 思
   seal: lexicon
 - glyph: 疑
+  picture: lost-with-a-cane
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
 - glyph: 望
-  partPictures: false
+  picture: gazing-at-moon
   oracle: lexicon
   seal: lexicon
 - glyph: 乱
@@ -47,7 +48,7 @@
       - M60 48 Q62 59 60 70 Q57 83 50 94
       - M49 48 Q46 72 32 88
 - glyph: 肉
-  picture: cut-of-meat
+  picture: slab-of-ribs
   oracle:
     after: 甲骨文 肉
     lines:

@@ -71,5 +71,5 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 斗
-  picture: spoon
+  picture: grain-ladle
   bronze: lexicon

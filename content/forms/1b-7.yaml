@@ -11,6 +11,19 @@
       - M44 52 L30 68
       - M56 24 Q70 4 82 12 C88 17 79 26 80 34 C81 44 87 50 86 60 Q84 77 70 90
       - M64 10 L56 24 L70 30
+  seal:
+    after: 说文小篆 新
+    lines:
+      - M30 12 L48 12
+      - M25 20 L53 20
+      - M33 20 Q33 32 39 32 Q45 32 45 20
+      - M39 32 L39 92
+      - M27 37 Q28 42 39 42 Q50 42 51 37
+      - M28 49 L50 49
+      - M27 55 Q28 62 39 62 Q50 62 51 55
+      - M26 90 Q26 70 39 70 Q50 70 50 90
+      - M58 12 L70 12 Q78 14 73 21 Q58 26 58 40 L59 91
+      - M75 33 Q66 36 67 48 Q68 74 76 87
 - glyph: 平
   bronze: lexicon
 - glyph: 此
@@ -58,13 +71,15 @@
       - M30 28 L30 73 Q30 90 47 90 L53 90 Q70 90 70 73 L70 28
       - M30 65 L70 65
 - glyph: 为
+  picture: hand-leading-elephant
   bronze: lexicon 為
   seal: lexicon 為
 - glyph: 因
+  picture: person-on-mat
   bronze: lexicon
   seal: lexicon
 - glyph: 舌
-  picture: tongue
+  picture: tongue-from-mouth
   turn: 180
   oracle:
     after: 甲骨文 舌
@@ -88,11 +103,15 @@
       - M30 52 Q22 59 24 66 C26 72 32 75 38 78 C43 81 49 77 54 81 Q60 85 60 94
       - M70 50 Q77 56 76 64 C75 70 71 73 66 76 Q61 80 54 81
 - glyph: 兴
+  picture: four-hands-lifting
   bronze: lexicon 興
   seal: lexicon 興
 - glyph: 往
   bronze: lexicon
 - glyph: 追
+  picture: one-footprint
+  pictureLines: [3, 4]
+  mirrored: [oracle]
   oracle:
     after: 甲骨文 追
     lines:
@@ -100,6 +119,18 @@
       - M28 12 Q35 16 36 22 C38 32 27 38 27 48 C27 58 39 64 38 74 Q37 83 28 88
       - M52 44 Q40 69 54 78 C59 81 65 76 68 72 Q78 58 72 38
       - M52 60 Q68 60 78 50 Q91 37 90 16
+  seal:
+    after: 说文小篆 追
+    lines:
+      - M41 13 Q46 21 25 29
+      - M41 30 Q42 36 25 42
+      - M41 42 Q42 48 34 52 L34 79
+      - M34 66 Q44 67 44 57
+      - M24 56 L24 74 Q24 80 46 80
+      - M78 21 L58 21 Q53 21 53 28 L53 70 L51 92
+      - M73 21 Q74 40 53 41
+      - M53 55 L78 54
+      - M73 55 Q74 73 53 73
 - glyph: 巾
   picture: hanging-cloth
   bronze: lexicon

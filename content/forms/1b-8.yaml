@@ -25,6 +25,21 @@
       - M50 40 Q58 47 58 56 Q58 64 50 70
       - M50 70 Q38 76 34 92
       - M50 70 Q62 76 66 92
+  seal:
+    after: 说文小篆 燕
+    lines:
+      - M26 18 L75 18
+      - M42 10 L42 28 L58 28 L58 10
+      - M50 28 L50 37
+      - M43 37 L57 37 L57 53 L43 53 Z
+      - M34 35 Q38 50 34 60 L26 68
+      - M35 51 L24 58
+      - M66 35 Q62 50 66 60 L74 68
+      - M65 51 L76 58
+      - M50 53 L50 72 Q46 84 36 92
+      - M50 72 Q54 84 64 92
+      - M42 62 Q41 74 31 80
+      - M58 62 Q59 74 69 80
 - glyph: 害
   bronze: lexicon
   seal: lexicon
@@ -39,6 +54,7 @@
   seal: lexicon
 - glyph: 象
   picture: elephant
+  lying: [bronze]
   bronze: lexicon
   seal: lexicon
 - glyph: 户

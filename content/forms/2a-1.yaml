@@ -16,7 +16,7 @@
   bronze: lexicon 龜
   seal: lexicon 龜
 - glyph: 鼓
-  picture: drum
+  picture: drum-and-beater
   oracle:
     after: 甲骨文 鼓
     lines:
@@ -33,6 +33,20 @@
       - M68 32 L66 72
       - M67 48 Q74 54 80 52 Q89 49 90 36
       - M76 38 Q81 48 84 58 Q87 70 88 82
+  seal:
+    after: 说文小篆 鼓
+    lines:
+      - M39 14 L39 44
+      - M30 19 Q29 34 39 34 Q48 34 48 19
+      - M38 44 Q26 43 26 54 Q26 64 38 64 Q46 64 46 54 Q46 44 38 44 Z
+      - M32 54 L40 54
+      - M31 64 L31 82
+      - M41 64 L41 82
+      - M23 82 L47 82
+      - M63 14 L63 49
+      - M52 39 L63 23 L77 39
+      - M52 50 Q73 47 73 58 Q72 72 52 75
+      - M52 62 Q62 60 65 70 L73 92
 - glyph: 发
   oracle: lexicon 發
   seal: lexicon 發
@@ -49,6 +63,7 @@
       - M44 80 L74 80
       - M37 90 L81 90
 - glyph: 带
+  picture: sash-with-tails
   oracle: lexicon 帶
   seal: lexicon 帶
 - glyph: 如
@@ -71,9 +86,28 @@
       - M60 24 L60 47 Q60 64 73 64 Q86 64 86 47 L86 24
       - M60 36 L86 36
 - glyph: 旅
+  picture: marching-under-flag
   bronze: lexicon
   seal: lexicon
+- glyph: 准
+  seal:
+    after: 说文小篆 準
+    lines:
+      - M35 18 Q40 34 33 50 Q26 70 33 90
+      - M28 13 Q32 26 26 36
+      - M26 48 Q22 70 27 86
+      - M43 16 L43 36
+      - M40 50 Q37 70 43 86
+      - M64 12 Q60 24 50 28
+      - M53 27 L53 62 L75 61
+      - M63 16 L77 28
+      - M64 28 L64 92
+      - M53 36 L75 35
+      - M53 44 L75 44
+      - M53 53 L75 52
+      - M48 74 L78 74
 - glyph: 备
+  picture: arrows-in-quiver
   oracle: lexicon 備
   bronze: lexicon 備
 - glyph: 送

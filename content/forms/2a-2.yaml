@@ -1,4 +1,5 @@
 - glyph: 垂
+  picture: drooping-branches
   seal:
     after: 说文小篆 垂
     lines:
@@ -51,6 +52,13 @@
   picture: upright-and-upside-down
   oracle: lexicon
   bronze: lexicon
+  seal:
+    after: 说文小篆 化
+    lines:
+      - M26 14 L39 14 Q44 14 43 24 L41 91
+      - M32 14 Q32 66 27 90
+      - M56 12 L56 54 Q56 59 68 60 Q75 61 75 72 L76 92
+      - M70 13 L70 34 Q70 44 56 45
 - glyph: 世
   bronze: lexicon
   seal: lexicon
@@ -119,6 +127,15 @@
       - M48 54 L45 54 Q37 54 37 62 Q37 70 45 70 L51 70 Q59 70 59 62 Q59 54 51 54 L48 54 Z
       - M48 70 Q52 86 42 95
       - M26 82 L72 78
+  seal:
+    after: 说文小篆 季
+    lines:
+      - M36 13 Q51 12 51 20 L51 38
+      - M36 20 Q38 25 51 24 Q64 23 66 14
+      - M27 44 Q36 32 51 30 Q66 32 74 44
+      - M51 43 Q41 43 41 49 Q41 55 51 55 Q61 55 61 49 Q61 43 51 43 Z
+      - M51 55 Q54 78 39 92
+      - M32 55 Q32 67 51 67 Q66 67 66 55
 - glyph: 麦
   picture: wheat-plant
   oracle:
@@ -130,7 +147,18 @@
       - M48 54 Q42 61 40 70 Q37 81 40 92
       - M34 48 Q39 58 48 60 Q59 62 68 52
       - M44 64 L68 78
+  seal:
+    after: 说文小篆 麥
+    lines:
+      - M51 12 L51 44
+      - M29 30 Q40 22 51 20 Q62 22 74 30
+      - M34 39 L41 32 L45 38
+      - M57 38 L61 32 L69 40
+      - M26 51 Q40 46 51 41 Q62 46 75 51
+      - M32 59 L62 53 Q70 54 69 62 Q66 69 32 69
+      - M46 57 Q54 76 71 91
 - glyph: 农
+  picture: hoeing-between-trees
   bronze: lexicon 農
 - glyph: 归
   oracle:
@@ -145,6 +173,20 @@
       - M56 60 L80 60
       - M68 68 L50 88
       - M68 68 L86 88
+  seal:
+    after: 说文小篆 歸
+    lines:
+      - M41 13 L28 13 Q23 13 23 20 L23 50 Q38 51 38 35
+      - M23 26 Q38 27 38 13
+      - M23 35 L41 34
+      - M32 55 L32 78
+      - M32 68 Q40 68 40 58
+      - M23 58 L23 74 Q23 79 41 78
+      - M47 16 Q68 13 68 22 Q68 32 47 33
+      - M47 24 Q68 23 76 31
+      - M59 34 L59 92
+      - M47 51 Q46 40 59 40 Q72 40 72 51
+      - M49 80 L49 62 Q49 54 59 54 Q69 54 69 62 L71 80
 - glyph: 戴
   seal: lexicon
 - glyph: 谷

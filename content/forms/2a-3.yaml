@@ -1,5 +1,6 @@
 - glyph: 虹
   picture: rainbow-arch
+  replaced: [oracle]
   oracle:
     after: 甲骨文 虹
     lines:
@@ -15,6 +16,15 @@
       - M70 70 L65 80
       - M12 56 L5 48
       - M88 56 L95 48
+  seal:
+    after: 说文小篆 虹
+    lines:
+      - M27 12 Q25 22 31 29 Q36 36 30 46 Q25 56 34 60 Q22 72 22 84 Q24 94 32 88 Q34 74 41 66
+      - M30 37 Q16 42 17 52 Q20 58 28 56
+      - M34 37 Q47 40 47 52 Q44 58 36 58
+      - M51 34 L77 34
+      - M64 34 L64 85
+      - M47 85 L83 85
 - glyph: 壶
   picture: amphora
   oracle:
@@ -31,16 +41,28 @@
       - M42 32 Q34 29 31 34 Q28 38 33 44
       - M58 32 Q66 29 69 34 Q72 38 67 44
       - M38 24 L62 24
+  seal:
+    after: 说文小篆 壺
+    lines:
+      - M50 12 L50 22
+      - M25 31 Q38 26 50 21 Q62 26 75 31
+      - M25 45 Q40 40 50 32 Q60 40 75 45
+      - M44 38 L44 60 Q42 68 30 72 Q26 80 42 83 L42 92
+      - M56 38 L56 60 Q58 68 70 72 Q74 80 58 83 L58 92
+      - M50 48 Q33 47 33 54 Q33 61 50 60 Q68 61 68 54 Q68 47 50 48 Z
+      - M27 92 L74 92
 - glyph: 系
+  picture: hand-lifting-silk
   bronze: lexicon
   seal: lexicon
 - glyph: 候
   seal: lexicon
 - glyph: 或
-  partPictures: false
+  picture: weapon-guarding-town
   oracle: lexicon
   bronze: lexicon
 - glyph: 曲
+  picture: bent-wickerwork
   seal: lexicon
 - glyph: 者
   seal:
@@ -60,6 +82,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 祖
+  picture: ancestor-tablet
   oracle:
     after: 甲骨文 祖
     lines:
@@ -68,6 +91,18 @@
       - M33 50 L67 50
       - M32 68 L68 68
       - M22 88 L78 88
+  seal:
+    after: 说文小篆 祖
+    lines:
+      - M23 14 L44 14
+      - M19 24 L46 24
+      - M33 24 L33 92
+      - M25 33 Q26 62 22 80
+      - M42 33 L42 80
+      - M53 83 L53 22 Q53 15 62 15 Q72 15 72 22 L72 83
+      - M53 37 L72 37
+      - M53 60 L72 60
+      - M47 83 L81 83
 - glyph: 勺
   picture: spoon
   turn: 45
@@ -89,3 +124,15 @@
       - M38 50 L62 50 L62 64 L38 64 L38 50 Z
       - M40 72 Q35 90 46 94 C50 96 54 92 56 88 Q61 80 58 70
       - M42 82 Q64 84 74 66
+  seal:
+    after: 说文小篆 楚
+    lines:
+      - M37 11 L37 48
+      - M28 16 Q28 25 37 25 Q46 25 46 16
+      - M28 46 Q28 32 37 32 Q46 32 46 46
+      - M63 11 L63 48
+      - M54 16 Q54 25 63 25 Q72 25 72 16
+      - M54 46 Q54 32 63 32 Q72 32 72 46
+      - M54 65 Q64 65 64 58 Q64 53 50 53 Q37 53 37 59 Q37 65 50 65 L50 89
+      - M50 78 Q62 79 62 70
+      - M37 72 L37 84 Q37 89 72 90

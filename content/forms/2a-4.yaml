@@ -1,4 +1,5 @@
 - glyph: 登
+  picture: feet-stepping-up
   oracle:
     after: 甲骨文 登
     lines:
@@ -13,7 +14,23 @@
       - M41 64 L36 90
       - M59 64 L64 90
       - M22 90 L78 90
+  seal:
+    after: 说文小篆 登
+    lines:
+      - M37 14 L37 35
+      - M27 29 L37 29
+      - M46 19 Q48 38 23 44
+      - M65 14 L65 35
+      - M65 28 Q74 28 74 19
+      - M55 20 Q54 38 76 42
+      - M33 49 L68 49
+      - M50 57 Q34 56 34 65 Q34 73 50 73 Q67 73 67 65 Q67 56 50 57 Z
+      - M44 73 L44 90
+      - M58 73 L58 90
+      - M27 91 L76 90
 - glyph: 依
+  picture: person-in-profile
+  pictureLines: [7, 8]
   oracle:
     after: 甲骨文 依
     lines:
@@ -25,9 +42,34 @@
       - M32 50 Q28 65 36 76 Q47 90 68 92
       - M52 24 Q56 33 56 42 Q56 58 48 72
       - M53 30 L42 42
+  seal:
+    after: 说文小篆 依
+    lines:
+      - M25 13 L35 14 Q39 14 39 22 L39 90
+      - M30 14 L29 87
+      - M59 11 L59 20
+      - M44 29 Q53 26 59 20 Q66 26 76 29
+      - M57 38 Q46 42 46 54 L45 85
+      - M57 38 Q70 36 71 50 L73 73
+      - M60 40 Q62 52 54 64 Q54 78 73 92
 - glyph: 尽
+  picture: scrubbing-a-bowl
   oracle: lexicon 盡
   seal: lexicon 盡
+- glyph: 层
+  seal:
+    after: 说文小篆 層
+    lines:
+      - M29 14 L64 12 Q71 12 70 19 Q69 24 60 25 Q24 30 24 38 L24 92
+      - M48 33 Q42 41 32 43
+      - M58 32 Q64 38 74 39
+      - M54 35 L54 63
+      - M54 45 Q37 44 37 54 Q37 63 54 63 Q71 63 71 54 Q71 44 54 45 Z
+      - M45 51 L46 57
+      - M63 51 L62 57
+      - M42 69 L42 84 Q42 90 54 90 Q66 90 66 84 L66 69
+      - M42 79 L66 79
+      - M53 79 L54 70 L62 70
 - glyph: 布
   bronze: lexicon
 - glyph: 景
@@ -83,10 +125,22 @@
       - M44 62 L72 62
       - M44 77 L72 77
 - glyph: 巨
+  picture: holding-a-square
   bronze: lexicon
   seal: lexicon
 - glyph: 央
+  picture: yoke-on-shoulders
   oracle: lexicon
+  seal:
+    after: 说文小篆 央
+    lines:
+      - M49 11 L49 48
+      - M33 21 Q35 38 31 50
+      - M66 21 Q65 38 68 50
+      - M34 33 L66 33
+      - M27 62 Q40 57 49 48 Q60 57 74 62
+      - M43 54 Q45 76 42 92
+      - M56 54 Q56 76 59 92
 - glyph: 童
   seal:
     after: 说文小篆 童
@@ -130,6 +184,18 @@
       - M58 34 L70 48
       - M58 62 Q51 67 52 74 Q53 85 66 92
       - M58 62 Q65 67 64 74 Q63 85 50 92
+  seal:
+    after: 说文小篆 族
+    lines:
+      - M37 12 L37 48 Q35 68 24 78
+      - M27 20 Q27 29 37 29 Q54 29 63 20 Q70 24 76 30
+      - M63 12 L63 20
+      - M37 36 Q46 40 45 54 Q43 78 28 92
+      - M63 28 L63 54
+      - M52 43 L63 35 L76 44
+      - M50 54 L76 54
+      - M57 54 Q57 78 53 92
+      - M69 54 Q68 78 72 92
 - glyph: 市
   seal:
     after: 说文小篆 市

@@ -18,9 +18,11 @@
 - glyph: 死
   bronze: lexicon
 - glyph: 且
+  picture: ancestor-tablet
   oracle: lexicon
   bronze: lexicon
 - glyph: 重
+  picture: heavy-sack
   bronze: lexicon
   seal: lexicon
 - glyph: 复

@@ -50,6 +50,7 @@
 - glyph: 民
   bronze: lexicon
 - glyph: 周
+  picture: planted-field
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
@@ -62,6 +63,7 @@
   picture: two-on-a-skewer
   bronze: lexicon
 - glyph: 祝
+  picture: kneeling-to-wish
   oracle:
     after: 甲骨文 祝
     lines:
@@ -71,6 +73,18 @@
       - M58 76 L48 92 L70 82 L72 94
       - M54 38 L24 56
       - M34 50 L34 64
+  seal:
+    after: 说文小篆 祝
+    lines:
+      - M27 14 L45 14
+      - M23 24 L48 24
+      - M37 24 L37 92
+      - M29 32 Q30 62 27 79
+      - M45 32 L45 79
+      - M57 12 L57 27 Q57 33 66 33 Q76 33 76 27 L76 12
+      - M57 19 L76 19
+      - M67 33 Q67 42 59 50 Q54 66 54 92
+      - M66 42 Q80 48 72 62 Q64 76 77 88
 - glyph: 由
   oracle:
     after: 甲骨文 由
@@ -86,7 +100,7 @@
 - glyph: 卖
   seal: lexicon 賣
 - glyph: 员
-  partPictures: false
+  picture: ring-over-cauldron
   oracle: lexicon 員
   bronze: lexicon 員
   seal: lexicon 員
@@ -103,5 +117,20 @@
       - M54 90 L78 90
       - M20 40 L84 38
       - M42 14 L20 14 L20 64 L42 64
+  seal:
+    after: 说文小篆 歲
+    lines:
+      - M40 13 L40 34
+      - M28 18 L28 34
+      - M40 25 Q51 26 51 15
+      - M25 90 Q30 60 27 34 L73 33
+      - M59 12 Q56 70 74 88
+      - M71 47 Q69 56 62 61
+      - M34 48 L53 48
+      - M44 48 L44 72
+      - M35 55 Q34 63 44 63
+      - M52 54 L52 71
+      - M33 74 L55 71
 - glyph: 争
+  picture: two-hands-tugging
   seal: lexicon 爭

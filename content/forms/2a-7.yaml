@@ -2,7 +2,8 @@
   bronze: lexicon 絕
   seal: lexicon 絕
 - glyph: 舟
-  picture: canoe
+  picture: plank-boat
+  lying: [oracle]
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
@@ -42,6 +43,16 @@
       - M76 34 L76 50
       - M56 16 Q61 35 58 54 C57 62 55 69 50 76 Q43 86 32 92
       - M54 46 L28 68
+  seal:
+    after: 说文小篆 旁
+    lines:
+      - M31 11 L67 9
+      - M26 21 L73 21
+      - M50 21 Q62 20 62 27 Q61 33 48 33 Q30 33 29 48 L27 92
+      - M73 30 Q70 60 73 92
+      - M41 45 Q40 55 50 54 L65 53
+      - M52 36 L52 56 Q50 72 37 82
+      - M51 62 Q62 64 59 76 L54 92
 - glyph: 宁
   oracle:
     after: 甲骨文 寧
@@ -54,3 +65,17 @@
       - M34 54 L66 54
       - M34 66 L66 66
       - M52 66 Q52 82 46 94
+  seal:
+    after: 说文小篆 寧
+    lines:
+      - M51 11 L51 18
+      - M28 52 Q33 46 32 26 Q32 18 42 18 L62 18 Q71 18 71 26 Q70 44 73 51
+      - M46 26 Q38 32 39 38 L44 40
+      - M56 26 Q64 32 63 38 L58 40
+      - M46 28 Q44 46 51 46 Q58 46 56 28
+      - M39 48 Q40 55 51 55 Q62 55 63 48
+      - M47 55 L47 64
+      - M55 55 L55 64
+      - M27 64 L73 64
+      - M34 72 L66 72
+      - M49 72 Q58 82 53 93

@@ -21,11 +21,22 @@
   oracle: lexicon
   bronze: lexicon
 - glyph: 受
+  picture: passing-a-dish
   bronze: lexicon
   seal: lexicon
 - glyph: 取
+  picture: hand-at-ear
+  mirrored: [oracle]
   oracle: lexicon
   bronze: lexicon
+  seal:
+    after: 说文小篆 取
+    lines:
+      - M73 13 L34 13 Q26 13 26 22 L26 49 Q26 57 45 57
+      - M26 27 L40 27 Q45 27 45 34 L44 91
+      - M26 42 L45 42
+      - M52 27 L66 27 Q73 27 73 36 L73 48 Q73 57 52 57
+      - M52 42 Q66 40 66 52 Q67 76 76 92
 - glyph: 量
   seal:
     after: 说文小篆 量

@@ -30,6 +30,7 @@
   picture: marked-treetop
   seal: lexicon
 - glyph: 亚
+  picture: hall-with-four-ways
   bronze: lexicon 亞
 - glyph: 突
   seal:
@@ -42,6 +43,22 @@
       - M50 34 Q47 44 50 54 C52 59 57 61 58 66 C59 71 54 75 56 80 Q59 88 68 92
       - M35 44 Q40 50 46 50 Q57 51 66 42
       - M50 54 Q42 60 38 68 Q33 78 33 90
+- glyph: 营
+  seal:
+    after: 说文小篆 營
+    lines:
+      - M37 13 L37 26 L31 40
+      - M37 26 L45 40
+      - M29 16 L31 26
+      - M45 16 L43 26
+      - M63 13 L63 26 L56 40
+      - M63 26 L71 40
+      - M55 16 L57 26
+      - M71 16 L69 26
+      - M26 90 L29 52 Q29 45 36 45 L66 45 Q73 45 73 52 L74 92
+      - M42 53 L60 53 L60 65 L42 65 Z
+      - M51 65 L51 74
+      - M51 74 Q40 73 40 82 Q40 89 51 89 Q62 89 62 82 Q62 73 51 74 Z
 - glyph: 养
   seal:
     after: 说文小篆 養

@@ -2,10 +2,11 @@
   picture: island-in-river
   bronze: lexicon
 - glyph: 华
+  picture: flower-in-bloom
   bronze: lexicon 華
   seal: lexicon 華
 - glyph: 各
-  partPictures: false
+  picture: foot-arriving
   oracle: lexicon
   bronze: lexicon
 - glyph: 齐
@@ -27,6 +28,19 @@
       - M50 68 C47 68 44 72 44 76 C44 80 47 84 50 84 C53 84 56 80 56 76 C56 72 53 68 50 68 Z
       - M72 30 Q81 42 84 56 Q88 73 86 90
       - M90 32 Q90 44 84 52 Q79 59 70 62
+  seal:
+    after: 说文小篆 傳
+    lines:
+      - M25 19 Q38 18 38 28 L38 90
+      - M31 20 Q32 70 26 91
+      - M50 18 Q50 24 62 24 Q74 24 74 16
+      - M62 12 L62 50
+      - M62 31 Q50 31 50 39 Q50 48 62 48 Q74 48 74 39 Q74 31 62 31 Z
+      - M50 39 L74 39
+      - M62 50 Q52 54 57 59 Q64 62 70 55
+      - M50 66 Q71 63 71 71 Q70 79 50 79
+      - M49 73 Q68 70 74 92
+      - M50 86 L62 86
 - glyph: 堂
   bronze: lexicon
   seal: lexicon

@@ -10,8 +10,10 @@
       - M44 14 Q44 36 28 42
       - M58 14 L58 30 Q58 38 66 39 L74 40
 - glyph: 异
+  picture: wearing-a-mask
   bronze: lexicon 異
 - glyph: 舍
+  picture: lodge-on-base
   seal:
     after: 说文小篆 舍
     lines:

@@ -13,6 +13,25 @@
       - M78 26 L80 68
       - M8 58 L21 44 L33 58
       - M92 58 L79 44 L67 58
+  seal:
+    after: 说文小篆 舞
+    lines:
+      - M50 12 L50 22
+      - M28 22 Q40 24 50 18 Q60 24 73 22
+      - M32 30 L68 30
+      - M32 38 L68 38
+      - M41 23 L41 38
+      - M59 23 L59 38
+      - M38 38 L38 62
+      - M62 38 L62 62
+      - M31 42 Q38 51 45 42
+      - M55 42 Q62 51 69 42
+      - M30 62 Q30 52 38 52 Q46 52 46 62
+      - M54 62 Q54 52 62 52 Q70 52 70 62
+      - M29 69 L45 68 Q47 80 28 81
+      - M37 69 L37 88
+      - M73 69 L55 68 Q53 80 73 81
+      - M63 69 L63 84 L72 92
 - glyph: 夫
   picture: man-with-hairpin
   oracle: lexicon
@@ -37,7 +56,21 @@
 - glyph: 集
   picture: bird-on-tree
   oracle: lexicon
+  seal:
+    after: 说文小篆 集
+    lines:
+      - M51 9 Q46 18 37 22
+      - M42 19 L42 44 L64 44
+      - M50 13 L61 20
+      - M52 19 L52 44
+      - M42 25 L63 25
+      - M42 31 L63 31
+      - M42 37 L63 37
+      - M50 46 L50 92
+      - M39 50 Q39 58 50 58 Q61 58 61 50
+      - M37 90 Q37 66 50 66 Q63 66 63 90
 - glyph: 并
+  picture: shoulder-to-shoulder
   oracle:
     after: 甲骨文 并
     lines:
@@ -55,7 +88,17 @@
       - M54 22 L84 22
       - M69 22 L69 80
       - M52 80 L86 80
+  seal:
+    after: 说文小篆 任
+    lines:
+      - M20 13 L32 13 Q37 13 37 20 L37 92
+      - M26 13 L25 87
+      - M46 17 Q64 17 78 13
+      - M61 16 L61 53
+      - M45 34 L78 33
+      - M45 54 L79 53
 - glyph: 何
+  picture: load-on-shoulder
   oracle:
     after: 甲骨文 何
     lines:
@@ -63,6 +106,15 @@
       - M18 46 L82 16
       - M52 34 Q50 48 40 54 Q34 57 26 54
       - M26 36 L28 54
+  seal:
+    after: 说文小篆 何
+    lines:
+      - M23 13 L35 13 Q40 13 40 20 L40 86
+      - M29 13 L28 85
+      - M46 13 L77 13
+      - M72 13 L72 40 Q72 48 64 54 Q56 62 61 72 L73 91
+      - M48 21 L48 38 Q48 44 55 44 Q63 44 63 38 L63 21
+      - M48 28 L63 28
 - glyph: 帚
   picture: broom
   turn: 135

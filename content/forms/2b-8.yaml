@@ -21,6 +21,18 @@
       - M42 40 L54 12
       - M50 22 L42 10
       - M50 22 L64 18
+  seal:
+    after: 说文小篆 桑
+    lines:
+      - M36 13 Q57 11 57 19 Q57 27 36 29
+      - M36 21 L57 20 Q68 22 74 31
+      - M30 35 Q46 34 46 41 Q46 48 29 49
+      - M26 42 L44 42 L50 49
+      - M56 35 Q70 34 70 41 Q70 48 56 48
+      - M53 42 L68 42 L75 52
+      - M51 52 L51 92
+      - M40 55 Q40 63 51 63 Q62 63 62 55
+      - M39 88 L39 79 Q39 70 51 70 Q63 70 63 79 L63 88
 - glyph: 炎
   picture: flame-on-flame
   oracle:
@@ -51,9 +63,20 @@
       - M72 57 L66 68
 - glyph: 帝
   oracle: lexicon
+  seal:
+    after: 说文小篆 帝
+    lines:
+      - M34 15 L66 15
+      - M25 24 L75 24
+      - M43 24 L50 37 L57 24
+      - M50 37 L50 92
+      - M30 32 Q32 62 25 78
+      - M69 32 Q68 62 76 78
+      - M31 38 L69 38
+      - M38 88 L39 62 Q40 51 50 51 Q60 51 61 62 L62 88
 - glyph: 启
   oracle:
-    after: 甲骨文 启
+    after: 甲骨文 啓
     lines:
       - M16 8 L16 72
       - M16 18 L40 18 L40 56 L16 56
@@ -100,12 +123,28 @@
       - M80 36 L24 82
   seal: lexicon
 - glyph: 段
+  picture: hammering-at-cliff
   bronze: lexicon
 - glyph: 互
+  picture: rope-winder
   seal: lexicon
 - glyph: 善
   bronze: lexicon
   seal: lexicon
+- glyph: 毒
+  seal:
+    after: 说文小篆 毒
+    lines:
+      - M53 12 L53 44
+      - M38 14 Q38 22 53 22 Q68 22 68 13
+      - M37 32 L70 32
+      - M35 44 L72 44
+      - M50 45 Q38 56 46 66 Q56 72 66 62
+      - M58 45 Q62 56 74 62
+      - M36 55 L66 55
+      - M35 57 L27 70
+      - M44 67 L34 82
+      - M66 62 Q70 72 58 78 Q56 84 68 93
 - glyph: 败
   oracle:
     after: 甲骨文 敗
@@ -121,3 +160,15 @@
       - M74 10 L68 56
       - M70 40 Q75 50 82 48 Q91 46 92 32
       - M76 32 Q81 45 84 58 Q87 74 88 90
+  seal:
+    after: 说文小篆 敗
+    lines:
+      - M36 13 Q27 13 27 20 L27 44 Q27 51 36 51 Q45 51 45 44 L45 20 Q45 13 36 13 Z
+      - M27 26 L45 26
+      - M27 38 L45 38
+      - M31 51 Q32 76 28 91
+      - M41 51 L42 92
+      - M60 10 L60 41
+      - M60 26 L72 26
+      - M52 42 Q72 39 72 50 Q72 68 50 73
+      - M49 56 Q60 52 62 64 Q64 82 74 93

@@ -82,7 +82,7 @@
   bronze: lexicon
   seal: lexicon
 - glyph: 隹
-  picture: bird
+  picture: short-tailed-bird
   oracle: lexicon
   bronze: lexicon
   seal: lexicon
@@ -182,7 +182,7 @@
 - glyph: 予
   seal: lexicon
 - glyph: 齿
-  picture: tooth
+  picture: teeth-in-mouth
   oracle: lexicon 齒
   seal: lexicon 齒
 - glyph: 辵
@@ -220,7 +220,7 @@
     lines:
       - M50 12 L39 12 Q22 12 22 29 L22 71 Q22 88 39 88 L61 88 Q78 88 78 71 L78 29 Q78 12 61 12 L50 12 Z
 - glyph: 仌
-  picture: ice
+  picture: ice-ridges
   seal:
     after: 说文小篆 仌
     lines:

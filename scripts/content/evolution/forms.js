@@ -24,6 +24,7 @@ const entrySchema = z.strictObject({
   picture: z.string().optional(),
   flip: z.boolean('expected true or false').optional(),
   turn: z.number('expected degrees').min(-360).max(360).optional(),
+  pictureLines: z.array(z.int().min(1), 'expected a list of line numbers in [ ]').min(1).optional(),
   partPictures: z.boolean('expected true or false').default(true),
   mirrored: eraList,
   lying: eraList,
@@ -57,20 +58,19 @@ export function readForms(build) {
   const forms = new Map();
   const files = build.list('content/forms').filter((file) => !file.endsWith('/parts.yaml'));
   for (const entry of files.flatMap((file) => build.readEntries(file, entrySchema))) {
-    const { glyph, flip, turn, partPictures, mirrored, lying, replaced } = entry;
+    const { glyph, pictureLines } = entry;
+    const settings = Object.fromEntries(Object.entries(entry).filter(([field]) => !ANCIENT_ERAS.includes(field)));
     const given = ANCIENT_ERAS.filter((era) => entry[era]);
     const byEra = Object.fromEntries(given.flatMap((era) => readForm(build, entry, era)));
     const eras = Object.keys(byEra);
     const picture = entry.picture && build.usePicture(entry.picture, build.at(entry, 'picture')) && entry.picture;
     if (!given.length && !entry.picture)
       build.report(build.at(entry), `${glyph} needs a picture or one of ${ANCIENT_ERAS.join(', ')}`);
-    if (forms.has(glyph))
+    if (pictureLines?.some((number) => !byEra[eras[0]]?.lines?.[number - 1]))
+      build.report(build.at(entry, 'pictureLines'), `the oldest form of ${glyph} is not a drawing with those lines`);
+    else if (forms.has(glyph))
       build.report(build.at(entry), `${glyph} already has forms in ${build.at(forms.get(glyph)).file}`);
-    else if (eras.length || picture)
-      forms.set(
-        glyph,
-        build.madeFrom(entry, { glyph, eras, byEra, picture, flip, turn, partPictures, mirrored, lying, replaced }),
-      );
+    else if (eras.length || picture) forms.set(glyph, build.madeFrom(entry, { ...settings, eras, byEra, picture }));
   }
   return forms;
 }

@@ -78,7 +78,9 @@ function partStory(card) {
   const traditional = traditionalFigures(card, today);
   const isShared = (part) => traditional.some((figure) => figure.isShared && figure.parts.includes(part));
   const isOriginal = (part) => (traditional.length ? isShared(part) : card.parts.some(givesSound));
-  const leads = chooseLeads(card, today, isOriginal);
+  // A part that the traditional form lacks waits on its left, which the 月 of 阴 could not reach without crossing 阝.
+  const wouldCross = ({ parts }, i, all) => !isShared(parts[0]) && i > 0 && isShared(all[i - 1].parts[0]);
+  const leads = chooseLeads(card, today, isOriginal).filter((...lead) => !wouldCross(...lead));
   const eras = sharedEras(leads);
   const stops = leads.length ? ancientStops(leads, [...new Set([eras[0], eras.at(-1)])]) : [];
   const keptItsParts = traditional.length === today.length && traditional.every((figure) => figure.isShared);

@@ -102,7 +102,8 @@ export function apart(shapes) {
   if (boxes.slice(1).every((box, i) => liesAbove(boxes[i], box))) return inColumn(shapes);
   const row = inRow(shapes);
   const rowClash = clashOf(shapes, row) - CLASH.unnoticed;
-  if (rowClash <= 0) return row;
+  // Three parts in a column would be too small to read.
+  if (rowClash <= 0 || shapes.length > 2) return row;
   const layouts = [row, inColumn(shapes), inRow(shapes.toReversed()).toReversed()];
   return leastBy(layouts, (places) => (places === row ? rowClash / 2 : clashOf(shapes, places)));
 }

@@ -91,7 +91,10 @@ export function ancientStops(leads, eras) {
     }));
     return { era, of, figures: posed(figures, sideBySide) };
   });
-  const pictures = leads.map(({ entry }, i) => ({ entry, points: linesOf(stops[0].figures[i]).flat() }));
+  const pictures = leads.map(({ entry }, i) => {
+    const isPictured = (_, index) => entry.pictureLines?.includes(index + 1) ?? true;
+    return { entry, points: linesOf(stops[0].figures[i]).filter(isPictured).flat() };
+  });
   return leads.every(({ entry }) => entry.picture) ? [...pictureStops(pictures), ...stops] : stops;
 }
 

@@ -85,6 +85,8 @@ describe('every story', () => {
 });
 
 describe('ancient forms', () => {
+  const isFirstPictograph = ({ made, stage }) => made === 'pictograph' && stage === 'common';
+
   test('1,380 characters show one, 450 their own, and 200 their own in two eras', () => {
     expect(glyphsWhere((one) => ancientForms(one).length > 0).length).toBeGreaterThanOrEqual(1380);
     expect(glyphsWhere((one) => ownForms(one).length > 0).length).toBeGreaterThanOrEqual(450);
@@ -92,9 +94,14 @@ describe('ancient forms', () => {
   });
 
   test('every pictograph of the first volume has its own, but for 伞, which is younger than seal script', () => {
-    const isFirstPictograph = ({ made, stage }) => made === 'pictograph' && stage === 'common';
     expect(glyphsWhere((one) => isFirstPictograph(one.card) && ownForms(one).length === 0)).toEqual(['伞']);
     expect(told('伞')).toEqual(['picture 伞', 'traditional 伞', 'modern 伞']);
+  });
+
+  test('each of them whose origin is known opens on a picture of its own', () => {
+    const lacksOne = ({ card }) =>
+      isFirstPictograph(card) && !card.aid && told(card.glyph)[0] !== `picture ${card.glyph}`;
+    expect(glyphsWhere(lacksOne)).toEqual([]);
   });
 });
 

@@ -8,7 +8,7 @@ const LARGEST_CORNER = 0.5;
 const SAME_PLACE = 230;
 const SLIMMEST = 200;
 // Older ways of writing a side form, as the opening strokes of a character that has them.
-const OLD_SIDE_FORMS = { 讠: ['話', 7], 钅: ['銀', 8], 纟: ['紅', 6], 饣: ['飯', 8], 艹: ['藍', 4] };
+const OLD_SIDE_FORMS = { 讠: ['話', 7], 钅: ['銀', 8], 纟: ['紅', 6], 饣: ['飯', 8], 艹: ['藍', 4], 齿: ['齒', 15] };
 
 export const strokesOf = remember(loadStrokes);
 const mediansOf = (glyph) => strokesOf(glyph)?.map(({ median }) => median);

@@ -12,9 +12,11 @@ jest.useFakeTimers();
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-test('a part story tells of the meaning, then says its sound part as that arrives, and is done once within 6 to 10 seconds', async () => {
-  const [card] = await loadCards(['妈']);
-  const say = jest.spyOn(voice, 'say').mockImplementation(async () => {});
+async function play(card) {
+  const say = jest
+    .spyOn(voice, 'say')
+    .mockImplementation(async () => {})
+    .mockClear();
   const onDone = jest.fn();
   render(
     <GestureHandlerRootView>
@@ -22,6 +24,12 @@ test('a part story tells of the meaning, then says its sound part as that arrive
     </GestureHandlerRootView>,
   );
   await wait(100);
+  return { say, onDone };
+}
+
+test('a part story tells of the meaning, says its sound part as that arrives, and is done once in 6 to 10 seconds', async () => {
+  const [card] = await loadCards(['妈']);
+  const { say, onDone } = await play(card);
   expect(screen.getByTestId('evolution-title')).toHaveTextContent('“女”的图画');
   const [ofMeaning, ofSound] = card.origin.split(/(?<=。)/);
   await wait(3000);
@@ -36,4 +44,13 @@ test('a part story tells of the meaning, then says its sound part as that arrive
   fireEvent.press(screen.getByTestId('evolution-replay'));
   await wait(10_000);
   expect(onDone).toHaveBeenCalledTimes(1);
+});
+
+test('an origin too long to end in time waits for the sound part, and a rare part goes by its school name', async () => {
+  const [flower] = await loadCards(['花']);
+  const origin = '花和草一样，都是从泥土里慢慢长出来的植物，所以用草字头。下面的“化”提示读音。';
+  const { say } = await play({ ...flower, origin });
+  expect(screen.getByTestId('evolution-title')).toHaveTextContent('“草字头”的图画');
+  await wait(6000);
+  expect(say).toHaveBeenLastCalledWith([{ text: '化', pinyin: 'huà' }, origin]);
 });

@@ -17,14 +17,18 @@ const ADD = [0.48, 0.84];
 const SPARE_OUT = [0.05, 0.7];
 const SOLID_OUT = [0.5, 0.85];
 
-const MOVE_MS = 2100;
-const CAPTIONS_MS = 1200;
+// The first stop is held long enough for a child to tell what the picture is.
+export const OPENING_MS = 1100;
+const MOVE_MS = 2000;
+const CAPTIONS_MS = 800;
 const STORY_MS = [6000, 10000];
 
 export function durationOf({ stops }) {
   const reading = stops.some(({ captions }) => captions) ? CAPTIONS_MS : 0;
-  return Math.max(STORY_MS[0], Math.min(STORY_MS[1], (stops.length - 1) * MOVE_MS + reading));
+  return Math.max(STORY_MS[0], Math.min(STORY_MS[1], OPENING_MS + (stops.length - 1) * MOVE_MS + reading));
 }
+
+export const moveMsOf = (story) => (durationOf(story) - OPENING_MS) / (story.stops.length - 1);
 
 function ramp(value, span) {
   'worklet';

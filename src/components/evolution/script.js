@@ -1,5 +1,5 @@
 import { line } from '../../locales';
-import { durationOf } from './frames';
+import { OPENING_MS, moveMsOf } from './frames';
 
 const SYLLABLE_MS = 300;
 
@@ -15,7 +15,7 @@ export function scriptOf(story, card) {
 
   const sound = { text: part.glyph, pinyin: part.pinyin };
   const [, first, rest] = card.origin.match(/^([^。！？]*.?)(.*)$/);
-  const arrivalMs = (durationOf(story) * stop) / (stops.length - 1);
+  const arrivalMs = OPENING_MS + stop * moveMsOf(story);
   return rest && (first.length + 1) * SYLLABLE_MS <= arrivalMs
     ? { opening: [card, first], cue: { stop, speech: [sound, rest] } }
     : { opening: [card, line('evolution:say.opening')], cue: { stop, speech: [sound, card.origin] } };

@@ -13,10 +13,9 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { line } from '../../locales';
 import { useOnScreen } from '../useOnScreen';
-import { durationOf } from './frames';
+import { OPENING_MS, moveMsOf } from './frames';
 import { useNarration } from './useNarration';
 
-const OPENING_MS = 500;
 const LINGER_MS = 1200;
 const GLIDE_MS = 1100;
 
@@ -29,7 +28,7 @@ const pauseAt = (stop, duration) => steadily(stop + 0.001, duration);
 /** Plays a story through once, then leaves it to the child. `onDone` fires once, when it was seen and heard, or skipped. */
 export function usePlayback(story, card, onDone) {
   const last = story.stops.length - 1;
-  const moveMs = (durationOf(story) - OPENING_MS) / last;
+  const moveMs = moveMsOf(story);
   const onScreen = useOnScreen();
   const showsStills = useReducedMotion();
   const clock = useSharedValue(0);
