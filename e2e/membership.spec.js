@@ -55,6 +55,7 @@ test('a cancelled, failed or pending purchase unlocks nothing, and an approval a
   page,
 }) => {
   const family = await familyWith([placement()]);
+  await page.setViewportSize({ width: 320, height: 568 });
   await openAs(page, family);
   await shown(page, 'open-map').click();
   await tapPremium(page, beyond);
@@ -64,9 +65,11 @@ test('a cancelled, failed or pending purchase unlocks nothing, and an approval a
   const outcomes = { cancelled: '已取消购买', error: '付款方式被拒绝', pending: '等待付款或批准' };
   for (const [outcome, words] of Object.entries(outcomes)) {
     await shown(page, `switch-${outcome}`).click();
+    await shown(page, 'buy').evaluate((button) => button.scrollIntoView({ block: 'end' }));
     // Presses in quick succession count as one.
     await shown(page, 'buy').click({ delay: 400 });
     await expect(shown(page, 'paywall').getByRole('alert')).toContainText(words);
+    await expect(shown(page, 'paywall').getByRole('alert')).toBeInViewport();
   }
   expect((await family.call('family')).entitlements).toEqual([]);
 

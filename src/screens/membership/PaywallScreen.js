@@ -45,6 +45,16 @@ export function PaywallScreen({ navigation, route }) {
   const unlocked = Boolean(entitlement && (lessonId || itemId));
   const betterProducts = PRODUCT_IDS.slice(PRODUCT_IDS.indexOf(entitlement?.productId) + 1);
   const subscriptionPage = SUBSCRIPTION_PAGES[entitlement?.source];
+  const result = (
+    <>
+      {outcome && (
+        <Label testID="outcome" role="alert" size={16} color={colors.link}>
+          {t(`outcome.${outcome}`)}
+        </Label>
+      )}
+      <Problem text={problem} />
+    </>
+  );
 
   return (
     <ParentPage testID="paywall" title={t('title')} onBack={navigation.goBack}>
@@ -52,21 +62,18 @@ export function PaywallScreen({ navigation, route }) {
       {itemId && !entitlement && <Label size={17}>{t('wanted.item')}</Label>}
       <StatusCard {...status} />
       {unlocked && <Button testID="carry-on" title={t('carryOn')} color={colors.teal} onPress={navigation.goBack} />}
-      {betterProducts.length > 0 && !unlocked && (
+      {betterProducts.length > 0 && !unlocked ? (
         <Plans
           productIds={betterProducts}
           busy={running === 'buy'}
           disabled={running ? running !== 'buy' : waiting}
           note={entitlement?.renews && t('cancelMonthly')}
+          result={result}
           onBuy={buy}
         />
+      ) : (
+        result
       )}
-      {outcome && (
-        <Label testID="outcome" role="alert" size={16} color={colors.link}>
-          {t(`outcome.${outcome}`)}
-        </Label>
-      )}
-      <Problem text={problem} />
       <Button
         testID="restore"
         icon="rotate-ccw"

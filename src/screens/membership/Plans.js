@@ -38,20 +38,30 @@ function Plan({ productId, price, chosen, onPress }) {
   );
 }
 
-/** Those of `productIds` that the store sells, at its own prices. */
-export function Plans({ productIds, note, busy, disabled, onBuy }) {
+/** Those of `productIds` that the store sells, at its own prices. `result` takes the button's place, where the eye is. */
+export function Plans({ productIds, note, result, busy, disabled, onBuy }) {
   const { t } = useTranslation('membership');
   const { value: products, error, failed, retry } = useLoaded(billingService.getProducts);
   const [chosenId, choose] = useState(null);
-  if (!products && !failed) return <Loading />;
+  if (!products && !failed)
+    return (
+      <>
+        <Loading />
+        {result}
+      </>
+    );
 
   const plans = products?.filter(({ productId }) => productIds.includes(productId)) ?? [];
   if (plans.length === 0) {
     return (
-      <Section testID="no-store" color={colors.sand}>
-        <Label size={16}>{failed ? problemText(error) : t('noProducts')}</Label>
-        {error?.code !== 'storeUnavailable' && <Button icon="refresh-cw" title={t('common:retry')} onPress={retry} />}
-      </Section>
+      <>
+        {' '}
+        <Section testID="no-store" color={colors.sand}>
+          <Label size={16}>{failed ? problemText(error) : t('noProducts')}</Label>
+          {error?.code !== 'storeUnavailable' && <Button icon="refresh-cw" title={t('common:retry')} onPress={retry} />}
+        </Section>
+        {result}
+      </>
     );
   }
 
@@ -64,6 +74,7 @@ export function Plans({ productIds, note, busy, disabled, onBuy }) {
         ))}
       </View>
       {note && <Note>{note}</Note>}
+      {result}
       <Button
         testID="buy"
         title={t(`buy.${chosen.productId}`, { price: chosen.price })}

@@ -8,9 +8,11 @@ export function Totals({ report: { learned, mastered, week } }) {
   const { t } = useTranslation('parent', { keyPrefix: 'report' });
   const tile = (name, figure, unit, color) => (
     <Panel accessible testID={`total-${name}`} color={color} style={styles.tile}>
-      <Label size={28} maxFontSizeMultiplier={1.1}>
+      <Label size={24} maxFontSizeMultiplier={1.1}>
         {figure}
-        <Label size={12}>{t(`unit.${unit}`)}</Label>
+        <Label size={12} maxFontSizeMultiplier={1.1}>
+          {t(`unit.${unit}`)}
+        </Label>
       </Label>
       <Label center size={14}>
         {t(name)}
