@@ -4,11 +4,10 @@ import { At, Box, Drawing, Letters } from '../kit';
 
 export const FISH = { w: 150, h: 92 };
 
-export function Fish({ glyph, color, scale = 1 }) {
-  const [w, h] = [FISH.w * scale, FISH.h * scale];
+export function Fish({ glyph, color }) {
   return (
-    <Box w={w} h={h}>
-      <Drawing w={w} h={h} viewBox={`0 0 ${FISH.w} ${FISH.h}`}>
+    <Box {...FISH}>
+      <Drawing {...FISH}>
         <Path d="M116 48L146 22Q138 48 146 74Z" fill={color} />
         <Path d="M48 14Q72 -8 96 18Z" fill={color} />
         <Ellipse cx={64} cy={49} rx={61} ry={40} fill={color} />
@@ -18,8 +17,8 @@ export function Fish({ glyph, color, scale = 1 }) {
         <Path d="M9 57Q16 63 24 58" fill="none" strokeWidth={2.5} />
       </Drawing>
       {glyph && (
-        <At x={72 * scale} y={48 * scale} w={64 * scale}>
-          <Letters text={glyph} size={47 * scale} />
+        <At x={72} y={48} w={64}>
+          <Letters text={glyph} size={47} />
         </At>
       )}
     </Box>

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { pondTints } from '../../theme/games.js';
-import { At, Backdrop, Drawing, Loop, Sprite, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Drawing, Loop, Prop, groundPath, useBoard } from '../kit';
 
 const BUBBLES = [
   { x: 22, size: 16, ms: 5200 },
@@ -22,11 +22,7 @@ export const Pond = memo(function Pond({ surface }) {
         <Path d={groundPath(edges, height * 0.68, { rise: 12, length: 150 })} fill={pondTints.deep} stroke="none" />
         <Path d={groundPath(edges, bed, { rise: 9, length: 220 })} fill={colors.sand} />
       </Backdrop>
-      <At x={304} y={surface - 76} w={64}>
-        <Loop from={{ x: -12 }} to={{ x: 10 }} ms={5000}>
-          <Sprite name="cloud" size={64} />
-        </Loop>
-      </At>
+      <Prop name="cloud" x={304} y={surface - 76} size={64} from={{ x: -12 }} to={{ x: 10 }} ms={5000} />
       {BUBBLES.map(({ x, size, ms }) => (
         <At key={x} x={x} y={bed - 30} w={size}>
           <Loop oneWay to={{ y: surface - bed + 50, x: 8, opacity: 0 }} ms={ms}>
@@ -43,14 +39,8 @@ export const Pond = memo(function Pond({ surface }) {
           </Loop>
         </At>
       ))}
-      <At x={326} y={bed - 12} w={54}>
-        <Sprite name="coral" size={54} />
-      </At>
-      <At x={44} y={bed - 10} w={38}>
-        <Loop from={{ x: -14, turn: -5 }} to={{ x: 22, turn: 5 }} ms={2800}>
-          <Sprite name="crab" size={38} />
-        </Loop>
-      </At>
+      <Prop name="coral" x={326} y={bed - 12} size={54} />
+      <Prop name="crab" x={44} y={bed - 10} size={38} from={{ x: -14, turn: -5 }} to={{ x: 22, turn: 5 }} ms={2800} />
     </>
   );
 });

@@ -4,7 +4,23 @@ import { Circle, Path } from 'react-native-svg';
 import { Host } from '../../components/Host';
 import { colors } from '../../theme';
 import { pondTints } from '../../theme/games.js';
-import { At, Box, Drawing, Enter, Glide, Loop, Spot, Thread, arrange, useAfter, useBoard, useSound } from '../kit';
+import {
+  At,
+  Box,
+  Drawing,
+  Enter,
+  Glide,
+  Lineup,
+  Loop,
+  Spot,
+  Thread,
+  Zoom,
+  arrange,
+  useAfter,
+  useBoard,
+  useSound,
+} from '../kit';
+import { answerOf } from '../rules/moves.js';
 import { FISH, Fish } from './Fish.js';
 import { Pond } from './Pond.js';
 
@@ -23,7 +39,9 @@ function Boat({ surface, catches, cheering }) {
           <At key={index} x={24 + (index % 5) * 11} y={70 - Math.floor(index / 5) * 13} w={42}>
             <Enter from={{ x: 150, y: -20, scale: 2 }}>
               <Glide to={{ turn: 55 + ((index * 23) % 60) }}>
-                <Fish color={tintOf(index)} scale={0.28} />
+                <Zoom by={0.28}>
+                  <Fish color={tintOf(index)} />
+                </Zoom>
               </Glide>
             </Enter>
           </At>
@@ -51,16 +69,20 @@ function Hook() {
 }
 
 /** The finale: the whole catch is let go, and dances with its characters. */
-function Shoal({ glyphs, y }) {
-  return arrange(glyphs.length, { y, stepX: 116, stepY: 100, columns: 3 }).map((place, index) => (
-    <At key={index} {...place} w={110}>
-      <Enter from={{ x: 60 - place.x, y: 90 - place.y, scale: 0.2, turn: 180 }} delay={index * 70} ms={650}>
-        <Loop from={{ y: 8, turn: -8 }} to={{ y: -10, turn: 10 }} ms={380} delay={index * 120}>
-          <Fish glyph={glyphs[index]} color={tintOf(index)} scale={0.72} />
-        </Loop>
-      </Enter>
-    </At>
-  ));
+function Shoal({ glyphs, surface }) {
+  const { height } = useBoard();
+  return (
+    <Lineup
+      items={glyphs}
+      w={FISH.w + 8}
+      h={FISH.h + 24}
+      top={surface + 24}
+      bottom={height - 30}
+      source={{ x: 60, y: surface }}
+    >
+      {(glyph, index) => <Fish glyph={glyph} color={tintOf(index)} />}
+    </Lineup>
+  );
 }
 
 export function FishingView({ rounds, round, roundIndex, solved, finale }) {
@@ -82,7 +104,7 @@ export function FishingView({ rounds, round, roundIndex, solved, finale }) {
     stepY: Math.min(depth / rows, 150),
     columns: 2,
   });
-  const answer = round.options.findIndex(({ glyph }) => glyph === round.target.glyph);
+  const answer = answerOf(round);
   const bite = { x: places[answer].x - 56, y: places[answer].y - 22 };
 
   return (
@@ -90,7 +112,7 @@ export function FishingView({ rounds, round, roundIndex, solved, finale }) {
       <Pond surface={surface} />
       <Boat surface={surface} catches={finale ? 0 : roundIndex} cheering={solved} />
       {finale ? (
-        <Shoal glyphs={[...new Set(rounds.map(({ target }) => target.glyph))]} y={middle} />
+        <Shoal glyphs={[...new Set(rounds.map(({ target }) => target.glyph))]} surface={surface} />
       ) : (
         round.options.map(({ glyph }, index) => (
           <Spot

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { skyTints } from '../../theme/characterGames.js';
-import { At, Backdrop, Loop, Sprite, groundPath, useBoard } from '../kit';
+import { Backdrop, Prop, groundPath, useBoard } from '../kit';
 
 export const Airfield = memo(function Airfield({ ground }) {
   const { edges } = useBoard();
@@ -14,14 +14,8 @@ export const Airfield = memo(function Airfield({ ground }) {
         <Path d={groundPath(edges, ground + 18, { rise: 4, length: 260 })} fill={colors.meadow} stroke="none" />
         <Path d={`M110 ${ground}a70 12 0 0 0 140 0a70 12 0 0 0 -140 0`} fill={colors.sand} />
       </Backdrop>
-      <At x={46} y={ground - 46} w={66}>
-        <Sprite name="circus-tent" size={66} />
-      </At>
-      <At x={316} y={ground - 32} w={46}>
-        <Loop from={{ turn: -7 }} to={{ turn: 7 }} ms={1700}>
-          <Sprite name="sunflower" size={46} />
-        </Loop>
-      </At>
+      <Prop name="circus-tent" x={46} y={ground - 46} size={66} />
+      <Prop name="sunflower" x={316} y={ground - 32} size={46} from={{ turn: -7 }} to={{ turn: 7 }} ms={1700} />
     </>
   );
 });

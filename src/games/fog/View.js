@@ -1,6 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
-import { At, Box, CueTile, Enter, Glide, Loop, Spot, Sprite, arrange, useAfter, useBoard, useSound } from '../kit';
+import {
+  At,
+  Box,
+  CueTile,
+  Enter,
+  Glide,
+  Lineup,
+  Prop,
+  Spot,
+  Zoom,
+  arrange,
+  useAfter,
+  useBoard,
+  useSound,
+} from '../kit';
+import { answerOf } from '../rules/moves.js';
 import { Airfield } from './Airfield.js';
 import { BALLOON, Balloon } from './Balloon.js';
 import { Cloud } from './Cloud.js';
@@ -8,17 +23,13 @@ import { Cloud } from './Cloud.js';
 const ANIMALS = ['dog-face', 'hamster', 'cat-face', 'pig-face', 'cow-face', 'panda', 'frog'];
 const PASSENGER = { w: 80, h: 108 };
 const CLIMB_IN_MS = 300;
+const DRIFT = { from: { y: 6, turn: -3 }, to: { y: -8, turn: 3 }, ms: 800 };
 const animalOf = (number, index) => ANIMALS[(number * 3 + index) % ANIMALS.length];
-const answerOf = ({ target, options }) => options.findIndex(({ glyph }) => glyph === target.glyph);
 
 function Passenger({ animal, index, ...cue }) {
   return (
     <Box {...PASSENGER}>
-      <At x={40} y={22} w={48}>
-        <Loop from={{ turn: -6 }} to={{ turn: 6 }} ms={1000 + index * 170}>
-          <Sprite name={animal} size={48} />
-        </Loop>
-      </At>
+      <Prop name={animal} x={40} y={22} size={48} from={{ turn: -6 }} to={{ turn: 6 }} ms={1000 + index * 170} />
       <At x={39} y={72} w={72}>
         <CueTile {...cue} size={72} index={index} />
       </At>
@@ -48,14 +59,16 @@ function Flight({ round, roundIndex, made, moves, makeMove, solved, ground }) {
 
   return (
     <>
-      <At {...middle} w={BALLOON.w} h={BALLOON.h} z={2}>
-        <Glide to={aboard ? { x: 70, y: -ground - 120, scale: zoom * 0.6 } : { scale: zoom }} ms={1300}>
+      <At {...middle} w={BALLOON.w * zoom} h={BALLOON.h * zoom} z={2}>
+        <Glide to={aboard ? { x: 70, y: -ground - 120, scale: 0.6 } : {}} ms={1300}>
           <Enter from={{ scale: 0.8, opacity: 0 }}>
-            <Balloon
-              glyph={round.target.glyph}
-              number={roundIndex}
-              passenger={aboard && animalOf(roundIndex, answer)}
-            />
+            <Zoom by={zoom}>
+              <Balloon
+                glyph={round.target.glyph}
+                number={roundIndex}
+                passenger={aboard && animalOf(roundIndex, answer)}
+              />
+            </Zoom>
           </Enter>
         </Glide>
       </At>
@@ -109,26 +122,21 @@ function Flight({ round, roundIndex, made, moves, makeMove, solved, ground }) {
 
 /** The finale: every balloon is in the air at once. */
 function Flotilla({ rounds, ground }) {
-  return arrange(rounds.length, {
-    y: ground / 2,
-    stepX: rounds.length > 6 ? 88 : 116,
-    stepY: ground / 2,
-    columns: 4,
-  }).map((place, index) => (
-    <At key={index} {...place} w={BALLOON.w} h={BALLOON.h}>
-      <Enter from={{ y: 260, opacity: 0 }} ms={800} delay={index * 70}>
-        <Loop from={{ y: 6, turn: -3 }} to={{ y: -8, turn: 3 }} ms={700 + index * 90}>
-          <Glide to={{ scale: 0.5 }}>
-            <Balloon
-              glyph={rounds[index].target.glyph}
-              number={index}
-              passenger={animalOf(index, answerOf(rounds[index]))}
-            />
-          </Glide>
-        </Loop>
-      </Enter>
-    </At>
-  ));
+  return (
+    <Lineup
+      items={rounds}
+      w={BALLOON.w}
+      h={BALLOON.h + 16}
+      top={0}
+      bottom={ground}
+      source={{ x: 180, y: ground }}
+      dance={DRIFT}
+    >
+      {(round, index) => (
+        <Balloon glyph={round.target.glyph} number={index} passenger={animalOf(index, answerOf(round))} />
+      )}
+    </Lineup>
+  );
 }
 
 export function FogView(game) {

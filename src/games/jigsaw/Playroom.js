@@ -2,17 +2,14 @@ import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { playroomTints } from '../../theme/games.js';
-import { Backdrop, groundPath, useBoard } from '../kit';
+import { Backdrop, groundPath, stepsAcross, useBoard } from '../kit';
 
 const STRIPE = 56;
 
 /** A papered wall, and an easel that stands on a table at `tableTop`. */
 export const Playroom = memo(function Playroom({ tableTop, easelTop }) {
   const { edges } = useBoard();
-  const stripes = Array.from(
-    { length: Math.ceil((edges.right - edges.left) / STRIPE) + 1 },
-    (_, index) => `M${edges.left + index * STRIPE} ${edges.top}V${tableTop}`,
-  );
+  const stripes = stepsAcross(edges, STRIPE).map((x) => `M${x} ${edges.top}V${tableTop}`);
   const leg = (top, foot) => `M${top - 7} ${easelTop}h14L${foot + 8} ${tableTop + 6}h-16Z`;
   return (
     <Backdrop color={colors.apricot}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { playroomTints } from '../../theme/games.js';
-import { At, CueTile, Drawing, Enter, Loop, Spot, Sprite, Tile, arrange, useAfter, useBoard, useSound } from '../kit';
+import { CueTile, Drawing, Enter, Lineup, Prop, Spot, Tile, arrange, useAfter, useBoard, useSound } from '../kit';
 import { GRID } from './cut.js';
 import { Artwork, Piece } from './Piece.js';
 import { Playroom } from './Playroom.js';
@@ -97,18 +97,16 @@ function Stickers({ question: { target, options }, solved, easel, tray }) {
 }
 
 /** The finale: the finished pictures go up together. */
-function Gallery({ rounds, y }) {
-  return arrange(rounds.length, { y, stepX: 150, stepY: -146, columns: 2 }).map((place, index) => (
-    <At key={index} {...place} w={136}>
-      <Enter from={{ y: 160, scale: 0 }} delay={index * 160}>
-        <Loop from={{ turn: -5 }} to={{ turn: 5 }} ms={480 + index * 60}>
-          <Framed side={112}>
-            <Artwork strokes={rounds[index].strokes} tint={tintOf(index)} />
-          </Framed>
-        </Loop>
-      </Enter>
-    </At>
-  ));
+function Gallery({ rounds, tableTop }) {
+  return (
+    <Lineup items={rounds} w={148} top={0} bottom={tableTop + 20} source={{ x: 180, y: tableTop }}>
+      {({ strokes }, index) => (
+        <Framed side={112}>
+          <Artwork strokes={strokes} tint={tintOf(index)} />
+        </Framed>
+      )}
+    </Lineup>
+  );
 }
 
 export function JigsawView({ rounds, round, roundIndex, made, solved, finale }) {
@@ -125,16 +123,17 @@ export function JigsawView({ rounds, round, roundIndex, made, solved, finale }) 
   return (
     <>
       <Playroom tableTop={tableTop} easelTop={6} />
-      <At x={28} y={tableTop - 18} w={52}>
-        <Loop to={solved ? { y: -16, turn: 8 } : { turn: 5 }} ms={solved ? 260 : 1800}>
-          <Sprite name="teddy-bear" size={52} />
-        </Loop>
-      </At>
-      <At x={334} y={tableTop - 18} w={48}>
-        <Sprite name="potted-plant" size={48} />
-      </At>
+      <Prop
+        name="teddy-bear"
+        x={28}
+        y={tableTop - 18}
+        size={52}
+        to={solved ? { y: -16, turn: 8 } : { turn: 5 }}
+        ms={solved ? 260 : 1800}
+      />
+      <Prop name="potted-plant" x={334} y={tableTop - 18} size={48} />
       {finale ? (
-        <Gallery rounds={rounds} y={Math.max(easel.y, 146)} />
+        <Gallery rounds={rounds} tableTop={tableTop} />
       ) : (
         <Fragment key={roundIndex}>
           <Spot

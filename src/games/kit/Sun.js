@@ -1,13 +1,6 @@
-import { Loop } from './motion.js';
-import { At, Sprite } from './scenery.js';
+import { Prop } from './Prop.js';
 
 /** Turns slowly in the board's top right corner. */
 export function Sun() {
-  return (
-    <At x={318} y={34} w={56}>
-      <Loop oneWay to={{ turn: 360 }} ms={30000}>
-        <Sprite name="sun" size={56} />
-      </Loop>
-    </At>
-  );
+  return <Prop name="sun" x={318} y={34} size={56} oneWay to={{ turn: 360 }} ms={30000} />;
 }

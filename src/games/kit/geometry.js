@@ -35,6 +35,28 @@ export function arrange(count, { x = WIDTH / 2, y, stepX, stepY = stepX, columns
   });
 }
 
+const SIDE_MARGIN = 6;
+
+/** Places for `count` things of `w` by `h` between two heights, in the columns that let them `zoom` most. */
+export function spread(count, { w, h }, { top, bottom }, largestZoom) {
+  const zoomFor = (columns) =>
+    Math.min(largestZoom, (WIDTH - 2 * SIDE_MARGIN) / columns / w, (bottom - top) / Math.ceil(count / columns) / h);
+  const [columns] = [3, 2, 4, 5].sort((a, b) => zoomFor(b) - zoomFor(a));
+  const zoom = zoomFor(columns);
+  return { zoom, places: arrange(count, { y: (top + bottom) / 2, stepX: w * zoom, stepY: h * zoom, columns }) };
+}
+
+/** An `x` every `step` from the screen's left edge to beyond its right. */
+export const stepsAcross = ({ left, right }, step) =>
+  Array.from({ length: Math.ceil((right - left) / step) + 1 }, (_, index) => left + index * step);
+
+/** `count` points strewn over a box. Steps of these two shares never bunch or fall into rows. */
+export const scatter = (count, { left, right, top, bottom }) =>
+  Array.from({ length: count }, (_, index) => ({
+    x: left + ((0.3 + index * 0.7549) % 1) * (right - left),
+    y: top + ((0.1 + index * 0.5698) % 1) * (bottom - top),
+  }));
+
 const SNAP_MARGIN = 18;
 
 /** The nearest box that a point is on or just beside. */

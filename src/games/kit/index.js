@@ -1,9 +1,11 @@
 export { useBoard } from './boardContext.js';
 export { CueTile } from './CueTile.js';
 export { Flip } from './Flip.js';
-export { arrange, groundPath } from './geometry.js';
+export { arrange, groundPath, scatter, spread, stepsAcross } from './geometry.js';
+export { Lineup } from './Lineup.js';
 export { Enter, Glide, Loop, useAfter } from './motion.js';
-export { At, Backdrop, Box, Drawing, Letters, Sprite, Tile } from './scenery.js';
+export { Prop } from './Prop.js';
+export { At, Backdrop, Box, Drawing, Letters, OverBoard, Sprite, Tile, Zoom } from './scenery.js';
 export { Spot } from './Spot.js';
 export { Strokes, placeIn } from './Strokes.js';
 export { Sun } from './Sun.js';

@@ -1,8 +1,9 @@
+import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 import { Picture } from '../../components/Picture';
 import { colors, fonts } from '../../theme';
-import { useBoard } from './boardContext.js';
+import { BoardContext, useBoard } from './boardContext.js';
 
 const INK = { stroke: colors.ink, strokeWidth: 3, strokeLinejoin: 'round', strokeLinecap: 'round' };
 
@@ -19,6 +20,13 @@ export function Box({ w, h = w, style, children }) {
   return <View style={[styles.centred, { width: w * unit, height: h * unit }, style]}>{children}</View>;
 }
 
+/** Lays its children out larger or smaller. A phone keeps them sharp, which it does not under a scale transform. */
+export function Zoom({ by, children }) {
+  const board = useBoard();
+  const zoomed = useMemo(() => ({ ...board, unit: board.unit * by }), [board, by]);
+  return <BoardContext value={zoomed}>{children}</BoardContext>;
+}
+
 /** SVG shapes in a `w` by `h` box, outlined in ink unless they say `stroke="none"`. */
 export function Drawing({ w, h = w, viewBox = `0 0 ${w} ${h}`, children }) {
   const { unit } = useBoard();
@@ -26,6 +34,18 @@ export function Drawing({ w, h = w, viewBox = `0 0 ${w} ${h}`, children }) {
     <Svg width={w * unit} height={h * unit} viewBox={viewBox} style={styles.unshrunk}>
       <G {...INK}>{children}</G>
     </Svg>
+  );
+}
+
+/** SVG shapes in board units. */
+export function OverBoard({ z, children }) {
+  const { width, height } = useBoard();
+  return (
+    <At x={width / 2} y={height / 2} w={width} h={height} z={z}>
+      <Drawing w={width} h={height}>
+        {children}
+      </Drawing>
+    </At>
   );
 }
 

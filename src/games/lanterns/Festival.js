@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
 import { festivalTints } from '../../theme/puzzles.js';
-import { At, Backdrop, Drawing, Loop, Sprite, useBoard } from '../kit';
+import { At, Backdrop, Drawing, Loop, Prop, scatter, stepsAcross, useBoard } from '../kit';
 
 const HOUSE = 130;
 const STARS = 40;
@@ -46,23 +46,13 @@ export function Firework({ x, y, color, delay }) {
 /** A starry night over tiled roofs, with a rope across it at `rope` and a cord that hangs down to `cordTo`. */
 export const Festival = memo(function Festival({ rope, cordTo }) {
   const { edges, height } = useBoard();
-  const span = edges.right - edges.left;
-  const houses = Array.from({ length: Math.ceil(span / HOUSE) }, (_, index) => ({
-    x: edges.left + index * HOUSE,
-    y: height - 30 + (index % 2) * 24,
-  }));
+  const houses = stepsAcross(edges, HOUSE).map((x, index) => ({ x, y: height - 30 + (index % 2) * 24 }));
   return (
     <>
       <Backdrop color={colors.night}>
         <G stroke="none">
-          {Array.from({ length: STARS }, (_, index) => (
-            <Circle
-              key={index}
-              cx={edges.left + ((index * 0.618) % 1) * span}
-              cy={edges.top + ((index * index * 0.137) % 1) * (height - edges.top)}
-              r={1 + (index % 3) * 0.5}
-              fill={colors.cream}
-            />
+          {scatter(STARS, { ...edges, bottom: height }).map(({ x, y }, index) => (
+            <Circle key={x} cx={x} cy={y} r={1 + (index % 3) * 0.5} fill={colors.cream} />
           ))}
           {houses.map(({ x, y }) => (
             <G key={x} transform={`translate(${x} ${y})`}>
@@ -77,9 +67,7 @@ export const Festival = memo(function Festival({ rope, cordTo }) {
         <Path d={`M${edges.left} ${rope}H${edges.right}`} stroke={colors.wood} />
         <Path d={`M180 ${rope}V${cordTo}`} stroke={colors.mustard} />
       </Backdrop>
-      <At x={318} y={rope - 28} w={40}>
-        <Sprite name="full-moon" size={40} />
-      </At>
+      <Prop name="full-moon" x={318} y={rope - 28} size={40} />
     </>
   );
 });

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
 import { beachTints } from '../../theme/puzzles.js';
-import { At, Backdrop, Drawing, Glide, Loop, Sprite, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Drawing, Glide, Loop, Prop, groundPath, scatter, useBoard } from '../kit';
 
 export const WAVE_MS = 650;
 const SCALLOP = 60;
@@ -17,14 +17,8 @@ export const Beach = memo(function Beach({ shore, y, side }) {
       <Backdrop color={beachTints.wetSand}>
         <G stroke="none">
           <Path d={groundPath(edges, shore + 26, { rise: 6, length: 90 })} fill={colors.sand} />
-          {Array.from({ length: GRAINS }, (_, index) => (
-            <Circle
-              key={index}
-              cx={edges.left + ((index * 0.618) % 1) * (edges.right - edges.left)}
-              cy={shore + ((index * index * 0.173) % 1) * (edges.bottom - shore)}
-              r={1.6}
-              fill={colors.wood}
-            />
+          {scatter(GRAINS, { ...edges, top: shore }).map(({ x, y }) => (
+            <Circle key={x} cx={x} cy={y} r={1.6} fill={colors.wood} />
           ))}
           <Rect
             x={(width - side) / 2 - 10}
@@ -37,9 +31,7 @@ export const Beach = memo(function Beach({ shore, y, side }) {
         </G>
         <Path d={STARFISH} fill={colors.peach} strokeWidth={2.5} transform={`translate(337 ${y + 96}) rotate(18)`} />
       </Backdrop>
-      <At x={22} y={y - 84} w={36}>
-        <Sprite name="spiral-shell" size={36} />
-      </At>
+      <Prop name="spiral-shell" x={22} y={y - 84} size={36} />
     </>
   );
 });
@@ -64,11 +56,16 @@ export const Sea = memo(function Sea({ shore, reach, high }) {
           </Loop>
         </Glide>
       </At>
-      <At x={312} y={Math.max(edges.top + 60, shore - 84)} w={48} z={4}>
-        <Loop from={{ x: -8, turn: -6 }} to={{ x: 8, turn: 6 }} ms={2100}>
-          <Sprite name="sailboat" size={48} />
-        </Loop>
-      </At>
+      <Prop
+        name="sailboat"
+        x={312}
+        y={Math.max(edges.top + 60, shore - 84)}
+        size={48}
+        z={4}
+        from={{ x: -8, turn: -6 }}
+        to={{ x: 8, turn: 6 }}
+        ms={2100}
+      />
     </>
   );
 });

@@ -10,7 +10,9 @@ import {
   Enter,
   Glide,
   Letters,
+  Lineup,
   Loop,
+  Prop,
   Spot,
   Sprite,
   Strokes,
@@ -26,6 +28,7 @@ import { Beach, CASTLE, Sandcastle, Sea, WAVE_MS } from './Beach.js';
 
 const WHOLE_MS = 2200;
 const PLACE = 68;
+const SWELL = { to: { scale: 1.05, y: -4 }, ms: 420 };
 
 function Crab({ size, cheering, beat }) {
   return (
@@ -123,24 +126,29 @@ function Tide({ round: { left, lost, offers, places }, begun, solved, frame, sho
 }
 
 /** The finale: each mended character gets a sandcastle, out of the waves' reach. */
-function Castles({ glyphs, y }) {
-  return arrange(glyphs.length, { y, stepX: 116, stepY: 164, columns: 3 }).map((place, index) => (
-    <At key={index} {...place} {...CASTLE} z={5}>
-      <Enter from={{ y: 60, scale: 0 }} delay={index * 130}>
+function Castles({ glyphs, shore }) {
+  const { height } = useBoard();
+  return (
+    <Lineup items={glyphs} w={CASTLE.w + 8} h={CASTLE.h + 32} top={shore} bottom={height - 16} dance={SWELL} z={5}>
+      {(glyph, index) => (
         <Box {...CASTLE}>
           <Sandcastle />
           <At x={54} y={84} w={66}>
-            <Letters text={glyphs[index]} size={50} />
+            <Letters text={glyph} size={50} />
           </At>
-          <At x={54} y={134} w={40}>
-            <Loop from={{ x: -26, turn: -10 }} to={{ x: 26, turn: 10 }} ms={420 + index * 70}>
-              <Sprite name="crab" size={40} />
-            </Loop>
-          </At>
+          <Prop
+            name="crab"
+            x={54}
+            y={134}
+            size={40}
+            from={{ x: -26, turn: -10 }}
+            to={{ x: 26, turn: 10 }}
+            ms={420 + index * 70}
+          />
         </Box>
-      </Enter>
-    </At>
-  ));
+      )}
+    </Lineup>
+  );
 }
 
 export function LostStrokeView({ rounds, round, roundIndex, made, missed, solved, finale }) {
@@ -155,7 +163,7 @@ export function LostStrokeView({ rounds, round, roundIndex, made, missed, solved
       {finale ? (
         <>
           <Sea shore={shore} reach={0} />
-          <Castles glyphs={[...new Set(rounds.map(({ glyph }) => glyph))]} y={(shore + height) / 2 - 16} />
+          <Castles glyphs={[...new Set(rounds.map(({ glyph }) => glyph))]} shore={shore} />
         </>
       ) : (
         <Tide

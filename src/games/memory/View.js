@@ -6,11 +6,12 @@ import {
   Enter,
   Flip,
   Glide,
-  Loop,
+  Lineup,
   Spot,
   Sprite,
   Tile,
   arrange,
+  spread,
   useAfter,
   useBoard,
   useSound,
@@ -23,12 +24,9 @@ const TRICK_MS = 300;
 const LARGEST_STEP = 136;
 const GUTTER = 12;
 
-/** The places and size of `count` cards, in whichever number of columns makes them largest. */
-function spread(count, table) {
-  const stepFor = (columns) => Math.min(LARGEST_STEP, 348 / columns, table.h / Math.ceil(count / columns));
-  const [columns] = [3, 2, 4].sort((a, b) => stepFor(b) - stepFor(a));
-  const step = stepFor(columns);
-  return { size: step - GUTTER, places: arrange(count, { y: table.y, stepX: step, columns }) };
+function layCards(count, table) {
+  const { zoom, places } = spread(count, { w: LARGEST_STEP, h: LARGEST_STEP }, table, 1);
+  return { size: LARGEST_STEP * zoom - GUTTER, places };
 }
 
 function OutOfHat({ hat, place, order, children }) {
@@ -49,7 +47,7 @@ function Back({ isCue, size }) {
 
 function Pairs({ cards, made, table, hat }) {
   const { t } = useTranslation('gamesPuzzles');
-  const { size, places } = spread(cards.length, table);
+  const { size, places } = layCards(cards.length, table);
   const oneIsOpen = made.length % 2 === 1;
   const closedAgain = useAfter(!oneIsOpen, MISMATCH_SHOWN_MS);
   const turned = closedAgain ? [] : made.slice(oneIsOpen ? -1 : -2);
@@ -86,9 +84,9 @@ function Pairs({ cards, made, table, hat }) {
 
 /** The card that is put into the hat comes out again as what it means. */
 function Trick({ question: { target, options }, solved, table, hat }) {
-  const { size, places } = spread(options.length, table);
+  const { size, places } = layCards(options.length, table);
   const conjured = useAfter(solved, TRICK_MS);
-  const shown = arrange(target.picture ? 2 : 1, { y: table.y, stepX: 150 });
+  const shown = arrange(target.picture ? 2 : 1, { y: (table.top + table.bottom) / 2, stepX: 150 });
   useSound('sparkle', conjured);
   return (
     <>
@@ -121,24 +119,23 @@ function Trick({ question: { target, options }, solved, table, hat }) {
 
 /** The finale: doves carry the characters up out of the hat. */
 function Doves({ glyphs, table, hat }) {
-  return arrange(glyphs.length, { y: table.y, stepX: 112, stepY: 142, columns: 3 }).map((place, index) => (
-    <At key={index} {...place} w={100} h={136}>
-      <OutOfHat hat={hat} place={place} order={index * 3}>
-        <Loop from={{ y: 6, turn: -4 }} to={{ y: -10, turn: 4 }} ms={360 + index * 40}>
+  return (
+    <Lineup items={glyphs} w={100} h={142} {...table} source={hat}>
+      {(glyph) => (
+        <>
           <Sprite name="dove" size={58} />
-          <Tile text={glyphs[index]} w={72} />
-        </Loop>
-      </OutOfHat>
-    </At>
-  ));
+          <Tile text={glyph} w={72} />
+        </>
+      )}
+    </Lineup>
+  );
 }
 
 export function MemoryView({ rounds, round, roundIndex, made, solved, finale }) {
   const { t } = useTranslation('gamesPuzzles');
   const { width, height } = useBoard();
   const hat = { x: width / 2, y: height - HAT.h / 2 - 2 };
-  const tableHeight = height - (round.cards ? 100 : 136);
-  const stage = { hat, table: { y: tableHeight / 2 + 6, h: tableHeight } };
+  const stage = { hat, table: { top: 6, bottom: height - (round.cards ? 94 : 130) } };
   return (
     <>
       <Theatre floor={height - 58} />

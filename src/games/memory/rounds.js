@@ -1,6 +1,6 @@
 import { isFairPair } from '../../learning/distractors.js';
 import { shuffle } from '../../utils/random.js';
-import { answerMoves, faceOf, makeQuestion, soundingApart } from '../rules/moves.js';
+import { answerMoves, askByEar, faceOf, makeQuestion, soundingApart } from '../rules/moves.js';
 
 const PAIRS_BY_RANK = [
   [2, 3],
@@ -63,9 +63,5 @@ export const memory = {
     return made.length > 0 ? [] : answerMoves(question, (option, index) => ({ from: `card-${index}`, to: 'hat' }));
   },
 
-  prompt({ question }) {
-    if (!question) return { line: 'match' };
-    const { glyph, sound } = question.target;
-    return { line: sound.text === glyph ? 'ask' : 'askInWord', cue: sound };
-  },
+  prompt: ({ question }) => (question ? askByEar(question) : { line: 'match' }),
 };

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, Ellipse, Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { ranchTints } from '../../theme/characterGames.js';
-import { At, Backdrop, Box, Drawing, Letters, Loop, Sprite, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Box, Drawing, Letters, Prop, groundPath, stepsAcross, useBoard } from '../kit';
 
 export const SHEEP = { w: 112, h: 84 };
 const POST_STEP = 44;
@@ -12,12 +12,11 @@ const FLEECE = Array.from({ length: CURLS + 1 }, (_, curl) => {
   return `${curl === 0 ? 'M' : 'A12 12 0 0 1'} ${66 + 37 * Math.cos(angle)} ${38 + 29 * Math.sin(angle)}`;
 }).join('');
 
-export const Sheep = memo(function Sheep({ glyph, zoom, found }) {
-  const [w, h] = [SHEEP.w * zoom, SHEEP.h * zoom];
+export const Sheep = memo(function Sheep({ glyph, found }) {
   const wool = found ? colors.mustard : colors.white;
   return (
-    <Box w={w} h={h}>
-      <Drawing w={w} h={h} viewBox={`0 0 ${SHEEP.w} ${SHEEP.h}`}>
+    <Box {...SHEEP}>
+      <Drawing {...SHEEP}>
         <Path d="M48 66V80M84 66V80" strokeWidth={6} />
         <Path d={FLEECE} fill={wool} />
         <Ellipse cx={20} cy={40} rx={15} ry={17} fill={ranchTints.face} />
@@ -26,8 +25,8 @@ export const Sheep = memo(function Sheep({ glyph, zoom, found }) {
         <Circle cx={25} cy={39} r={1} />
         <Path d="M15 47q4.5 4 9 0" fill="none" strokeWidth={2} />
       </Drawing>
-      <At x={68 * zoom} y={37 * zoom} w={64 * zoom}>
-        <Letters text={glyph} size={47 * zoom} />
+      <At x={68} y={37} w={64}>
+        <Letters text={glyph} size={47} />
       </At>
     </Box>
   );
@@ -35,10 +34,7 @@ export const Sheep = memo(function Sheep({ glyph, zoom, found }) {
 
 export const Ranch = memo(function Ranch({ fence }) {
   const { edges } = useBoard();
-  const posts = Array.from(
-    { length: Math.ceil((edges.right - edges.left) / POST_STEP) + 1 },
-    (_, index) => `M${edges.left + index * POST_STEP + 8} ${fence}v-26l6 -7l6 7v26Z`,
-  );
+  const posts = stepsAcross(edges, POST_STEP).map((x) => `M${x + 8} ${fence}v-26l6 -7l6 7v26Z`);
   return (
     <>
       <Backdrop color={ranchTints.sky}>
@@ -49,11 +45,7 @@ export const Ranch = memo(function Ranch({ fence }) {
         <Path d={`M${edges.left - 4} ${fence - 21}H${edges.right + 4}v9H${edges.left - 4}Z`} fill={colors.wood} />
         <Path d={posts.join('')} fill={colors.cream} />
       </Backdrop>
-      <At x={56} y={fence - 58} w={46}>
-        <Loop from={{ x: 26 }} to={{ x: -10 }} ms={5200}>
-          <Sprite name="tractor" size={46} />
-        </Loop>
-      </At>
+      <Prop name="tractor" x={56} y={fence - 58} size={46} from={{ x: 26 }} to={{ x: -10 }} ms={5200} />
     </>
   );
 });

@@ -4,11 +4,27 @@ import { useSharedValue } from 'react-native-reanimated';
 import { G, Path } from 'react-native-svg';
 import { feedback } from '../../services/feedback';
 import { ranchTints } from '../../theme/characterGames.js';
-import { At, Drawing, Enter, Glide, Loop, Spot, Trail, arrange, useAfter, useBoard, useSound } from '../kit';
+import {
+  At,
+  Drawing,
+  Enter,
+  Glide,
+  Lineup,
+  Loop,
+  Spot,
+  Trail,
+  Zoom,
+  arrange,
+  useAfter,
+  useBoard,
+  useSound,
+} from '../kit';
+import { answerOf } from '../rules/moves.js';
 import { roped } from './lasso.js';
 import { Ranch, SHEEP, Sheep } from './Ranch.js';
 
 const TIGHTEN_MS = 280;
+const LEAP = { from: { turn: -8 }, to: { y: -30, turn: 12 }, ms: 330 };
 const NOOSE = 'M84 96C10 108 -4 60 10 32C28 -2 104 -2 122 32C136 62 116 90 84 96q14 10 34 6';
 
 function Noose({ zoom }) {
@@ -30,7 +46,7 @@ function Flock({ round: { target, flock }, moves, makeMove, solved, field }) {
   const step = { stepX: (field.w - 12) / columns, stepY: (field.h * columns) / flock.length };
   const zoom = Math.min(step.stepX / (SHEEP.w + 4), step.stepY / SHEEP.h, 1.3);
   const places = arrange(flock.length, { y: field.y, columns, ...step });
-  const answer = flock.findIndex(({ glyph }) => glyph === target.glyph);
+  const answer = answerOf({ target, options: flock });
   const finger = useSharedValue(places[0]);
   const [roping, setRoping] = useState(false);
   useSound('bleat', useAfter(solved, TIGHTEN_MS));
@@ -62,7 +78,9 @@ function Flock({ round: { target, flock }, moves, makeMove, solved, field }) {
           <Glide to={solved && index !== answer ? { scale: 0.8, opacity: 0.45 } : {}} ms={TIGHTEN_MS}>
             <Enter from={{ x: 240, opacity: 0 }} delay={index * 25} ms={480}>
               <Loop from={{ turn: -2 }} to={{ turn: 2, y: -3 }} ms={900 + ((index * 170) % 700)}>
-                <Sheep glyph={glyph} zoom={zoom} found={solved && index === answer} />
+                <Zoom by={zoom}>
+                  <Sheep glyph={glyph} found={solved && index === answer} />
+                </Zoom>
               </Loop>
             </Enter>
           </Glide>
@@ -79,16 +97,21 @@ function Flock({ round: { target, flock }, moves, makeMove, solved, field }) {
 }
 
 /** The finale: the sheep that were found leap about in turn. */
-function Frolic({ rounds, field }) {
-  return arrange(rounds.length, { y: field.y + 10, stepX: 116, stepY: 108, columns: 3 }).map((place, index) => (
-    <At key={index} {...place} {...SHEEP}>
-      <Enter from={{ x: 296 - place.x, y: 40 - place.y, scale: 0.1 }} delay={index * 80} ms={600}>
-        <Loop from={{ turn: -8 }} to={{ y: -30, turn: 12 }} ms={330} delay={index * 110}>
-          <Sheep glyph={rounds[index].target.glyph} zoom={1} found />
-        </Loop>
-      </Enter>
-    </At>
-  ));
+function Frolic({ rounds, fence }) {
+  const { height } = useBoard();
+  return (
+    <Lineup
+      items={rounds}
+      w={SHEEP.w + 6}
+      h={SHEEP.h + 20}
+      top={fence + 20}
+      bottom={height}
+      source={{ x: 296, y: fence - 34 }}
+      dance={LEAP}
+    >
+      {({ target }) => <Sheep glyph={target.glyph} found />}
+    </Lineup>
+  );
 }
 
 export function OddSheepView(game) {
@@ -99,7 +122,7 @@ export function OddSheepView(game) {
     <>
       <Ranch fence={fence} />
       {game.finale ? (
-        <Frolic rounds={game.rounds} field={field} />
+        <Frolic rounds={game.rounds} fence={fence} />
       ) : (
         <Flock key={game.roundIndex} {...game} field={field} />
       )}

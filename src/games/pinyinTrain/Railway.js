@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { railTints } from '../../theme/characterGames.js';
-import { At, Backdrop, Loop, Sprite, groundPath, useBoard } from '../kit';
+import { Backdrop, Prop, groundPath, useBoard } from '../kit';
 
 const PEAKS = [
   { x: -30, tall: 130 },
@@ -47,15 +47,18 @@ export const Railway = memo(function Railway() {
           </G>
         ))}
       </Backdrop>
-      <At x={268} y={main - 110} w={50}>
-        <Sprite name="snowman-without-snow" size={50} />
-      </At>
+      <Prop name="snowman-without-snow" x={268} y={main - 110} size={50} />
       {FLAKES.map(({ x, ms }) => (
-        <At key={x} x={x} y={8} w={18}>
-          <Loop oneWay to={{ x: -24, y: main - 100, turn: 180, opacity: 0 }} ms={ms}>
-            <Sprite name="snowflake" size={18} />
-          </Loop>
-        </At>
+        <Prop
+          key={x}
+          name="snowflake"
+          x={x}
+          y={8}
+          size={18}
+          oneWay
+          to={{ x: -24, y: main - 100, turn: 180, opacity: 0 }}
+          ms={ms}
+        />
       ))}
     </>
   );

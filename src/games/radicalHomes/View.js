@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Circle, Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { villageTints } from '../../theme/puzzles.js';
-import { At, Box, Drawing, Enter, Glide, Letters, Loop, Spot, Sprite, arrange, useBoard } from '../kit';
+import { At, Box, Drawing, Enter, Glide, Letters, Lineup, Loop, Spot, arrange, useBoard } from '../kit';
 import { HOUSE, House, Village, WINDOWS } from './Village.js';
 
 const BALLOON = { w: 84, h: 104 };
+const STAR = 'M48 4L66 26L93 37L78 61L76 90L48 83L20 90L18 61L3 37L30 26Z';
 
 const Balloon = memo(function Balloon({ glyph, index }) {
   return (
@@ -28,17 +29,19 @@ const Balloon = memo(function Balloon({ glyph, index }) {
 
 /** The finale: night falls, and every character that got home shines as a star. */
 function Stars({ glyphs, sky }) {
-  return arrange(glyphs.length, { y: sky / 2, stepX: 84, stepY: Math.min(sky / 3, 96), columns: 4 }).map(
-    (place, index) => (
-      <At key={index} {...place} w={70}>
-        <Enter from={{ y: sky - place.y, scale: 0 }} delay={index * 70} ms={600}>
-          <Loop from={{ scale: 0.7, turn: -20 }} to={{ turn: 20 }} ms={300 + (index % 4) * 70}>
-            <Sprite name="star" size={24} />
-          </Loop>
-          <Letters text={glyphs[index]} size={38} color={villageTints.litWindow} />
-        </Enter>
-      </At>
-    ),
+  return (
+    <Lineup items={glyphs} w={96} top={0} bottom={sky - 10} source={{ x: 180, y: sky + 100 }}>
+      {(glyph) => (
+        <Box w={96}>
+          <Drawing w={96}>
+            <Path d={STAR} fill={villageTints.litWindow} />
+          </Drawing>
+          <At x={48} y={51} w={56}>
+            <Letters text={glyph} size={42} />
+          </At>
+        </Box>
+      )}
+    </Lineup>
   );
 }
 

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
 import { villageTints } from '../../theme/puzzles.js';
-import { At, Backdrop, Box, Drawing, Enter, Letters, Loop, Sprite, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Box, Drawing, Enter, Letters, Loop, Prop, groundPath, useBoard } from '../kit';
 
 export const HOUSE = { w: 118, h: 190 };
 export const WINDOWS = [34, 84].map((x) => ({ x, y: 114 }));
@@ -50,9 +50,7 @@ export const House = memo(function House({ radical, picture, color, guests }) {
       <At x={59} y={46} w={60}>
         <Letters text={radical} size={46} color={colors.highlight} />
       </At>
-      <At x={59} y={167} w={32}>
-        <Sprite name={picture} size={32} />
-      </At>
+      <Prop name={picture} x={59} y={167} size={32} />
       {[...guests].map((glyph, index) => (
         <At key={glyph} {...WINDOWS[index]} w={PANE}>
           <Enter delay={180}>
@@ -80,11 +78,15 @@ export const Village = memo(function Village({ lane, night }) {
         <Path d={groundPath(edges, lane - 84, { rise: 14, length: 240, shift: 130 })} fill={colors.grass} />
         <Path d={groundPath(edges, lane - 2)} fill={colors.sand} />
       </Backdrop>
-      <At x={306} y={Math.max(edges.top + 44, -24)} w={60}>
-        <Loop from={{ x: -10 }} to={{ x: 10 }} ms={5200}>
-          <Sprite name={night ? 'full-moon' : 'cloud'} size={60} />
-        </Loop>
-      </At>
+      <Prop
+        name={night ? 'full-moon' : 'cloud'}
+        x={306}
+        y={Math.max(edges.top + 44, -24)}
+        size={60}
+        from={{ x: -10 }}
+        to={{ x: 10 }}
+        ms={5200}
+      />
     </>
   );
 });

@@ -30,6 +30,8 @@ export function makeCueQuestion(card, { pack, level, random }) {
   return { ...ask('sound'), target: { ...faceOf(card), picture: null } };
 }
 
+export const answerOf = ({ target, options }) => options.findIndex(({ glyph }) => glyph === target.glyph);
+
 /** One move for each option of a question. `spotsOf(option, index)` gives the move's `from` and, if dragged, `to`. */
 export function answerMoves({ target, options }, spotsOf) {
   return options.map((option, index) => ({

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { streetTints } from '../../theme/games.js';
-import { At, Backdrop, Loop, Sprite, Sun, groundPath, useBoard } from '../kit';
+import { Backdrop, Prop, Sun, groundPath, useBoard } from '../kit';
 
 const ROAD = 52;
 const ROADSIDE = [
@@ -24,15 +24,9 @@ export const Street = memo(function Street({ kerb }) {
         <Path d={groundPath(edges, kerb + 10)} fill={colors.meadow} />
       </Backdrop>
       <Sun />
-      <At x={64} y={36} w={60}>
-        <Loop from={{ x: -14 }} to={{ x: 18 }} ms={6000}>
-          <Sprite name="cloud" size={60} />
-        </Loop>
-      </At>
+      <Prop name="cloud" x={64} y={36} size={60} from={{ x: -14 }} to={{ x: 18 }} ms={6000} />
       {ROADSIDE.map(({ name, x, size }) => (
-        <At key={name} x={x} y={verge - size / 2 - 6} w={size}>
-          <Sprite name={name} size={size} />
-        </At>
+        <Prop key={name} name={name} x={x} y={verge - size / 2 - 6} size={size} />
       ))}
     </>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { streetTints } from '../../theme/games.js';
-import { At, Box, Enter, Glide, Loop, Spot, Sprite, Tile, arrange, useAfter, useBoard, useSound } from '../kit';
+import { At, Box, Enter, Glide, Loop, Prop, Spot, Tile, arrange, useAfter, useBoard, useSound } from '../kit';
 import { Bus, SEAT, planBus } from './Bus.js';
 import { seatsOf } from './rounds.js';
 import { Street } from './Street.js';
@@ -12,11 +12,15 @@ const ROOMY_QUEUE = 3;
 function Rider({ text, animal, cheering, beat }) {
   return (
     <Box {...SEAT}>
-      <At x={SEAT.w / 2} y={21} w={44}>
-        <Loop from={{ turn: -5 }} to={{ turn: 5, y: cheering ? -9 : 0 }} ms={cheering ? 240 : 1100 + beat * 130}>
-          <Sprite name={animal} size={44} />
-        </Loop>
-      </At>
+      <Prop
+        name={animal}
+        x={SEAT.w / 2}
+        y={21}
+        size={44}
+        from={{ turn: -5 }}
+        to={{ turn: 5, y: cheering ? -9 : 0 }}
+        ms={cheering ? 240 : 1100 + beat * 130}
+      />
       <At x={SEAT.w / 2 - 1} y={59} w={SEAT.w} h={48}>
         <Tile text={text} w={SEAT.w - 2} h={48} radius={12} />
       </At>

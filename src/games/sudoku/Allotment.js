@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Ellipse, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
 import { allotmentTints } from '../../theme/puzzles.js';
-import { At, Backdrop, Box, Drawing, Letters, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Box, Drawing, Letters, groundPath, scatter, stepsAcross, useBoard } from '../kit';
 
 const PICKET = 30;
 const TUFTS = 26;
@@ -52,17 +52,10 @@ export const Packet = memo(function Packet({ glyph }) {
 /** A lawn behind a fence, and four beds in a square `side` wide whose top is at `top`. */
 export const Allotment = memo(function Allotment({ top, side }) {
   const { edges, width } = useBoard();
-  const span = edges.right - edges.left;
   const left = (width - side) / 2;
   const fence = top + 14;
-  const pickets = Array.from(
-    { length: Math.ceil(span / PICKET) },
-    (_, index) => `M${edges.left + index * PICKET + 5} ${fence}v-42l10 -11l10 11v42Z`,
-  );
-  const tufts = Array.from({ length: TUFTS }, (_, index) => {
-    const y = fence + 20 + ((index * index * 0.173) % 1) * (edges.bottom - fence);
-    return `M${edges.left + ((index * 0.618) % 1) * span} ${y}l3 7l3 -9l3 9l3 -7`;
-  });
+  const pickets = stepsAcross(edges, PICKET).map((x) => `M${x + 5} ${fence}v-42l10 -11l10 11v42Z`);
+  const tufts = scatter(TUFTS, { ...edges, top: fence + 20 }).map(({ x, y }) => `M${x} ${y}l3 7l3 -9l3 9l3 -7`);
   return (
     <Backdrop color={colors.mist}>
       <Path d={`M${edges.left} ${fence - 26}H${edges.right}`} stroke={colors.wood} strokeWidth={9} />

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Circle, G, Path } from 'react-native-svg';
 import { colors } from '../../theme';
-import { At, Box, Drawing, Loop, Sprite, useBoard } from '../kit';
+import { At, Box, Drawing, Prop, useBoard } from '../kit';
 
 const DRIVE_MS = 1150;
 const AXLE = 19;
@@ -11,11 +11,7 @@ const AXLE = 19;
 export function Car() {
   return (
     <Box w={76} h={120}>
-      <At x={34} y={18} w={32}>
-        <Loop to={{ y: -2.5 }} ms={260}>
-          <Sprite name="tiger-face" size={32} />
-        </Loop>
-      </At>
+      <Prop name="tiger-face" x={34} y={18} size={32} to={{ y: -2.5 }} ms={260} />
       <At x={38} y={38} w={76} h={46}>
         <Drawing w={76} h={46}>
           <Path d="M50 3L59 16H50Z" fill={colors.mist} strokeWidth={2.5} />

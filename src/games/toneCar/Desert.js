@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { desertTints } from '../../theme/characterGames.js';
-import { At, Backdrop, Loop, Sprite, Sun, groundPath, useBoard } from '../kit';
+import { Backdrop, Prop, Sun, groundPath, useBoard } from '../kit';
 
 export const ROAD = 16;
 
@@ -26,14 +26,8 @@ export const Desert = memo(function Desert({ ground }) {
         <Path d={groundPath(edges, ground - 6, { rise: 4, length: 130 })} fill={colors.sand} />
       </Backdrop>
       <Sun />
-      <At x={44} y={44} w={44}>
-        <Loop from={{ y: -5, turn: -6 }} to={{ y: 7, turn: 4 }} ms={2200}>
-          <Sprite name="eagle" size={44} />
-        </Loop>
-      </At>
-      <At x={262} y={ground - 20} w={42}>
-        <Sprite name="cactus" size={42} />
-      </At>
+      <Prop name="eagle" x={44} y={44} size={44} from={{ y: -5, turn: -6 }} to={{ y: 7, turn: 4 }} ms={2200} />
+      <Prop name="cactus" x={262} y={ground - 20} size={42} />
     </>
   );
 });

@@ -12,7 +12,9 @@ import {
   Enter,
   Glide,
   Letters,
+  Lineup,
   Loop,
+  OverBoard,
   Spot,
   Sprite,
   Tile,
@@ -43,7 +45,7 @@ function Placard({ glyph, pinyin, size, color }) {
 
 /** A lift on either side takes the car to the height at which the tone starts, and meets it where the tone ends. */
 function Bridge({ canyon, tone, built }) {
-  const { width, height, edges } = useBoard();
+  const { width, edges } = useBoard();
   const [top, ground] = [canyon.y - canyon.h / 2, canyon.y + canyon.h / 2];
   const road = TONE_SHAPES[tone].map(([across, down]) => [across * width, top + down * canyon.h]);
   const ends = [road[0][1], road.at(-1)[1]];
@@ -54,36 +56,34 @@ function Bridge({ canyon, tone, built }) {
 
   return (
     <>
-      <At x={width / 2} y={height / 2} w={width} h={height}>
-        <Drawing w={width} h={height}>
-          {LIFTS_X.map((x) => (
-            <Rect
-              key={x}
-              x={x - 7}
-              y={top + canyon.h * 0.24}
-              width={14}
-              height={ground - top - canyon.h * 0.22}
-              rx={5}
-              fill={colors.coral}
-            />
-          ))}
-          {built ? (
-            <Road d={lineThrough(road)} />
-          ) : (
-            <Rect
-              x={84}
-              y={top + 14}
-              width={192}
-              height={canyon.h - 28}
-              rx={20}
-              fill={colors.white}
-              fillOpacity={0.55}
-              stroke={colors.coral}
-              strokeDasharray="8 9"
-            />
-          )}
-        </Drawing>
-      </At>
+      <OverBoard>
+        {LIFTS_X.map((x) => (
+          <Rect
+            key={x}
+            x={x - 7}
+            y={top + canyon.h * 0.24}
+            width={14}
+            height={ground - top - canyon.h * 0.22}
+            rx={5}
+            fill={colors.coral}
+          />
+        ))}
+        {built ? (
+          <Road d={lineThrough(road)} />
+        ) : (
+          <Rect
+            x={84}
+            y={top + 14}
+            width={192}
+            height={canyon.h - 28}
+            rx={20}
+            fill={colors.white}
+            fillOpacity={0.55}
+            stroke={colors.coral}
+            strokeDasharray="8 9"
+          />
+        )}
+      </OverBoard>
       {LIFTS_X.map((x, side) => (
         <At key={x} x={x} y={rest} w={76} h={ROAD}>
           <Glide to={{ y: built ? ends[side] - rest : 0 }} ms={LIFT_MS}>
@@ -159,19 +159,9 @@ function Crossing({ round: { target }, moves, makeMove, solved, ground }) {
 function Podium({ rounds, ground }) {
   return (
     <>
-      {arrange(rounds.length, { y: ground / 2 - 12, stepX: 92, stepY: 88, columns: 3 }).map((place, index) => (
-        <At key={index} {...place} w={80}>
-          <Enter delay={index * 70}>
-            <Loop from={{ turn: -5 }} to={{ turn: 5 }} ms={420} delay={index * 90}>
-              <Placard
-                {...rounds[index].target}
-                size={78}
-                color={SIGN_TINTS[toneOf(rounds[index].target.pinyin) - 1]}
-              />
-            </Loop>
-          </Enter>
-        </At>
-      ))}
+      <Lineup items={rounds} w={90} top={56} bottom={ground - 30}>
+        {({ target }) => <Placard {...target} size={78} color={SIGN_TINTS[toneOf(target.pinyin) - 1]} />}
+      </Lineup>
       <At x={140} y={ground + 64} w={120}>
         <Enter from={{ x: -260 }} ms={700}>
           <Loop from={{ scale: 1.5 }} to={{ scale: 1.5, turn: -16, y: -12 }} ms={300}>

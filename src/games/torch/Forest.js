@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
-import { Backdrop, groundPath, useBoard } from '../kit';
+import { Backdrop, groundPath, stepsAcross, useBoard } from '../kit';
 
 const TREE_STEP = 58;
 
@@ -15,9 +15,7 @@ const bushPath = ({ x, y }) =>
 /** The same wood is drawn twice, in the `tints` of the night and of the torchlight. */
 export const Forest = memo(function Forest({ horizon, bushes, tints }) {
   const { edges } = useBoard();
-  const trees = Array.from({ length: Math.ceil((edges.right - edges.left) / TREE_STEP) + 1 }, (_, index) =>
-    treePath(edges.left + index * TREE_STEP, horizon + 12, index),
-  );
+  const trees = stepsAcross(edges, TREE_STEP).map((x, index) => treePath(x, horizon + 12, index));
   const tufts = bushes.map(({ x, y }) => `M${x + 56} ${y + 58}l-5 -9m10 9v-13m5 13l5 -9`);
   return (
     <Backdrop color={tints.sky}>

@@ -5,7 +5,23 @@ import { Circle, G } from 'react-native-svg';
 import { Host } from '../../components/Host';
 import { colors } from '../../theme';
 import { forestTints } from '../../theme/characterGames.js';
-import { At, Box, Drawing, Enter, Loop, Spot, Sprite, Tile, arrange, useAfter, useBoard, useSound } from '../kit';
+import {
+  At,
+  Box,
+  Drawing,
+  Enter,
+  Lineup,
+  Loop,
+  Prop,
+  Spot,
+  Sprite,
+  Tile,
+  arrange,
+  useAfter,
+  useBoard,
+  useSound,
+} from '../kit';
+import { answerOf } from '../rules/moves.js';
 import { Forest } from './Forest.js';
 import { LIGHT, Light, Torch } from './Light.js';
 import { litBush } from './rounds.js';
@@ -17,9 +33,7 @@ const animalOf = (roundIndex, bush) => ANIMALS[(roundIndex * 3 + bush) % ANIMALS
 function Hider({ glyph, animal }) {
   return (
     <Box w={80} h={108}>
-      <At x={40} y={25} w={52}>
-        <Sprite name={animal} size={52} />
-      </At>
+      <Prop name={animal} x={40} y={25} size={52} />
       <At x={39} y={70} w={70}>
         <Tile text={glyph} w={70} h={66} />
       </At>
@@ -47,9 +61,7 @@ function Eyes({ beat }) {
 function Sky({ stars, y }) {
   return (
     <>
-      <At x={324} y={y} w={44}>
-        <Sprite name="crescent-moon" size={44} />
-      </At>
+      <Prop name="crescent-moon" x={324} y={y} size={44} />
       {Array.from({ length: stars }, (_, index) => (
         <At key={index} x={28 + index * 35} y={y - 6 + (index % 2) * 12} w={26}>
           <Enter from={{ y: 120, scale: 0, turn: 180 }} ms={700}>
@@ -62,7 +74,8 @@ function Sky({ stars, y }) {
 }
 
 /** The finale: day breaks, and everyone who was found comes out to dance. */
-function Morning({ rounds, horizon, y }) {
+function Morning({ rounds, horizon }) {
+  const { height } = useBoard();
   return (
     <>
       <Forest horizon={horizon} bushes={[]} tints={forestTints.lit} />
@@ -71,15 +84,9 @@ function Morning({ rounds, horizon, y }) {
           <Sprite name="sun" size={72} />
         </Enter>
       </At>
-      {arrange(rounds.length, { y, stepX: 88, stepY: 120, columns: 4 }).map((place, index) => (
-        <At key={index} {...place} w={110}>
-          <Enter delay={index * 80}>
-            <Loop from={{ turn: -6 }} to={{ y: -14, turn: 6 }} ms={340} delay={index * 110}>
-              <Hider glyph={rounds[index].target.glyph} animal={animalOf(0, index)} />
-            </Loop>
-          </Enter>
-        </At>
-      ))}
+      <Lineup items={rounds} w={86} h={120} top={horizon + 10} bottom={height - 84}>
+        {(round, index) => <Hider glyph={round.target.glyph} animal={animalOf(index, answerOf(round))} />}
+      </Lineup>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
 import { orchardTints } from '../../theme/gamesWords.js';
-import { At, Backdrop, Box, Drawing, Enter, Letters, Loop, Sprite, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Box, Drawing, Enter, Letters, Loop, Prop, Sprite, groundPath, useBoard } from '../kit';
 
 export const JAR = { w: 100, h: 104 };
 const SCALLOP = 64;
@@ -72,9 +72,7 @@ export const Orchard = memo(function Orchard({ hem, boughs }) {
         />
         <Path d={wood} fill="none" stroke={orchardTints.bark} strokeWidth={7} />
       </Backdrop>
-      <At x={236} y={hem + 76} w={30}>
-        <Sprite name="mushroom" size={30} />
-      </At>
+      <Prop name="mushroom" x={236} y={hem + 76} size={30} />
     </>
   );
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Circle } from 'react-native-svg';
 import { colors } from '../../theme';
 import { orchardTints } from '../../theme/gamesWords.js';
-import { At, Drawing, Enter, Glide, Letters, Loop, Spot, Sprite, arrange, useBoard, useSound } from '../kit';
+import { At, Drawing, Enter, Glide, Letters, Lineup, Loop, Spot, Sprite, arrange, useBoard, useSound } from '../kit';
 import { hangApples } from './layout.js';
 import { Apple, JAR, Jar, Orchard } from './Orchard.js';
 import { appleId } from './rounds.js';
@@ -21,19 +21,20 @@ function Swaying({ beat, wildly, children }) {
 }
 
 /** The finale: every grub leaves the jar as a butterfly, carrying the character that was put right. */
-function Butterflies({ glyphs, y, jar }) {
-  return arrange(glyphs.length, { y, stepX: 340 / Math.max(4, glyphs.length) }).map((place, index) => (
-    <At key={index} {...place} w={68} h={124} z={4}>
-      <Enter from={{ x: jar.x - place.x, y: jar.y - y, scale: 0 }} delay={index * 130} ms={700}>
-        <Loop from={{ y: 6 }} to={{ y: -16 }} ms={520} delay={index * 170}>
+function Butterflies({ glyphs, hem, jar }) {
+  const { height } = useBoard();
+  return (
+    <Lineup items={glyphs} w={68} h={124} top={hem + 20} bottom={height} source={jar} z={4}>
+      {(glyph) => (
+        <>
           <Loop to={{ scaleX: 0.55 }} ms={170}>
             <Sprite name="butterfly" size={64} />
           </Loop>
-          <Apple glyph={glyphs[index]} size={58} />
-        </Loop>
-      </Enter>
-    </At>
-  ));
+          <Apple glyph={glyph} size={58} />
+        </>
+      )}
+    </Lineup>
+  );
 }
 
 export function TypoHuntView({ rounds, round, roundIndex, made, solved, finale }) {

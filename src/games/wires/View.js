@@ -9,11 +9,12 @@ import {
   CueTile,
   Drawing,
   Enter,
+  Lineup,
   Loop,
+  OverBoard,
   Spot,
   Thread,
   Tile,
-  arrange,
   useAfter,
   useBoard,
   useSound,
@@ -77,32 +78,30 @@ function Circuit({ round: { questions }, roundIndex, made, solved }) {
           <Box w={body.w - 18} h={body.h - 18} style={{ backgroundColor: labTints.panel, borderRadius: 20 * unit }} />
         </Tile>
       </At>
-      <At x={width / 2} y={height / 2} w={width} h={height}>
-        <Drawing w={width} h={height}>
-          {made.map(({ plug, socket }) => {
-            const [from, to] = [plugs[plug], sockets[socket]];
-            const wire = `M${from.x} ${from.y}C${to.x} ${from.y} ${from.x} ${to.y} ${to.x} ${to.y}`;
-            return (
-              <G key={plug} fill="none">
-                <Path d={wire} strokeWidth={11} />
-                <Path d={wire} stroke={labTints.wires[plug]} strokeWidth={6} />
-              </G>
-            );
-          })}
-          {plugs.map(({ x, y }, plug) => (
-            <Circle key={y} cx={x} cy={y} r={9} fill={labTints.wires[plug]} />
-          ))}
-          {sockets.map(({ x, y }, index) => (
-            <Circle
-              key={y}
-              cx={x}
-              cy={y}
-              r={8}
-              fill={labTints.wires[made.find(({ socket }) => socket === index)?.plug] ?? colors.white}
-            />
-          ))}
-        </Drawing>
-      </At>
+      <OverBoard>
+        {made.map(({ plug, socket }) => {
+          const [from, to] = [plugs[plug], sockets[socket]];
+          const wire = `M${from.x} ${from.y}C${to.x} ${from.y} ${from.x} ${to.y} ${to.x} ${to.y}`;
+          return (
+            <G key={plug} fill="none">
+              <Path d={wire} strokeWidth={11} />
+              <Path d={wire} stroke={labTints.wires[plug]} strokeWidth={6} />
+            </G>
+          );
+        })}
+        {plugs.map(({ x, y }, plug) => (
+          <Circle key={y} cx={x} cy={y} r={9} fill={labTints.wires[plug]} />
+        ))}
+        {sockets.map(({ x, y }, index) => (
+          <Circle
+            key={y}
+            cx={x}
+            cy={y}
+            r={8}
+            fill={labTints.wires[made.find(({ socket }) => socket === index)?.plug] ?? colors.white}
+          />
+        ))}
+      </OverBoard>
       {questions.map(({ target }, index) => (
         <Terminal
           key={index}
@@ -143,31 +142,27 @@ function Circuit({ round: { questions }, roundIndex, made, solved }) {
 /** The finale: the mended robots dance, each with its three characters. */
 function Dancers({ rounds }) {
   const { height } = useBoard();
-  return arrange(rounds.length, { y: height / 2, stepX: 172, stepY: height * 0.42, columns: 2 }).map(
-    (place, number) => (
-      <At key={number} {...place} w={170}>
-        <Enter from={{ y: 200, scale: 0 }} delay={number * 120}>
-          <Loop from={{ turn: -8 }} to={{ turn: 8, y: -12 }} ms={320} delay={number * 160}>
-            <Box w={170}>
-              <Waving x={85} y={92} reach={52} size={70} fast />
-              <Head number={number} power={WIRES} zoom={0.85} />
-              <Tile w={126} h={62} color={paintOf(number)}>
-                {rounds[number].questions.map(({ target }, index) => (
-                  <At key={index} x={21 + index * 38} y={27} w={36} h={44}>
-                    <Tile text={target.glyph} w={36} h={44} radius={8} />
-                  </At>
-                ))}
-              </Tile>
-              <Drawing w={100} h={28}>
-                {[26, 74].map((x) => (
-                  <Circle key={x} cx={x} cy={14} r={12} fill={paintOf(number)} />
-                ))}
-              </Drawing>
-            </Box>
-          </Loop>
-        </Enter>
-      </At>
-    ),
+  return (
+    <Lineup items={rounds} w={170} h={190} top={0} bottom={height - 20}>
+      {({ questions }, number) => (
+        <Box w={170}>
+          <Waving x={85} y={92} reach={52} size={70} fast />
+          <Head number={number} power={WIRES} zoom={0.85} />
+          <Tile w={126} h={62} color={paintOf(number)}>
+            {questions.map(({ target }, index) => (
+              <At key={index} x={21 + index * 38} y={27} w={36} h={44}>
+                <Tile text={target.glyph} w={36} h={44} radius={8} />
+              </At>
+            ))}
+          </Tile>
+          <Drawing w={100} h={28}>
+            {[26, 74].map((x) => (
+              <Circle key={x} cx={x} cy={14} r={12} fill={paintOf(number)} />
+            ))}
+          </Drawing>
+        </Box>
+      )}
+    </Lineup>
   );
 }
 

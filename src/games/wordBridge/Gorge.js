@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { gorgeTints } from '../../theme/gamesWords.js';
-import { At, Backdrop, Drawing, Loop, Sprite, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Drawing, Loop, Prop, groundPath, useBoard } from '../kit';
 
 const BRINK = 40;
 const SPRAY = [13, 18, 14, 19, 13];
@@ -72,11 +72,7 @@ export const Gorge = memo(function Gorge({ spans, river }) {
         </At>
       ))}
       {spans[0].deck > BRINK + 80 &&
-        WOODS.map(({ name, x, size }) => (
-          <At key={x} x={x} y={BRINK + 8 - size / 2} w={size}>
-            <Sprite name={name} size={size} />
-          </At>
-        ))}
+        WOODS.map(({ name, x, size }) => <Prop key={x} name={name} x={x} y={BRINK + 8 - size / 2} size={size} />)}
     </>
   );
 });

@@ -1,7 +1,7 @@
 import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../theme';
-import { At, Enter, Glide, Loop, Spot, Sprite, arrange, useAfter, useBoard, useSound } from '../kit';
+import { At, Enter, Glide, Loop, Prop, Spot, arrange, useAfter, useBoard, useSound } from '../kit';
 import { Gorge } from './Gorge.js';
 import { PLANK, laySpans } from './layout.js';
 import { Parade } from './Parade.js';
@@ -60,11 +60,7 @@ export function WordBridgeView({ rounds, round, roundIndex, made, solved, finale
     <>
       <Gorge spans={spans} river={river} />
       {finale && <Parade first={decks[0]} last={decks.at(-1)} />}
-      {isLast && (
-        <At x={FLAG_X} y={decks.at(-1) - 18} w={38}>
-          <Sprite name="triangular-flag" size={38} />
-        </At>
-      )}
+      {isLast && <Prop name="triangular-flag" x={FLAG_X} y={decks.at(-1) - 18} size={38} />}
       <Fragment key={roundIndex}>
         {standing.map((token) => (
           <At key={token.place} x={token.x} y={token.y} w={token.w} h={PLANK.h}>

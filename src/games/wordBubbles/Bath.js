@@ -3,7 +3,7 @@ import { Circle, Path, Rect } from 'react-native-svg';
 import { Host } from '../../components/Host';
 import { colors } from '../../theme';
 import { bathTints } from '../../theme/gamesWords.js';
-import { At, Backdrop, Drawing, Loop, Sprite, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Drawing, Loop, Prop, groundPath, useBoard } from '../kit';
 
 export const TUB_HEIGHT = 62;
 const TILE = 60;
@@ -53,14 +53,16 @@ export const Bath = memo(function Bath({ cheering }) {
           <Rect x={2} y={30} width={340} height={15} rx={7.5} fill={colors.white} />
         </Drawing>
       </At>
-      <At x={304} y={rim - 24} w={50}>
-        <Loop from={{ turn: -8 }} to={{ turn: 8, y: cheering ? -14 : -2 }} ms={cheering ? 260 : 1300}>
-          <Sprite name="duck" size={50} />
-        </Loop>
-      </At>
-      <At x={40} y={rim - 20} w={42}>
-        <Sprite name="lotion-bottle" size={42} />
-      </At>
+      <Prop
+        name="duck"
+        x={304}
+        y={rim - 24}
+        size={50}
+        from={{ turn: -8 }}
+        to={{ turn: 8, y: cheering ? -14 : -2 }}
+        ms={cheering ? 260 : 1300}
+      />
+      <Prop name="lotion-bottle" x={40} y={rim - 20} size={42} />
     </>
   );
 });

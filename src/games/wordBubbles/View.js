@@ -1,4 +1,4 @@
-import { At, Enter, Glide, Letters, Loop, Spot, arrange, useAfter, useBoard, useSound } from '../kit';
+import { At, Enter, Glide, Letters, Lineup, Loop, Spot, useAfter, useBoard, useSound } from '../kit';
 import { Bath, TUB_HEIGHT } from './Bath.js';
 import { Bubble, WordBubble } from './Bubble.js';
 
@@ -17,17 +17,12 @@ function ringOf(count, centre, size) {
 }
 
 /** The finale: every word comes bobbing back. */
-function Froth({ rounds, y }) {
-  const size = rounds.length > 6 ? 98 : 112;
-  return arrange(rounds.length, { y, stepX: 116, stepY: size + 4, columns: 3 }).map((place, index) => (
-    <At key={index} {...place} w={size}>
-      <Enter from={{ x: 180 - place.x, y: 2 * y - place.y, scale: 0 }} delay={index * 90} ms={600}>
-        <Loop from={{ y: 6, turn: -7 }} to={{ y: -8, turn: 7 }} ms={420} delay={index * 130}>
-          <WordBubble round={rounds[index]} size={size} tint={index} />
-        </Loop>
-      </Enter>
-    </At>
-  ));
+function Froth({ rounds, rim }) {
+  return (
+    <Lineup items={rounds} w={116} top={4} bottom={rim - HOST_ROOM} source={{ x: 180, y: rim }}>
+      {(round, index) => <WordBubble round={round} size={112} tint={index} />}
+    </Lineup>
+  );
 }
 
 export function WordBubblesView({ rounds, round, roundIndex, solved, finale }) {
@@ -78,7 +73,7 @@ export function WordBubblesView({ rounds, round, roundIndex, solved, finale }) {
           </Glide>
         </At>
       ))}
-      {finale && <Froth rounds={rounds} y={centre.y} />}
+      {finale && <Froth rounds={rounds} rim={rim} />}
     </>
   );
 }

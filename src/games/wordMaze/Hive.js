@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { hiveTints } from '../../theme/gamesWords.js';
-import { At, Backdrop, Drawing, Loop, Sprite, groundPath, useBoard } from '../kit';
+import { Backdrop, OverBoard, Prop, groundPath, useBoard } from '../kit';
 
 const CORNERS = [0, 1, 2, 3, 4, 5].map((corner) => (corner * Math.PI) / 3);
 const FLOWERS = [
@@ -19,17 +19,6 @@ export function hexagon({ x, y }, size) {
 function sideBetween(a, b) {
   const [dx, dy] = [b.y - a.y, a.x - b.x].map((length) => length / Math.sqrt(3));
   return `M${(a.x + b.x - dx) / 2} ${(a.y + b.y - dy) / 2}l${dx} ${dy}`;
-}
-
-function OverBoard({ z, children }) {
-  const { width, height } = useBoard();
-  return (
-    <At x={width / 2} y={height / 2} w={width} h={height} z={z}>
-      <Drawing w={width} h={height}>
-        {children}
-      </Drawing>
-    </At>
-  );
 }
 
 /** The wax under the cells, and the walls over them. */
@@ -84,11 +73,16 @@ export const Glade = memo(function Glade() {
         />
       </Backdrop>
       {FLOWERS.map(({ name, x, size }) => (
-        <At key={name} x={x} y={height - size / 2 + 2} w={size}>
-          <Loop from={{ turn: -5 }} to={{ turn: 5 }} ms={size * 40}>
-            <Sprite name={name} size={size} />
-          </Loop>
-        </At>
+        <Prop
+          key={name}
+          name={name}
+          x={x}
+          y={height - size / 2 + 2}
+          size={size}
+          from={{ turn: -5 }}
+          to={{ turn: 5 }}
+          ms={size * 40}
+        />
       ))}
     </>
   );

@@ -2,7 +2,7 @@ import { Fragment, memo, useMemo } from 'react';
 import { Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { hiveTints } from '../../theme/gamesWords.js';
-import { At, Drawing, Enter, Letters, Loop, Spot, Sprite, useBoard, useSound } from '../kit';
+import { At, Drawing, Enter, Letters, Loop, Prop, Spot, Sprite, useBoard, useSound } from '../kit';
 import { BANNER_HEIGHT, Banner } from './Banner.js';
 import { Bee } from './Bee.js';
 import { makeComb } from './comb.js';
@@ -46,9 +46,7 @@ function Harvest({ x, y }) {
       {SWARM.map((bee) => (
         <At key={bee} x={x} y={y} w={0} z={4}>
           <Loop oneWay from={{ turn: bee * 72 }} to={{ turn: bee * 72 - 360 }} ms={2200}>
-            <At x={0} y={-120} w={54}>
-              <Sprite name="honeybee" size={54} />
-            </At>
+            <Prop name="honeybee" x={0} y={-120} size={54} />
           </Loop>
         </At>
       ))}

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
 import { kitchenTints } from '../../theme/gamesWords.js';
-import { At, Backdrop, Box, Drawing, Loop, Sprite, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Box, Drawing, Loop, Prop, groundPath, useBoard } from '../kit';
 
 export const KNIFE = { w: 34, h: 120 };
 const STEAM = [-18, 2, 20];
@@ -21,9 +21,7 @@ export function Knife() {
 function Cook() {
   return (
     <Box w={72} h={96}>
-      <At x={36} y={62} w={64}>
-        <Sprite name="panda" size={64} />
-      </At>
+      <Prop name="panda" x={36} y={62} size={64} />
       <At x={36} y={48} w={72} h={96}>
         <Drawing w={72} h={96}>
           <Path
@@ -75,15 +73,9 @@ export const Kitchen = memo(function Kitchen({ top, cheering }) {
           </Loop>
         </At>
       ))}
-      <At {...pot} w={78}>
-        <Sprite name="pot-of-food" size={78} />
-      </At>
-      <At x={272} y={table - 6} w={38}>
-        <Sprite name="tomato" size={38} />
-      </At>
-      <At x={318} y={table - 10} w={46}>
-        <Sprite name="carrot" size={46} />
-      </At>
+      <Prop name="pot-of-food" {...pot} size={78} />
+      <Prop name="tomato" x={272} y={table - 6} size={38} />
+      <Prop name="carrot" x={318} y={table - 10} size={46} />
     </>
   );
 });

@@ -1,5 +1,5 @@
 import { kitchenTints } from '../../theme/gamesWords.js';
-import { At, Box, Enter, Loop, Sprite, Tile, arrange, useAfter, useBoard, useSound } from '../kit';
+import { Lineup, Sprite, Tile, useAfter, useBoard, useSound } from '../kit';
 import { Kitchen, potAbove } from './Kitchen.js';
 import { cellSizeFor } from './pieces.js';
 import { Strip } from './Strip.js';
@@ -8,19 +8,18 @@ const SERVE_MS = 650;
 const DISHES = ['steaming-bowl', 'dumpling', 'green-salad', 'curry-rice', 'shallow-pan-of-food'];
 
 /** The finale: out of the pot comes a dish for each word. */
-function Feast({ words, y, pot }) {
-  return arrange(words.length, { y, stepX: 112, stepY: 136, columns: 3 }).map((place, index) => (
-    <At key={index} {...place} w={104} h={124} z={5}>
-      <Enter from={{ x: pot.x - place.x, y: pot.y - place.y, scale: 0 }} delay={450 + index * 110} ms={520}>
-        <Loop from={{ turn: -4 }} to={{ turn: 4, y: -6 }} ms={340} delay={index * 90}>
-          <Box w={104} h={124}>
-            <Sprite name={DISHES[index % DISHES.length]} size={78} />
-            <Tile text={words[index]} w={96} h={44} radius={12} />
-          </Box>
-        </Loop>
-      </Enter>
-    </At>
-  ));
+function Feast({ words, top, pot }) {
+  const { height } = useBoard();
+  return (
+    <Lineup items={words} w={112} h={136} top={top + 10} bottom={height - 20} source={pot} delay={450} z={5}>
+      {(word, index) => (
+        <>
+          <Sprite name={DISHES[index % DISHES.length]} size={78} />
+          <Tile text={word} w={96} h={44} radius={12} />
+        </>
+      )}
+    </Lineup>
+  );
 }
 
 export function WordSliceView({ rounds, round, roundIndex, made, moves, makeMove, solved, finale }) {
@@ -49,7 +48,7 @@ export function WordSliceView({ rounds, round, roundIndex, made, moves, makeMove
         />
       ))}
       {finale && (
-        <Feast words={rounds.flatMap(({ line, sound }) => (line === 'word' ? sound.text : []))} y={middle} pot={pot} />
+        <Feast words={rounds.flatMap(({ line, sound }) => (line === 'word' ? sound.text : []))} top={top} pot={pot} />
       )}
     </>
   );

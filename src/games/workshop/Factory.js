@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
 import { workshopTints } from '../../theme/puzzles.js';
-import { At, Backdrop, Drawing, Loop, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Drawing, Loop, groundPath, stepsAcross, useBoard } from '../kit';
 
 const BRICK = { w: 72, h: 34 };
 const ROLLER_STEP = 45;
@@ -30,10 +30,9 @@ function Cog({ x, y, size, color, turn }) {
 export const Factory = memo(function Factory({ belt, pressY }) {
   const { edges } = useBoard();
   const span = edges.right - edges.left;
-  const across = (step) => Array.from({ length: Math.ceil(span / step) + 1 }, (_, index) => edges.left + index * step);
   const courses = Array.from({ length: Math.ceil((belt - edges.top) / BRICK.h) + 1 }, (_, row) => {
     const y = edges.top + row * BRICK.h;
-    const joints = across(BRICK.w).map((x) => `M${x + ((row % 2) * BRICK.w) / 2} ${y}v${BRICK.h}`);
+    const joints = stepsAcross(edges, BRICK.w).map((x) => `M${x + ((row % 2) * BRICK.w) / 2} ${y}v${BRICK.h}`);
     return `M${edges.left} ${y}H${edges.right}${joints.join('')}`;
   });
   const pipe = `M${edges.left} ${pressY + 60}H180V${pressY - 50}H322q16 0 16 -16V${edges.top}`;
@@ -45,7 +44,7 @@ export const Factory = memo(function Factory({ belt, pressY }) {
         <Path d={pipe} fill="none" stroke={workshopTints.steel} strokeWidth={14} />
         <Path d={groundPath(edges, belt + 14)} fill={colors.wood} />
         <Rect x={edges.left - 9} y={belt} width={span + 18} height={28} fill={workshopTints.belt} />
-        {across(ROLLER_STEP).map((x) => (
+        {stepsAcross(edges, ROLLER_STEP).map((x) => (
           <Circle key={x} cx={x} cy={belt + 14} r={7} fill={workshopTints.steel} strokeWidth={2.5} />
         ))}
       </Backdrop>
