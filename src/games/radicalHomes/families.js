@@ -27,6 +27,8 @@ const ROWS = [
 ];
 // These hold the other part inside them, and a child is taught that they are the radical: 问 is under 门, not 口.
 const FRAMES = '门囗勹冂';
+// Written first, these are taught as the radical whatever gives the meaning: 和 has 禾字旁, and 知 has 矢.
+const LEADERS = '禾矢夂丬刀隹几口';
 
 export const FAMILIES = ROWS.map(([radical, name, picture, strokes, ...kin]) => ({
   radical,
@@ -48,5 +50,8 @@ export const confusable = (a, b) =>
 export function familyOf({ parts }) {
   if (parts.length !== 2 || parts.some(({ glyph }) => !glyph || FRAMES.includes(glyph))) return undefined;
   const meaning = parts.find(({ role }) => role === 'meaning');
-  return FAMILIES.find(({ radical }) => radical === meaning?.glyph);
+  if (!meaning || (meaning !== parts[0] && LEADERS.includes(parts[0].glyph))) return undefined;
+  // The top of 去 only looks like 土.
+  const isLookAlike = meaning.name === meaning.glyph && meaning.base !== meaning.glyph;
+  return isLookAlike ? undefined : FAMILIES.find(({ radical }) => radical === meaning.glyph);
 }

@@ -26,28 +26,30 @@ const familiesOf = (cards) => [...new Set(cards.map(familyOf))];
 function groupIntoLanes(cards) {
   const lanes = Array.from({ length: FEWEST_LANES }, () => []);
   for (const card of cards) {
-    const emptiestFirst = [...lanes].sort((a, b) => a.length - b.length);
-    const lane = emptiestFirst.find((each) => isFairLane(familiesOf([...each, card]), [...each, card]));
+    const hasKin = (lane) => familiesOf(lane).includes(familyOf(card));
+    const bestFirst = [...lanes].sort((a, b) => hasKin(b) - hasKin(a) || a.length - b.length);
+    const lane = bestFirst.find((each) => isFairLane(familiesOf([...each, card]), [...each, card]));
     if (lane) lane.push(card);
     else lanes.push([card]);
   }
   return lanes;
 }
 
-/** Three houses, and `count` balloons: the cards, then relatives, of whom those that the child knows come first. */
-function laneOf(cards, count, { known, random }) {
+/** Three houses, and `count` balloons: the cards, then relatives not in `taken`, the child's known ones first. */
+function laneOf(cards, count, taken, { known, random }) {
+  const isFree = ({ glyph }) => !taken.some((each) => each.glyph === glyph);
   const isKnown = ({ glyph }) => known.some((each) => each.glyph === glyph);
   const knownFirst = (list, test) => [...list.filter(test), ...list.filter((each) => !test(each))];
 
   const families = familiesOf(cards);
   for (const family of knownFirst(shuffle(FAMILIES, random), ({ kin }) => kin.some(isKnown))) {
-    if (!families.includes(family) && isFairLane([...families, family], cards)) families.push(family);
+    if (!families.includes(family) && family.kin.every(isFree) && isFairLane([...families, family], cards))
+      families.push(family);
   }
   const relatives = families
     .flatMap(({ radical, kin }) => {
       const room = WINDOWS - cards.filter((card) => familyOf(card).radical === radical).length;
-      const others = kin.filter(({ glyph }) => !cards.some((card) => card.glyph === glyph));
-      return knownFirst(shuffle(others, random), isKnown)
+      return knownFirst(shuffle(kin.filter(isFree), random), isKnown)
         .slice(0, room)
         .map((relative, order) => ({ ...relative, radical, window: WINDOWS - room + order }));
     })
@@ -79,7 +81,10 @@ export const radicalHomes = {
     const { cards, revisit, level, random } = context;
     const lanes = groupIntoLanes([...shuffle(cards, random), ...revisit.filter(familyOf).slice(0, 1)]);
     const count = Math.round(BALLOONS_BY_RANK[level.rank] / lanes.length);
-    return lanes.map((lane) => laneOf(lane, count, context));
+    return lanes.reduce((rounds, lane) => {
+      const taken = [...lanes.flat(), ...rounds.flatMap(({ balloons }) => balloons)];
+      return [...rounds, laneOf(lane, count, taken, context)];
+    }, []);
   },
 
   moves: ({ houses, balloons }, made) =>

@@ -43,3 +43,14 @@ test('a character with two radicals never meets both houses, and no house is ove
 test('a character lives with the part that gives its meaning, and 问 does not live with 口', () => {
   expect([...'吐进想问'].map((glyph) => familyOf(cards.get(glyph))?.radical)).toEqual(['口', '辶', '心', undefined]);
 });
+
+test('a character that school files under another radical has no house', () => {
+  expect([...'和知条去'].filter((glyph) => familyOf(cards.get(glyph)))).toEqual([]);
+});
+
+test('no character is taken home twice in a game', async () => {
+  const games = (await loadPacks())
+    .filter((pack) => radicalHomes.practises(pack).length > 0)
+    .map((pack) => dealRounds(radicalHomes, pack).flatMap(({ balloons }) => balloons.map(({ glyph }) => glyph)));
+  expect(games.filter((glyphs) => new Set(glyphs).size < glyphs.length)).toEqual([]);
+});

@@ -26,16 +26,21 @@ export const withWords =
     return enough ? [...new Set(entries.map(({ card }) => card.id))] : [];
   };
 
-/** A `{ card, word }` for each of a segment's characters and one missed earlier, then others up to `least`. */
-export function chooseWords({ pack, cards, revisit, random }, { fits = () => true, least }) {
-  const chosen = new Map();
-  const take = (card) => {
-    const entry = shuffle(entriesOf(card), random).find((each) => !chosen.has(each.word.text) && fits(each, pack));
-    if (entry) chosen.set(entry.word.text, entry);
+/**
+ * A `{ card, word }` for each of a segment's characters and one missed earlier, then others up to `least`. A word
+ * comes once, unless the kind `asksOneCharacter` of it and another of its characters has no other word.
+ */
+export function chooseWords({ pack, cards, revisit, random }, { fits = () => true, least, asksOneCharacter }) {
+  const chosen = [];
+  const take = (card, mayRepeat) => {
+    const entries = shuffle(entriesOf(card), random).filter((entry) => fits(entry, pack));
+    const fresh = entries.find(({ word }) => !chosen.some((other) => other.word.text === word.text));
+    const entry = fresh ?? (mayRepeat && entries[0]);
+    if (entry) chosen.push(entry);
   };
-  shuffle([...cards, ...revisit.slice(0, 1)], random).forEach(take);
-  for (const { card } of shuffle(pack.cards.flatMap(entriesOf), random)) if (chosen.size < least) take(card);
-  return [...chosen.values()];
+  for (const card of shuffle([...cards, ...revisit.slice(0, 1)], random)) take(card, asksOneCharacter);
+  for (const { card } of shuffle(pack.cards.flatMap(entriesOf), random)) if (chosen.length < least) take(card, false);
+  return chosen;
 }
 
 /** The `candidates` that cannot be taken by ear for one of `heard`, or for one another. */

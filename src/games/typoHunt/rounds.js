@@ -26,7 +26,7 @@ function misfitsOf({ card, word }, cards, order = (list) => list) {
 }
 
 const fits = (entry, pack) => !isSolemn(entry.word) && misfitsOf(entry, pack.cards).length > FEWEST_RIVALS;
-const WORDS = { fits, least: 4 };
+const WORDS = { fits, least: 4, asksOneCharacter: true };
 
 /** Spoils the character at `index` of the token at `place`. */
 function plant(tokens, { card, word, place, index }, { pack, level, random }) {
