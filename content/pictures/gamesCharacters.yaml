@@ -6,6 +6,10 @@
 - koala
 - rabbit-face
 - mouse-face
+- hedgehog
+- mushroom
+- snail
+- lady-beetle
 - crescent-moon
 - star
 - sun
@@ -26,6 +30,7 @@
 - tiger-face
 - eagle
 - cactus
+- crayon
 - trophy
 - locomotive
 - snowman-without-snow

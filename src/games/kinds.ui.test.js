@@ -2,12 +2,13 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { seedLearner } from '../../e2e/support/seedLearner';
 import { lessonsOf, loadLessonPack } from '../course';
+import { voice } from '../services/voice';
 import * as kinds from './kinds.js';
 import { SegmentPlayer, prepareSegment } from './kit/SegmentPlayer.js';
 
 jest.useFakeTimers();
 
-const settle = () => act(() => jest.advanceTimersByTimeAsync(20));
+const settle = (ms = 20) => act(() => jest.advanceTimersByTimeAsync(ms));
 const board = () => JSON.parse(screen.getByTestId(/^game-board /).props.testID.replace('game-board ', ''));
 const layOut = (view, height) => fireEvent(view, 'layout', { nativeEvent: { layout: { width: 390, height } } });
 
@@ -15,24 +16,75 @@ async function firstSegmentOf(kindId) {
   for (const { id } of lessonsOf('curriculum')) {
     const pack = await loadLessonPack(id);
     const segment = pack.segments.find(({ kind }) => kind === kindId);
-    if (segment) return prepareSegment({ pack, segment });
+    if (segment) return { pack, segment };
   }
+}
+
+async function open(request) {
+  const prepared = await prepareSegment(request);
+  render(<SegmentPlayer {...prepared} onItem={jest.fn()} />, { wrapper: GestureHandlerRootView });
+  const game = screen.getByTestId(/^game /);
+  game.children.forEach((bar) => layOut(bar, 80));
+  layOut(game, 844);
+  await settle();
+  return prepared.rounds;
+}
+
+const activate = (id) => fireEvent(screen.getByTestId(`spot-${id}`), 'accessibilityAction');
+
+async function makeBestMove() {
+  const { from, to } = board().best;
+  [from, to].filter(Boolean).forEach(activate);
+  await settle();
+}
+
+async function listenFor(seconds) {
+  const say = jest.spyOn(voice, 'say');
+  for (let beat = 0; beat < seconds * 4; beat += 1) await settle(250);
+  return say.mock.calls.flat();
 }
 
 beforeAll(() => {
   seedLearner({ age: 6 });
 });
+afterEach(() => jest.restoreAllMocks());
 
 test.each(Object.keys(kinds))('%s opens on a phone, and a screen reader can make its first move', async (kindId) => {
-  render(<SegmentPlayer {...await firstSegmentOf(kindId)} onItem={jest.fn()} />, { wrapper: GestureHandlerRootView });
-  const game = screen.getByTestId(/^game /);
-  game.children.forEach((bar) => layOut(bar, 80));
-  layOut(game, 844);
-  await settle();
-
-  const { turn, best } = board();
-  for (const id of [best.from, best.to].filter(Boolean))
-    fireEvent(screen.getByTestId(`spot-${id}`), 'accessibilityAction');
-  await settle();
+  await open(await firstSegmentOf(kindId));
+  const { turn } = board();
+  await makeBestMove();
   expect(board().turn).not.toBe(turn);
+});
+
+test('a word that was laid is heard out before the next is asked for', async () => {
+  await open(await firstSegmentOf('wordBridge'));
+  let finishWord;
+  jest.spyOn(voice, 'say').mockReturnValue(new Promise((resolve) => (finishWord = resolve)));
+  const prompt = jest.spyOn(voice, 'announce');
+  await makeBestMove();
+  expect(prompt).not.toHaveBeenCalled();
+
+  finishWord(true);
+  await settle();
+  expect(prompt).toHaveBeenCalledTimes(1);
+});
+
+describe('a choice of loudspeakers', () => {
+  async function rubTheCloud() {
+    const pack = await loadLessonPack('1a-01');
+    const [round] = await open({ pack, segment: { id: '1a-01-1', kind: 'fog', characterIds: ['你'] } });
+    await makeBestMove();
+    return round;
+  }
+
+  test('speaks by itself, one after another', async () => {
+    const { options } = await rubTheCloud();
+    expect(await listenFor(6)).toEqual(options.map(({ sound }) => sound));
+  });
+
+  test('keeps quiet once the child has touched one', async () => {
+    await rubTheCloud();
+    activate('passenger-0');
+    expect(await listenFor(6)).toEqual([]);
+  });
 });

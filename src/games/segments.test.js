@@ -85,9 +85,10 @@ test('every lesson brings back a character that the child missed earlier', () =>
 describe.each(Object.keys(kinds))('%s', (id) => {
   const ownGames = () => games.filter(({ kind }) => kind.id === id);
 
-  test('is in the course under its name', () => {
+  test('is in the course, with its name and its closing line', () => {
     expect(ownGames().length).toBeGreaterThan(0);
     expect(i18n.exists(`${kinds[id].texts}:name.${id}`)).toBe(true);
+    expect(i18n.exists(`${kinds[id].texts}:say.${id}.finale`)).toBe(true);
   });
 
   test('is fair and can be solved in every segment', () => {

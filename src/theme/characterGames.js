@@ -8,7 +8,7 @@ export const forestTints = {
 
 export const skyTints = {
   sky: '#BFE3F7',
-  cloudEdge: '#C9D6E6',
+  cloud: '#F3F7FC',
   balloons: [colors.coral, colors.teal, colors.lavender, colors.peach],
 };
 

@@ -12,6 +12,7 @@ export const theatreTints = {
 
 export const festivalTints = {
   roofs: '#232842',
+  street: '#A58A94',
   dark: '#5E2B45',
   darkRib: '#6E3651',
   bright: '#D8402F',

@@ -1,14 +1,16 @@
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
+import { Ellipse, Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors } from '../../theme';
 import { skyTints } from '../../theme/characterGames.js';
-import { At, Box, Glide } from '../kit';
+import { At, Box, Drawing, Glide } from '../kit';
 
-const PUFF = 66;
+const PUFF = 70;
 const STEP = { x: 42, y: 37 };
-const PUFFS_A_ROW = [4, 5, 6, 5, 4];
+const PUFFS_A_ROW = [3, 4, 5, 4, 3];
+const OUTLINE = 3;
 const REACH = 34;
 const TAPS_TO_CLEAR = 2;
 
@@ -28,12 +30,25 @@ function Puff({ x, y, dx, dy, size, finger, rubbing, blown }) {
       if (touched && !before) scheduleOnRN(setRubbed, true);
     },
   );
-  return (
-    <At x={x} y={y} w={size} z={3}>
-      <Glide to={rubbed || blown ? { x: dx * 0.6, y: dy * 0.6 - 14, scale: 0.2, opacity: 0 } : {}} ms={340}>
-        <Box w={size} style={styles.puff} />
+  const pose = rubbed || blown ? { x: dx * 0.6, y: dy * 0.6 - 14, scale: 0 } : {};
+  // All the ink lies under all the white, so only the edge of what is left has an outline.
+  return [styles.ink, styles.vapour].map((style, layer) => (
+    <At key={layer} x={x} y={y} w={size} z={2 + layer}>
+      <Glide to={pose} ms={340}>
+        <Box w={size - 2 * OUTLINE * layer} style={style} />
       </Glide>
     </At>
+  ));
+}
+
+export function SleepyFace({ zoom }) {
+  return (
+    <Drawing w={120 * zoom} h={44 * zoom} viewBox="0 0 120 44">
+      <Path d="M22 10q10 12 20 0M78 10q10 12 20 0M52 28q8 9 16 0" fill="none" />
+      {[16, 104].map((x) => (
+        <Ellipse key={x} cx={x} cy={29} rx={12} ry={8} fill={colors.blush} stroke="none" />
+      ))}
+    </Drawing>
   );
 }
 
@@ -54,5 +69,6 @@ export const Cloud = memo(function Cloud({ x, y, zoom, taps, cleared, ...touch }
 });
 
 const styles = StyleSheet.create({
-  puff: { borderRadius: '50%', backgroundColor: colors.white, boxShadow: `0 -2px 0 1px ${skyTints.cloudEdge}` },
+  ink: { borderRadius: '50%', backgroundColor: colors.ink },
+  vapour: { borderRadius: '50%', backgroundColor: skyTints.cloud },
 });

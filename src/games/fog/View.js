@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import {
   At,
   Box,
@@ -18,7 +18,7 @@ import {
 import { answerOf } from '../rules/moves.js';
 import { Airfield } from './Airfield.js';
 import { BALLOON, Balloon } from './Balloon.js';
-import { Cloud } from './Cloud.js';
+import { Cloud, SleepyFace } from './Cloud.js';
 
 const ANIMALS = ['dog-face', 'hamster', 'cat-face', 'pig-face', 'cow-face', 'panda', 'frog'];
 const PASSENGER = { w: 80, h: 108 };
@@ -49,6 +49,7 @@ function Flight({ round, roundIndex, made, moves, makeMove, solved, ground }) {
 
   const finger = useSharedValue(cloud);
   const rubbing = useSharedValue(false);
+  const dozing = useAnimatedStyle(() => ({ opacity: rubbing.get() ? 0 : 1 }));
   const aboard = useAfter(solved, CLIMB_IN_MS);
   useSound('flame', aboard);
 
@@ -80,6 +81,9 @@ function Flight({ round, roundIndex, made, moves, makeMove, solved, ground }) {
         taps={made.filter(({ from, rubbed }) => from === 'cloud' && !rubbed).length}
         cleared={solved}
       />
+      <At {...cloud} w={120 * zoom} z={3}>
+        <Animated.View style={dozing}>{made.length === 0 && <SleepyFace zoom={zoom} />}</Animated.View>
+      </At>
       <Spot
         id="cloud"
         label={made.length > 0 ? round.target.glyph : t('fog.cloud')}

@@ -1,4 +1,4 @@
-import { answerMoves, cardsInTurn, everyCharacter, makeCueQuestion } from '../rules/moves.js';
+import { answerMoves, askByCue, cardsInTurn, everyCharacter, makeCueQuestion } from '../rules/moves.js';
 
 const FEWEST_FLIGHTS = 5;
 const ZIGZAG = [
@@ -8,6 +8,7 @@ const ZIGZAG = [
   [0.75, 0.75],
 ];
 const RUB = { from: 'cloud', trace: { on: 'cloud', points: ZIGZAG }, effect: 'whoosh' };
+const passengerId = (index) => `passenger-${index}`;
 
 export const fog = {
   id: 'fog',
@@ -28,12 +29,9 @@ export const fog = {
   moves(round, made) {
     if (made.length === 0) return [{ ...RUB, result: 'step' }];
     if (made.at(-1).result === 'right') return [];
-    const answers = answerMoves(round, (option, index) => ({ from: `passenger-${index}`, to: 'basket' }));
+    const answers = answerMoves(round, (option, index) => ({ from: passengerId(index), to: 'basket' }));
     return [...answers, { ...RUB, result: 'explore', question: round.target.glyph }];
   },
 
-  prompt({ target }, made) {
-    if (made.length === 0) return { line: 'rub' };
-    return { line: target.picture ? 'askPicture' : 'askSound' };
-  },
+  prompt: (round, made) => (made.length === 0 ? { line: 'rub' } : askByCue(round, passengerId)),
 };

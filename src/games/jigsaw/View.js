@@ -4,7 +4,7 @@ import { G, Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { playroomTints } from '../../theme/games.js';
 import { CueTile, Drawing, Enter, Lineup, Prop, Spot, Tile, arrange, useAfter, useBoard, useSound } from '../kit';
-import { GRID } from './cut.js';
+import { GRID, KNOB } from './cut.js';
 import { Artwork, Piece } from './Piece.js';
 import { Playroom } from './Playroom.js';
 
@@ -62,7 +62,7 @@ function Pieces({ round: { pieces, strokes }, made, tint, easel, tray }) {
           {...(fitted ? gap : places[index])}
           w={cell}
           z={2}
-          scale={fitted ? 1 : Math.min(1, (cell * 0.7) / (piece.height * zoom))}
+          scale={fitted ? 1 : Math.min(1, cell / ((piece.height + 2 * KNOB) * zoom))}
           heldScale={1}
         >
           <Enter from={{ scale: 0, turn: -90 }} delay={index * 40}>

@@ -1,6 +1,8 @@
 import { shuffle } from '../../utils/random.js';
-import { answerMoves, everyCharacter, makeCueQuestion } from '../rules/moves.js';
+import { answerMoves, askByCue, everyCharacter, makeCueQuestion } from '../rules/moves.js';
 import { cutPieces } from './cut.js';
+
+const stickerId = (index) => `sticker-${index}`;
 
 export const jigsaw = {
   id: 'jigsaw',
@@ -26,15 +28,13 @@ export const jigsaw = {
   moves({ pieces, question }, made) {
     if (made.length > pieces.length) return [];
     if (made.length === pieces.length) {
-      return answerMoves(question, (option, index) => ({ from: `sticker-${index}`, to: 'picture' }));
+      return answerMoves(question, (option, index) => ({ from: stickerId(index), to: 'picture' }));
     }
     return pieces
       .map(({ id }) => ({ result: 'step', from: `piece-${id}`, to: `gap-${id}` }))
       .filter((move) => !made.some(({ from }) => from === move.from));
   },
 
-  prompt({ pieces, question }, made) {
-    if (made.length < pieces.length) return { line: 'assemble' };
-    return { line: question.target.picture ? 'askPicture' : 'askSound' };
-  },
+  prompt: ({ pieces, question }, made) =>
+    made.length < pieces.length ? { line: 'assemble' } : askByCue(question, stickerId),
 };

@@ -2,6 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStillness } from '../../components/useStillness';
 import { HINT_AT_MISSES } from '../rules/play.js';
+import { Audition } from './Audition.js';
 import { BoardContext, TouchContext } from './boardContext.js';
 import { boxUnder, fitBoard } from './geometry.js';
 import { GuideHand } from './GuideHand.js';
@@ -13,7 +14,7 @@ const selectedIn = ({ turn }, selection) => (selection?.turn === turn ? selectio
 /** Turns taps and drops on a view's Spots into the game's moves, and shows the hand. */
 export function Board({ screen, above, below, game, children }) {
   const board = useMemo(() => fitBoard(screen, above, below), [screen, above, below]);
-  const { moves, best, missed, turn, demonstrating } = game;
+  const { moves, best, missed, turn, demonstrating, prompt } = game;
   const [boxes] = useState(() => new Map());
   const [palms] = useState(createPalmWatch);
   const [selection, setSelection] = useState(null);
@@ -51,7 +52,7 @@ export function Board({ screen, above, below, game, children }) {
   const [wrong, explore] = ['wrong', 'explore'].map((result) =>
     gestureOf(choices.find((move) => move?.result === result)),
   );
-  const touch = { boxes, palms, moves, selected, hint, lastMiss: missed.at(-1), tap, drop, select };
+  const touch = { boxes, palms, moves, selected, hint, missed, tap, drop, select };
 
   return (
     <BoardContext value={board}>
@@ -61,6 +62,7 @@ export function Board({ screen, above, below, game, children }) {
           style={[styles.board, board.frame]}
         >
           {children}
+          {best && prompt.audition && <Audition spotIds={prompt.audition} />}
           {best && (showsAnswer || still) && <GuideHand key={turn} moves={showsAnswer ? [best] : choices} />}
         </View>
       </TouchContext>

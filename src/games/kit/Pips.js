@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../theme';
+import { colors, radii } from '../../theme';
+import { gameTints } from '../../theme/games.js';
 
 export function Pips({ done, total }) {
   const { t } = useTranslation('games');
@@ -14,7 +15,15 @@ export function Pips({ done, total }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignSelf: 'center', gap: 6 },
+  row: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    gap: 6,
+    margin: -4,
+    padding: 4,
+    borderRadius: radii.round,
+    backgroundColor: gameTints.pipsGround,
+  },
   pip: {
     width: 12,
     height: 12,

@@ -16,12 +16,20 @@ export { kindPlayed, prepareSegment } from './prepareSegment.js';
 const playedKinds = childNote('playedKinds', []);
 
 function Prompt({ kind, game: { prompt, roundIndex, missed, solved, finale } }) {
-  const key = finale ? 'games:say.finale' : `${kind.texts}:say.${kind.id}.${prompt.line}`;
+  const key = `${kind.texts}:say.${kind.id}.${finale ? 'finale' : prompt.line}`;
   // The round is among the values so that each round picks its own variant.
   const text = useLine(key, { ...prompt.values, roundIndex });
   const speech = finale || !prompt.cue ? text : [text, prompt.cue].flat();
   const waitingMood = missed.length > 0 ? 'encourage' : 'idle';
-  return <PromptBar text={text} speech={speech} mood={solved ? 'cheer' : waitingMood} hideHost={kind.hostInScene} />;
+  return (
+    <PromptBar
+      text={text}
+      speech={speech}
+      mood={solved ? 'cheer' : waitingMood}
+      hideHost={kind.hostInScene}
+      quiet={solved && !finale}
+    />
+  );
 }
 
 export function SegmentPlayer({ kind, rounds, dealt, savedTally, practisedIds, header, onItem, onDone }) {

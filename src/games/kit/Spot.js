@@ -10,36 +10,23 @@ import Animated, {
 } from 'react-native-reanimated';
 import { feedback } from '../../services/feedback';
 import { voice } from '../../services/voice';
-import { gameTints } from '../../theme/games.js';
 import { TouchContext, useBoard } from './boardContext.js';
-import { Loop } from './motion.js';
-import { At, Box } from './scenery.js';
+import { Halo } from './Halo.js';
+import { isRuledOut } from './touches.js';
 import { useSpotGesture } from './useSpotGesture.js';
 
 const SNAP = { duration: 300, dampingRatio: 0.8 };
 const SHAKE = [-7, 6, -4, 0];
 const ACTIVATE = [{ name: 'activate' }];
 
-function Halo({ w, h, radius, strong }) {
-  const { unit } = useBoard();
-  const ring = { borderRadius: radius * unit, borderWidth: (strong ? 5 : 3) * unit };
-  return (
-    <At x={w / 2} y={h / 2} w={w} h={h}>
-      <Loop from={{ scale: strong ? 1.04 : 0.94 }} to={{ scale: strong ? 1.16 : 1, opacity: 0.6 }} ms={520}>
-        <Box w={w} h={h} style={[styles.halo, ring]} />
-      </Loop>
-    </At>
-  );
-}
-
 /**
  * Anything that a move names, centred on `x, y`. The open moves decide whether it is tapped, dragged or dropped on,
  * and it springs to wherever the view puts it. docs/games.md lists the options.
  */
 export function Spot({ id, label, x, y, w, h = w, children, ...options }) {
-  const { z = 1, radius = 18, scale = 1, heldScale = scale * 1.1, say, onTrace, stays = Boolean(onTrace) } = options;
+  const { z = 1, radius, scale = 1, heldScale = scale * 1.1, say, onTrace, stays = Boolean(onTrace) } = options;
   const { unit } = useBoard();
-  const { boxes, moves, selected, hint, lastMiss, tap, drop, select } = useContext(TouchContext);
+  const { boxes, moves, selected, hint, missed, tap, drop, select } = useContext(TouchContext);
   const [drag, setDrag] = useState({ held: false });
   const ownPosition = useSharedValue({ x, y });
   const position = options.position ?? ownPosition;
@@ -47,6 +34,7 @@ export function Spot({ id, label, x, y, w, h = w, children, ...options }) {
   const tilt = useSharedValue(0);
 
   const inPlay = moves.some((move) => [move.from, move.to, move.trace?.on].includes(id));
+  const lastMiss = missed.at(-1);
   const raised = drag.held || selected === id;
   const hinted = hint?.from === id || hint?.to === id;
   const invited =
@@ -55,9 +43,9 @@ export function Spot({ id, label, x, y, w, h = w, children, ...options }) {
     moves.some((move) => move.from === selected && move.to === id && move.result !== 'step');
 
   useEffect(() => {
-    boxes.set(id, { id, x, y, w, h });
+    boxes.set(id, { id, x, y, w, h, say });
     return () => boxes.delete(id);
-  }, [boxes, id, x, y, w, h]);
+  }, [boxes, id, x, y, w, h, say]);
   useEffect(() => {
     if (!drag.held) position.set(stays ? { x, y } : withSpring({ x, y }, SNAP));
   }, [drag, position, stays, x, y]);
@@ -117,7 +105,7 @@ export function Spot({ id, label, x, y, w, h = w, children, ...options }) {
         {(hinted || invited || (selected === id && !drag.held)) && (
           <Halo w={w} h={h} radius={radius} strong={!invited} />
         )}
-        <View style={styles.content}>
+        <View style={[styles.content, isRuledOut(id, moves, missed) && styles.ruledOut]}>
           <Animated.View style={posed}>{children}</Animated.View>
         </View>
       </Animated.View>
@@ -129,5 +117,5 @@ const styles = StyleSheet.create({
   spot: { position: 'absolute', left: 0, top: 0 },
   inert: { pointerEvents: 'none' },
   content: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  halo: { borderColor: gameTints.halo, backgroundColor: gameTints.haloFill },
+  ruledOut: { opacity: 0.45 },
 });

@@ -12,4 +12,5 @@ export { Sun } from './Sun.js';
 export { Thread } from './Thread.js';
 export { ToneMark } from './ToneMark.js';
 export { Trail } from './Trail.js';
+export { Wildflowers } from './Wildflowers.js';
 export { useSound } from './useSound.js';

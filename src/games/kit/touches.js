@@ -10,6 +10,12 @@ export function readTap(id, selected, moves) {
   return { select: sources.has(id) ? id : null };
 }
 
+/** Whether every move that a spot offers has been tried and missed. */
+export function isRuledOut(id, moves, missed) {
+  const own = moves.filter(({ from, to }) => from === id || to === id);
+  return own.length > 0 && own.every((move) => missed.some(({ from, to }) => from === move.from && to === move.to));
+}
+
 /** A touch that rested while another came or went is a palm, so lifting it is no tap. */
 export function createPalmWatch() {
   const touches = new Map();

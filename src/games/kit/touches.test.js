@@ -1,4 +1,4 @@
-import { createPalmWatch, readTap } from './touches.js';
+import { createPalmWatch, isRuledOut, readTap } from './touches.js';
 
 const drags = [
   { from: 'a', to: 'x' },
@@ -23,4 +23,9 @@ test('a slow tap counts, but not a touch that rested while another played', () =
   expect(watch.isPalm('b', 2200)).toBe(false);
   watch.up();
   expect(watch.isPalm('a', 3000)).toBe(true);
+});
+
+test('a miss rules out the wrong fish, and not the hook that caught it', () => {
+  const casts = ['fish-0', 'fish-1'].map((to) => ({ from: 'hook', to }));
+  expect(['hook', 'fish-0', 'fish-1', 'boat'].filter((id) => isRuledOut(id, casts, [casts[0]]))).toEqual(['fish-0']);
 });

@@ -19,7 +19,7 @@ const SHORTEST_PAUSE_MS = 1100;
 const LONGEST_PAUSE_MS = 1700;
 const PAUSE_PER_CHARACTER_MS = 350;
 const ANSWER_AFTER_MS = 700;
-const FINALE_MS = 2400;
+const FINALE_MS = 3000;
 const EFFECTS = { right: 'right', wrong: 'wrong', step: 'snap', explore: 'pop' };
 
 const wait = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
@@ -38,6 +38,7 @@ function answerMiss(move, misses, cue) {
 export function useGame({ kind, rounds, level, savedTally, firstTime, onSave, onDone }) {
   const [play, setPlay] = useState(() => beginRound(savedTally));
   const [finale, setFinale] = useState(false);
+  const [held, setHeld] = useState(null);
   const latest = useRef({ answered: null, askedAt: 0, pause: null });
 
   const { tally, made, missed } = play;
@@ -50,6 +51,12 @@ export function useGame({ kind, rounds, level, savedTally, firstTime, onSave, on
   const waiting = solved || givingAnswer;
   const demonstrating = firstTime && tally.round === 0 && made.filter(advances).length < (kind.movesShown ?? 1);
   const prompt = kind.prompt(round, solved ? made.slice(0, -1) : made);
+
+  // A new prompt is spoken as soon as it shows, which would cut off the word that the child has just laid.
+  function holdPromptUntil(echo) {
+    setHeld({ prompt: held?.prompt ?? prompt, echo });
+    echo.then(() => setHeld((last) => (last?.echo === echo ? null : last)));
+  }
 
   function makeMove(move) {
     // Two touches in one frame make one move.
@@ -69,12 +76,9 @@ export function useGame({ kind, rounds, level, savedTally, firstTime, onSave, on
     const praised = ends && !isLast && !givingAnswer && level.age < 7 && tally.round % 2 === 0;
     const heard = say(givingAnswer && line('games:say.answer'), recap || move.say, praised && line('games:say.praise'));
     const longest = LONGEST_PAUSE_MS * (givingAnswer ? 2 : 1) + PAUSE_PER_CHARACTER_MS * (recap?.text?.length ?? 0);
-    if (ends)
-      latest.current.pause = Promise.all([
-        saved,
-        wait(kind.pauseMs ?? SHORTEST_PAUSE_MS),
-        Promise.race([heard, wait(longest)]),
-      ]);
+    const echo = Promise.race([heard, wait(longest)]);
+    if (ends) latest.current.pause = Promise.all([saved, wait(kind.pauseMs ?? SHORTEST_PAUSE_MS), echo]);
+    else if (move.say || givingAnswer) holdPromptUntil(echo);
   }
 
   const goOn = useEffectEvent(() => (isLast ? setFinale(true) : setPlay(nextRound(play))));
@@ -104,7 +108,7 @@ export function useGame({ kind, rounds, level, savedTally, firstTime, onSave, on
     missed,
     solved,
     finale,
-    prompt,
+    prompt: held?.prompt ?? prompt,
     demonstrating,
     moves: waiting ? [] : open,
     best: waiting ? undefined : best,

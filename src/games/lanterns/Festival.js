@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
 import { festivalTints } from '../../theme/puzzles.js';
-import { At, Backdrop, Drawing, Loop, Prop, scatter, stepsAcross, useBoard } from '../kit';
+import { At, Backdrop, Drawing, Loop, Prop, groundPath, scatter, stepsAcross, useBoard } from '../kit';
 
 const HOUSE = 130;
 const STARS = 40;
@@ -46,7 +46,7 @@ export function Firework({ x, y, color, delay }) {
 /** A starry night over tiled roofs, with a rope across it at `rope` and a cord that hangs down to `cordTo`. */
 export const Festival = memo(function Festival({ rope, cordTo }) {
   const { edges, height } = useBoard();
-  const houses = stepsAcross(edges, HOUSE).map((x, index) => ({ x, y: height - 30 + (index % 2) * 24 }));
+  const houses = stepsAcross(edges, HOUSE).map((x, index) => ({ x, y: height - 42 + (index % 2) * 18 }));
   return (
     <>
       <Backdrop color={colors.night}>
@@ -64,6 +64,7 @@ export const Festival = memo(function Festival({ rope, cordTo }) {
             </G>
           ))}
         </G>
+        <Path d={groundPath(edges, height + 8)} fill={festivalTints.street} stroke="none" />
         <Path d={`M${edges.left} ${rope}H${edges.right}`} stroke={colors.wood} />
         <Path d={`M180 ${rope}V${cordTo}`} stroke={colors.mustard} />
       </Backdrop>

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, Ellipse, Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { ranchTints } from '../../theme/characterGames.js';
-import { At, Backdrop, Box, Drawing, Letters, Prop, groundPath, stepsAcross, useBoard } from '../kit';
+import { At, Backdrop, Box, Drawing, Letters, Prop, Wildflowers, groundPath, stepsAcross, useBoard } from '../kit';
 
 export const SHEEP = { w: 112, h: 84 };
 const POST_STEP = 44;
@@ -44,6 +44,7 @@ export const Ranch = memo(function Ranch({ fence }) {
         <Path d={groundPath(edges, fence - 14)} fill={colors.grass} />
         <Path d={`M${edges.left - 4} ${fence - 21}H${edges.right + 4}v9H${edges.left - 4}Z`} fill={colors.wood} />
         <Path d={posts.join('')} fill={colors.cream} />
+        <Wildflowers top={fence + 16} />
       </Backdrop>
       <Prop name="tractor" x={56} y={fence - 58} size={46} from={{ x: 26 }} to={{ x: -10 }} ms={5200} />
     </>

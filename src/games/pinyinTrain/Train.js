@@ -68,20 +68,25 @@ export function Wagon({ text, tone, color, font = fonts.pinyin }) {
   );
 }
 
-export function MissingWagon({ color }) {
+export function MissingWagon({ color, wanted }) {
   return (
-    <Drawing {...WAGON}>
-      <Rect
-        x={4}
-        y={3}
-        width={70}
-        height={58}
-        rx={10}
-        fill={color}
-        fillOpacity={0.45}
-        strokeDasharray="6 8"
-        strokeWidth={2.5}
-      />
-    </Drawing>
+    <Box {...WAGON}>
+      <Drawing {...WAGON}>
+        <Rect
+          x={4}
+          y={3}
+          width={70}
+          height={58}
+          rx={10}
+          fill={color}
+          fillOpacity={wanted ? 0.9 : 0.3}
+          strokeDasharray="6 8"
+          strokeWidth={2.5}
+        />
+      </Drawing>
+      <At x={WAGON.w / 2} y={31} w={WAGON.w}>
+        {wanted && <Letters text="?" size={36} font={fonts.pinyin} />}
+      </At>
+    </Box>
   );
 }

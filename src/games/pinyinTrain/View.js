@@ -61,7 +61,9 @@ function Shunting({ round: { target, wagons }, made, solved }) {
               />
             </Enter>
           ) : (
-            <MissingWagon key={part} color={railTints.wagons[part]} />
+            <Loop key={part} to={index === made.length ? { scale: 1.1 } : {}} ms={520}>
+              <MissingWagon color={railTints.wagons[part]} wanted={index === made.length} />
+            </Loop>
           ),
         )}
       </Train>

@@ -1,6 +1,6 @@
 import { cardsInTurn } from '../rules/moves.js';
 import { soundAsked, withFullTone } from '../rules/sounding.js';
-import { wagonsFor } from './wagons.js';
+import { hasMedial, wagonsFor } from './wagons.js';
 
 const FEWEST_TRAINS = 4;
 const MOST_IN_THE_YARD = 4;
@@ -43,6 +43,9 @@ export const pinyinTrain = {
     });
   },
 
-  prompt: ({ target, heard, wagons }, made) => ({ line: wagons[made.length].part, cue: heard && target.sound }),
+  prompt({ target, heard, wagons }, made) {
+    const wagon = wagons[made.length];
+    return { line: hasMedial(wagon) ? 'medial' : wagon.part, cue: heard && target.sound };
+  },
   recap: ({ target }) => target.sound,
 };

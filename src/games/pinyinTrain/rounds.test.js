@@ -1,7 +1,7 @@
 import { createRandom } from '../../utils/random.js';
 import { course, dealRounds, playRounds } from '../testing/players.js';
 import { pinyinTrain } from './rounds.js';
-import { wagonsFor } from './wagons.js';
+import { hasMedial, wagonsFor } from './wagons.js';
 
 test.each([
   ['shuǐ', ['sh', 'ui', 3]],
@@ -12,6 +12,11 @@ test.each([
   const wagons = wagonsFor(pinyin, 4, createRandom(1));
   expect(wagons.map(({ answer }) => answer)).toEqual(answers);
   for (const { answer, loads } of wagons) expect([new Set(loads).size, loads.includes(answer)]).toEqual([4, true]);
+});
+
+test('a 三拼音节 is told from a compound final and from a whole syllable', () => {
+  const inThree = (pinyin) => wagonsFor(pinyin, 4, createRandom(1)).some(hasMedial);
+  expect(['tiān', 'huǒ', 'xióng', 'xiě', 'shuǐ', 'liù', 'yuǎn'].filter(inThree)).toEqual(['tiān', 'huǒ', 'xióng']);
 });
 
 test('where ü is written u, the two are not set against each other', () => {

@@ -41,6 +41,9 @@ const FAMILIES = {
   whole: familiesOf('zhi chi shi ri', 'zi zhi ci', 'ci chi si', 'si shi zi', 'yi wu yu', 'ye yue yuan', 'yin yun ying'),
 };
 
+/** School reads ian or uo as a 介母 and a final (三拼音节), and never calls the pair a 韵母. */
+export const hasMedial = ({ part, answer }) => part === 'final' && /^[iu][ao]/.test(answer);
+
 function choose(part, answer, { count, random, isFair }) {
   const relatives = FAMILIES[part].filter((family) => family.includes(answer)).flat();
   const loads = new Set([answer, ...shuffle(relatives, random), ...shuffle(FAMILIES[part].flat(), random)]);

@@ -76,3 +76,7 @@ export const askByEar = ({ target: { glyph, sound } }) => ({
   line: sound.text === glyph ? 'ask' : 'askInWord',
   cue: sound,
 });
+
+/** The prompt for a cue question, whose options are on the spots that `spotOf(index)` names. */
+export const askByCue = ({ target, options }, spotOf) =>
+  target.picture ? { line: 'askPicture' } : { line: 'askSound', audition: [...options.keys()].map(spotOf) };

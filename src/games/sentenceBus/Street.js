@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { streetTints } from '../../theme/games.js';
-import { Backdrop, Prop, Sun, groundPath, useBoard } from '../kit';
+import { Backdrop, Prop, Sun, Wildflowers, groundPath, useBoard } from '../kit';
 
 const ROAD = 52;
 const ROADSIDE = [
@@ -22,6 +22,7 @@ export const Street = memo(function Street({ kerb }) {
         <Path d={`M${edges.left} ${kerb - ROAD / 2}H${edges.right}`} stroke={colors.white} strokeDasharray="22 20" />
         <Path d={groundPath(edges, kerb)} fill={colors.faint} />
         <Path d={groundPath(edges, kerb + 10)} fill={colors.meadow} />
+        <Wildflowers top={kerb + 26} />
       </Backdrop>
       <Sun />
       <Prop name="cloud" x={64} y={36} size={60} from={{ x: -14 }} to={{ x: 18 }} ms={6000} />

@@ -114,7 +114,7 @@ export function SentenceBusView({ rounds, round, roundIndex, made, solved, final
   const kerb = 238 + (useBoard().height - 420) * 0.55;
   // The sentence stays in view while it is read out, and leaves in the finale.
   const leaving = useAfter(solved && roundIndex < rounds.length - 1, SIT_DOWN_MS + 100) || finale;
-  useSound('whoosh', leaving && !finale);
+  useSound('horn', leaving);
   return (
     <>
       <Street kerb={kerb} />

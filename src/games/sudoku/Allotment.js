@@ -2,10 +2,9 @@ import { memo } from 'react';
 import { Ellipse, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
 import { allotmentTints } from '../../theme/puzzles.js';
-import { At, Backdrop, Box, Drawing, Letters, groundPath, scatter, stepsAcross, useBoard } from '../kit';
+import { At, Backdrop, Box, Drawing, Letters, Wildflowers, groundPath, stepsAcross, useBoard } from '../kit';
 
 const PICKET = 30;
-const TUFTS = 26;
 export const PACKET = { w: 66, h: 76 };
 
 /** Every radish is the same shape and colour, so only its character tells it from the others. */
@@ -55,13 +54,12 @@ export const Allotment = memo(function Allotment({ top, side }) {
   const left = (width - side) / 2;
   const fence = top + 14;
   const pickets = stepsAcross(edges, PICKET).map((x) => `M${x + 5} ${fence}v-42l10 -11l10 11v42Z`);
-  const tufts = scatter(TUFTS, { ...edges, top: fence + 20 }).map(({ x, y }) => `M${x} ${y}l3 7l3 -9l3 9l3 -7`);
   return (
     <Backdrop color={colors.mist}>
       <Path d={`M${edges.left} ${fence - 26}H${edges.right}`} stroke={colors.wood} strokeWidth={9} />
       <Path d={pickets.join('')} fill={colors.white} strokeWidth={2.5} />
       <Path d={groundPath(edges, fence, { rise: 3, length: 70 })} fill={colors.meadow} />
-      <Path d={tufts.join('')} fill="none" stroke={colors.grass} strokeWidth={2.5} />
+      <Wildflowers top={fence + 20} />
       <Rect x={left - 7} y={top - 7} width={side + 14} height={side + 14} rx={18} fill={colors.wood} />
       {[0, 1].flatMap((row) =>
         [0, 1].map((column) => (

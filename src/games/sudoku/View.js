@@ -25,12 +25,17 @@ function Marker({ first, last = first, size, color }) {
   );
 }
 
-function Field({ round, made, lastMiss, solved, size, cells, packets, basket }) {
+function Field({ round, made, moves, makeMove, lastMiss, solved, size, cells, packets, basket }) {
   const { t } = useTranslation('gamesPuzzles');
   const grid = gridOf(round, made);
   const focus = round.guided && !solved && groupLackingOnly(grid, holesByEase(grid)[0]);
   const twins = round.solution && lastMiss ? clashes(grid, lastMiss.cell, lastMiss.crop) : [];
   useSound(round.solution ? 'sparkle' : 'pop', solved);
+
+  function pull(cell) {
+    const move = moves.find(({ from }) => from === `cell-${cell}`);
+    if (move) makeMove(move);
+  }
 
   function plant(crop, cell) {
     const sown = round.grid[cell] === null;
@@ -69,6 +74,8 @@ function Field({ round, made, lastMiss, solved, size, cells, packets, basket }) 
         {...cells[cell]}
         w={size}
         z={solved && crop === round.wanted ? 5 : 1}
+        stays={isHole}
+        onTrace={isHole ? undefined : () => pull(cell)}
       >
         {content}
       </Spot>
@@ -134,7 +141,7 @@ function PrizeCrop({ crops, y, size }) {
   ));
 }
 
-export function SudokuView({ round, made, missed, solved, finale }) {
+export function SudokuView({ round, made, missed, moves, makeMove, solved, finale }) {
   const { height } = useBoard();
   const size = 73 + (height - 420) * 0.06;
   const top = 28 + (height - 420) * 0.3;
@@ -151,6 +158,8 @@ export function SudokuView({ round, made, missed, solved, finale }) {
           key={round.field}
           round={round}
           made={made}
+          moves={moves}
+          makeMove={makeMove}
           lastMiss={missed.at(-1)}
           solved={solved}
           size={size}

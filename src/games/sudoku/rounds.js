@@ -7,6 +7,7 @@ const FIELDS = [
   { guided: false, canTell: takesOneCrop, holesByRank: [4, 6, 7] },
 ];
 const HARVESTS_A_FIELD = 2;
+const PULL = [0.7, 0.1].map((down) => [0.5, down]);
 
 /** The field as it stands. */
 export const gridOf = ({ grid }, made) =>
@@ -45,6 +46,7 @@ const pullings = ({ grid, crops, wanted }) =>
       : {
           ...(crop === wanted ? { result: 'right' } : { result: 'wrong', picked: crops[crop].glyph }),
           from: `cell-${cell}`,
+          trace: { on: `cell-${cell}`, points: PULL },
           question: crops[wanted].glyph,
           about: [crops[wanted].glyph],
           say: crops[crop].sound,

@@ -15,6 +15,7 @@ import {
   Lineup,
   Loop,
   OverBoard,
+  Prop,
   Spot,
   Sprite,
   Tile,
@@ -32,6 +33,8 @@ import { TONE_SHAPES, lineThrough, toneDrawn } from './toneShapes.js';
 
 const LIFT_MS = 320;
 const LIFTS_X = [38, 322];
+// At its picture's slant, the crayon would look like a hint for the second tone.
+const UPRIGHT = { from: { turn: -45, y: -6 }, to: { turn: -45, y: 6 } };
 const SIGN_TINTS = [colors.mustard, colors.grass, colors.water, colors.lavender];
 
 function Placard({ glyph, pinyin, size, color }) {
@@ -141,6 +144,7 @@ function Crossing({ round: { target }, moves, makeMove, solved, ground }) {
         onHold={setDrawing}
         onTrace={onTrace}
       />
+      {!drawing && !solved && <Prop name="crayon" x={canyon.x} y={canyon.y} size={60} {...UPRIGHT} ms={700} />}
       {drawing && <Trail position={finger} color={desertTints.road} thickness={ROAD - 2} />}
       {TONES.map((tone, index) => (
         <Spot key={tone} id={`sign-${tone}`} label={t('tone', { tone })} {...signs[index]} w={78} radius={39}>

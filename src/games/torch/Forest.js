@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
-import { Backdrop, groundPath, stepsAcross, useBoard } from '../kit';
+import { forestTints } from '../../theme/characterGames.js';
+import { Backdrop, Wildflowers, groundPath, stepsAcross, useBoard } from '../kit';
 
 const TREE_STEP = 58;
 
@@ -12,18 +13,18 @@ function treePath(x, foot, index) {
 const bushPath = ({ x, y }) =>
   `M${x - 42} ${y + 44}a22 22 0 0 1 -3 -42a25 25 0 0 1 22 -32a25 25 0 0 1 46 0a25 25 0 0 1 22 32a22 22 0 0 1 -3 42Z`;
 
-/** The same wood is drawn twice, in the `tints` of the night and of the torchlight. */
-export const Forest = memo(function Forest({ horizon, bushes, tints }) {
+/** The same wood is drawn twice, in the night and `lit`, when its flowers show. */
+export const Forest = memo(function Forest({ horizon, bushes, lit }) {
   const { edges } = useBoard();
+  const tints = lit ? forestTints.lit : forestTints.dark;
   const trees = stepsAcross(edges, TREE_STEP).map((x, index) => treePath(x, horizon + 12, index));
-  const tufts = bushes.map(({ x, y }) => `M${x + 56} ${y + 58}l-5 -9m10 9v-13m5 13l5 -9`);
   return (
     <Backdrop color={tints.sky}>
       {trees.map((tree) => (
         <Path key={tree} d={tree} fill={tints.trees} />
       ))}
       <Path d={groundPath(edges, horizon, { rise: 7, length: 170 })} fill={tints.ground} />
-      <Path d={tufts.join('')} stroke={tints.bush} />
+      {lit && <Wildflowers top={horizon + 24} />}
       <Path d={bushes.map(bushPath).join('')} fill={tints.bush} />
     </Backdrop>
   );

@@ -57,6 +57,19 @@ function Eyes({ beat }) {
   );
 }
 
+/** Small creatures that only the torch finds, so that sweeping it about is worth while. */
+function NightLife({ y }) {
+  const { height } = useBoard();
+  return (
+    <>
+      <Prop name="hedgehog" x={268} y={height - 54} size={50} />
+      <Prop name="mushroom" x={160} y={height - 74} size={32} />
+      <Prop name="snail" x={26} y={y + 12} size={34} />
+      <Prop name="lady-beetle" x={334} y={y + 14} size={28} />
+    </>
+  );
+}
+
 /** A star comes out for each friend found. */
 function Sky({ stars, y }) {
   return (
@@ -78,7 +91,7 @@ function Morning({ rounds, horizon }) {
   const { height } = useBoard();
   return (
     <>
-      <Forest horizon={horizon} bushes={[]} tints={forestTints.lit} />
+      <Forest horizon={horizon} bushes={[]} lit />
       <At x={310} y={horizon - 60} w={72}>
         <Enter from={{ y: 50, scale: 0.3, turn: -90 }} ms={900}>
           <Sprite name="sun" size={72} />
@@ -107,7 +120,7 @@ function Night({ round: { options }, roundIndex, made, solved, horizon, y }) {
 
   return (
     <>
-      <Forest horizon={horizon} bushes={bushes} tints={forestTints.dark} />
+      <Forest horizon={horizon} bushes={bushes} />
       <Sky stars={roundIndex + Number(solved)} y={horizon - 62} />
       {bushes.map((place, bush) => (
         <Spot
@@ -133,7 +146,8 @@ function Night({ round: { options }, roundIndex, made, solved, horizon, y }) {
         position={light}
       />
       <Light position={light}>
-        <Forest horizon={horizon} bushes={bushes} tints={forestTints.lit} />
+        <Forest horizon={horizon} bushes={bushes} lit />
+        <NightLife y={y} />
         {!solved &&
           bushes.map((place, bush) => (
             <At key={`${roundIndex}-${bush}`} {...place} w={110}>

@@ -2,7 +2,20 @@ import { memo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
 import { orchardTints } from '../../theme/gamesWords.js';
-import { At, Backdrop, Box, Drawing, Enter, Letters, Loop, Prop, Sprite, groundPath, useBoard } from '../kit';
+import {
+  At,
+  Backdrop,
+  Box,
+  Drawing,
+  Enter,
+  Letters,
+  Loop,
+  Prop,
+  Sprite,
+  Wildflowers,
+  groundPath,
+  useBoard,
+} from '../kit';
 
 export const JAR = { w: 100, h: 104 };
 const SCALLOP = 64;
@@ -62,6 +75,7 @@ export const Orchard = memo(function Orchard({ hem, boughs }) {
     <>
       <Backdrop color={colors.mist}>
         <Path d={groundPath(edges, hem + 62, { rise: 8, length: 200 })} fill={colors.meadow} />
+        <Wildflowers top={hem + 92} />
         <Path d={crown(hem - 6, 20)} fill={colors.grass} />
         <Path d={crown(-14, 44)} fill={colors.meadow} stroke="none" />
         <Path d={leaves} fill={colors.leaf} strokeWidth={2} />

@@ -24,6 +24,7 @@ import { WIRES } from './rounds.js';
 
 const PLUGS_X = 84;
 const SOCKETS_X = 276;
+const SLACK = 26;
 const WAKE_MS = 300;
 
 /** A tile that stays where it is while a wire is pulled out of it. */
@@ -81,7 +82,7 @@ function Circuit({ round: { questions }, roundIndex, made, solved }) {
       <OverBoard>
         {made.map(({ plug, socket }) => {
           const [from, to] = [plugs[plug], sockets[socket]];
-          const wire = `M${from.x} ${from.y}C${to.x} ${from.y} ${from.x} ${to.y} ${to.x} ${to.y}`;
+          const wire = `M${from.x} ${from.y}C${from.x + SLACK} ${from.y} ${to.x - SLACK} ${to.y} ${to.x} ${to.y}`;
           return (
             <G key={plug} fill="none">
               <Path d={wire} strokeWidth={11} />

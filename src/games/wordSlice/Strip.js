@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { At, Enter, Glide, Spot, useAfter, useBoard } from '../kit';
+import { Path } from 'react-native-svg';
+import { colors } from '../../theme';
+import { At, Drawing, Enter, Glide, Spot, useAfter, useBoard } from '../kit';
 import { KNIFE, Knife } from './Kitchen.js';
 import { Piece } from './Piece.js';
 import { layPieces, seamSwiped } from './pieces.js';
@@ -36,8 +38,21 @@ function Chop({ x, y }) {
   );
 }
 
+/** Ties together two characters that the knife could not part. */
+function Knot({ x, y, size }) {
+  return (
+    <At x={x} y={y + size * 0.45 + 24} w={size} z={4}>
+      <Enter>
+        <Drawing w={size} h={22}>
+          <Path d={`M4 4Q${size / 2} 30 ${size - 4} 4`} fill="none" stroke={colors.highlight} strokeWidth={5} />
+        </Drawing>
+      </Enter>
+    </At>
+  );
+}
+
 /** One line of food, `reach` tall to the finger. Once it is `served`, its words jump into the `pot`. */
-export function Strip({ cells, y, size, reach, food, made, moves, makeMove, solved, served, pot }) {
+export function Strip({ cells, y, size, reach, food, made, missed, moves, makeMove, solved, served, pot }) {
   const { t } = useTranslation('gamesWords');
   const cuts = made.filter(({ result }) => result === 'right').map(({ cut }) => cut);
   const pieces = layPieces(cells, cuts, { x: useBoard().width / 2, size });
@@ -86,6 +101,9 @@ export function Strip({ cells, y, size, reach, food, made, moves, makeMove, solv
           h={reach}
           onTrace={swipe}
         />
+      ))}
+      {missed.map(({ cut }, index) => (
+        <Knot key={index} x={laid[cut].left} y={y} size={size} />
       ))}
       {cuts.length > 0 && <Chop key={cuts.length} x={laid[cuts.at(-1)].left - 4} y={y} />}
     </>

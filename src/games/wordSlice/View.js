@@ -22,7 +22,7 @@ function Feast({ words, top, pot }) {
   );
 }
 
-export function WordSliceView({ rounds, round, roundIndex, made, moves, makeMove, solved, finale }) {
+export function WordSliceView({ rounds, round, roundIndex, made, missed, moves, makeMove, solved, finale }) {
   const { width, height } = useBoard();
   const top = 96 + (height - 420) * 0.35;
   const pot = potAbove(top);
@@ -43,6 +43,7 @@ export function WordSliceView({ rounds, round, roundIndex, made, moves, makeMove
           y={middle + (strip - (round.strips.length - 1) / 2) * reach}
           food={kitchenTints.foods[(roundIndex + strip) % kitchenTints.foods.length]}
           made={made.filter((move) => move.strip === strip)}
+          missed={missed.filter((move) => move.strip === strip)}
           moves={moves.filter((move) => move.strip === strip)}
           {...{ size, reach, makeMove, solved, served, pot }}
         />
