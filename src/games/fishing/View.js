@@ -25,6 +25,7 @@ import { FISH, Fish } from './Fish.js';
 import { Pond } from './Pond.js';
 
 const BITE_MS = 280;
+const LEAP = { from: { y: 12, turn: -24, scale: 0.8 }, to: { y: -26, turn: 28, scale: 0.95 }, ms: 420 };
 const tintOf = (index) => pondTints.fish[index % pondTints.fish.length];
 
 function Boat({ surface, catches, cheering }) {
@@ -79,6 +80,7 @@ function Shoal({ glyphs, surface }) {
       top={surface + 24}
       bottom={height - 30}
       source={{ x: 60, y: surface }}
+      dance={LEAP}
     >
       {(glyph, index) => <Fish glyph={glyph} color={tintOf(index)} />}
     </Lineup>

@@ -59,7 +59,7 @@ function Stop({ round, number, seats, kerb, full, leaving, honking }) {
     <>
       <At {...centre} w={plan.w} h={plan.h}>
         <Enter from={{ x: 480 }} ms={700}>
-          <Glide to={{ x: leaving ? -620 : 0, scale: zoom }} ms={800} delay={honking ? 1400 : 0}>
+          <Glide to={{ x: leaving ? -620 : 0, scale: zoom }} ms={800} delay={honking ? 1900 : 0}>
             <Loop to={honking ? { y: -14, turn: 2 } : { y: aboard ? -3 : 0 }} ms={220}>
               <Bus plan={plan} color={streetTints.buses[number % streetTints.buses.length]}>
                 {seats.map(

@@ -133,9 +133,7 @@ export function TypoHuntView({ rounds, round, roundIndex, made, solved, finale }
             );
           })}
       </Fragment>
-      {finale && (
-        <Butterflies glyphs={rounds.map(({ mend }) => mend.target.glyph)} y={(hem + height) / 2 + 10} jar={jar} />
-      )}
+      {finale && <Butterflies glyphs={rounds.map(({ mend }) => mend.target.glyph)} hem={hem} jar={jar} />}
     </>
   );
 }
