@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { newFamily, PASSWORD } from '../functions/api/testing/emulators.js';
 import { openCourse } from '../scripts/content/openCourse.js';
 import { SHARED_MEDIA_KEY } from '../src/course/keys.js';
-import { chooseChild, shown, signIn, startFamily } from './support/family.js';
+import { chooseChild, seededApp, shown, signIn, startFamily } from './support/family.js';
 
 const course = openCourse();
 
@@ -52,4 +52,19 @@ test("opening the app fetches no lesson's media but the two that it keeps ready 
   await startFamily(page);
   await expect.poll(() => kept.filter((key) => !fetched.includes(key))).toEqual([]);
   expect(fetched.filter((key) => !kept.includes(key))).toEqual([]);
+});
+
+test('hammering 不认识 answers one question', async ({ page }) => {
+  await page.clock.install();
+  await page.goto(seededApp({ placed: false }));
+  await shown(page, 'start-placement').click();
+  await shown(page, 'unknown').hover();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  for (let press = 0; press < 8; press++) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.clock.runFor(200);
+    await expect(shown(page, 'placement-glyph')).toBeVisible();
+  }
+  await expect(page.getByRole('progressbar')).toHaveAccessibleName(/^\D*2\D/);
 });

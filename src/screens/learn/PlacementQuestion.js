@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Awaited } from '../../components/Awaited';
 import { Beckon } from '../../components/Beckon';
 import { Glyph } from '../../components/Glyph';
 import { HintHand } from '../../components/HintHand';
@@ -15,9 +16,9 @@ import { Tap } from '../../components/Tap';
 import { characters } from '../../course';
 import { placementOptions } from '../../learning/placement';
 import { voice } from '../../services/voice';
-import { colors, spacing } from '../../theme';
+import { colors, sizes, spacing } from '../../theme';
 
-const SPEAKER_COLORS = [colors.blush, colors.meadow, colors.apricot, colors.white];
+const SPEAKER_COLORS = [colors.blush, colors.lilac, colors.apricot, colors.white];
 
 /** A tap only listens; the tick answers. Nothing shows whether the answer was right. */
 export function PlacementQuestion({ card, explain, onAnswer }) {
@@ -87,7 +88,7 @@ export function PlacementQuestion({ card, explain, onAnswer }) {
           ))}
           {visited && !chosen && <HintHand from={centreOf(options.indexOf(visited))} />}
         </View>
-        {unknown}
+        <Awaited style={styles.awaited}>{unknown}</Awaited>
       </View>
       <PromptBar text={question} speech={[question, explain && t('say.unknown')]} action={confirm} />
     </>
@@ -99,5 +100,6 @@ const styles = StyleSheet.create({
   card: { alignItems: 'center', justifyContent: 'center', boxShadow: 'none' },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   chosen: { borderWidth: 6 },
-  unknown: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xl },
+  awaited: { width: 160, height: sizes.childTarget },
+  unknown: { flexDirection: 'row', gap: spacing.xs },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Beckon } from '../../components/Beckon';
 import { Button } from '../../components/Button';
 import { Confetti } from '../../components/Confetti';
+import { Hills } from '../../components/Hills';
 import { Host } from '../../components/Host';
 import { Label } from '../../components/Label';
 import { LoadFailed } from '../../components/LoadFailed';
@@ -20,7 +21,6 @@ import { useLearner } from '../../stores/learner';
 import { savePlacement } from '../../stores/learnerActions';
 import { colors, column, spacing } from '../../theme';
 import { SwitchChild } from '../account/SwitchChild';
-import { STEP_PLACES } from '../lesson/stepPlaces';
 import { ProgressTrack } from '../lesson/TaskHeader';
 import { PlacementQuestion } from './PlacementQuestion';
 
@@ -87,7 +87,7 @@ export function PlacementScreen({ navigation }) {
     <Screen
       testID="placement"
       color={colors.mist}
-      backdrop={asking ? STEP_PLACES.recognise.backdrop : <Meadow />}
+      backdrop={asking ? <Hills top="24%" color={colors.meadow} /> : <Meadow />}
       style={column}
     >
       <View style={styles.header}>
