@@ -115,6 +115,7 @@ const WALKS = {
     'age=8&lesson=1a-19&step=write&item=1',
     ...[1, 2, 3, 4].map((item) => `age=6&lesson=1a-19&step=test&item=${item}`),
     'age=6&step=results',
+    'age=6&lesson=1a-03&step=results',
     'age=6&step=results&score=40',
   ].map(lessonAt),
   'a review sitting': ['recognise=日', 'recognise=&use=山', 'recognise=&write=火&age=8'].map(

@@ -19,9 +19,11 @@ export function LessonPlayer({ pack, navigation }) {
   const leave = useAskToLeave(navigation, kind !== RESULTS);
   const header = <StepHeader step={place.step} shareDone={run.shareDone} onClose={leave} />;
   const position = `${place.step} ${place.item} ${kind}`;
+  const read = (itemId) => navigation.replace('Reader', { itemId });
 
   function view() {
-    if (kind === RESULTS) return <Results pack={pack} place={place} onRetest={run.retest} onLeave={leave} />;
+    if (kind === RESULTS)
+      return <Results pack={pack} place={place} onRetest={run.retest} onRead={read} onLeave={leave} />;
     if (kind === 'game') {
       return (
         <GameSegment

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { seedLearner } from '../../../e2e/support/seedLearner';
 import { MessageDialog } from '../../components/MessageDialog';
-import { loadCards, loadLessonPack } from '../../course';
+import { library, loadCards, loadLessonPack } from '../../course';
 import { placeAt } from '../../learning/testing/places';
 import { engine, runsOnDevice } from '../../services/speech/engine';
 import { useSpeaking } from '../../services/voice';
@@ -34,7 +34,7 @@ jest.useFakeTimers();
 const lessonId = '1a-04';
 const PAD_SIZE = 352;
 const DRAWN = { includeHiddenElements: true };
-const navigation = { goBack: jest.fn() };
+const navigation = { goBack: jest.fn(), replace: jest.fn() };
 
 const attempts = () => queuedEvents(getActiveChildId()).filter(({ type }) => type === 'attempt');
 
@@ -60,10 +60,10 @@ async function show(content) {
   for (const ms of [50, 50, 500]) await wait(ms);
 }
 
-async function openLesson(where, learner) {
+async function openLesson({ id = lessonId, ...where }, learner) {
   seedLearner(learner);
-  await recordItem({ lessonId, place: placeAt(await loadLessonPack(lessonId), where) });
-  await show(<LessonScreen route={{ params: { lessonId } }} navigation={navigation} />);
+  await recordItem({ lessonId: id, place: placeAt(await loadLessonPack(id), where) });
+  await show(<LessonScreen route={{ params: { lessonId: id } }} navigation={navigation} />);
 }
 
 async function press(testID, ms = 500) {
@@ -177,6 +177,16 @@ test('an eight-year-old writes again from memory, and both goes are one attempt'
   expect(screen.queryByText('山', DRAWN)).toBeNull();
   await write('山');
   expect(attempts()).toMatchObject([{ characterId: '山', step: 'write', score: 100 }]);
+});
+
+test('the results give a sticker, and open the book that the child can now read', async () => {
+  const [book] = await library.loadShelves();
+  await openLesson({ id: book.lessonId, step: 'results' });
+  expect(screen.queryByLabelText('这一课的贴纸')).toBeNull();
+  await press('gift');
+  expect(screen.getByLabelText('这一课的贴纸')).toBeOnTheScreen();
+  await press('new-book');
+  expect(navigation.replace).toHaveBeenCalledWith('Reader', { itemId: book.id });
 });
 
 test('the close button, or Back on Android, asks before leaving', async () => {

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Confetti } from '../../components/Confetti';
@@ -5,6 +6,7 @@ import { Host } from '../../components/Host';
 import { PopIn } from '../../components/PopIn';
 import { PromptBar } from '../../components/PromptBar';
 import { RoundButton } from '../../components/RoundButton';
+import { feedback } from '../../services/feedback';
 import { colors, sizes, spacing } from '../../theme';
 import { NextButton } from '../lesson/NextButton';
 import { ReciteButton } from './ReciteButton';
@@ -12,6 +14,10 @@ import { ReciteButton } from './ReciteButton';
 export function Ending({ recited, onAgain, onRecite, onClose }) {
   const { t } = useTranslation('library');
   const text = recited ? t('say.recited') : t('say.finished') + (onRecite ? t('say.offerRecite') : '');
+  useEffect(() => {
+    feedback(recited ? 'win' : 'sparkle');
+  }, [recited]);
+
   return (
     <>
       <PopIn testID="ending" style={styles.middle}>
@@ -33,7 +39,7 @@ export function Ending({ recited, onAgain, onRecite, onClose }) {
         text={text}
         action={<NextButton testID="to-shelf" icon="check" label={t('toShelf')} onPress={onClose} />}
       />
-      {recited && <Confetti />}
+      <Confetti />
     </>
   );
 }

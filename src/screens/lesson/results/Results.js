@@ -9,7 +9,7 @@ import { Passed } from './Passed';
 import { StepScores } from './StepScores';
 import { Sunburst } from './Sunburst';
 
-export function Results({ pack, place, onRetest, onLeave }) {
+export function Results({ pack, place, onRetest, onRead, onLeave }) {
   const stepScores = stepScoresAt(place);
   const passed = passes(stepScores);
   return (
@@ -18,7 +18,7 @@ export function Results({ pack, place, onRetest, onLeave }) {
         <StepScores stepScores={stepScores} />
       </TaskHeader>
       {passed ? (
-        <Passed pack={pack} stepScores={stepScores} samples={place.samples} onDone={onLeave} />
+        <Passed pack={pack} stepScores={stepScores} samples={place.samples} onRead={onRead} onDone={onLeave} />
       ) : (
         <NotYet missedCards={pack.cards.filter(({ id }) => place.missed.includes(id))} onRetest={onRetest} />
       )}
