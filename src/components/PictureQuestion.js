@@ -26,7 +26,7 @@ export function PictureQuestion({ title, body, speech, confirm, cancel, onAnswer
     <Dialog testID="message" label={title} color={colors.cream} onDismiss={() => onAnswer(false)}>
       <View style={styles.row}>
         <Host size={56} />
-        <Label role="heading" size={20} style={styles.fill}>
+        <Label role="heading" size={20} maxFontSizeMultiplier={1.1} style={styles.fill}>
           {title}
         </Label>
         <RoundButton quiet testID="prompt" icon="volume-2" label={t('replay', { text: speech })} onPress={replay} />

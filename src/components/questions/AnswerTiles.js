@@ -35,9 +35,9 @@ export function AnswerTiles({ options, pictures, size, stateOf, onPick }) {
               style={[styles.tile, { width: size, height: size }, state === 'wrong' && styles.spent]}
             >
               {pictures ? (
-                <Picture name={option.picture} size={size * 0.7} />
+                <Picture name={option.picture} size={size * 0.7} style={state === 'wrong' && styles.faded} />
               ) : (
-                <Glyph glyph={option.glyph} size={size * 0.62} />
+                <Glyph glyph={option.glyph} size={size * 0.62} style={state === 'wrong' && styles.faded} />
               )}
             </Tap>
             {state === 'right' && <Sparkles />}
@@ -58,7 +58,8 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignSelf: 'center', gap: GAP },
   raised: { zIndex: 1 },
   tile: { borderRadius: radii.large },
-  spent: { ...hardShadow(0), opacity: 0.4, transform: [{ scale: 0.9 }] },
+  spent: { ...hardShadow(0), borderColor: colors.muted, transform: [{ scale: 0.86 }] },
+  faded: { opacity: 0.35 },
   tick: {
     ...outline,
     position: 'absolute',

@@ -98,8 +98,12 @@ export function WritingTask({ card, guide, demonstrate, footer, onWritten, onDon
                 onLine={takeLine}
               />
             </Panel>
-            {strip >= STRIP.least && guide !== 'memory' && (
-              <StrokeOrder strokes={strokes} current={shown ?? written} width={side} size={strip} />
+            {strip >= STRIP.least && (
+              <View style={{ height: strip + 2 * outline.borderWidth }}>
+                {guide !== 'memory' && (
+                  <StrokeOrder strokes={strokes} current={shown ?? written} width={side} size={strip} />
+                )}
+              </View>
             )}
           </>
         )}

@@ -16,13 +16,15 @@ export function HomeHeader({ learner }) {
   return (
     <View style={styles.header}>
       <SwitchChild learner={learner} />
-      <Label size={21} numberOfLines={1} style={styles.name}>
+      <Label size={21} numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.name}>
         {learner.nickname}
       </Label>
       {count !== null && (
         <Tap round quiet testID="time-left" label={timeLeft} onPress={() => voice.say(timeLeft)} style={styles.time}>
           <Picture name="hourglass-not-done" size={24} />
-          <Label size={16}>{t('minutes', { count })}</Label>
+          <Label size={16} allowFontScaling={false}>
+            {t('minutes', { count })}
+          </Label>
         </Tap>
       )}
       <ParentDoor />

@@ -94,7 +94,7 @@ export function MapScreen({ navigation }) {
         />
       </View>
       <View onLayout={onLayout} style={styles.land}>
-        {box && <StagePath key={stage} stage={stage} current={current} box={box} onPress={press} />}
+        {box && <StagePath key={`${stage} ${box.width}`} stage={stage} current={current} box={box} onPress={press} />}
       </View>
       <PromptBar text={t(stage === current.stage ? 'say.map' : 'say.otherStage')} hideHost style={styles.prompt} />
       {replaying && <ReplayDialog lesson={replaying} onClose={() => setReplaying(null)} />}

@@ -16,7 +16,6 @@ function Boards({ top, color, grain }) {
   );
 }
 
-const NOTES = [{ name: 'musical-notes', size: 52, top: '69%', left: '11%' }];
 const TREES = [
   { name: 'evergreen-tree', size: 60, top: '56%', left: '-2%' },
   { name: 'evergreen-tree', size: 52, top: '72%', right: '-1%' },
@@ -25,15 +24,7 @@ const TREES = [
 /** Each step happens somewhere, so a child who cannot read the header still knows which it is. Games bring their own. */
 export const STEP_PLACES = {
   recognise: { color: colors.mist, backdrop: <Hills top="52%" color={colors.meadow} /> },
-  read: {
-    color: colors.lilac,
-    backdrop: (
-      <>
-        <Boards top="50%" color={colors.sand} grain={colors.wood} />
-        <Scatter pictures={NOTES} />
-      </>
-    ),
-  },
+  read: { color: colors.lilac, backdrop: <Boards top="40%" color={colors.sand} grain={colors.wood} /> },
   write: { color: colors.cream, backdrop: <Boards top="20%" color={colors.wood} grain={colors.soil} /> },
   test: {
     color: colors.apricot,

@@ -55,7 +55,7 @@ export function MeScreen() {
         style={styles.switcher}
       />
       <View onLayout={onLayout} style={styles.shelf}>
-        {empty && <NothingYet picture={stickers ? 'wrapped-gift' : 'open-book'} text={prompt} />}
+        {empty && <NothingYet picture={stickers ? 'wrapped-gift' : 'open-book'} />}
         {!empty && box && stickers && <StickerAlbum lessons={completed} width={box.width} />}
         {!empty && box && !stickers && (
           <CharacterBook learned={learned} by={shelf} columns={columns} showPinyin={learner.showPinyin} />

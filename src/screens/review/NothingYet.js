@@ -5,25 +5,34 @@ import { Beckon } from '../../components/Beckon';
 import { Label } from '../../components/Label';
 import { Picture } from '../../components/Picture';
 import { Tap } from '../../components/Tap';
-import { colors, sizes, spacing } from '../../theme';
+import { useBox } from '../../components/useBox';
+import { colors, spacing } from '../../theme';
+
+const LARGEST = 128;
 
 /** An empty collection, with the way to the lesson that will start it. */
 export function NothingYet({ picture, text }) {
   const { t } = useTranslation('garden');
   const navigation = useNavigation();
+  const [box, onLayout] = useBox();
+  const size = Math.min(LARGEST, (box?.height ?? 0) * 0.3);
   return (
-    <View style={styles.empty}>
-      <Picture name={picture} size={96} />
-      <Label center>{text}</Label>
+    <View onLayout={onLayout} style={styles.empty}>
+      <Picture name={picture} size={size * 1.2} />
+      {text && (
+        <Label center size={16} maxFontSizeMultiplier={1.1}>
+          {text}
+        </Label>
+      )}
       <Beckon>
         <Tap
           round
           color={colors.coral}
           label={t('learn')}
           onPress={() => navigation.navigate('Learn')}
-          style={styles.play}
+          style={{ width: size, height: size }}
         >
-          <Picture name="play-triangle" size={sizes.tile / 2} />
+          <Picture name="play-triangle" size={size / 2} />
         </Tap>
       </Beckon>
     </View>
@@ -32,5 +41,4 @@ export function NothingYet({ picture, text }) {
 
 const styles = StyleSheet.create({
   empty: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
-  play: { width: sizes.tile, height: sizes.tile },
 });

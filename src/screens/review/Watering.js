@@ -20,7 +20,7 @@ const DROPS = [0, 1, 2];
 
 function Drop({ index, size, fall }) {
   const falling = useAnimatedStyle(() => {
-    const along = (fall.get() + index / 3) % 1;
+    const along = (fall.get() + index / DROPS.length) % 1;
     return { transform: [{ translateX: size * (0.3 + 0.14 * index) }, { translateY: size * (0.55 + 0.55 * along) }] };
   });
   return (
@@ -63,7 +63,11 @@ export function Watering({ card, boxBefore, onDone }) {
                 thirsty={!grown}
                 size={size}
               />
-              {grown && <Sparkles />}
+              {grown && (
+                <View style={[styles.crown, { height: size * 0.8 }]}>
+                  <Sparkles />
+                </View>
+              )}
             </Animated.View>
             {!grown && DROPS.map((index) => <Drop key={index} index={index} size={size} fall={fall} />)}
             <Picture name="watering-can" size={size * 0.85} style={[styles.can, !grown && styles.tipped]} />
@@ -77,6 +81,7 @@ export function Watering({ card, boxBefore, onDone }) {
 
 const styles = StyleSheet.create({
   area: { alignItems: 'center' },
+  crown: { position: 'absolute', left: 0, right: 0 },
   drop: { position: 'absolute', left: 0, top: 0 },
   can: { position: 'absolute', left: '58%', top: '-4%' },
   tipped: { transform: [{ rotate: '-40deg' }] },

@@ -69,7 +69,13 @@ export function NotAssessed({ reason, onHear, onSkip }) {
       </Row>
       <View style={styles.notice}>
         <Icon name="mic-off" size={18} color={colors.muted} />
-        <Label testID={`read-${reason}`} size={15} color={colors.muted} style={styles.words}>
+        <Label
+          testID={`read-${reason}`}
+          size={14}
+          maxFontSizeMultiplier={1.1}
+          color={colors.muted}
+          style={styles.words}
+        >
           {t(reason)}
         </Label>
       </View>
