@@ -11,6 +11,7 @@ import { topics, units } from '../../course';
 import { colors, spacing } from '../../theme';
 import { unitTitle } from '../learn/lessonTitle';
 
+const MARGIN = 6;
 const GROUPINGS = {
   topic: { field: 'themeTag', sections: () => topics },
   unit: {
@@ -19,31 +20,43 @@ const GROUPINGS = {
   },
 };
 
-function underHeadings(learned, { field, sections }) {
+/** Each section's heading, and then its characters a row at a time. */
+function rowsOf(learned, { field, sections }, columns) {
   const groups = new Map(sections().map((section) => [section.id, [section]]));
-  learned.forEach((character) => groups.get(character[field]).push(character));
+  for (const character of learned) {
+    const group = groups.get(character[field]);
+    const { cards } = group.at(-1);
+    if (cards?.length < columns) cards.push(character);
+    else group.push({ id: character.id, cards: [character] });
+  }
   return [...groups.values()].filter((group) => group.length > 1).flat();
 }
 
-export function CharacterBook({ learned, by, columns, showPinyin }) {
+export function CharacterBook({ learned, by, width, columns, showPinyin }) {
   const navigation = useNavigation();
-  const entries = useMemo(() => underHeadings(learned, GROUPINGS[by]), [learned, by]);
+  const rows = useMemo(() => rowsOf(learned, GROUPINGS[by], columns), [learned, by, columns]);
 
-  const renderItem = ({ item: { id, glyph, pinyin, name, picture } }) =>
-    glyph ? (
-      <Tap
-        testID={`card-${id}`}
-        label={glyph}
-        onPress={() => navigation.navigate('CharacterCard', { characterId: id })}
-        style={styles.card}
-      >
-        {showPinyin && (
-          <Pinyin size={14} color={colors.muted}>
-            {pinyin}
-          </Pinyin>
-        )}
-        <Glyph glyph={glyph} size={44} />
-      </Tap>
+  // Keyed by column, so that a recycled row keeps its cards.
+  const renderCard = ({ id, glyph, pinyin }, column) => (
+    <Tap
+      key={column}
+      testID={`card-${id}`}
+      label={glyph}
+      onPress={() => navigation.navigate('CharacterCard', { characterId: id })}
+      style={[styles.card, { width: width / columns - 2 * MARGIN }]}
+    >
+      {showPinyin && (
+        <Pinyin size={14} color={colors.muted}>
+          {pinyin}
+        </Pinyin>
+      )}
+      <Glyph glyph={glyph} size={44} />
+    </Tap>
+  );
+
+  const renderRow = ({ item: { cards, name, picture } }) =>
+    cards ? (
+      <View style={styles.row}>{cards.map(renderCard)}</View>
     ) : (
       <View style={styles.heading}>
         <Picture name={picture} size={32} />
@@ -54,18 +67,17 @@ export function CharacterBook({ learned, by, columns, showPinyin }) {
   return (
     <Grid
       key={by}
-      data={entries}
-      numColumns={columns}
-      renderItem={renderItem}
+      data={rows}
+      renderItem={renderRow}
       keyExtractor={({ id }) => id}
-      getItemType={({ glyph }) => (glyph ? 'card' : 'heading')}
-      overrideItemLayout={(layout, { glyph }) => (layout.span = glyph ? 1 : columns)}
+      getItemType={({ cards }) => (cards ? 'cards' : 'heading')}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  card: { height: 84, margin: 6 },
+  row: { flexDirection: 'row' },
+  card: { height: 84, margin: MARGIN },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

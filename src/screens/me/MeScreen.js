@@ -58,7 +58,13 @@ export function MeScreen() {
         {empty && <NothingYet picture={stickers ? 'wrapped-gift' : 'open-book'} />}
         {!empty && box && stickers && <StickerAlbum lessons={completed} width={box.width} />}
         {!empty && box && !stickers && (
-          <CharacterBook learned={learned} by={shelf} columns={columns} showPinyin={learner.showPinyin} />
+          <CharacterBook
+            learned={learned}
+            by={shelf}
+            width={box.width}
+            columns={columns}
+            showPinyin={learner.showPinyin}
+          />
         )}
         {!empty && <IdleHand x={CELL_WIDTH / 2} y={stickers ? CELL_WIDTH / 2 : CELL_WIDTH} />}
       </View>
