@@ -23,6 +23,11 @@ const folderPattern = (folder) => new RegExp(`^${inProject(folder).replace(/[\\.
 // Settings are inlined into cached modules, so without this an emulator's address could reach a release.
 config.cacheVersion = JSON.stringify(settings);
 
+// A module runs when it is first used, so launching runs only what Home needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // functions/core is shared with the app and must use the app's one copy of zod.
 config.resolver.blockList = [
   ...[config.resolver.blockList].flat(),

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { onUserChange } from '../services/auth';
 import { billingService } from '../services/billing';
 import { onPush } from '../services/push';
+import { removeSharedFiles } from '../services/share';
 import { openClock, saveClock, useClock } from '../stores/clock';
 import { getUid, openFamily, useFamily } from '../stores/family';
 import { useCounting } from '../stores/limits';
@@ -101,5 +102,6 @@ export function startSync() {
   ];
   measure();
   catchUp();
+  removeSharedFiles();
   return () => stops.forEach((stop) => stop());
 }

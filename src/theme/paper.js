@@ -1,12 +1,12 @@
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { colors, fonts, radii } from './index';
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   roundness: radii.small,
   fonts: configureFonts({ config: { fontFamily: fonts.text, fontWeight: '400' } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.link,
     secondaryContainer: colors.mustard,
     onSecondaryContainer: colors.ink,

@@ -3,12 +3,10 @@ import { shareAsync } from 'expo-sharing';
 
 const outbox = new Directory(Paths.cache, 'outbox');
 
+/** On Android the chosen app may read a file after the sheet has closed, so it stays until a launch or a deletion. */
 export function removeSharedFiles() {
   if (outbox.exists) outbox.delete();
 }
-
-// On Android the chosen app may read a file after the sheet has closed, so it stays until a launch or a deletion.
-removeSharedFiles();
 
 /** Offers the data as a file through the share sheet. */
 export async function shareJson(name, data) {
