@@ -1,10 +1,16 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './scripts/run/browser.js';
 
+const LONG = ['lessonKept.spec.js', 'monkey.spec.js', 'lesson.spec.js'];
+
 // `npm run test:e2e` starts the emulators and the web export, and says where they are.
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '*.spec.js',
+  // The longest tests start first, so that no worker is left to finish alone.
+  projects: [
+    { name: 'long', testMatch: LONG },
+    { name: 'short', testMatch: '*.spec.js', testIgnore: LONG },
+  ],
   fullyParallel: true,
   // The tests mostly wait on animations, so they need less than a core each.
   workers: 4,

@@ -3,6 +3,7 @@ import * as kinds from '../src/games/kinds.js';
 import { seededApp, shown } from './support/family.js';
 import { boxOf, gameOnScreen, makeMove, nextTurn, playSegment } from './support/games.js';
 import { findLayoutFaults } from './support/layout.js';
+import { listenToVoice } from './support/voice.js';
 
 const outcomeOf = async (page) => JSON.parse(await page.getByTestId('outcome').textContent());
 
@@ -21,6 +22,7 @@ async function openGame(page, kind, age, more) {
 async function playWithAMiss(page, kind, gesture, age) {
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.message));
+  await listenToVoice(page);
   await openGame(page, kind.id, age);
   await expect.poll(() => findLayoutFaults(page)).toEqual([]);
 

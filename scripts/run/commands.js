@@ -20,7 +20,9 @@ export const launch = ([command, ...args], { env, ...options } = {}) =>
   spawn(command, args, { cwd: root, stdio: 'inherit', shell: WINDOWS, env: { ...process.env, ...env }, ...options });
 
 export async function run(command, options) {
-  const [code] = await once(launch(command, options), 'exit');
+  const child = launch(command, options);
+  onExit(() => child.kill());
+  const [code] = await once(child, 'exit');
   if (code !== 0) throw new Refusal(`"${command.join(' ')}" failed; its output is above.`);
 }
 

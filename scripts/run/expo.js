@@ -6,9 +6,10 @@ import { emulatorSettings } from './emulators.js';
 export const EXPO = ['node', 'node_modules/expo/bin/cli'];
 export const WITHOUT_EXPO_SERVICES = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-const exportApp = (folder, platforms, env) =>
+const exportApp = (folder, platforms, env, { inSpareTime } = {}) =>
   run(
     [
+      ...(inSpareTime && findOnPath('nice') ? ['nice', '-n', '19'] : []),
       ...[...EXPO, 'export', '--output-dir', folder],
       ...platforms.flatMap((platform) => ['--platform', platform]),
       // Hermes ships no compiler for Linux on Arm.
@@ -21,14 +22,15 @@ const exportApp = (folder, platforms, env) =>
 export const RELEASE_FOLDER = 'dist/release';
 
 /** A release as it would ship, for a made-up project that nothing ever calls. */
-export function exportRelease(platforms) {
+export function exportRelease(platforms, options) {
   announce(`Exporting a release for ${platforms.join(', ')}`);
-  return exportApp(RELEASE_FOLDER, platforms, {
+  const settings = {
     EXPO_NO_DOTENV: '1',
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'release-check',
     EXPO_PUBLIC_FIREBASE_API_KEY: 'release-check',
     EXPO_PUBLIC_FIREBASE_APP_ID: 'release-check',
-  });
+  };
+  return exportApp(RELEASE_FOLDER, platforms, settings, options);
 }
 
 /** Exports the web app with the test stages, serves it until the script ends, and returns its address. */
