@@ -12,6 +12,7 @@ const FORM_SIZE = 720;
 const PEN_WIDTHS = [26, 46];
 const PEN_INK = 130000;
 const SOLID_RADIUS = 50;
+const SPECK_GIRTH = 60;
 const OUTLINE_TOLERANCE = 1.1;
 
 const compact = (path) => svgpath(path).abs().round(0).rel().toString();
@@ -27,8 +28,14 @@ function centred(path) {
     .toString();
 }
 
+// A tracing keeps the dust of its rubbing, which would swell into blots once it moved as ink.
+function dusted(path) {
+  const rings = svgpath(path).abs().toString().split(/(?=M)/);
+  return rings.filter((ring) => sum(flattenPath(ring).map(lengthOf)) > SPECK_GIRTH).join('');
+}
+
 function tracedShape({ era, headword }) {
-  const outline = compact(centred(tracingOf(era, headword)));
+  const outline = compact(centred(dusted(centred(tracingOf(era, headword)))));
   const lines = centreLines(outline);
   const radii = lines.flatMap((line) => line.map(([, , radius]) => radius)).sort((a, b) => a - b);
   return {

@@ -11,9 +11,9 @@ export function scriptOf(story, card) {
   const { stops } = story;
   const stop = stops.findIndex(({ captions }) => captions);
   const part = card.parts[stops[stop]?.captions.find(({ tone }) => tone === 'sound')?.part];
-  if (!part?.pinyin || !part.glyph) return { opening: card.origin };
+  if (!part?.pinyin) return { opening: card.origin };
 
-  const sound = { text: part.glyph, pinyin: part.pinyin };
+  const sound = { text: part.base, pinyin: part.pinyin };
   const [, first, rest] = card.origin.match(/^([^。！？]*.?)(.*)$/);
   const arrivalMs = OPENING_MS + stop * moveMsOf(story);
   return rest && (first.length + 1) * SYLLABLE_MS <= arrivalMs
