@@ -58,6 +58,7 @@
   topic: function
   alike: 大天头犬
   write: true
+  parts: [大 meaning 1-3, 丶 mark 4]
   made: sign
   origin: 在“大”的下面添一点，表示比大还要大。
 - glyph: 阳

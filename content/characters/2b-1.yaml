@@ -50,7 +50,6 @@
   alike: 说悦胶
   parts: [月=肉 meaning 1-4, 兑 sound 5-11]
   made: phonetic
-  traditional: 脫
   origin: 它原来指身上的肉变少了，所以用月字旁。右半边和它古时候读音相近。
 - glyph: 遮
   pinyin: zhē
