@@ -150,6 +150,7 @@ test('taken away by the rest lock, a lesson closes the microphone, falls silent 
   await openLesson({ step: 'read', item: 2 });
   await say('闪');
   await wait(500);
+  expect(screen.getByLabelText('第一声')).toBeOnTheScreen();
   await press('microphone');
   screen.unmount();
   expect(engine.abort).toHaveBeenCalledTimes(2);

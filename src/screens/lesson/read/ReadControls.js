@@ -10,21 +10,22 @@ import { Tap } from '../../../components/Tap';
 import { MATCH, WRONG_TONE } from '../../../learning/scoreReading';
 import { colors, sizes, spacing } from '../../../theme';
 import { MicrophoneButton } from './MicrophoneButton';
+import { ToneSlide } from './ToneSlide';
 
 const STARS = { [MATCH]: 3, [WRONG_TONE]: 2, 0: 0 };
 
-function Row({ beside, children }) {
+function Row({ before, beside, children }) {
   return (
     <View style={styles.row}>
-      <View style={styles.side} />
+      <View style={styles.side}>{before}</View>
       {children}
       <View style={styles.side}>{beside}</View>
     </View>
   );
 }
 
-/** The microphone, with the last try's score beside it. */
-export function Assessed({ listening, score, onListen }) {
+/** The microphone, with the last try's score beside it and, if only the tone was wrong, the right one. */
+export function Assessed({ listening, score, tone, onListen }) {
   const { t } = useTranslation('read');
   const verdict = score !== undefined && (
     <PopIn testID="read-score" style={styles.centred}>
@@ -33,7 +34,7 @@ export function Assessed({ listening, score, onListen }) {
     </PopIn>
   );
   return (
-    <Row beside={verdict}>
+    <Row before={score === WRONG_TONE && <ToneSlide tone={tone} />} beside={verdict}>
       <MicrophoneButton listening={listening} onPress={onListen} />
     </Row>
   );

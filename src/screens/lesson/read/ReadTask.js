@@ -64,7 +64,9 @@ export function ReadTask({ card, earlierBest = null, unaided, fallback, footer, 
         <CharacterFace card={card} showPinyin={showPinyin} bare={!helped} onPress={hear} />
         <View style={styles.controls}>
           {deaf && <NotAssessed reason={status} onHear={hear} onSkip={() => onSkip(best)} />}
-          {!deaf && !checking && <Assessed listening={listening} score={score} onListen={matched ? null : listen} />}
+          {!deaf && !checking && (
+            <Assessed listening={listening} score={score} tone={card.tone} onListen={matched ? null : listen} />
+          )}
         </View>
         {matched && <Confetti />}
       </TaskArea>
