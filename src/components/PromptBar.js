@@ -1,12 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { sizes, spacing } from '../theme';
 import { Host } from './Host';
 import { Icon } from './Icon';
 import { Label } from './Label';
 import { Tap } from './Tap';
 import { useAppWidth } from './useAppWidth';
+import { useHop } from './useHop';
 import { usePrompt } from './usePrompt';
+
+/** Children poke 芽芽, so it jumps. It is no control, and stays silent so as not to disturb a lesson. */
+function TicklishHost({ size, mood }) {
+  const [hopping, hop] = useHop(size * 0.25);
+  return (
+    <Animated.View onStartShouldSetResponder={() => true} onResponderGrant={hop} style={hopping}>
+      <Host size={size} mood={mood} />
+    </Animated.View>
+  );
+}
 
 /** The foot of a child's screen: 芽芽, the spoken instruction with its replay, and room for one action. */
 export function PromptBar({ text, speech, mood, action, hideHost, quiet, style }) {
@@ -15,7 +27,7 @@ export function PromptBar({ text, speech, mood, action, hideHost, quiet, style }
   const narrow = useAppWidth() < 360;
   return (
     <View style={[styles.bar, hideHost && styles.hostless, style]}>
-      {!hideHost && <Host size={narrow ? 56 : 72} mood={mood} />}
+      {!hideHost && <TicklishHost size={narrow ? 56 : 72} mood={mood} />}
       <Tap quiet testID="prompt" label={t('replay', { text })} onPress={replay} style={styles.bubble}>
         <Icon name="volume-2" size={22} />
         <Label size={narrow ? 15 : 16} numberOfLines={2} maxFontSizeMultiplier={1.1} style={styles.words}>

@@ -20,6 +20,9 @@ const GROUPINGS = {
   },
 };
 
+const TINTS = [colors.blush, colors.cream, colors.lilac, colors.mist, colors.meadow, colors.apricot];
+const tintOf = (topicId) => TINTS[topics.findIndex(({ id }) => id === topicId) % TINTS.length];
+
 /** Each section's heading, and then its characters a row at a time. */
 function rowsOf(learned, { field, sections }, columns) {
   const groups = new Map(sections().map((section) => [section.id, [section]]));
@@ -37,11 +40,12 @@ export function CharacterBook({ learned, by, width, columns, showPinyin }) {
   const rows = useMemo(() => rowsOf(learned, GROUPINGS[by], columns), [learned, by, columns]);
 
   // Keyed by column, so that a recycled row keeps its cards.
-  const renderCard = ({ id, glyph, pinyin }, column) => (
+  const renderCard = ({ id, glyph, pinyin, picture, themeTag }, column) => (
     <Tap
       key={column}
       testID={`card-${id}`}
       label={glyph}
+      color={tintOf(themeTag)}
       onPress={() => navigation.navigate('CharacterCard', { characterId: id })}
       style={[styles.card, { width: width / columns - 2 * MARGIN }]}
     >
@@ -51,6 +55,7 @@ export function CharacterBook({ learned, by, width, columns, showPinyin }) {
         </Pinyin>
       )}
       <Glyph glyph={glyph} size={44} />
+      {!showPinyin && picture && <Picture name={picture} size={30} style={styles.reminder} />}
     </Tap>
   );
 
@@ -78,6 +83,7 @@ export function CharacterBook({ learned, by, width, columns, showPinyin }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   card: { height: 84, margin: MARGIN },
+  reminder: { position: 'absolute', top: -MARGIN, right: -MARGIN },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

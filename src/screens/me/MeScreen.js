@@ -66,7 +66,7 @@ export function MeScreen() {
             showPinyin={learner.showPinyin}
           />
         )}
-        {!empty && <IdleHand x={CELL_WIDTH / 2} y={stickers ? CELL_WIDTH / 2 : CELL_WIDTH} />}
+        {!empty && <IdleHand x={CELL_WIDTH * 0.75} y={CELL_WIDTH * (stickers ? 0.7 : 1.3)} />}
       </View>
       <Ledge color={colors.lilac}>
         <PromptBar text={prompt} />
