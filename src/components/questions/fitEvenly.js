@@ -4,7 +4,7 @@ const LARGEST = 72;
 const SMALLEST = 16;
 /** Widths here are in character sizes. */
 export const CELL_WIDTH = 1.35;
-const NARROWEST_LINE = 4 * CELL_WIDTH;
+const NARROWEST_LINE = 5.3 * CELL_WIDTH;
 // A long syllable's pinyin is a little wider than its cell.
 const SLACK = 0.3;
 

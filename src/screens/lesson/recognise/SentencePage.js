@@ -27,7 +27,7 @@ export function SentencePage({ pack: { cards, sentence }, onDone }) {
   const pictures = [...new Set(used.map(pictureOf).filter(Boolean))].slice(0, PICTURES_SHOWN);
 
   const { size, width } = box
-    ? fitEvenly(sentence.text, { width: box.width - 2 * spacing.lg, height: box.height * 0.72 - 80 }, true)
+    ? fitEvenly(sentence.text, { width: box.width - 2 * spacing.lg, height: box.height * 0.68 - 80 }, true)
     : {};
 
   return (
