@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { announce, inProject, onExit, run } from './commands.js';
+import { announce, findOnPath, inProject, onExit, run } from './commands.js';
 import { emulatorSettings } from './emulators.js';
 
 export const EXPO = ['node', 'node_modules/expo/bin/cli'];
