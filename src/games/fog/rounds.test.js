@@ -2,7 +2,7 @@ import { soundKey } from '../../utils/pinyin.js';
 import { course, dealRounds, loadPacks } from '../testing/players.js';
 import { fog } from './rounds.js';
 
-test('nothing is guessed before a rub, rubbing on is free, and the character is never spoken', async () => {
+test('nothing is guessed before a rub, rubbing on is free, and every choice is spoken alike', async () => {
   const [round] = dealRounds(fog, await course.loadLessonPack('nature-1'), { age: 3 });
   const rubbed = fog.moves(round, []);
   expect(rubbed).toMatchObject([{ result: 'step' }]);
@@ -12,7 +12,10 @@ test('nothing is guessed before a rub, rubbing on is free, and the character is 
       .map(({ result }) => result)
       .sort(),
   ).toEqual(['explore', 'right', 'wrong', 'wrong']);
-  expect(fog.prompt(round, rubbed)).toEqual({ line: 'askPicture' });
+  expect(fog.prompt(round, rubbed)).toEqual({
+    line: 'askPicture',
+    audition: ['passenger-0', 'passenger-1', 'passenger-2'],
+  });
 });
 
 test('every picture and sound on offer is downloaded with its lesson', async () => {

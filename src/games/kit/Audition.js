@@ -6,7 +6,7 @@ import { Halo } from './Halo.js';
 
 const GAP_MS = 450;
 
-/** Loudspeakers all look alike, so after the prompt each lights up and speaks in turn, until the child touches one. */
+/** After the prompt each choice lights up and speaks in turn, until the child touches one. */
 export function Audition({ spotIds }) {
   const { boxes, selected } = useContext(TouchContext);
   const [turn, setTurn] = useState(-1);

@@ -77,6 +77,11 @@ export const askByEar = ({ target: { glyph, sound } }) => ({
   cue: sound,
 });
 
-/** The prompt for a cue question, whose options are on the spots that `spotOf(index)` names. */
-export const askByCue = ({ target, options }, spotOf) =>
-  target.picture ? { line: 'askPicture' } : { line: 'askSound', audition: [...options.keys()].map(spotOf) };
+/**
+ * The prompt for a cue question, whose options are on the spots that `spotOf(index)` names. Pictures are named aloud
+ * too, since a coin might be 钱 as well as 币.
+ */
+export const askByCue = ({ target, options }, spotOf) => ({
+  line: target.picture ? 'askPicture' : 'askSound',
+  audition: [...options.keys()].map(spotOf),
+});

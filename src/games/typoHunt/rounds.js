@@ -44,7 +44,9 @@ function plant(tokens, { card, word, place, index }, { pack, level, random }) {
 function wordsRound({ card, word }, context) {
   const { pack, level, random } = context;
   const telling = [...word.text, ...word.slips];
-  const sound = wordsOf(pack).filter(({ text }) => !telling.some((glyph) => text.includes(glyph)));
+  const sound = wordsOf(pack).filter(
+    ({ text }) => !isSolemn({ text }) && !telling.some((glyph) => text.includes(glyph)),
+  );
   const tokens = shuffle([word, ...sample(sound, level.rank === 2 ? 2 : 1, random)], random);
   const spot = { card, word, place: tokens.indexOf(word), index: word.text.indexOf(card.glyph) };
   return plant(tokens, spot, context);

@@ -4,7 +4,6 @@ import { spell } from '../rules/moves.js';
 import { chooseWords, isWord, soundOf, withWords, wordsOf } from '../rules/words.js';
 
 const PLANKS_A_SPAN = 3;
-const WORDS = { least: 2 * PLANKS_A_SPAN };
 const LONGEST_PLANK = 4;
 
 /** Whether `word` can be heard, syllable for syllable, somewhere in `phrase`. */
@@ -19,12 +18,20 @@ export function isHeardIn(word, phrase) {
 const couldPassFor = (word, missing) =>
   [...word.text].some((glyph) => missing.text.includes(glyph)) || (word.picture && word.picture === missing.picture);
 
-/** The other planks are as long as the missing word where they can be, so that counting does not find it. */
+function rivalsOf(missing, heard, pack) {
+  const singles = pack.cards.map(({ glyph, pinyin }) => ({ text: glyph, pinyin }));
+  return [...wordsOf(pack), ...singles].filter((word) => !isHeardIn(word, heard) && !couldPassFor(word, missing));
+}
+
+/** The only plank of its length could be found by counting syllables. */
+const needsReading = (missing, heard, pack) =>
+  rivalsOf(missing, heard, pack).some(({ text }) => text.length === missing.text.length);
+
+const WORDS = { fits: ({ word }, pack) => needsReading(word, word, pack), least: 2 * PLANKS_A_SPAN };
+
 function makeGap(missing, place, heard, { pack, level, random }) {
   const lengthApart = ({ text }) => Math.abs(text.length - missing.text.length);
-  const singles = pack.cards.map(({ glyph, pinyin }) => ({ text: glyph, pinyin }));
-  const others = shuffle([...wordsOf(pack), ...singles], random)
-    .filter((word) => !isHeardIn(word, heard) && !couldPassFor(word, missing))
+  const others = shuffle(rivalsOf(missing, heard, pack), random)
     .sort((a, b) => lengthApart(a) - lengthApart(b))
     .slice(0, level.options - 1);
   return { place, planks: shuffle([missing, ...others], random).map(soundOf) };
@@ -37,19 +44,36 @@ function wordsRound(words, context) {
   };
 }
 
+/** Saws a token that its length would give away (长鼻子) around the lesson's word in it. */
+function sawnUp(token, pack) {
+  const inner = wordsOf(pack).find(({ text }) => token.text.includes(text));
+  if (!inner || needsReading(token, pack.sentence, pack)) return [token];
+  const start = token.text.indexOf(inner.text);
+  const end = start + inner.text.length;
+  const syllables = token.pinyin.split(' ');
+  return [[0, start], [start, end], [end]]
+    .map((range) => ({ text: token.text.slice(...range), pinyin: syllables.slice(...range).join(' ') }))
+    .filter(isWord);
+}
+
 function sentenceRound(context) {
-  const { sentence, cards } = context.pack;
+  const { pack } = context;
+  const { sentence, cards } = pack;
+  const tokens = sentence.tokens.flatMap((token) => sawnUp(token, pack));
   const isWorthAsking = (token) =>
     isWord(token) && token.text.length <= LONGEST_PLANK && cards.some(({ glyph }) => token.text.includes(glyph));
-  const gaps = sentence.tokens
+  const gaps = tokens
     .flatMap((token, place) => (isWorthAsking(token) ? makeGap(token, place, sentence, context) : []))
     .filter(({ planks }) => planks.length >= 3);
+  const telling = gaps.filter(({ place }) => needsReading(tokens[place], sentence, pack));
   return {
     sentence: soundOf(sentence),
     // The youngest cannot read the rest of the sentence to work out what it lacks.
     namesTheWord: context.level.rank === 0,
-    tokens: sentence.tokens.map(soundOf),
-    gaps: sample(gaps, context.level.rank + 1, context.random).sort((a, b) => a.place - b.place),
+    tokens: tokens.map(soundOf),
+    gaps: sample(telling.length > 0 ? telling : gaps, context.level.rank + 1, context.random).sort(
+      (a, b) => a.place - b.place,
+    ),
   };
 }
 

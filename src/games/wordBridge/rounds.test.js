@@ -23,3 +23,14 @@ test('a three-year-old hears the missing word after the sentence, and an eight-y
   expect(wordBridge.prompt(young, []).cue).toEqual([young.sentence, young.tokens[young.gaps[0].place]]);
   expect(wordBridge.prompt(old, []).cue.text).toBe(pack.sentence.text);
 });
+
+test.each(['animals-5', '1a-35', '2a-15'])('in %s no plank is given away by its length', async (lessonId) => {
+  const pack = await course.loadLessonPack(lessonId);
+  const rounds = [1, 2, 3, 4].flatMap((seed) => dealRounds(wordBridge, pack, { age: 8, seed }));
+  const alone = rounds.flatMap(({ tokens, gaps }) =>
+    gaps.filter(
+      ({ place, planks }) => planks.filter(({ text }) => text.length === tokens[place].text.length).length < 2,
+    ),
+  );
+  expect(alone).toEqual([]);
+});
