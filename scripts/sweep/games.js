@@ -1,4 +1,4 @@
-import { nextTurn } from '../../e2e/support/games.js';
+import { gameOnScreen, nextTurn } from '../../e2e/support/games.js';
 import { findLayoutFaults } from '../../e2e/support/layout.js';
 import { openCourse } from '../content/openCourse.js';
 
@@ -16,7 +16,8 @@ export default async function sweepGames({ browser, baseUrl }) {
 
   async function openStage() {
     await page.goto(`${baseUrl}/?stage=game&kind=fishing&age=8`);
-    await page.waitForFunction(() => window.showGame);
+    // A game asked for before the stage's first one shows is lost.
+    await nextTurn(page, await gameOnScreen(page));
   }
 
   await openStage();
