@@ -1,4 +1,5 @@
 import { Toasts } from '@backpackapp-io/react-native-toast';
+import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -18,6 +19,7 @@ export function App() {
   const [fontsLoaded, fontError] = useFonts({
     [fonts.text]: require('./generated/fonts/ZiyaKai.ttf'),
     [fonts.pinyin]: require('./generated/fonts/ZiyaPinyin.ttf'),
+    ...Feather.font,
   });
   useEffect(startVoice, []);
   if (!fontsLoaded && !fontError) return null;

@@ -1,10 +1,12 @@
-import { useNetInfo } from '@react-native-community/netinfo';
-import { createContext, use } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
+import { watchNetwork } from '../services/network';
 
 const Online = createContext(true);
 
 export function OnlineProvider({ children }) {
-  return <Online value={useNetInfo().isConnected !== false}>{children}</Online>;
+  const [online, setOnline] = useState(true);
+  useEffect(() => watchNetwork(setOnline), []);
+  return <Online value={online}>{children}</Online>;
 }
 
 export const useOnline = () => use(Online);

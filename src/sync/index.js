@@ -1,7 +1,7 @@
-import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { onUserChange } from '../services/auth';
 import { billingService } from '../services/billing';
+import { watchNetwork } from '../services/network';
 import { onPush } from '../services/push';
 import { removeSharedFiles } from '../services/share';
 import { openClock, saveClock, useClock } from '../stores/clock';
@@ -77,7 +77,7 @@ export function startSync() {
   }
 
   let wasConnected = true;
-  function followNetwork({ isConnected }) {
+  function followNetwork(isConnected) {
     if (isConnected && !wasConnected) catchUp();
     wasConnected = isConnected;
   }
@@ -85,7 +85,7 @@ export function startSync() {
   const appState = AppState.addEventListener('change', followAppState);
   const stops = [
     () => appState.remove(),
-    NetInfo.addEventListener(followNetwork),
+    watchNetwork(followNetwork),
     startUploads(),
     every(1000, measure),
     every(POLL_EVERY_MS, () => inForeground() && poll().then(keepLessonsReady)),
