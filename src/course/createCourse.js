@@ -1,5 +1,6 @@
 import { toneOf } from '../utils/pinyin.js';
 import { createLibrary } from './createLibrary.js';
+import { downloadWhole } from './downloadWhole.js';
 import { unpackIndex } from './indexFormat.js';
 import { cardKey, glyphKey, packKey, SHARED_MEDIA_KEY } from './keys.js';
 import { unpackStory } from './storyFormat.js';
@@ -35,12 +36,8 @@ export function createCourse(index, media) {
   }
 
   async function keepDownloaded({ lessonIds = [], characterIds = [] }) {
-    const listingKeys = [...lessonIds.map(packKey), ...characterIds.map(cardKey), SHARED_MEDIA_KEY];
-    for (const key of listingKeys) {
-      await media.download(key);
-      const listing = await media.readJson(key);
-      await media.download((listing.lesson ?? listing).mediaKeys);
-    }
+    const listingKeys = [...lessonIds.map(packKey), SHARED_MEDIA_KEY, ...characterIds.map(cardKey)];
+    for (const key of listingKeys) await downloadWhole(media, key);
   }
 
   return {

@@ -1,3 +1,4 @@
+import { downloadWhole } from './downloadWhole.js';
 import { libraryKey, pictureKey, SHELVES_KEY } from './keys.js';
 
 export function createLibrary(media) {
@@ -10,11 +11,9 @@ export function createLibrary(media) {
     return { ...shelves.find((item) => item.id === id), pages: await Promise.all(pages.map(withScene)) };
   }
 
-  // An item's own file is saved last, so having it means having everything that it names.
   async function download(id) {
-    const { mediaKeys } = await media.readJson(libraryKey(id));
-    await media.download([SHELVES_KEY, ...mediaKeys]);
-    await media.download(libraryKey(id));
+    await media.download(SHELVES_KEY);
+    await downloadWhole(media, libraryKey(id));
   }
 
   const downloadCovers = (items) =>

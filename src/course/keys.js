@@ -6,6 +6,7 @@ export const LICENCES_KEY = 'about/licences.json';
 
 export const glyphKey = (folder, glyph) => `${folder}/${glyph.codePointAt(0).toString(16)}.json`;
 export const cardKey = (characterId) => glyphKey('cards', characterId);
+export const isCardKey = (key) => key.startsWith('cards/');
 export const packKey = (lessonId) => `packs/${lessonId}.json`;
 export const libraryKey = (name) => `library/${name}.json`;
 export const pictureKey = (name) => `pictures/${name}.svg`;
