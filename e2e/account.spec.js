@@ -1,9 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { withoutDownloads } from './support/downloads.js';
 import { addChild, passGate, PASSWORD, shown, signIn, signUp, startFamily } from './support/family.js';
 
 const thisYear = new Date().getFullYear();
 const fullWidth = (text) => text.replace(/\d/g, (digit) => String.fromCodePoint(0xff10 + Number(digit)));
+
+test.beforeEach(withoutDownloads);
 
 test('acceptance 1: a signed-in parent with no children sees "Add your first child"', async ({ page }) => {
   await signUp(page);

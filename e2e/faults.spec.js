@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { withoutDownloads } from './support/downloads.js';
 import { openParentArea, shown, startFamily } from './support/family.js';
 import { BACKEND, goOffline } from './support/history.js';
 
@@ -9,6 +10,8 @@ const FAULTS = {
   'a captive portal': (route) => route.fulfill({ headers, contentType: 'text/html', body: '<h1>请登录 Wi-Fi</h1>' }),
   'an outage': (route) => route.fulfill({ headers, status: 503, json: { error: { message: 'UNAVAILABLE' } } }),
 };
+
+test.beforeEach(withoutDownloads);
 
 test('the app opens on Home whatever the network answers, and with a damaged entry', async ({ page }) => {
   await startFamily(page);

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { addDays, DAY_MS } from '../functions/core/days.js';
+import { withoutDownloads } from './support/downloads.js';
 import { shown } from './support/family.js';
 import { AT_NOON, familyWith, openAs, serverRows, started, TODAY } from './support/history.js';
 import {
@@ -17,6 +18,7 @@ import {
 test.use({ reducedMotion: 'no-preference' });
 
 test.use(AT_NOON);
+test.beforeEach(withoutDownloads);
 
 async function resumeAt(page, lessonId, where, speech = 'device') {
   const family = await familyWith([started(lessonId)]);
@@ -69,6 +71,7 @@ test('acceptance 5: a second stroke drawn backwards three times is refused and a
 
 test('acceptance 6: with the microphone denied, Read offers Skip and the lesson completes', async ({ page }) => {
   test.slow();
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   // Granting nothing makes the browser deny everything.
   await page.context().grantPermissions([]);
   const family = await resumeAt(page, '1a-05', { step: 'read' }, 'any');

@@ -3,11 +3,13 @@ import { childProfile } from '../functions/api/testing/emulators.js';
 import { DAY_MS } from '../functions/core/days.js';
 import { usage } from '../functions/core/testing/events.js';
 import { linkedGuardian, wechatUser } from '../functions/wechat/testing/wechatUser.js';
+import { withoutDownloads } from './support/downloads.js';
 import { chooseChild, openParentArea, passGate, shown } from './support/family.js';
 import { AT_NOON, controls, familyWith, goOffline, openAs, TODAY } from './support/history.js';
 import { playItem, positionOf } from './support/lesson.js';
 
 test.use(AT_NOON);
+test.beforeEach(withoutDownloads);
 
 test('acceptance 8: the last of ten minutes ends in "Time to rest", which only the gate lifts', async ({ page }) => {
   await page.clock.install();

@@ -1,10 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { event } from '../functions/core/testing/events.js';
 import { openCourse } from '../scripts/content/openCourse.js';
+import { withoutDownloads } from './support/downloads.js';
 import { openParentArea, passGate, shown } from './support/family.js';
 import { AT_NOON, familyWith, openAs, TODAY } from './support/history.js';
 
 test.use(AT_NOON);
+test.beforeEach(withoutDownloads);
 
 const [opened, placed, beyond] = openCourse().lessonsOf('curriculum').slice(19);
 const placement = () =>

@@ -56,7 +56,7 @@ async function findWayBack(page) {
   return false;
 }
 
-test.use({ reducedMotion: 'no-preference' });
+test.use({ viewport: { width: 360, height: 640 } });
 
 test('acceptance child: 2,000 random taps and swipes never crash, stick, or reach a purchase or the parent area', async ({
   page,
@@ -73,7 +73,8 @@ test('acceptance child: 2,000 random taps and swipes never crash, stick, or reac
     }).observe(document, { childList: true, subtree: true });
   }, FORBIDDEN);
 
-  for (const learner of LEARNERS) {
+  for (const [turn, learner] of LEARNERS.entries()) {
+    await page.emulateMedia({ reducedMotion: turn % 2 ? 'reduce' : 'no-preference' });
     await page.goto(seededApp(learner));
     await expect(shown(page, 'prompt')).toBeVisible();
     for (let move = 1; move <= MOVES / LEARNERS.length; move++) {

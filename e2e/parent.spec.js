@@ -3,10 +3,12 @@ import { json } from 'node:stream/consumers';
 import { PASSWORD, scanDatabase } from '../functions/api/testing/emulators.js';
 import { addDays } from '../functions/core/days.js';
 import { attempt, finish, review, usage } from '../functions/core/testing/events.js';
+import { withoutDownloads } from './support/downloads.js';
 import { openParentArea, shown, signIn } from './support/family.js';
 import { AT_NOON, familyWith, goOffline, openAs, TODAY } from './support/history.js';
 
 test.use(AT_NOON);
+test.beforeEach(withoutDownloads);
 
 const [FIRST, SECOND] = [addDays(TODAY, -2), addDays(TODAY, -1)];
 const written = { step: 'write', skill: 'write' };

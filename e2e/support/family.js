@@ -58,14 +58,5 @@ export async function startFamily(page, { nickname, age, speech } = {}) {
   return email;
 }
 
-/** The same family's Home on another device. */
-export async function secondDevice(browser, email, nickname) {
-  const page = await browser.newPage();
-  await signIn(page, email);
-  await chooseChild(page, nickname);
-  await expect(shown(page, 'home')).toBeVisible();
-  return page;
-}
-
 /** The app with a made-up learner and no server: see seedLearner. */
 export const seededApp = (learner) => `/?${new URLSearchParams({ stage: 'app', learner: JSON.stringify(learner) })}`;

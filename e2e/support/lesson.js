@@ -56,7 +56,7 @@ export async function mediansOnScreen(page) {
 export const expectWritten = (page, count) =>
   expect(shown(page, 'ink-pad')).toHaveAccessibleName(new RegExp(`写好了 ${count} 笔`));
 
-export async function writeCharacter(page) {
+async function writeCharacter(page) {
   const task = shown(page, `writing-${await nameAfter(page, 'writing-')}`).getByTestId(
     `square-${await nameAfter(page, 'square-')}`,
   );
@@ -64,7 +64,7 @@ export async function writeCharacter(page) {
   await expect(task).toBeHidden();
 }
 
-export const askedGlyph = (page) => nameAfter(page, 'find-');
+const askedGlyph = (page) => nameAfter(page, 'find-');
 
 // A slow tap, as a child's is; tiles ignore one that ends in the instant after they appear.
 const tapTile = (tile) => tile.click({ delay: 420 });
@@ -78,7 +78,7 @@ export async function pickWrong(page) {
   );
 }
 
-export async function pickRight(page) {
+async function pickRight(page) {
   const glyph = await askedGlyph(page);
   await tapTile(shown(page, `option-${glyph}`));
   await page.waitForFunction((selector) => !document.querySelector(selector), `[data-testid="find-${glyph}"]`);
