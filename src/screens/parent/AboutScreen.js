@@ -33,7 +33,7 @@ export function AboutScreen({ navigation }) {
   const { t } = useTranslation('parent');
   const { value: works, failed, retry } = useLoaded(() => mediaStore.readJson(LICENCES_KEY));
   return (
-    <ParentPage testID="about" title={t('about.title')} onBack={navigation.goBack}>
+    <ParentPage testID="credits" title={t('about.title')} onBack={navigation.goBack}>
       <View style={styles.name}>
         <Host size={96} />
         <Label size={26}>{t('common:appName')}</Label>
