@@ -38,9 +38,7 @@ export const emailRule = z.pipe(
   z.email('email').check(z.maxLength(254, 'email')),
 );
 
-export const passwordRule = z
-  .string('passwordShort')
-  .check(z.minLength(8, 'passwordShort'), z.maxLength(128, 'passwordLong'));
+const passwordRule = z.string('passwordShort').check(z.minLength(8, 'passwordShort'), z.maxLength(128, 'passwordLong'));
 
 export const nicknameRule = z.pipe(
   typed('nicknameEmpty', (text) =>
@@ -60,7 +58,7 @@ const inDigits = (text) =>
   text.replace(/零/g, '〇').replace(/[〇一二三四五六七八九]/g, (numeral) => NUMERALS.indexOf(numeral));
 
 /** A whole birthday gives its year. */
-export const birthYearRule = z.pipe(
+const birthYearRule = z.pipe(
   z.pipe(
     z.union([z.string(), z.number()], 'birthYear'),
     z.transform((year) => Number(/^(\d{4})(?:$|年|[-/.]\d\d?\b)/.exec(inDigits(plain(String(year))))?.[1])),
@@ -68,7 +66,7 @@ export const birthYearRule = z.pipe(
   z.number('birthYear'),
 );
 
-export const avatarRule = z.enum(AVATAR_IDS, 'avatar');
+const avatarRule = z.enum(AVATAR_IDS, 'avatar');
 export const speechRule = z.enum(['device', 'any'], 'speech');
 export const consentRule = z.literal(true, 'consent');
 

@@ -21,7 +21,7 @@ export function writeSoundTable() {
     }
   }
   const rows = [...glyphsBySound].map(([sound, glyphs]) => `${sound} ${glyphs}`).sort();
-  const code = `// Written by scripts/content/soundTable.js: each syllable, then the common characters that can be read so.
+  const code = `// Written by scripts/content/soundTable.js from pinyin-pro (MIT): each syllable, then the common characters that can be read so.
 export const SOUND_TABLE = \`${rows.join('\n')}\`;
 `;
   writeIfChanged(TABLE_FILE, Buffer.from(code));

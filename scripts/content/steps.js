@@ -21,7 +21,6 @@ export const steps = [
   ['Counts', checkCounts],
   ['Word facts', addWordFacts],
   ['Games', planGames],
-  // Further content goes here.
   ['Scenes', buildScenes],
   ['Form evolution', buildEvolution],
   ['Library', buildLibrary],

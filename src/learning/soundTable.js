@@ -1,4 +1,4 @@
-// Written by scripts/content/soundTable.js: each syllable, then the common characters that can be read so.
+// Written by scripts/content/soundTable.js from pinyin-pro (MIT): each syllable, then the common characters that can be read so.
 export const SOUND_TABLE = `a 啊呵
 ba 吧罢
 bei 臂呗

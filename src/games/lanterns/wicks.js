@@ -3,7 +3,7 @@ import { shuffle } from '../../utils/random.js';
 import { apart, greatest } from '../rules/strokes.js';
 
 /** More than half a wick's spot, on the stroke grid. */
-export const CLEARANCE = 130;
+const CLEARANCE = 130;
 const STOPS = 9;
 const PULL_TO_MIDDLE = 12;
 const FINGER_REACH = 110;
