@@ -117,5 +117,5 @@ test('About opens the full licence of the stroke data', async () => {
   await openParentArea();
   await press('open-about');
   fireEvent.press(screen.getByText('笔画和笔顺'));
-  expectText('about', 'ARPHIC PUBLIC LICENSE');
+  expectText('credits', 'ARPHIC PUBLIC LICENSE');
 });
