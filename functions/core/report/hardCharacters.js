@@ -14,15 +14,15 @@ function tallyMiss(misses, attempt) {
   return [{ ...miss, count }, ...others].sort((a, b) => explains(b) - explains(a) || b.count - a.count);
 }
 
-/**
- * Adds what only the report needs to a review item: its kinds of miss, the most telling first, and a difficulty to
- * rank by. Each miss weighs less with every box climbed, and nothing once the character reaches box 4.
- */
+/** Each miss weighs less with every box climbed, and nothing once the character reaches box 4. */
+export const difficultyOf = ({ wrongCount, box }) => wrongCount * Math.max(0, RECOVERED_BOX - box);
+
+/** Adds what only the report needs to a review item: its kinds of miss, the most telling first, and its difficulty. */
 export function withDifficulty({ misses = [], ...item }, attempt) {
   return {
     ...item,
     misses: attempt.correct ? misses : tallyMiss(misses, attempt),
-    difficulty: item.wrongCount * Math.max(0, RECOVERED_BOX - item.box),
+    difficulty: difficultyOf(item),
   };
 }
 

@@ -9,12 +9,6 @@ const DAYS_SHOWN = 14;
 const MOST_GROWTH_POINTS = 30;
 
 const total = (counts) => counts.reduce((sum, count) => sum + count, 0);
-const totalUpTo = (countByDay, lastDay) =>
-  total(
-    Object.keys(countByDay)
-      .filter((day) => day <= lastDay)
-      .map((day) => countByDay[day]),
-  );
 const daysEnding = (lastDay, count, stride = 1) =>
   Array.from({ length: count }, (_, index) => addDays(lastDay, (index + 1 - count) * stride));
 
@@ -43,17 +37,25 @@ function weekOf({ learnedByDay, secondsByDay }, today) {
   };
 }
 
+/** The count so far on each of `days`, which are in order. */
+function runningTotals(countByDay, days) {
+  const latestFirst = Object.keys(countByDay).sort().reverse();
+  let sum = 0;
+  return days.map((day) => {
+    while (latestFirst.at(-1) <= day) sum += countByDay[latestFirst.pop()];
+    return sum;
+  });
+}
+
 /** Evenly spaced points, from before the first character up to today. */
 function growthOf({ learnedByDay, masteredByDay }, today) {
   const [firstDay] = [...Object.keys(learnedByDay), ...Object.keys(masteredByDay)].sort();
   if (!firstDay) return [];
   const span = Math.max(1, daysBetween(firstDay, today) + 1);
   const stride = Math.ceil(span / (MOST_GROWTH_POINTS - 1));
-  return daysEnding(today, Math.ceil(span / stride) + 1, stride).map((day) => ({
-    day,
-    learned: totalUpTo(learnedByDay, day),
-    mastered: totalUpTo(masteredByDay, day),
-  }));
+  const days = daysEnding(today, Math.ceil(span / stride) + 1, stride);
+  const [learned, mastered] = [learnedByDay, masteredByDay].map((counts) => runningTotals(counts, days));
+  return days.map((day, index) => ({ day, learned: learned[index], mastered: mastered[index] }));
 }
 
 function sessionLog(sessions) {
