@@ -31,7 +31,8 @@ export function readAdd(text) {
   const { details } = partsOf(ADD, text);
   if (details === undefined) return null;
   const { name, year, age } = partsOf(NAME_AND_AGE, details);
-  if (!name || /\d{4}/.test(tidy(name))) return { command: explain('add') };
+  // With both a year and an age, the year would end up in the name.
+  if (!name || /20\d\d/.test(tidy(name))) return { command: explain('add') };
   const born = year ? { birthYear: numberOf(tidy(year)) } : { age: Math.floor(numberOf(tidy(age))) };
   return { command: { type: 'add', nickname: unquoted(name), ...born } };
 }

@@ -28,6 +28,7 @@ const WAYS_TO_SAY = [
     { type: 'add', nickname: '果果', birthYear: 2021 },
     '添加孩子 果果 2021|添加果果，２０２１年出生。|添加孩子：“果果”2021年|添加孩子 果果 2021年3月出生',
   ],
+  [{ type: 'add', nickname: '宝宝0815', age: 5 }, '添加孩子 宝宝0815 5岁'],
   [{ type: 'add', nickname: 'Amy Li', age: 5 }, '添加孩子 Amy Li 5岁|新增 Amy Li 五岁'],
   [
     { type: 'add', nickname: '小七', age: 5 },

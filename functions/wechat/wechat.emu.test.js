@@ -185,7 +185,8 @@ test.each([
 });
 
 test('deleting a child or the account leaves nothing of them in chats, codes or push tokens', async () => {
-  const nickname = `名${randomUUID().slice(0, 8)}`;
+  // Unique in the database, and with no digits that could be a year.
+  const nickname = `名${randomUUID().slice(0, 8).replaceAll('0', 'o')}`;
   const adding = mum.text(`添加孩子 ${nickname} 5岁`);
   await mum.send(adding);
   const [, { id: childId }] = await listChildren(family.uid);
