@@ -20,6 +20,8 @@ export async function authenticate(action, email = `${randomUUID()}@example.com`
   const url = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1/accounts:${action}?key=test`;
   const { data } = await postJson(url, { email, password, returnSecureToken: true });
   if (data.error) throw new Error(data.error.message);
+  // The emulator reads the clock twice in a sign-up; if a second turns in between, its first token counts as revoked.
+  if (action === 'signUp') return authenticate('signInWithPassword', email, password);
   return { uid: data.localId, email, token: data.idToken };
 }
 
