@@ -2,7 +2,8 @@ import { expect } from '@playwright/test';
 import { formsOnStage, grabTimeline, strokePathsOf } from '../../e2e/support/evolution.js';
 import { openCourse } from '../content/openCourse.js';
 
-const PER_PAGE = 120;
+// A page mostly waits for frames, so several run side by side.
+const PAGES = 4;
 
 // Drags through the middle of every morph to the end.
 async function checkStory(page, card, { stops }) {
@@ -17,24 +18,30 @@ async function checkStory(page, card, { stops }) {
 export default async function sweepEvolution({ browser, baseUrl }) {
   const course = openCourse();
   const cards = await course.loadCards(course.characters.map(({ id }) => id));
-  const page = await browser.newPage({ baseURL: baseUrl, viewport: { width: 320, height: 568 } });
   const problems = [];
   let opened = 0;
-  let current;
-  const report = (cause) => problems.push(`${current}: ${cause.split('\n')[0]}`);
-  page.on('pageerror', (error) => report(error.message));
-  page.on('console', (message) => message.type() === 'error' && report(message.text()));
 
-  for (const [index, card] of cards.entries()) {
-    current = card.glyph;
-    const glyphs = cards.slice(index, index + PER_PAGE).map(({ glyph }) => glyph);
-    if (index % PER_PAGE === 0) await page.goto(`/?stage=evolution&glyphs=${glyphs.join('')}`);
-    else await page.getByTestId('next').click();
-    await checkStory(page, card, await course.loadEvolution(card.id)).then(
-      () => opened++,
-      (error) => report(error.message),
-    );
+  async function sweepShare(share) {
+    const page = await browser.newPage({ baseURL: baseUrl, viewport: { width: 320, height: 568 } });
+    let current;
+    const report = (cause) => problems.push(`${current}: ${cause.split('\n')[0]}`);
+    page.on('pageerror', (error) => report(error.message));
+    page.on('console', (message) => message.type() === 'error' && report(message.text()));
+    await page.goto(`/?stage=evolution&glyphs=${share.map(({ glyph }) => glyph).join('')}`);
+    for (const card of share) {
+      current = card.glyph;
+      await checkStory(page, card, await course.loadEvolution(card.id)).then(
+        () => opened++,
+        (error) => report(error.message),
+      );
+      // A quicker tap after a short story would count as hammering, and be ignored.
+      await page.getByTestId('next').click({ delay: 350 });
+    }
+    await page.close();
   }
-  await page.close();
+
+  await Promise.all(
+    Array.from({ length: PAGES }, (_, page) => sweepShare(cards.filter((_card, index) => index % PAGES === page))),
+  );
   return { opened, problems };
 }
