@@ -27,9 +27,13 @@ async function requireFree(port) {
   await once(server.close(), 'close');
 }
 
-export async function freePorts(shift = 0) {
+export function portsAt(shift = 0) {
   const by = shift + Number(process.env.ZIYA_PORT_SHIFT ?? 0);
-  const ports = Object.fromEntries(Object.entries(USUAL).map(([name, port]) => [name, port + by]));
+  return Object.fromEntries(Object.entries(USUAL).map(([name, port]) => [name, port + by]));
+}
+
+export async function freePorts(shift) {
+  const ports = portsAt(shift);
   await Promise.all(Object.values(ports).map(requireFree));
   return ports;
 }
