@@ -1,3 +1,4 @@
+import { NEUTRAL_TONE } from '../utils/pinyin.js';
 import { pick, shuffle } from '../utils/random.js';
 import { pickDistractors } from './distractors.js';
 
@@ -12,6 +13,7 @@ const CANDIDATES_AN_ENTRY = 3;
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 const entropy = (chance) => -chance * Math.log2(chance) - (1 - chance) * Math.log2(1 - chance);
 const chanceOfRight = (chanceKnown) => chanceKnown * (1 - SLIP) + (1 - chanceKnown) / OPTIONS;
+const canBeHeardAlone = ({ tone }) => tone !== NEUTRAL_TONE;
 
 /**
  * The test supposes that a child knows the course's first N characters, and narrows N down to a free lesson.
@@ -29,31 +31,32 @@ export function createPlacement({ characters, lessonsOf }, age) {
 
   /** How much belief the answers leave for N in a range. */
   function beliefAfter(answers) {
-    const asked = answers.map(({ characterId, correct }) => ({ rank: rankOf.get(characterId), correct }));
-    const below = [0];
-    prior.forEach((weight, known) => {
-      for (const { rank, correct } of asked) {
-        const right = chanceOfRight(Number(rank < known));
-        weight *= correct ? right : 1 - right;
-      }
-      below.push(below[known] + weight);
-    });
-    return (from, to = prior.length) => (from < to ? (below[to] - below[from]) / below.at(-1) : 0);
+    const weights = new Float64Array(prior);
+    for (const { characterId, correct } of answers) {
+      const rank = rankOf.get(characterId);
+      const [ifUnknown, ifKnown] = [0, 1].map(chanceOfRight).map((right) => (correct ? right : 1 - right));
+      for (let known = 0; known < weights.length; known++) weights[known] *= rank < known ? ifKnown : ifUnknown;
+    }
+    const below = new Float64Array(weights.length + 1);
+    for (let known = 0; known < weights.length; known++) below[known + 1] = below[known] + weights[known];
+    return (from, to = weights.length) => (from < to ? (below[to] - below[from]) / below[weights.length] : 0);
+  }
+
+  /** The ranks of the last few askable characters before an entry, or of the course's first when none is left. */
+  function ranksBefore({ from }, isAskable) {
+    const ranks = [];
+    for (let rank = from - 1; rank >= 0 && ranks.length < CANDIDATES_AN_ENTRY; rank--) {
+      if (isAskable(characters[rank])) ranks.unshift(rank);
+    }
+    return ranks.length > 0 ? ranks : [characters.findIndex(isAskable)];
   }
 
   /** The character whose answer says most about which entry is right. */
   function nextCharacter(answers, random) {
     const belief = beliefAfter(answers);
     const asked = new Set(answers.map(({ characterId }) => characterId));
-    // A neutral tone cannot be heard alone.
-    const askable = characters.flatMap(({ id, tone }, rank) => (tone === 5 || asked.has(id) ? [] : rank));
-    const candidates = entries.slice(1).map(({ from }) => {
-      const end = Math.max(
-        1,
-        askable.findIndex((rank) => rank >= from),
-      );
-      return pick(askable.slice(Math.max(0, end - CANDIDATES_AN_ENTRY), end), random);
-    });
+    const isAskable = (character) => canBeHeardAlone(character) && !asked.has(character.id);
+    const candidates = entries.slice(1).map((entry) => pick(ranksBefore(entry, isAskable), random));
     const noiseWithin =
       (rank) =>
       ({ from, to }) =>
@@ -87,7 +90,7 @@ export function createPlacement({ characters, lessonsOf }, age) {
 
 /** Four pictures or, where the character has none, four sounds. Other topics keep pictures from being confused. */
 export function placementOptions(card, characters, random) {
-  const known = characters.filter(({ tone, themeTag }) => tone !== 5 && themeTag !== card.themeTag);
+  const known = characters.filter((other) => canBeHeardAlone(other) && other.themeTag !== card.themeTag);
   const by = card.picture ? ['picture', 'sound'] : 'sound';
   return shuffle(
     [card, ...pickDistractors({ target: card, count: OPTIONS - 1, known, by, random, lookAlikes: 0 })],
