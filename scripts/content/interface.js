@@ -1,3 +1,5 @@
+import { STICKERS } from '../../src/learning/rewards.js';
+
 const NUMERALS = '零、一、二、两、三、四、五、六、七、八、九、十、百、千';
 
 function readLines(build, group, spoken) {
@@ -22,4 +24,5 @@ export function readInterface(build) {
     const names = build.readList(file);
     build.sharedKeys.push(...names.map((name, index) => build.usePicture(name, build.at(names, index))));
   }
+  build.sharedKeys.push(...STICKERS.map((name) => build.usePicture(name, { file: 'src/learning/rewards.js', line: 1 })));
 }

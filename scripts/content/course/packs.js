@@ -1,5 +1,5 @@
 import { packIndex } from '../../../src/course/indexFormat.js';
-import { cardKey, packKey, SHARED_MEDIA_KEY } from '../../../src/course/keys.js';
+import { cardKey, packKey, pictureKey, SHARED_MEDIA_KEY } from '../../../src/course/keys.js';
 import { spareOf } from '../../../src/games/rules/setUp.js';
 
 const distinct = (keys) => [...new Set(keys)].filter(Boolean);
@@ -15,7 +15,7 @@ export function buildPacks(build) {
   }
 
   // Any lesson may show these as wrong options, offline too.
-  const sparePictures = spareOf(characters).map(({ picture }) => picture && `pictures/${picture}.svg`);
+  const sparePictures = spareOf(characters).map(({ picture }) => picture && pictureKey(picture));
   build.emit(SHARED_MEDIA_KEY, { mediaKeys: distinct([...build.sharedKeys, ...sparePictures]) });
   build.generate('course.json', packIndex({ characters, lessons: build.lessons, topics: build.topics }));
 }
