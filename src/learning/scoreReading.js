@@ -1,3 +1,4 @@
+import { HAN_RANGE, hanOf } from '../utils/han.js';
 import { stripTone, withTone } from '../utils/pinyin.js';
 import { SOUND_TABLE } from './soundTable.js';
 
@@ -11,15 +12,14 @@ const LONGEST_TRANSCRIPT = 80;
 
 const DIGITS = '零一二三四五六七八九';
 const NUMBER_NAMES = { 2: '二两', 10: '十', 100: '百', 1000: '千', 10000: '万', 100000000: '亿' };
-const TOKEN = /[\u3400-\u9fff]|[a-züà-ǜ]+[0-5]?|10+|\d/g;
-const HAN = /[\u3400-\u9fff]/;
+const TOKEN = new RegExp(`[${HAN_RANGE}]|[a-züà-ǜ]+[0-5]?|10+|[0-9]`, 'g');
 
 const rows = SOUND_TABLE.split('\n');
 const soundsOf = (glyph) => rows.filter((row) => row.includes(glyph)).map((row) => row.split(' ')[0]);
 
 /** One spoken syllable: the characters that it may be written with, and the ways that it may have sounded. */
 function syllableOf(token) {
-  const glyphs = HAN.test(token) ? token : /^\d/.test(token) && (NUMBER_NAMES[token] ?? DIGITS[token]);
+  const glyphs = /^\d/.test(token) ? (NUMBER_NAMES[token] ?? DIGITS[token]) : hanOf(token)[0];
   if (glyphs) return { glyphs, sounds: [...glyphs].flatMap(soundsOf) };
   const [, letters, tone] = token.replace(/v/g, 'ü').match(/^(.+?)\1*(\d?)$/);
   return { glyphs: '', sounds: [tone ? withTone(stripTone(letters), Number(tone) || 5) : letters] };

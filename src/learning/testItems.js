@@ -1,3 +1,4 @@
+import { hanOf } from '../utils/han.js';
 import { NEUTRAL_TONE } from '../utils/pinyin.js';
 import { shuffle } from '../utils/random.js';
 import {
@@ -16,9 +17,7 @@ const LARGEST_MATCH = 3;
 /** Whether the sentence holds the character, and only ever with the reading that was taught. */
 function isReadIn({ text, pinyin }, card) {
   const syllables = pinyin.split(' ').filter(Boolean);
-  const readings = text
-    .match(/[\u3400-\u9fff]/g)
-    .flatMap((glyph, index) => (glyph === card.glyph ? syllables[index] : []));
+  const readings = hanOf(text).flatMap((glyph, index) => (glyph === card.glyph ? syllables[index] : []));
   return readings.length > 0 && readings.every((reading) => reading === card.pinyin);
 }
 

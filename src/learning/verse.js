@@ -1,6 +1,7 @@
+import { hanOf } from '../utils/han.js';
+
 // Clauses of one character share a line: 鹅，鹅，鹅，
-const LINE = /(?:.，){2,}|[^，。！？；]+[，。！？；]*/g;
-const HAN = /[\u3400-\u9fff]/g;
+const LINE = /(?:.，){2,}|[^，。！？；]+[，。！？；”’》）…—]*/g;
 
 /** A poem as lines of `{ text, pinyin, start }`, where `start` counts the characters before the line. */
 export function linesOf({ text, pinyin }) {
@@ -8,7 +9,7 @@ export function linesOf({ text, pinyin }) {
   let end = 0;
   return text.match(LINE).map((line) => {
     const start = end;
-    end += line.match(HAN).length;
+    end += hanOf(line).length;
     return { text: line, pinyin: syllables.slice(start, end).join(' '), start };
   });
 }

@@ -7,6 +7,11 @@ test('a poem breaks at its punctuation, each line with its own pinyin', () => {
   ]);
 });
 
+test('a closing quotation mark stays on its line', () => {
+  const lines = linesOf({ text: '问：“谁？”答：“我。”', pinyin: 'wèn shéi dá wǒ' });
+  expect(lines.map(({ text }) => text)).toEqual(['问：“谁？”', '答：“我。”']);
+});
+
 test('couplets never cross the end of a sentence', () => {
   const lines = [
     '江南可采莲，',

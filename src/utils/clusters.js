@@ -1,4 +1,6 @@
-const CLUSTER = /([“‘《（]*)([\u3400-\u9fff])([^\u3400-\u9fff“‘《（]*)/g;
+import { HAN_RANGE } from './han.js';
+
+const CLUSTER = new RegExp(`([^${HAN_RANGE}]*)([${HAN_RANGE}])([^${HAN_RANGE}“‘《（]*)`, 'g');
 
 /** Each character with its punctuation, so that no line starts with a comma or ends on an opening quote. */
 export const clustersOf = (text) =>

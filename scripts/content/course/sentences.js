@@ -1,11 +1,11 @@
-import { hanOf, syllablesOf } from '../han.js';
+import { HAN_RANGE, hanOf, syllablesOf } from '../han.js';
 
 const LEAST_NEW_CHARACTERS = 2;
 // The first lessons have too few characters behind them to make a sentence of.
 const FIRST_READABLE_LESSON = 21;
 const MOST_UNTAUGHT = 2;
 const LEAST_TAUGHT_SHARE = 0.9;
-const WORD_OR_MARK = /^(?:\p{Script=Han}+|[，。！？：；、“”])$/u;
+const WORD_OR_MARK = new RegExp(`^(?:[${HAN_RANGE}]+|[，。！？：；、“”])$`);
 
 const splitWords = (sentence) =>
   sentence

@@ -92,6 +92,7 @@ describe('an edited book', () => {
     ['我站二。', '我，站一！', `7: the same text is already at ${FILE}:5`],
     ['cat 1 ', 'cat 0 ', '7: the same scene is already at'],
     ['我站一', '我站1', '5: "1" cannot be read aloud'],
+    ['我站一', '二〇〇八', '5: "〇" cannot be read aloud'],
     ['我站一', '我站(zhuàngg)一', '5: no sound clip for "zhuàngg"'],
     ['我站一', '我'.repeat(48), '5: 49 characters and marks do not fit'],
     ['meadow', 'moon', '6: no backdrop "moon"'],

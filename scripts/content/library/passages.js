@@ -1,10 +1,10 @@
 import { polyphonic } from 'pinyin-pro';
 import { NEUTRAL_TONE, stripTone, toneOf, withTone } from '../../../src/utils/pinyin.js';
-import { hanOf, syllablesOf } from '../han.js';
+import { HAN_RANGE, hanOf, syllablesOf } from '../han.js';
 
 // A character, and perhaps its reading: 长(zhǎng), 长（zhang3）.
-const CHARACTER = /(\p{Script=Han})(?:[(（](\p{Script=Latin}+)([1-5])?[)）])?/gu;
-const UNREADABLE = /[^\p{Script=Han}，。！？：；、…—·“”‘’《》（）]/u;
+const CHARACTER = new RegExp(`([${HAN_RANGE}])(?:[(（](\\p{Script=Latin}+)([1-5])?[)）])?`, 'gu');
+const UNREADABLE = new RegExp(`[^${HAN_RANGE}，。！？：；、…—·“”‘’《》（）]`, 'u');
 const FULL_WIDTH = { ',': '，', '.': '。', '!': '！', '?': '？', ':': '：', ';': '；' };
 
 const spell = (letters, tone) => {
