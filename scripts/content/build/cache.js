@@ -1,27 +1,19 @@
 import { readFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { deserialize, serialize } from 'node:v8';
-import { packageFile } from '../paths.js';
 import { digest, filesBelow, writeIfChanged } from './files.js';
 
-const DATA_PACKAGES = [
-  '@expo-google-fonts/andika',
-  '@iconify-json/fluent-emoji-flat',
-  'chinese-lexicon',
-  'cnchar-data',
-  'cnchar-order',
-  'hanzi-writer-data',
-  'lxgw-wenkai-screen-web',
-  'pinyin-pro',
-];
+const PROJECT_IMPORT = /(?<=from ')\.[^']+/g;
 
-// A shelf is named after the folder whose code fills it (`fonts`, `fonts/shards`), and empties when that code changes.
+// A shelf is named after the folder whose code fills it (`fonts`, `fonts/shards`). It empties when that code,
+// anything that it imports or a package changes.
 function makerOf(shelfName) {
   const folder = `scripts/content/${shelfName.split('/')[0]}`;
-  const code = filesBelow(folder)
-    .filter((path) => !path.endsWith('.test.js'))
-    .map((path) => `${folder}/${path}`);
-  const manifests = DATA_PACKAGES.map((name) => packageFile(`${name}/package.json`));
-  return digest([...code, ...manifests].map((path) => readFileSync(path)));
+  const code = new Set(filesBelow(folder).flatMap((path) => (path.endsWith('.test.js') ? [] : join(folder, path))));
+  for (const file of code) {
+    for (const path of readFileSync(file, 'utf8').match(PROJECT_IMPORT) ?? []) code.add(join(dirname(file), path));
+  }
+  return digest([...code, 'package-lock.json'].map((file) => readFileSync(file)));
 }
 
 function readShelf(path) {

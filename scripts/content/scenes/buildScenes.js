@@ -1,7 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { SPOTS } from '../../../src/components/scene/view.js';
 import { meshKey } from '../../../src/course/keys.js';
-import { digest } from '../build/files.js';
 import { arrange } from './arrange.js';
 import { pictureMesh } from './pictureMesh.js';
 import { drawPoster } from './poster.js';
@@ -10,17 +8,6 @@ import { propSchema, settingSchema } from './schemas.js';
 const PROPS = 'content/scenes/props.yaml';
 const SETTINGS = 'content/scenes/settings.yaml';
 const FLOATING = 'content/scenes/floating.yaml';
-
-// The cache watches only this folder's code.
-const BORROWED_CODE = digest(
-  [
-    'src/components/scene/meshFormat.js',
-    'src/components/scene/solids.js',
-    'src/components/scene/view.js',
-    'scripts/content/evolution/geometry/lines.js',
-  ].map((path) => readFileSync(path)),
-);
-const cached = (build, make, input) => build.cached('scenes', [BORROWED_CODE, input], () => make(input));
 
 function buildSettings(build) {
   const blocks = new Map(build.readEntries(PROPS, propSchema).map((prop) => [prop.id, prop.blocks]));
@@ -36,7 +23,7 @@ function buildSettings(build) {
       sky,
       motif,
       propsKey: build.emit(`scenes/${topic}.json`, props),
-      posterKey: build.emit(`scenes/${topic}.svg`, cached(build, drawPoster, props)),
+      posterKey: build.emit(`scenes/${topic}.svg`, build.cached('scenes', props, () => drawPoster(props))),
     };
   });
 }
@@ -47,7 +34,7 @@ function figuresOf(build, cards, floating) {
     .filter(({ picture }) => build.pictureBody(picture))
     .map(({ glyph, picture }) => {
       const body = build.pictureBody(picture);
-      const { mesh, foot, height } = cached(build, pictureMesh, body);
+      const { mesh, foot, height } = build.cached('scenes', body, () => pictureMesh(body));
       build.emit(meshKey(picture), mesh);
       return { glyph, picture, foot, height, floats: floating.includes(picture) };
     })
