@@ -41,16 +41,18 @@ function summarise({ characters, lessons, media, generated }) {
 const { draft, check } = readOptions();
 await lockUntilExit(CACHE);
 const build = await runSteps();
-for (const problem of build.problems) console.error(problem);
+// An entry that cannot be read is missed by all that names it, and those problems would bury the cause.
+const problems = build.formatProblems.size > 0 ? build.formatProblems : build.problems;
+for (const problem of problems) console.error(problem);
 
-if (build.problems.size > 0 && !draft) {
+if (problems.size > 0 && !draft) {
   console.error(
-    `Problems: ${build.problems.size}. Nothing was written. "npm run content:build -- --draft" builds what is sound.`,
+    `Problems: ${problems.size}. Nothing was written. "npm run content:build -- --draft" builds what is sound.`,
   );
   process.exitCode = 1;
 } else if (check) {
   console.error(`Checked ${summarise(build)}.`);
 } else {
   const changed = mirror(MEDIA, build.media) + mirror(GENERATED, build.generated);
-  console.error(`Built ${summarise(build)}. Files changed: ${changed}. Problems: ${build.problems.size}.`);
+  console.error(`Built ${summarise(build)}. Files changed: ${changed}. Problems: ${problems.size}.`);
 }

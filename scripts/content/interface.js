@@ -17,7 +17,7 @@ function readLines(build, group, spoken) {
 
 // The lines and pictures that the screens name themselves.
 export function readInterface(build) {
-  for (const file of build.list('src/locales/zh', '.json')) readLines(build, build.readYaml(file), false);
+  for (const file of build.list('src/locales/zh', ['.json'])) readLines(build, build.readYaml(file), false);
   build.sharedKeys.push(...build.useSpeech(NUMERALS, { file: 'scripts/content/interface.js', line: 1 }));
 
   for (const file of build.list('content/pictures')) {

@@ -8,15 +8,20 @@ const toBytes = (data) =>
 // What every step is handed. docs/course.md describes it.
 export function createBuild({ root = '.', cached, progress }) {
   const problems = new Set();
-  const report = ({ file, line }, cause) => void problems.add(`${file}:${line}: ${cause}`);
+  const formatProblems = new Set();
+  const reportTo =
+    (...lists) =>
+    ({ file, line }, cause) =>
+      lists.forEach((list) => list.add(`${file}:${line}: ${cause}`));
 
   const build = {
     root,
     cached,
     progress,
     problems,
-    report,
-    ...openSources({ root, cached, report }),
+    formatProblems,
+    report: reportTo(problems),
+    ...openSources({ root, cached, report: reportTo(problems, formatProblems) }),
     topics: [],
     characters: new Map(),
     lessons: [],

@@ -1,16 +1,15 @@
-import { isMap, isSeq, LineCounter, parseDocument } from 'yaml';
+import { isAlias, isMap, isSeq, LineCounter, parseDocument, Scalar, visit } from 'yaml';
 
 // A Chinese keyboard types `topic：family`, and YAML's own message does not point at the colon.
-const MISTYPED_FIELD = /^[ -]*([a-z]+)(?: *：|:\S)/i;
-
-export function decodeText(bytes) {
-  return new TextDecoder()
-    .decode(bytes)
-    .replace(/\r\n?/g, '\n')
-    .replace(/[\u00a0\u3000]/g, ' ')
-    .replace(/[\u200b\ufeff]/g, '')
-    .normalize('NFC');
-}
+const MISTYPED_FIELD = /^[ -]*([a-z]+|\p{Script=Han})(?: *：|:\S)/iu;
+const MISALIGNED = 'line this up with the fields or entries around it';
+// YAML words these errors for programmers.
+const CURES = {
+  BAD_INDENT: MISALIGNED,
+  BLOCK_AS_IMPLICIT_KEY: 'write ： for a colon inside text, and line the next field up with this one',
+  DUPLICATE_KEY: 'this field is given twice; a new entry starts with "- "',
+  TAB_AS_INDENT: 'indent with spaces, not tabs',
+};
 
 function linesOf(node, lineAt) {
   const line = lineAt(node.range[0]);
@@ -23,24 +22,36 @@ function linesOf(node, lineAt) {
   return { line, fields: Object.fromEntries(fields) };
 }
 
-// Gives the value with a tree of its line numbers, or the first error: the later ones only follow from it.
+function causeOf({ code, message }, lineText) {
+  const [, field] = lineText.match(MISTYPED_FIELD) ?? [];
+  return field ? `write "${field}: " with a Latin colon and a space` : (CURES[code] ?? `not valid YAML: ${message}`);
+}
+
+// Valid YAML that drops some of what was typed.
+function lossIn(node) {
+  if (isAlias(node) || node.anchor || node.tag) return 'text that starts with *, & or ! needs \'quotes\' round it';
+  if (node.type === Scalar.PLAIN && typeof node.value === 'string' && node.comment) {
+    return `"#" cuts the text off after "${node.value}"; put a comment on a line of its own, or the text in 'quotes'`;
+  }
+}
+
+// Gives the value with a tree of its line numbers, or the errors. Those after a syntax error only follow from it.
 export function parseYaml(text) {
   const lineCounter = new LineCounter();
   const document = parseDocument(text, { lineCounter, prettyErrors: false });
   const lineAt = (offset) => lineCounter.linePos(offset).line;
 
-  const damagedAt = text.indexOf('\ufffd');
-  if (damagedAt >= 0) return { error: { line: lineAt(damagedAt), cause: 'unreadable text; save the file as UTF-8' } };
-  const [error] = document.errors;
-  if (error) {
+  const errors = document.errors.slice(0, 1).map((error) => {
     const line = lineAt(error.pos[0]);
-    const [, field] = text.split('\n')[line - 1].match(MISTYPED_FIELD) ?? [];
-    const cause = field ? `write "${field}: " with a Latin colon and a space` : `not valid YAML: ${error.message}`;
-    return { error: { line, cause } };
-  }
-  try {
-    return { value: document.toJS(), lines: document.contents && linesOf(document.contents, lineAt) };
-  } catch ({ message }) {
-    return { error: { line: 1, cause: `not valid YAML: ${message}` } };
-  }
+    return { line, cause: causeOf(error, text.split('\n')[line - 1]) };
+  });
+  if (errors.length > 0) return { errors };
+
+  visit(document, {
+    Node(_, node) {
+      if (lossIn(node)) errors.push({ line: lineAt(node.range[0]), cause: lossIn(node) });
+    },
+  });
+  if (errors.length > 0) return { errors };
+  return { errors, value: document.toJS(), lines: document.contents && linesOf(document.contents, lineAt) };
 }

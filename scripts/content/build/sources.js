@@ -1,10 +1,23 @@
+import { isUtf8 } from 'node:buffer';
 import { existsSync, readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { basename, extname, join } from 'node:path';
 import { filesBelow } from './files.js';
-import { decodeText, parseYaml } from './parseYaml.js';
+import { parseYaml } from './parseYaml.js';
 
 const isObject = (value) => typeof value === 'object' && value !== null;
-const isEditorLeftover = (path) => /^[.~]/.test(basename(path));
+const isLeftover = (path) => /^[.~]|~$|\.(bak|db|ini)$/i.test(basename(path));
+
+// Text pasted from a document brings odd spaces, and pinyin set in look-alike letters: ɑ, ɡ, and ă for ǎ.
+const tidy = (text) =>
+  text
+    .replace(/\r\n?/g, '\n')
+    .replace(/\p{Zs}/gu, ' ')
+    .replace(/[\u200b\ufeff]/g, '')
+    .normalize('NFD')
+    .replaceAll('ɑ', 'a')
+    .replaceAll('ɡ', 'g')
+    .replaceAll('\u0306', '\u030c')
+    .normalize('NFC');
 
 function describeIssue(issue, entry) {
   if (issue.code === 'unrecognized_keys') return `unknown field "${issue.keys[0]}"`;
@@ -12,7 +25,8 @@ function describeIssue(issue, entry) {
     return `${issue.message}; write each field as "name: value", with a Latin colon and a space`;
   const value = issue.path.reduce((parent, field) => parent?.[field], entry);
   const field = issue.path.findLast((step) => typeof step === 'string');
-  return value === undefined || value === null ? `"${field}" is missing` : `"${field}": ${issue.message}`;
+  if (value === undefined) return `"${field}" is missing`;
+  return value === null ? `"${field}" is left blank` : `"${field}": ${issue.message}`;
 }
 
 // Reads content files and remembers the file and line that each value came from.
@@ -33,31 +47,51 @@ export function openSources({ root, cached, report }) {
 
   function readYaml(file) {
     if (!existsSync(join(root, file))) return report({ file, line: 1 }, 'this file is missing');
-    const text = decodeText(readFileSync(join(root, file)));
-    const { value, lines, error } = cached('build', text, () => parseYaml(text));
-    if (error) return report({ file, line: error.line }, error.cause);
+    const bytes = readFileSync(join(root, file));
+    if (!isUtf8(bytes)) return report({ file, line: 1 }, 'unreadable text; save the file as UTF-8');
+    const text = tidy(bytes.toString());
+    const { value, lines, errors } = cached('build', text, () => parseYaml(text));
+    for (const { line, cause } of errors) report({ file, line }, cause);
     texts.set(file, text);
     remember(value, lines, file);
     return value;
   }
 
   function readList(file) {
-    const list = readYaml(file) ?? [];
-    if (Array.isArray(list)) return list;
+    const items = readYaml(file) ?? [];
+    if (Array.isArray(items)) return items;
     report({ file, line: 1 }, 'expected a list, each entry starting with "- "');
     return [];
   }
 
   function readEntries(file, schema) {
-    const list = readList(file);
-    return list.flatMap((entry, index) => {
+    const items = readList(file);
+    return items.flatMap((entry, index) => {
       const { data, error } = schema.safeParse(entry);
       for (const issue of error?.issues ?? []) {
-        report(at(list, index, ...issue.path, ...(issue.keys ?? [])), describeIssue(issue, entry));
+        report(at(items, index, ...issue.path, ...(issue.keys ?? [])), describeIssue(issue, entry));
       }
-      remember(data, places.get(list).fields[index], file);
+      remember(data, places.get(items).fields[index], file);
       return error ? [] : [data];
     });
+  }
+
+  // The entries by the field that names them.
+  function readNamed(file, schema, field) {
+    const entries = new Map();
+    for (const entry of readEntries(file, schema)) {
+      const twin = entries.get(entry[field]);
+      if (twin) report(at(entry, field), `the ${field} ${entry[field]} is already used at line ${at(twin).line}`);
+      else entries.set(entry[field], entry);
+    }
+    return entries;
+  }
+
+  function list(folder, extensions = ['.yaml']) {
+    const files = filesBelow(join(root, folder)).flatMap((path) => (isLeftover(path) ? [] : `${folder}/${path}`));
+    const strays = files.filter((file) => !extensions.includes(extname(file).toLowerCase()));
+    for (const file of strays) report({ file, line: 1 }, `only ${extensions.join(', ')} files are read in ${folder}`);
+    return files.filter((file) => !strays.includes(file));
   }
 
   return {
@@ -66,10 +100,8 @@ export function openSources({ root, cached, report }) {
     readYaml,
     readList,
     readEntries,
-    list: (folder, extension = '.yaml') =>
-      filesBelow(join(root, folder))
-        .filter((path) => path.toLowerCase().endsWith(extension) && !isEditorLeftover(path))
-        .map((path) => `${folder}/${path}`),
+    readNamed,
+    list,
     // Lets `at` find a record through the entry that it was made from.
     madeFrom(entry, record) {
       places.set(record, places.get(entry));

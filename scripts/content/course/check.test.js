@@ -53,6 +53,12 @@ test.each([
   [LESSONS, /\//, '、', '"你、和" is not one word'],
   [CHARACTERS, /topic: /, 'topic：', 'write "topic: " with a Latin colon'],
   [CHARACTERS, /origin: /, 'origin:', 'write "origin: " with a Latin colon and a space'],
+  [CHARACTERS, /(?<=origin: 古人)/, ' #', '"#" cuts the text off after "古人"'],
+  [CHARACTERS, /(?<=origin: 古人)/, '\n    #', '"#" cuts the text off after "古人"'],
+  [CHARACTERS, /(?<=origin: )/, '!看 ', 'starts with *, & or !'],
+  [CHARACTERS, /(?<=origin: )/, '*看*', 'starts with *, & or !'],
+  [CHARACTERS, /(?<=origin: )/, '看: ', 'write ： for a colon inside text'],
+  [CHARACTERS, /(?<=picture:).*/, '', '"picture" is left blank'],
 ])('%s: %s as "%s" is refused with its line and cause', (file, pattern, typed, cause) => {
   const original = readFileSync(file, 'utf8');
   const line = original.slice(0, original.search(pattern)).split('\n').length;
@@ -63,12 +69,29 @@ test.each([
 test.each([
   ['on Windows', (text) => `\ufeff${text.replaceAll('\n', '\r\n')}`],
   ['with tone marks as separate accents', (text) => text.normalize('NFD')],
+  ['with the letters of a textbook', (text) => text.replaceAll('shàng', 'shɑ\u0300nɡ').replaceAll('ǎ', 'ă')],
   ['with a long note wrapped', (text) => text.replace(/(?<=origin: .{5})/, '\n    ')],
   ['with Chinese commas and spaces', (text) => text.replace(/(?<=words: .*), /g, '，').replaceAll(': ', ':\u3000')],
 ])('files saved %s build the same course', (_how, edit) => {
   const build = buildFirstUnit(edit);
   expect([...build.problems]).toEqual([]);
   expect(build.packs).toEqual(clean.packs);
+});
+
+test('an entry that cannot be read is told apart from the problems that follow', () => {
+  const { problems, formatProblems } = buildFirstUnit((text) => text.replace('made:', 'mad:'));
+  expect([...problems].join()).toContain('天 is not in content/characters');
+  expect([...formatProblems]).toEqual([`${CHARACTERS}:1: "made" is missing`, `${CHARACTERS}:9: unknown field "mad"`]);
+});
+
+test.each([
+  ['content/lessons/1a-2.yml', '', 'only .yaml files are read'],
+  ['assets/pictures/person-standing.svg', '<svg viewBox="0 0 512 512"><g/></svg>', 'a picture is an SVG with'],
+])('a new file %s that would be passed over or cropped is refused', (file, text, cause) => {
+  writeFileSync(join(root, file), text);
+  const { problems } = buildFirstUnit();
+  rmSync(join(root, file));
+  expect([...problems]).toEqual([expect.stringContaining(`${file}:1: ${cause}`)]);
 });
 
 test('a file in another encoding is refused with the cure', () => {

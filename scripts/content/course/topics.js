@@ -3,7 +3,7 @@ import { topicSchema } from './schemas.js';
 const TOPICS = 'content/topics.yaml';
 
 export function readTopics(build) {
-  build.topics = build.readEntries(TOPICS, topicSchema);
+  build.topics = [...build.readNamed(TOPICS, topicSchema, 'id').values()];
   build.sharedKeys.push(...build.topics.map((topic) => build.usePicture(topic.picture, build.at(topic))));
 }
 

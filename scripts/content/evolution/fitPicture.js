@@ -1,6 +1,6 @@
+import { remember } from '../remember.js';
 import { GRID, boxOf, coordinatesOf, leastBy, mean } from './geometry/lines.js';
 import { maskOf, paintedPixels } from './geometry/raster.js';
-import { remember } from './remember.js';
 import { pictureInRow, poseAt } from './staging.js';
 
 const CENTRE = GRID / 2;

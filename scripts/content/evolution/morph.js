@@ -1,8 +1,8 @@
 import { distance } from '../../../src/learning/polyline.js';
+import { remember } from '../remember.js';
 import { leastBy, mirror, quarterTurn, simplify, spread } from './geometry/lines.js';
 import { carryOutline, matchLines } from './geometry/matchLines.js';
 import { dealOut } from './geometry/ownership.js';
-import { remember } from './remember.js';
 import { linesOf, place } from './staging.js';
 import { isSameShape } from './traditional.js';
 

@@ -1,7 +1,7 @@
 import { distance } from '../../../src/learning/polyline.js';
+import { remember } from '../remember.js';
 import { loadStrokes } from '../strokes/loadStrokes.js';
 import { boxOf, leastBy, mean, spread } from './geometry/lines.js';
-import { remember } from './remember.js';
 
 const SAME_SHAPE = 0.15;
 const LARGEST_CORNER = 0.5;

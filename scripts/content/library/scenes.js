@@ -11,7 +11,7 @@ const TURN = / turn (-?\d+)/;
 
 // Turns `meadow night, rabbit 30 90 35 flip` into layers of [picture, x, y, size, flipped, degrees], back to front.
 export function openScenes(build) {
-  const places = build.list(`${FOLDER}/backdrops`, '.svg').map((file) => basename(file, '.svg'));
+  const places = build.list(`${FOLDER}/backdrops`, ['.svg']).map((file) => basename(file, '.svg'));
   const part = (name) => build.readDrawing(`${FOLDER}/${name}.svg`);
 
   function choose(words, choices, subject, at) {

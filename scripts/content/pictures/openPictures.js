@@ -1,25 +1,27 @@
 import { readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { pictureKey } from '../../../src/course/keys.js';
-import { decodeText } from '../build/parseYaml.js';
 import { packageFile } from '../paths.js';
+import { remember } from '../remember.js';
 import { outlinedSvg } from './outline.js';
+
+const FOLDER = 'assets/pictures';
+const SVG = /<svg([^>]*)>(.*)<\/svg>/s;
+const VIEW_BOX = 'viewBox="0 0 32 32"';
 
 export function openPictures(build) {
   const { icons, aliases } = JSON.parse(
     readFileSync(packageFile('@iconify-json/fluent-emoji-flat/icons.json'), 'utf8'),
   );
-  const drawings = new Map(build.list('assets/pictures', '.svg').map((file) => [basename(file, '.svg'), file]));
+  const drawings = new Map(build.list(FOLDER, ['.svg']).map((file) => [basename(file, '.svg'), file]));
 
-  function readDrawing(file) {
-    const svg = decodeText(readFileSync(join(build.root, file)));
-    return (
-      svg
-        .match(/<svg[^>]*>(.*)<\/svg>/s)?.[1]
-        .replace(/\s+/g, ' ')
-        .trim() ?? null
-    );
-  }
+  const readDrawing = remember((file) => {
+    const [, head = '', body = ''] = readFileSync(join(build.root, file), 'utf8').match(SVG) ?? [];
+    if (file.startsWith(FOLDER) && !head.includes(VIEW_BOX)) {
+      build.report({ file, line: 1 }, `a picture is an SVG with ${VIEW_BOX}`);
+    }
+    return body.replace(/\s+/g, ' ').trim();
+  });
 
   const pictureBody = (name) =>
     drawings.has(name) ? readDrawing(drawings.get(name)) : (icons[aliases[name]?.parent ?? name]?.body ?? null);

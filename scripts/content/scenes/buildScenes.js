@@ -10,13 +10,13 @@ const SETTINGS = 'content/scenes/settings.yaml';
 const FLOATING = 'content/scenes/floating.yaml';
 
 function buildSettings(build) {
-  const blocks = new Map(build.readEntries(PROPS, propSchema).map((prop) => [prop.id, prop.blocks]));
-  return build.readEntries(SETTINGS, settingSchema).map((entry) => {
+  const propsById = build.readNamed(PROPS, propSchema, 'id');
+  return [...build.readNamed(SETTINGS, settingSchema, 'topic').values()].map((entry) => {
     const known = entry.props.filter(
       ({ head }, index) =>
-        blocks.has(head) || build.report(build.at(entry, 'props', index), `no prop "${head}" in ${PROPS}`),
+        propsById.has(head) || build.report(build.at(entry, 'props', index), `no prop "${head}" in ${PROPS}`),
     );
-    const props = arrange({ ...entry, props: known }, (id) => blocks.get(id));
+    const props = arrange({ ...entry, props: known }, (id) => propsById.get(id).blocks);
     const { topic, sky, motif } = entry;
     return {
       topic,
@@ -46,6 +46,7 @@ export function buildScenes(build) {
   const packs = build.packs.filter(({ lesson }) => lesson.mode === 'themed');
   const settings = buildSettings(build);
   const floating = build.readList(FLOATING);
+  floating.forEach((picture, index) => build.usePicture(picture, build.at(floating, index)));
   for (const pack of packs) {
     const { lesson, cards } = pack;
     const setting = settings.find(({ topic }) => topic === lesson.topic);

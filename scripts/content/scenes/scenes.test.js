@@ -78,6 +78,8 @@ test.each([
   ['props', /cone paint 8/, 'blob paint 8', 'no shape "blob"'],
   ['settings', /pine at/, 'palace at', 'no prop "palace"'],
   ['settings', /round 10/, 'round 1000', 'at most 36'],
+  ['settings', /topic: farm/, 'topic: nature', 'the topic nature is already used'],
+  ['floating', /- kite/, '- kyte', 'no picture "kyte"'],
 ])('a mistake in %s.yaml is named with its line: %s as "%s"', (name, right, wrong, cause) => {
   const root = mkdtempSync(join(tmpdir(), 'ziya-scenes-'));
   const file = `content/scenes/${name}.yaml`;

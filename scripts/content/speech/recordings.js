@@ -1,22 +1,20 @@
 import { readFileSync } from 'node:fs';
-import { extname, join } from 'node:path';
+import { extname, join, parse } from 'node:path';
 import { digest } from '../build/files.js';
 
 const FOLDER = 'content/recordings';
 const FORMATS = ['.mp3', '.m4a', '.wav'];
-const FORMAT_ENDING = /\.(mp3|m4a|wav)$/i;
 
 // File names cannot hold every punctuation mark, so only letters and digits are compared.
 const nameOf = (text) =>
   text
     .normalize('NFC')
-    .replace(FORMAT_ENDING, '')
     .replace(/^recordings\//, '')
     .replace(/[^\p{L}\p{N}]/gu, '');
 
 export function openRecordings(build, keysByLine) {
-  const files = FORMATS.flatMap((format) => build.list(FOLDER, format));
-  const byName = new Map(files.map((file) => [nameOf(file.slice(FOLDER.length)), file]));
+  const files = build.list(FOLDER, FORMATS);
+  const byName = new Map(files.map((file) => [nameOf(parse(file).name), file]));
   const unusedRecordings = new Set(files);
 
   function useRecording(textOrAudioKey) {
