@@ -1,5 +1,6 @@
-import { pinyin } from 'pinyin-pro';
 import { writeIfChanged } from './build/files.js';
+import { hanOf } from './han.js';
+import { listedReadings } from './speech/dictionary.js';
 
 // Kept with the code, so that the read score loads before any content is built.
 const TABLE_FILE = 'src/learning/soundTable.js';
@@ -10,13 +11,13 @@ function commonGlyphs() {
   for (let row = 0xb0; row <= 0xf7; row++) {
     for (let cell = 0xa1; cell <= 0xfe; cell++) bytes.push(row, cell);
   }
-  return new TextDecoder('gb2312').decode(Uint8Array.from(bytes)).match(/\p{Script=Han}/gu);
+  return hanOf(new TextDecoder('gb2312').decode(Uint8Array.from(bytes)));
 }
 
 export function writeSoundTable() {
   const glyphsBySound = new Map();
   for (const glyph of commonGlyphs()) {
-    for (const sound of new Set(pinyin(glyph, { multiple: true, type: 'array' }))) {
+    for (const sound of listedReadings(glyph)) {
       glyphsBySound.set(sound, (glyphsBySound.get(sound) ?? '') + glyph);
     }
   }

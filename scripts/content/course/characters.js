@@ -1,6 +1,6 @@
-import { pinyin as lookUpPinyin } from 'pinyin-pro';
 import { cardKey } from '../../../src/course/keys.js';
 import { stripTone, toneOf } from '../../../src/utils/pinyin.js';
+import { listedReadings } from '../speech/dictionary.js';
 import { loadStrokes } from '../strokes/loadStrokes.js';
 import { findStrokeSwaps } from '../strokes/swaps.js';
 import { createPartReader } from './parts.js';
@@ -9,10 +9,10 @@ import { characterSchema } from './schemas.js';
 import { checkTopic, readTopics } from './topics.js';
 import { parseWord, readingsIn } from './words.js';
 
-const readingsOf = (glyph, first) => [...new Set([first, ...lookUpPinyin(glyph, { multiple: true, type: 'array' })])];
+const readingsOf = (glyph, first) => [...new Set([first, ...listedReadings(glyph)])];
 
 function readLookAlike(build, glyph) {
-  const pinyin = build.pinyinOf(glyph);
+  const pinyin = build.readAlone(glyph);
   return { glyph, pinyin, readings: readingsOf(glyph, pinyin) };
 }
 

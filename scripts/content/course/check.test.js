@@ -8,15 +8,16 @@ import { readLessons } from './lessons.js';
 
 const CHARACTERS = 'content/characters/1a-1.yaml';
 const LESSONS = 'content/lessons/1a-1.yaml';
-const SHARED = ['content/topics.yaml', 'content/readings.yaml', 'content/part-names.yaml', 'content/forms/parts.yaml'];
+const READINGS = 'content/readings.yaml';
+const SHARED = ['content/topics.yaml', 'content/part-names.yaml', 'content/forms/parts.yaml'];
 
 const root = mkdtempSync(join(tmpdir(), 'ziya-content-'));
 for (const path of [...SHARED, 'assets/pictures']) cpSync(path, join(root, path), { recursive: true });
 afterAll(() => rmSync(root, { recursive: true }));
 
-/** Builds the first unit alone, after `edit(text, file)` has changed its two files. */
+/** Builds the first unit alone, after `edit(text, file)` has changed its files. */
 function buildFirstUnit(edit = (text) => text) {
-  for (const file of [CHARACTERS, LESSONS]) {
+  for (const file of [CHARACTERS, LESSONS, READINGS]) {
     cpSync(file, join(root, file));
     writeFileSync(join(root, file), edit(readFileSync(file, 'utf8'), file));
   }
@@ -48,6 +49,11 @@ test.each([
   [LESSONS, /(?<=characters: )天/, '龘', '龘 is not in content/characters'],
   [LESSONS, /(?<=id: )1a-02/, '1a-01', 'already used'],
   [LESSONS, /(?<=sentence: ).*/, '你/好/。', 'fewer than 2'],
+  [LESSONS, /(?<=pinyin: )nǐ/, 'tā', '你 is not read "tā"'],
+  [CHARACTERS, /(?<=words: \[)[^,]*/, '天上 tiān shāng', '上 is not read "shāng"'],
+  [READINGS, /lián zhe/, 'lián zhhe', 'no sound clip for "zhhe"'],
+  [READINGS, /连着/, '连，着', 'write up to 8 characters'],
+  [READINGS, /连着.*/, '长长 zhǎng zhǎng', '长长 is already corrected above'],
   [LESSONS, /\/。/, '。', '"地球人。" is not one word'],
   [LESSONS, /。/, '.', '"." is not one word'],
   [LESSONS, /\//, '、', '"你、和" is not one word'],
@@ -70,6 +76,7 @@ test.each([
   ['on Windows', (text) => `\ufeff${text.replaceAll('\n', '\r\n')}`],
   ['with tone marks as separate accents', (text) => text.normalize('NFD')],
   ['with the letters of a textbook', (text) => text.replaceAll('shàng', 'shɑ\u0300nɡ').replaceAll('ǎ', 'ă')],
+  ['with Latin commas in a note', (text) => text.replace(/(?<=origin: .*)，/g, ', ')],
   ['with a long note wrapped', (text) => text.replace(/(?<=origin: .{5})/, '\n    ')],
   ['with Chinese commas and spaces', (text) => text.replace(/(?<=words: .*), /g, '，').replaceAll(': ', ':\u3000')],
 ])('files saved %s build the same course', (_how, edit) => {

@@ -24,7 +24,7 @@ export function createPartReader(build) {
       glyph,
       base,
       role,
-      pinyin: isOnlyAShape ? null : build.pinyinOf(base),
+      pinyin: isOnlyAShape ? null : build.readAlone(base),
       name: name ?? glyph ?? base,
       strokes: strokesIn(ranges),
     };

@@ -1,8 +1,15 @@
 import { z } from 'zod';
 
+const FULL_WIDTH = { ',': '，', '.': '。', '!': '！', '?': '？', ':': '：', ';': '；' };
+
 export const text = z.string('expected text').trim().min(1, 'is empty');
-// YAML joins a wrapped line with a space, which Chinese does not have.
-const prose = text.overwrite((line) => line.replaceAll(' ', ''));
+// YAML joins a wrapped line with a space, and Chinese has neither spaces nor Latin punctuation.
+export const prose = text.overwrite((line) =>
+  line
+    .replace(/\s/g, '')
+    .replace(/\.{3,}/g, '……')
+    .replace(/[,.!?:;]/g, (mark) => FULL_WIDTH[mark]),
+);
 const upTo = (length) => prose.max(length, `is longer than ${length} characters`);
 const glyphs = (least, most) =>
   text.regex(
@@ -12,7 +19,7 @@ const glyphs = (least, most) =>
 // A Chinese keyboard types ， or 、 between the items, which YAML takes for one long item.
 const items = z
   .array(text, 'expected a list in [ ]')
-  .transform((list) => list.flatMap((item) => item.split(/\s*[，、]\s*/)));
+  .transform((list) => list.flatMap((item) => item.split(/\s*[，、]\s*/)).filter(Boolean));
 export const flag = z.boolean('expected true or false').default(false);
 export const id = text.regex(/^[a-z0-9-]{1,32}$/, 'expected up to 32 lower-case letters, digits and hyphens');
 // YAML reads `? mark 1-2` as a key with no value.

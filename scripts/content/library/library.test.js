@@ -65,11 +65,11 @@ describe('an edited book', () => {
     cpSync('content/readings.yaml', join(root, path));
   afterAll(() => rmSync(root, { recursive: true }));
 
-  function buildFrom(yaml) {
+  function buildFrom(yaml, words = []) {
     writeFileSync(join(root, FILE), yaml);
     const build = createBuild({ root, cached: (_shelf, _inputs, make) => make() });
     build.lessons.push(...course.lessons);
-    for (const character of course.characters) build.characters.set(character.glyph, { ...character, words: [] });
+    for (const character of course.characters) build.characters.set(character.glyph, { ...character, words });
     buildLibrary(build);
     return {
       problems: [...build.problems].filter((problem) => !problem.includes('the library has')),
@@ -94,6 +94,7 @@ describe('an edited book', () => {
     ['我站一', '我站1', '5: "1" cannot be read aloud'],
     ['我站一', '二〇〇八', '5: "〇" cannot be read aloud'],
     ['我站一', '我站(zhuàngg)一', '5: no sound clip for "zhuàngg"'],
+    ['我站一', '长大(zhǎng)', '5: 大 is not read "zhǎng"'],
     ['我站一', '我'.repeat(48), '5: 49 characters and marks do not fit'],
     ['meadow', 'moon', '6: no backdrop "moon"'],
     ['cat', 'kat', '6: no picture "kat"'],
@@ -121,6 +122,19 @@ describe('an edited book', () => {
   test('stresses both 一 of a repeated count, and not the 一 of a repeated verb', () => {
     const [{ pinyin }] = buildFrom(BOOK.replace('我站一。', '一片一片，一朵一朵，看一看。')).read('mine').pages;
     expect(pinyin).toBe('yí piàn yí piàn yì duǒ yì duǒ kàn yi kàn');
+  });
+
+  test('reads dots as an ellipsis', () => {
+    expect(buildFrom(BOOK.replace('我站一。', '我...站.')).read('mine').pages[0].text).toBe('我……站。');
+  });
+
+  test("takes a neutral tone from the course's words, unless content/readings.yaml says otherwise", () => {
+    const words = [
+      { text: '朋友', pinyin: 'péng you' },
+      { text: '太阳', pinyin: 'tài yang' },
+    ];
+    const [{ pinyin }] = buildFrom(BOOK.replace('我站一。', '太阳，小朋友。'), words).read('mine').pages;
+    expect(pinyin).toBe('tài yang xiǎo péng yǒu');
   });
 
   test("downloads a page's recording, which its audioKey then names", () => {

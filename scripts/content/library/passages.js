@@ -1,11 +1,10 @@
-import { polyphonic } from 'pinyin-pro';
-import { NEUTRAL_TONE, stripTone, toneOf, withTone } from '../../../src/utils/pinyin.js';
+import { NEUTRAL_TONE, toneOf, withTone } from '../../../src/utils/pinyin.js';
 import { HAN_RANGE, hanOf, syllablesOf } from '../han.js';
+import { listedReadings } from '../speech/dictionary.js';
 
 // A character, and perhaps its reading: 长(zhǎng), 长（zhang3）.
 const CHARACTER = new RegExp(`([${HAN_RANGE}])(?:[(（](\\p{Script=Latin}+)([1-5])?[)）])?`, 'gu');
 const UNREADABLE = new RegExp(`[^${HAN_RANGE}，。！？：；、…—·“”‘’《》（）]`, 'u');
-const FULL_WIDTH = { ',': '，', '.': '。', '!': '！', '?': '？', ':': '：', ';': '；' };
 
 const spell = (letters, tone) => {
   const syllable = letters.toLowerCase().replace('v', 'ü');
@@ -22,19 +21,10 @@ function lightEndings(cards) {
 export function openPassages(build) {
   const cards = [...build.characters.values()];
   const endings = lightEndings(cards);
-  const hasOneReading = (glyph) => !polyphonic(glyph)[0].includes(' ');
+  const hasOneReading = (glyph) => listedReadings(glyph).length === 1;
   const soundAlike = (reading) => cards.find(({ glyph, pinyin }) => pinyin === reading && hasOneReading(glyph))?.glyph;
 
-  function draft(text) {
-    const syllables = syllablesOf(build.pinyinOf(text));
-    return [...text.matchAll(CHARACTER)].map(({ index }, place) => {
-      const light = endings.get(text[index - 1] + text[index]);
-      return light === stripTone(syllables[place]) ? light : syllables[place];
-    });
-  }
-
-  return function readPassage(written, at, longest) {
-    const source = written.replace(/\s/g, '').replace(/[,.!?:;]/g, (mark) => FULL_WIDTH[mark]);
+  return function readPassage(source, at, longest) {
     const text = source.replace(CHARACTER, '$1');
     const given = [...source.matchAll(CHARACTER)].map(([, , letters, tone]) => letters && spell(letters, tone));
 
@@ -44,7 +34,7 @@ export function openPassages(build) {
     if (text.length > longest)
       build.report(at, `${text.length} characters and marks do not fit; at most ${longest} do`);
 
-    const pinyin = draft(text).map((syllable, place) => given[place] ?? syllable);
+    const pinyin = build.readText(text, endings).map((syllable, place) => given[place] ?? syllable);
     const spoken = source.replace(
       CHARACTER,
       (_, glyph, letters, tone) => (letters && soundAlike(spell(letters, tone))) ?? glyph,

@@ -1,12 +1,10 @@
-import { polyphonic } from 'pinyin-pro';
 import { syllablesOf } from '../han.js';
+import { listedReadings, TONE_SHIFTERS } from '../speech/dictionary.js';
 
 // Dictionaries give most characters a rare second reading. These are the taught ones that a child meets in two.
 const EVERYDAY =
   '地得长还只种为着都觉乐行好少数教背发空干当相朝重转倒分间应没处曲调传藏弹盛卷结假兴将量似散落挑扇圈漂磨难便参差称冲担斗缝更供冠号喝和划几系夹降角尽卡看累露闷模宁泡铺奇强切撒塞扫舍省宿吐咽要载扎涨正中钻场答待钉晃蒙仔子哪啦呀啊';
 const CONTEXT = 3;
-// Their tone follows the next syllable's, which the reader knows.
-const SHIFTING = '一不';
 
 /** One line for each doubtful character and reading, with every phrase where it is read so. */
 export function listPolyphones(passages, getCharacter) {
@@ -16,8 +14,8 @@ export function listPolyphones(passages, getCharacter) {
     [...text.matchAll(/\p{Script=Han}/gu)].forEach(({ 0: glyph, index }, place) => {
       const taught = getCharacter(glyph)?.pinyin;
       const isDoubtful = taught
-        ? EVERYDAY.includes(glyph) || (taught !== syllables[place] && !SHIFTING.includes(glyph))
-        : polyphonic(glyph)[0].includes(' ');
+        ? EVERYDAY.includes(glyph) || (taught !== syllables[place] && !TONE_SHIFTERS.includes(glyph))
+        : listedReadings(glyph).length > 1;
       if (!isDoubtful) return;
       const heading = `${glyph} ${syllables[place]}`;
       const phrase = text.slice(Math.max(0, index - CONTEXT), index + CONTEXT);

@@ -1,18 +1,18 @@
 import { z } from 'zod';
-import { flag, id, text } from '../course/schemas.js';
+import { flag, id, prose, text } from '../course/schemas.js';
 
 const pages = (least) =>
   z
-    .array(z.strictObject({ text, scene: text }), 'expected a list of pages')
+    .array(z.strictObject({ text: prose, scene: text }), 'expected a list of pages')
     .min(least, `needs at least ${least} pages`);
 
-export const bookSchema = z.strictObject({ id, title: text, lesson: text, cover: text.optional(), pages: pages(6) });
+export const bookSchema = z.strictObject({ id, title: prose, lesson: text, cover: text.optional(), pages: pages(6) });
 
 export const storySchema = z.strictObject({
   id,
-  title: text,
-  figure: text,
-  dynasty: text,
+  title: prose,
+  figure: prose,
+  dynasty: prose,
   legend: flag,
   cover: text.optional(),
   pages: pages(4),
@@ -20,11 +20,11 @@ export const storySchema = z.strictObject({
 
 export const poemSchema = z.strictObject({
   id,
-  title: text,
-  author: text,
-  dynasty: text,
+  title: prose,
+  author: prose,
+  dynasty: prose,
   national: flag,
-  text,
-  meaning: z.preprocess((meaning) => [meaning].flat(), z.array(text).min(1, 'is empty')),
+  text: prose,
+  meaning: z.preprocess((meaning) => [meaning].flat(), z.array(prose).min(1, 'is empty')),
   scene: text,
 });

@@ -1,8 +1,11 @@
 import { soundKey, stripTone, toneOf, withTone } from '../../../src/utils/pinyin.js';
 import { hanOf, hanRunsOf, syllablesOf } from '../han.js';
-import { sourcesOf } from '../sounds/sources.js';
-import { createReader } from './reader.js';
+import { remember } from '../remember.js';
+import { faultOfSyllable, isListedReading } from './dictionary.js';
+import { CORRECTIONS, createReader } from './reader.js';
 import { openRecordings } from './recordings.js';
+
+const keyOfSound = remember(soundKey);
 
 // The voice says a third tone as a second before another third, which may be a value filled into the line.
 function changedThirdTones(syllables, isTemplate) {
@@ -14,28 +17,34 @@ function changedThirdTones(syllables, isTemplate) {
 
 // Collects everything that the app says: the syllables to ship, and how to read lines that carry no pinyin.
 export function openSpeech(build) {
-  const { readAlone, readRun } = createReader(build);
+  const { readAlone, readText } = createReader(build);
   const syllables = new Map();
   const readings = { chars: {}, phrases: {}, recordings: {} };
   const recordings = openRecordings(build, readings.recordings);
 
   function keysOfSyllable(syllable, at) {
-    if (syllables.has(syllable)) return [soundKey(syllable)];
-    const spelling = withTone(stripTone(syllable).toLowerCase().replace('v', 'ü'), toneOf(syllable));
-    if (spelling !== syllable) build.report(at, `"${syllable}" is spelt "${spelling}"`);
-    else if (sourcesOf(syllable).length === 0)
-      build.report(at, `no sound clip for "${syllable}"; write one pinyin syllable with its tone mark`);
-    else syllables.set(syllable, at);
-    return syllables.has(syllable) ? [soundKey(syllable)] : [];
+    const fault = faultOfSyllable(syllable);
+    if (fault) build.report(at, fault);
+    else if (!syllables.has(syllable)) syllables.set(syllable, at);
+    return fault ? [] : [keyOfSound(syllable)];
   }
 
   function noteReadings(text) {
     return hanRunsOf(text).flatMap((run) => {
       const alone = [...run].map((glyph) => (readings.chars[glyph] ??= readAlone(glyph)));
-      const together = readRun(run);
+      const together = readText(run);
       if (together.join() !== alone.join()) readings.phrases[run] = together.join(' ');
       // A value filled into a line makes a new phrase, which the app reads character by character.
       return text.includes('{{') ? [...together, ...alone] : together;
+    });
+  }
+
+  // Catches pinyin that an edit of its text left behind, or that was put after the wrong character.
+  function checkReadings(text, written, at) {
+    hanOf(text).forEach((glyph, place) => {
+      const syllable = written[place];
+      if (faultOfSyllable(syllable) || isListedReading(glyph, syllable) || readText(text)[place] === syllable) return;
+      build.report(at, `${glyph} is not read "${syllable}"; if it is here, add the phrase to ${CORRECTIONS}`);
     });
   }
 
@@ -43,6 +52,7 @@ export function openSpeech(build) {
     const written = syllablesOf(pinyin);
     const { length } = hanOf(text);
     if (written.length !== length) build.report(at, `${text} has ${length} characters but ${written.length} syllables`);
+    else checkReadings(text, written, at);
     return written;
   }
 
@@ -59,7 +69,5 @@ export function openSpeech(build) {
     return [...keys, ...[text, utterance.audioKey ?? text].map(recordings.useRecording).filter(Boolean)];
   }
 
-  const pinyinOf = (text) => hanRunsOf(text).flatMap(readRun).join(' ');
-
-  return { ...recordings, useSpeech, pinyinOf, syllables, readings };
+  return { ...recordings, useSpeech, readAlone, readText, syllables, readings };
 }

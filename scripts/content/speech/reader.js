@@ -1,14 +1,16 @@
 import { pinyin } from 'pinyin-pro';
-import { hanOf, syllablesOf } from '../han.js';
+import { stripTone } from '../../../src/utils/pinyin.js';
+import { hanOf, hanRunsOf, syllablesOf } from '../han.js';
+import { faultOfSyllable } from './dictionary.js';
 
-const CORRECTIONS = 'content/readings.yaml';
+export const CORRECTIONS = 'content/readings.yaml';
 const LONGEST_WORD = 8;
 
 // Later matches start where the last one ended, and the longest wins.
 function overlay(syllables, glyphs, words) {
   for (let start = 0; start < glyphs.length; start++) {
     for (let length = Math.min(LONGEST_WORD, glyphs.length - start); length >= 1; length--) {
-      const word = words.get(glyphs.slice(start, start + length).join(''));
+      const word = words.get(glyphs.slice(start, start + length));
       if (!word) continue;
       syllables.splice(start, length, ...word);
       start += length - 1;
@@ -26,13 +28,28 @@ function stressCounting(syllables, glyphs) {
   );
 }
 
+function lighten(syllables, glyphs, lightEndings) {
+  return syllables.map((syllable, place) => {
+    const light = lightEndings.get(glyphs[place - 1] + glyphs[place]);
+    return light && light === stripTone(syllable) ? light : syllable;
+  });
+}
+
+function faultOfCorrection(text, syllables, earlier) {
+  if (!text || hanOf(text).join('') !== text || text.length !== syllables.length || text.length > LONGEST_WORD) {
+    return `write up to ${LONGEST_WORD} characters, then a syllable for each`;
+  }
+  return earlier.has(text) ? `${text} is already corrected above` : syllables.map(faultOfSyllable).find(Boolean);
+}
+
 function readCorrections(build) {
   const corrections = new Map();
   const lines = build.readList(CORRECTIONS);
   lines.forEach((line, index) => {
     const [text, ...syllables] = syllablesOf(String(line));
-    if (hanOf(text).length === syllables.length && syllables.length <= LONGEST_WORD) corrections.set(text, syllables);
-    else build.report(build.at(lines, index), `write up to ${LONGEST_WORD} characters, then a syllable for each`);
+    const fault = faultOfCorrection(text, syllables, corrections);
+    if (fault) build.report(build.at(lines, index), fault);
+    else corrections.set(text, syllables);
   });
   return corrections;
 }
@@ -43,10 +60,13 @@ export function createReader(build) {
   const draft = (run) => build.cached('speech', run, () => pinyin(run, { type: 'array' }));
   const readAlone = (glyph) => build.characters.get(glyph)?.pinyin ?? (corrections.get(glyph) ?? draft(glyph))[0];
 
-  function readRun(run) {
-    const glyphs = [...run];
-    return glyphs.length === 1 ? [readAlone(run)] : overlay(stressCounting(draft(run), glyphs), glyphs, corrections);
+  function readRun(run, lightEndings) {
+    if (run.length === 1) return [readAlone(run)];
+    return overlay(lighten(stressCounting(draft(run), run), run, lightEndings), run, corrections);
   }
 
-  return { readAlone, readRun };
+  // `lightEndings` maps two characters to the unstressed syllable of the second. A correction has the last word.
+  const readText = (text, lightEndings = new Map()) => hanRunsOf(text).flatMap((run) => readRun(run, lightEndings));
+
+  return { readAlone, readText };
 }
