@@ -57,6 +57,9 @@ function readForm(build, entry, era) {
 export function readForms(build) {
   const forms = new Map();
   const files = build.list('content/forms').filter((file) => !file.endsWith('/parts.yaml'));
+  const shown = new Set(
+    [...build.characters.values()].flatMap(({ glyph, parts }) => [glyph, ...parts.map(({ base }) => base)]),
+  );
   for (const entry of files.flatMap((file) => build.readEntries(file, entrySchema))) {
     const { glyph, pictureLines } = entry;
     const settings = Object.fromEntries(Object.entries(entry).filter(([field]) => !ANCIENT_ERAS.includes(field)));
@@ -64,6 +67,7 @@ export function readForms(build) {
     const byEra = Object.fromEntries(given.flatMap((era) => readForm(build, entry, era)));
     const eras = Object.keys(byEra);
     const picture = entry.picture && build.usePicture(entry.picture, build.at(entry, 'picture')) && entry.picture;
+    if (!shown.has(glyph)) build.report(build.at(entry), `${glyph} is neither a character of the course nor a part of one`);
     if (!given.length && !entry.picture)
       build.report(build.at(entry), `${glyph} needs a picture or one of ${ANCIENT_ERAS.join(', ')}`);
     if (pictureLines?.some((number) => !byEra[eras[0]]?.lines?.[number - 1]))

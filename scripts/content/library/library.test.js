@@ -54,7 +54,7 @@ describe('the built library', () => {
 describe('an edited book', () => {
   const FILE = 'content/library/books/new.yaml';
   const page = (mark, number) =>
-    `    - text: 我${mark}${'一二三四五六'[number]}。\n      scene: meadow, cat ${number} ${mark.codePointAt(0)} 30\n`;
+    `    - text: 我${mark}${'一二三四五六'[number]}。\n      scene: meadow, cat ${number} ${(mark.codePointAt(0) % 98) + 1} 30\n`;
   const book = (id, mark) =>
     `- id: ${id}\n  title: 我\n  lesson: 1a-05\n  pages:\n${[0, 1, 2, 3, 4, 5].map((number) => page(mark, number)).join('')}`;
   const BOOK = book('mine', '站');
@@ -100,6 +100,8 @@ describe('an edited book', () => {
     ['cat', 'kat', '6: no picture "kat"'],
     [' 30', '', '6: write "cat 0'],
     [' 30', ' 30 laugh', '6: "laugh" means nothing after cat'],
+    ['cat 0 ', 'cat 300 ', '6: "cat 300'],
+    ['meadow', 'meadow night dawn', '6: meadow cannot be both "night" and "dawn"'],
   ])('with %j changed to %j is refused at its line', (from, to, problem) => {
     expect(buildFrom(BOOK.replace(from, to)).problems).toEqual([expect.stringContaining(`${FILE}:${problem}`)]);
   });

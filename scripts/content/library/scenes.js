@@ -9,6 +9,8 @@ const WHOLE_PICTURE = [50, 100, 100];
 const PLACED = /^(\S+) (-?\d+) (-?\d+) ([1-9]\d*)( .*)?$/;
 const TURN = / turn (-?\d+)/;
 
+const isInSight = (x, y, size) => Math.abs(x - 50) < 50 + size / 2 && y > 0 && y - size < 100;
+
 // Turns `meadow night, rabbit 30 90 35 flip` into layers of [picture, x, y, size, flipped, degrees], back to front.
 export function openScenes(build) {
   const places = build.list(`${FOLDER}/backdrops`, ['.svg']).map((file) => basename(file, '.svg'));
@@ -20,7 +22,11 @@ export function openScenes(build) {
       build.report(at, `"${word}" means nothing after ${subject}; use ${known.join(', ')}`);
     }
     return Object.fromEntries(
-      Object.entries(choices).map(([name, list]) => [name, words.find((word) => list.includes(word)) ?? list[0]]),
+      Object.entries(choices).map(([name, list]) => {
+        const [chosen = list[0], rival] = words.filter((word) => list.includes(word));
+        if (rival) build.report(at, `${subject} cannot be both "${chosen}" and "${rival}"`);
+        return [name, chosen];
+      }),
     );
   }
 
@@ -45,6 +51,7 @@ export function openScenes(build) {
   function readThing(thing, at) {
     const [, name, x, y, size, rest = ''] = thing.match(PLACED) ?? [];
     if (!name) return build.report(at, `write "${thing}" as a picture, then x, y and size, such as "cat 30 90 35"`);
+    if (!isInSight(Number(x), Number(y), Number(size))) build.report(at, `"${thing}" lies outside the square of 0 to 100`);
     const isPerson = Object.hasOwn(PEOPLE, name);
     const words = rest.replace(TURN, '').split(' ').filter(Boolean);
     const { side, ...look } = choose(words, { ...(isPerson && FIGURE_WORDS), side: ['as-drawn', 'flip'] }, name, at);
