@@ -489,3 +489,7 @@
 - 黾 měng
 - 率 shuài
 - 正确率 zhèng què lǜ
+# Old readings in the poems, which the dictionary lacks.
+- 鹿柴 lù zhài
+- 阁笔 gē bǐ
+- 问渠那得 wèn qú nǎ dé
