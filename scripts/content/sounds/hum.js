@@ -17,6 +17,8 @@ function highPass(samples, rate, resonance) {
 
 // The recordings carry a loud 50 Hz mains hum, well below the speaker's voice.
 export function removeHum({ samples, rate }) {
-  const eased = samples.map((sample, at) => sample * Math.min(1, at / (rate * SETTLING_SECONDS)));
+  const eased = samples.slice();
+  const settled = rate * SETTLING_SECONDS;
+  for (let at = 0; at < settled; at++) eased[at] *= at / settled;
   return { samples: RESONANCES.reduce((sound, resonance) => highPass(sound, rate, resonance), eased), rate };
 }

@@ -19,7 +19,8 @@ export default async function makeSyllable(syllable) {
     const isUsable = source.tone === tone && source.share === 1 && tone !== NEUTRAL_TONE && measureTone(clip) === tone;
     if (!isUsable) clip = trim(retone(clip, tone));
     if (isUsable || measureTone(clip) === tone) {
-      return codec.encode({ samples: clip.samples.map((sample) => sample * TONES[tone].volume), rate });
+      for (let at = 0; at < clip.samples.length; at++) clip.samples[at] *= TONES[tone].volume;
+      return codec.encode(clip);
     }
   }
   return null;

@@ -11,12 +11,15 @@ const VOICED_LOUDNESS = 0.05;
 // Two periods match as well as one, so the shortest lag that is nearly the best is the period.
 const NEARLY_BEST = 0.9;
 
-const thin = (samples) =>
-  Float32Array.from({ length: samples.length / THINNING }, (_, index) => {
+function thin(samples) {
+  const thinned = new Float32Array(Math.floor(samples.length / THINNING));
+  for (let index = 0; index < thinned.length; index++) {
     let sum = 0;
     for (let at = index * THINNING; at < (index + 1) * THINNING; at++) sum += samples[at];
-    return sum / THINNING;
-  });
+    thinned[index] = sum / THINNING;
+  }
+  return thinned;
+}
 
 function pitchAt(samples, rate, start, window) {
   const shortest = Math.floor(rate / HIGHEST_HZ);

@@ -25,10 +25,9 @@ function edgeOf(levels, threshold, direction) {
 
 // A soft f or h stands out from the room's noise only in the treble.
 function firstFrame(samples, frame) {
-  const treble = levelsOf(
-    samples.subarray(1).map((sample, at) => sample - samples[at]),
-    frame,
-  );
+  const changes = samples.slice(1);
+  for (let at = 0; at < changes.length; at++) changes[at] -= samples[at];
+  const treble = levelsOf(changes, frame);
   const noise = median([...treble].sort((a, b) => a - b).slice(0, QUIETEST_FRAMES));
   return edgeOf(treble, Math.min(noise * ABOVE_NOISE, Math.max(...treble) * SURELY_SPEECH + noise), -1);
 }
@@ -40,9 +39,10 @@ export function trim({ samples, rate }) {
   const loudest = Math.max(...levels);
   const first = Math.max(0, firstFrame(samples, frame) - MARGIN_FRAMES);
   const last = edgeOf(levels, loudest * DIED_AWAY, 1) + MARGIN_FRAMES;
-  const kept = samples.subarray(first * frame, (last + 1) * frame);
+  const kept = samples.slice(first * frame, (last + 1) * frame);
 
   const gain = Math.min(TARGET_LEVEL / loudest, HIGHEST_PEAK / peakOf(kept));
   const fade = (at) => Math.min(1, at / frame, (kept.length - 1 - at) / (2 * MARGIN_FRAMES * frame));
-  return { samples: kept.map((sample, at) => sample * gain * fade(at)), rate };
+  for (let at = 0; at < kept.length; at++) kept[at] = kept[at] * gain * fade(at);
+  return { samples: kept, rate };
 }
