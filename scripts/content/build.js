@@ -4,6 +4,7 @@ import { createBuild } from './build/createBuild.js';
 import { mirror } from './build/files.js';
 import { lockUntilExit } from './build/lock.js';
 import { createProgress } from './build/progress.js';
+import { createWorkers } from './build/workers.js';
 import { CACHE, GENERATED, MEDIA } from './paths.js';
 import { steps } from './steps.js';
 
@@ -19,7 +20,7 @@ function readOptions() {
 async function runSteps() {
   const cache = openCache(CACHE);
   const progress = createProgress(steps.length);
-  const build = createBuild({ cached: cache.cached, progress: progress.update });
+  const build = createBuild({ cached: cache.cached, mapInWorkers: createWorkers(cache.cached, progress.update) });
   for (const [index, [name, step]] of steps.entries()) {
     progress.start(index, name);
     try {

@@ -24,5 +24,7 @@ export function readInterface(build) {
     const names = build.readList(file);
     build.sharedKeys.push(...names.map((name, index) => build.usePicture(name, build.at(names, index))));
   }
-  build.sharedKeys.push(...STICKERS.map((name) => build.usePicture(name, { file: 'src/learning/rewards.js', line: 1 })));
+  build.sharedKeys.push(
+    ...STICKERS.map((name) => build.usePicture(name, { file: 'src/learning/rewards.js', line: 1 })),
+  );
 }

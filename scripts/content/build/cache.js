@@ -5,7 +5,7 @@ import { digest, filesBelow, writeIfChanged } from './files.js';
 
 const PROJECT_IMPORT = /(?<=from ')\.[^']+/g;
 
-// A shelf is named after the folder whose code fills it (`fonts`, `fonts/shards`). It empties when that code,
+// A shelf is named after the folder whose code fills it (`fonts`, `fonts/kai`). It empties when that code,
 // anything that it imports or a package changes.
 function makerOf(shelfName) {
   const folder = `scripts/content/${shelfName.split('/')[0]}`;

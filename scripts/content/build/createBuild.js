@@ -6,7 +6,7 @@ const toBytes = (data) =>
   Buffer.from(typeof data === 'string' || ArrayBuffer.isView(data) ? data : JSON.stringify(data));
 
 // What every step is handed. docs/course.md describes it.
-export function createBuild({ root = '.', cached, progress }) {
+export function createBuild({ root = '.', cached, mapInWorkers }) {
   const problems = new Set();
   const formatProblems = new Set();
   const reportTo =
@@ -17,7 +17,7 @@ export function createBuild({ root = '.', cached, progress }) {
   const build = {
     root,
     cached,
-    progress,
+    mapInWorkers,
     problems,
     formatProblems,
     report: reportTo(problems),

@@ -29,7 +29,7 @@ function causeOf({ code, message }, lineText) {
 
 // Valid YAML that drops some of what was typed.
 function lossIn(node) {
-  if (isAlias(node) || node.anchor || node.tag) return 'text that starts with *, & or ! needs \'quotes\' round it';
+  if (isAlias(node) || node.anchor || node.tag) return "text that starts with *, & or ! needs 'quotes' round it";
   if (node.type === Scalar.PLAIN && typeof node.value === 'string' && node.comment) {
     return `"#" cuts the text off after "${node.value}"; put a comment on a line of its own, or the text in 'quotes'`;
   }

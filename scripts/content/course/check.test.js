@@ -1,7 +1,7 @@
 import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createBuild } from '../build/createBuild.js';
+import { createTestBuild } from '../testing/createTestBuild.js';
 import { readCharacters } from './characters.js';
 import { checkCounts } from './counts.js';
 import { readLessons } from './lessons.js';
@@ -21,7 +21,7 @@ function buildFirstUnit(edit = (text) => text) {
     cpSync(file, join(root, file));
     writeFileSync(join(root, file), edit(readFileSync(file, 'utf8'), file));
   }
-  const build = createBuild({ root, cached: (_shelf, _inputs, make) => make() });
+  const build = createTestBuild(root);
   readCharacters(build);
   readLessons(build);
   return build;

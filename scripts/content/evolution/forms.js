@@ -67,7 +67,8 @@ export function readForms(build) {
     const byEra = Object.fromEntries(given.flatMap((era) => readForm(build, entry, era)));
     const eras = Object.keys(byEra);
     const picture = entry.picture && build.usePicture(entry.picture, build.at(entry, 'picture')) && entry.picture;
-    if (!shown.has(glyph)) build.report(build.at(entry), `${glyph} is neither a character of the course nor a part of one`);
+    if (!shown.has(glyph))
+      build.report(build.at(entry), `${glyph} is neither a character of the course nor a part of one`);
     if (!given.length && !entry.picture)
       build.report(build.at(entry), `${glyph} needs a picture or one of ${ANCIENT_ERAS.join(', ')}`);
     if (pictureLines?.some((number) => !byEra[eras[0]]?.lines?.[number - 1]))

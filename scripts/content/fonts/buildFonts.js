@@ -1,7 +1,8 @@
 import { CAPITAL_NUMERALS } from '../../../src/learning/gateQuestion.js';
 import { packageFile } from '../paths.js';
 import { makeKai } from './kai.js';
-import { readFont, writeFont } from './truetype.js';
+import readFont from './readFont.js';
+import { writeFont } from './writeFont.js';
 
 const ASCII = String.fromCharCode(...Array.from({ length: 95 }, (_, index) => 32 + index));
 const PINYIN = `${ASCII}āáǎàōóǒòēéěèīíǐìūúǔùüǖǘǚǜêńňǹɑɡ·’…\u00a0`;
@@ -26,6 +27,7 @@ export async function buildFonts(build) {
       build.report(at, `the font has no glyph for "${glyph}"`);
   }
 
-  const makePinyin = async () => writeFont(await readFont(ANDIKA, codePointsOf(PINYIN)), 'ZiyaPinyin');
+  const makePinyin = async () =>
+    writeFont(await readFont({ path: ANDIKA, codePoints: codePointsOf(PINYIN) }), 'ZiyaPinyin');
   build.generate('fonts/ZiyaPinyin.ttf', await build.cached('fonts/pinyin', PINYIN, makePinyin));
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { packageFile } from '../paths.js';
-import { readFont, writeFont } from './truetype.js';
+import { writeFont } from './writeFont.js';
 
 // The package splits its mainland face into a few hundred web fonts, and its stylesheet says which holds what.
 const FOLDER = packageFile('lxgw-wenkai-screen-web/lxgwwenkaigbscreen');
@@ -21,18 +21,13 @@ function groupByShard(codePoints) {
           .map((hex) => parseInt(hex, 16));
         for (let code = first; code <= last; code++) if (waiting.delete(code)) wanted.push(code);
       }
-      return { shard, wanted };
+      return { path: `${FOLDER}/${shard}`, codePoints: wanted };
     })
-    .filter(({ wanted }) => wanted.length > 0);
+    .filter((shard) => shard.codePoints.length > 0);
 }
 
 export async function makeKai(build, codePoints) {
-  const shards = groupByShard(codePoints);
-  const fonts = [];
-  for (const { shard, wanted } of shards) {
-    fonts.push(await build.cached('fonts/shards', [shard, wanted], () => readFont(`${FOLDER}/${shard}`, wanted)));
-    build.progress(fonts.length, shards.length);
-  }
+  const fonts = await build.mapInWorkers('fonts/readFont', groupByShard(codePoints));
   const glyphs = fonts.flatMap((font) => font.glyf.slice(1));
   const held = new Set(glyphs.flatMap((glyph) => glyph.unicode));
   return {

@@ -2,10 +2,10 @@ import { cpSync, existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { stripTone } from '../../../src/utils/pinyin.js';
-import { createBuild } from '../build/createBuild.js';
 import { hanOf, syllablesOf } from '../han.js';
 import { openCourse } from '../openCourse.js';
 import { MEDIA } from '../paths.js';
+import { createTestBuild } from '../testing/createTestBuild.js';
 import { readTable, withReference } from '../testing/reference.js';
 import { buildLibrary } from './buildLibrary.js';
 import { listPolyphones } from './polyphones.js';
@@ -67,7 +67,7 @@ describe('an edited book', () => {
 
   function buildFrom(yaml, words = []) {
     writeFileSync(join(root, FILE), yaml);
-    const build = createBuild({ root, cached: (_shelf, _inputs, make) => make() });
+    const build = createTestBuild(root);
     build.lessons.push(...course.lessons);
     for (const character of course.characters) build.characters.set(character.glyph, { ...character, words });
     buildLibrary(build);

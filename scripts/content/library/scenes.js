@@ -51,7 +51,8 @@ export function openScenes(build) {
   function readThing(thing, at) {
     const [, name, x, y, size, rest = ''] = thing.match(PLACED) ?? [];
     if (!name) return build.report(at, `write "${thing}" as a picture, then x, y and size, such as "cat 30 90 35"`);
-    if (!isInSight(Number(x), Number(y), Number(size))) build.report(at, `"${thing}" lies outside the square of 0 to 100`);
+    if (!isInSight(Number(x), Number(y), Number(size)))
+      build.report(at, `"${thing}" lies outside the square of 0 to 100`);
     const isPerson = Object.hasOwn(PEOPLE, name);
     const words = rest.replace(TURN, '').split(' ').filter(Boolean);
     const { side, ...look } = choose(words, { ...(isPerson && FIGURE_WORDS), side: ['as-drawn', 'flip'] }, name, at);

@@ -9,10 +9,9 @@ const FOLDER = 'assets/pictures';
 const SVG = /<svg([^>]*)>(.*)<\/svg>/s;
 const VIEW_BOX = 'viewBox="0 0 32 32"';
 
+const { icons, aliases } = JSON.parse(readFileSync(packageFile('@iconify-json/fluent-emoji-flat/icons.json'), 'utf8'));
+
 export function openPictures(build) {
-  const { icons, aliases } = JSON.parse(
-    readFileSync(packageFile('@iconify-json/fluent-emoji-flat/icons.json'), 'utf8'),
-  );
   const drawings = new Map(build.list(FOLDER, ['.svg']).map((file) => [basename(file, '.svg'), file]));
 
   const readDrawing = remember((file) => {

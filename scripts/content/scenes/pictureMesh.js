@@ -58,7 +58,7 @@ function layerOf({ color, pieces }) {
 }
 
 /** A picture's mesh, with the shares of its square that lie empty below it (`foot`) and that it fills (`height`). */
-export function pictureMesh(body) {
+export default function pictureMesh(body) {
   const areas = paintedAreas(body);
   const covered = piecesOf(areas.flatMap(({ pieces }) => pieces.flat()));
   const silhouette = grown(covered, OUTLINE);

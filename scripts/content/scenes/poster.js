@@ -38,7 +38,7 @@ function drawSolid(solid, prop) {
 }
 
 /** The unturned island as an SVG picture. Props, and the blocks of each, are painted in the order given. */
-export function drawPoster(props) {
+export default function drawPoster(props) {
   const [width, height] = [POSTER.width * GRID, POSTER.height * GRID];
   const blocks = props.flatMap((prop) => prop.solids.map((solid) => drawSolid(solid, prop)));
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"><g stroke-linejoin="round">${blocks.join('')}</g></svg>`;

@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 import { MESH_GRID, unpackNumbers, unpackPoints } from '../../../src/components/scene/meshFormat.js';
 import { meshKey, pictureKey } from '../../../src/course/keys.js';
-import { createBuild } from '../build/createBuild.js';
 import { openCourse } from '../openCourse.js';
 import { MEDIA } from '../paths.js';
+import { createTestBuild } from '../testing/createTestBuild.js';
 import { buildScenes } from './buildScenes.js';
 
 const course = openCourse();
@@ -80,14 +80,15 @@ test.each([
   ['settings', /round 10/, 'round 1000', 'at most 36'],
   ['settings', /topic: farm/, 'topic: nature', 'the topic nature is already used'],
   ['floating', /- kite/, '- kyte', 'no picture "kyte"'],
-])('a mistake in %s.yaml is named with its line: %s as "%s"', (name, right, wrong, cause) => {
+])('a mistake in %s.yaml is named with its line: %s as "%s"', async (name, right, wrong, cause) => {
   const root = mkdtempSync(join(tmpdir(), 'ziya-scenes-'));
   const file = `content/scenes/${name}.yaml`;
   const text = readFileSync(file, 'utf8');
-  for (const path of ['content/scenes', 'content/readings.yaml']) cpSync(path, join(root, path), { recursive: true });
+  for (const path of ['content/scenes', 'content/readings.yaml', 'assets/pictures'])
+    cpSync(path, join(root, path), { recursive: true });
   writeFileSync(join(root, file), text.replace(right, wrong));
-  const build = createBuild({ root, cached: (shelf, _inputs, make) => (shelf === 'scenes' ? '' : make()) });
-  buildScenes(build);
+  const build = createTestBuild(root);
+  await buildScenes(build);
   rmSync(root, { recursive: true });
 
   const [problem] = build.problems;

@@ -1,21 +1,14 @@
 import { READINGS_KEY } from '../../../src/course/keys.js';
 import { soundKey } from '../../../src/utils/pinyin.js';
-import { inWorker } from '../build/workers.js';
 import { EFFECT_NAMES, synthesiseEffect } from './effects.js';
 import { openMp3Codec } from './mp3.js';
 
-const MAKE_SYLLABLE = new URL('./makeSyllable.js', import.meta.url);
-
 export async function buildSounds(build) {
-  let done = 0;
-  await Promise.all(
-    [...build.syllables].map(async ([syllable, at]) => {
-      const clip = await build.cached('sounds', syllable, () => inWorker(MAKE_SYLLABLE, syllable));
-      if (clip) build.emit(soundKey(syllable), clip);
-      else build.report(at, `no sound clip with the right tone can be made for "${syllable}"`);
-      build.progress(++done, build.syllables.size);
-    }),
-  );
+  const clips = await build.mapInWorkers('sounds/makeSyllable', [...build.syllables.keys()]);
+  [...build.syllables].forEach(([syllable, at], index) => {
+    if (clips[index]) build.emit(soundKey(syllable), clips[index]);
+    else build.report(at, `no sound clip with the right tone can be made for "${syllable}"`);
+  });
 
   const codec = await openMp3Codec();
   for (const name of EFFECT_NAMES) {
