@@ -2,13 +2,15 @@ import { isAlias, isMap, isSeq, LineCounter, parseDocument, Scalar, visit } from
 
 // A Chinese keyboard types `topic：family`, and YAML's own message does not point at the colon.
 const MISTYPED_FIELD = /^[ -]*([a-z]+|\p{Script=Han})(?: *：|:\S)/iu;
-const MISALIGNED = 'line this up with the fields or entries around it';
+const CHINESE_PHRASE = /\p{Script=Han}.|.\p{Script=Han}/u;
+const STARTS_WITH_MARK = /: +[*&!"]/;
+const NEEDS_QUOTES = `text that starts with *, &, ! or " needs 'quotes' round it`;
 // YAML words these errors for programmers.
 const CURES = {
-  BAD_INDENT: MISALIGNED,
+  BAD_INDENT: 'line this up with the fields around it, or close the [ above',
   BLOCK_AS_IMPLICIT_KEY: 'write ： for a colon inside text, and line the next field up with this one',
   DUPLICATE_KEY: 'this field is given twice; a new entry starts with "- "',
-  TAB_AS_INDENT: 'indent with spaces, not tabs',
+  MULTIPLE_DOCS: 'take out this "---"',
 };
 
 function linesOf(node, lineAt) {
@@ -24,15 +26,20 @@ function linesOf(node, lineAt) {
 
 function causeOf({ code, message }, lineText) {
   const [, field] = lineText.match(MISTYPED_FIELD) ?? [];
-  return field ? `write "${field}: " with a Latin colon and a space` : (CURES[code] ?? `not valid YAML: ${message}`);
+  if (field) return `write "${field}: " with a Latin colon and a space`;
+  if (/^ *\t/.test(lineText)) return 'indent with spaces, not tabs';
+  if (CURES[code]) return CURES[code];
+  if (STARTS_WITH_MARK.test(lineText)) return NEEDS_QUOTES;
+  return `not valid YAML (${message}); compare the line's indent and "- " with its neighbours'`;
 }
 
 // Valid YAML that drops some of what was typed.
 function lossIn(node) {
-  if (isAlias(node) || node.anchor || node.tag) return "text that starts with *, & or ! needs 'quotes' round it";
-  if (node.type === Scalar.PLAIN && typeof node.value === 'string' && node.comment) {
-    return `"#" cuts the text off after "${node.value}"; put a comment on a line of its own, or the text in 'quotes'`;
-  }
+  if (isAlias(node) || node.anchor || node.tag) return NEEDS_QUOTES;
+  if (node.type !== Scalar.PLAIN || !node.comment) return null;
+  const isSurelyComment = node.comment.startsWith(' ') && !CHINESE_PHRASE.test(node.source);
+  if (isSurelyComment) return null;
+  return `"#" cuts the text off after "${node.source}"; put a comment on a line of its own, or the text in 'quotes'`;
 }
 
 // Gives the value with a tree of its line numbers, or the errors. Those after a syntax error only follow from it.

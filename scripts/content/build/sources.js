@@ -76,6 +76,15 @@ export function openSources({ root, cached, report }) {
     });
   }
 
+  function readFields(file, schema) {
+    const fields = readYaml(file) ?? {};
+    const { data = {}, error } = schema.safeParse(fields);
+    for (const issue of error?.issues ?? []) {
+      report(issue.path.length > 0 ? at(fields, ...issue.path) : { file, line: 1 }, describeIssue(issue, fields));
+    }
+    return data;
+  }
+
   // The entries by the field that names them.
   function readNamed(file, schema, field) {
     const entries = new Map();
@@ -100,6 +109,7 @@ export function openSources({ root, cached, report }) {
     readYaml,
     readList,
     readEntries,
+    readFields,
     readNamed,
     list,
     // Lets `at` find a record through the entry that it was made from.

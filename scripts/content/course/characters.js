@@ -1,5 +1,6 @@
 import { cardKey } from '../../../src/course/keys.js';
 import { stripTone, toneOf } from '../../../src/utils/pinyin.js';
+import { hanOf } from '../han.js';
 import { listedReadings } from '../speech/dictionary.js';
 import { loadStrokes } from '../strokes/loadStrokes.js';
 import { findStrokeSwaps } from '../strokes/swaps.js';
@@ -17,12 +18,16 @@ function readLookAlike(build, glyph) {
 }
 
 function startCard(build, entry, unit) {
-  const { glyph, pinyin, meaning, write, made, aid, origin } = entry;
+  const { glyph, pinyin, meaning, write, made, aid, traditional = null, origin } = entry;
   const earlier = build.characters.get(glyph);
   if (earlier) return build.report(build.at(entry), `${glyph} is already taught in ${build.at(earlier).file}`);
   const strokes = loadStrokes(glyph);
   if (!strokes?.every(({ name }) => name)) return build.report(build.at(entry), `no stroke data for ${glyph}`);
   checkTopic(build, entry);
+  if (traditional === glyph)
+    build.report(build.at(entry, 'traditional'), 'leave "traditional" out where it is the same');
+  else if (traditional && !loadStrokes(traditional))
+    build.report(build.at(entry, 'traditional'), `no stroke data for ${traditional}`);
 
   return build.madeFrom(entry, {
     id: glyph,
@@ -39,7 +44,7 @@ function startCard(build, entry, unit) {
     strokeSwaps: findStrokeSwaps(glyph),
     made,
     aid,
-    traditional: entry.traditional ?? null,
+    traditional,
     origin,
     readings: readingsOf(glyph, pinyin),
     mediaKeys: [cardKey(glyph)],
@@ -58,7 +63,8 @@ function readWord(build, card, line) {
   const at = build.at(card, 'words');
   // Some characters end a word only unstressed: 刺猬, 玻璃.
   const taught = word.text.startsWith(card.glyph) ? [card.pinyin] : [card.pinyin, stripTone(card.pinyin)];
-  if (!word.text.includes(card.glyph)) build.report(at, `the word ${word.text} does not hold ${card.glyph}`);
+  if (hanOf(word.text).join('') !== word.text || !word.pinyin) build.report(at, `write "${line}" like "小马 xiǎo mǎ"`);
+  else if (!word.text.includes(card.glyph)) build.report(at, `the word ${word.text} does not hold ${card.glyph}`);
   else if (!readingsIn(word, card.glyph).some((reading) => taught.includes(reading))) {
     build.report(at, `the word ${word.text} (${word.pinyin}) does not read ${card.glyph} as ${card.pinyin}`);
   }

@@ -1,6 +1,7 @@
 import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { readForms } from '../evolution/forms.js';
 import { createTestBuild } from '../testing/createTestBuild.js';
 import { readCharacters } from './characters.js';
 import { checkCounts } from './counts.js';
@@ -9,7 +10,9 @@ import { readLessons } from './lessons.js';
 const CHARACTERS = 'content/characters/1a-1.yaml';
 const LESSONS = 'content/lessons/1a-1.yaml';
 const READINGS = 'content/readings.yaml';
-const SHARED = ['content/topics.yaml', 'content/part-names.yaml', 'content/forms/parts.yaml'];
+const FULL_FORMS = 'content/forms/parts.yaml';
+const FORMS = 'content/forms/1a-1.yaml';
+const SHARED = ['content/topics.yaml', 'content/part-names.yaml'];
 
 const root = mkdtempSync(join(tmpdir(), 'ziya-content-'));
 for (const path of [...SHARED, 'assets/pictures']) cpSync(path, join(root, path), { recursive: true });
@@ -17,13 +20,14 @@ afterAll(() => rmSync(root, { recursive: true }));
 
 /** Builds the first unit alone, after `edit(text, file)` has changed its files. */
 function buildFirstUnit(edit = (text) => text) {
-  for (const file of [CHARACTERS, LESSONS, READINGS]) {
+  for (const file of [CHARACTERS, LESSONS, READINGS, FULL_FORMS, FORMS]) {
     cpSync(file, join(root, file));
     writeFileSync(join(root, file), edit(readFileSync(file, 'utf8'), file));
   }
   const build = createTestBuild(root);
   readCharacters(build);
   readLessons(build);
+  readForms(build);
   return build;
 }
 
@@ -51,6 +55,7 @@ test.each([
   [LESSONS, /(?<=sentence: ).*/, '你/好/。', 'fewer than 2'],
   [LESSONS, /(?<=pinyin: )nǐ/, 'tā', '你 is not read "tā"'],
   [CHARACTERS, /(?<=words: \[)[^,]*/, '天上 tiān shāng', '上 is not read "shāng"'],
+  [FORMS, /(?<=glyph: )天/, '馬', '馬 is neither a character of the course nor a part'],
   [READINGS, /lián zhe/, 'lián zhhe', 'no sound clip for "zhhe"'],
   [READINGS, /连着/, '连，着', 'write up to 8 characters'],
   [READINGS, /连着.*/, '长长 zhǎng zhǎng', '长长 is already corrected above'],
@@ -61,9 +66,15 @@ test.each([
   [CHARACTERS, /origin: /, 'origin:', 'write "origin: " with a Latin colon and a space'],
   [CHARACTERS, /(?<=origin: 古人)/, ' #', '"#" cuts the text off after "古人"'],
   [CHARACTERS, /(?<=origin: 古人)/, '\n    #', '"#" cuts the text off after "古人"'],
-  [CHARACTERS, /(?<=origin: )/, '!看 ', 'starts with *, & or !'],
-  [CHARACTERS, /(?<=origin: )/, '*看*', 'starts with *, & or !'],
+  [CHARACTERS, /(?<=origin: )/, '!看 ', "needs 'quotes'"],
+  [CHARACTERS, /(?<=origin: )/, '&看 ', "needs 'quotes'"],
+  [CHARACTERS, /(?<=origin: )/, '*看*', "needs 'quotes'"],
   [CHARACTERS, /(?<=origin: )/, '看: ', 'write ： for a colon inside text'],
+  [CHARACTERS, /  alike/, '\talike', 'indent with spaces'],
+  [CHARACTERS, /write: true/, 'traditional: 天', 'leave "traditional" out'],
+  [CHARACTERS, /write: true/, 'traditional: 靝', 'no stroke data for 靝'],
+  [CHARACTERS, /天上 /, '天上。 ', 'like "小马 xiǎo mǎ"'],
+  [FULL_FORMS, /(?<=亻: )人/, 'ren', 'expected 1 Chinese character'],
   [CHARACTERS, /(?<=picture:).*/, '', '"picture" is left blank'],
 ])('%s: %s as "%s" is refused with its line and cause', (file, pattern, typed, cause) => {
   const original = readFileSync(file, 'utf8');
@@ -77,6 +88,7 @@ test.each([
   ['with tone marks as separate accents', (text) => text.normalize('NFD')],
   ['with the letters of a textbook', (text) => text.replaceAll('shàng', 'shɑ\u0300nɡ').replaceAll('ǎ', 'ă')],
   ['with Latin commas in a note', (text) => text.replace(/(?<=origin: .*)，/g, ', ')],
+  ['with comments after single words', (text) => text.replace(/(glyph|topic): .*/g, '$& # 再看看')],
   ['with a long note wrapped', (text) => text.replace(/(?<=origin: .{5})/, '\n    ')],
   ['with Chinese commas and spaces', (text) => text.replace(/(?<=words: .*), /g, '，').replaceAll(': ', ':\u3000')],
 ])('files saved %s build the same course', (_how, edit) => {

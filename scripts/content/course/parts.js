@@ -1,3 +1,5 @@
+import { fullFormsSchema, partNamesSchema } from './schemas.js';
+
 const PART =
   /^(\?|\p{Script=Han})(?:=(\p{Script=Han}))? +(meaning|sound|both|mark) +(\d\d?(?:-\d\d?)?(?:\+\d\d?(?:-\d\d?)?)*)$/u;
 const NAMES = 'content/part-names.yaml';
@@ -11,8 +13,8 @@ function strokesIn(ranges) {
 }
 
 export function createPartReader(build) {
-  const names = build.readYaml(NAMES) ?? {};
-  const fullForms = build.readYaml(FULL_FORMS) ?? {};
+  const names = build.readFields(NAMES, partNamesSchema);
+  const fullForms = build.readFields(FULL_FORMS, fullFormsSchema);
 
   function parsePart(line) {
     const [, shape, standsFor, role, ranges] = line.match(PART);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { HAN_RANGE } from '../han.js';
 
 const FULL_WIDTH = { ',': '，', '.': '。', '!': '！', '?': '？', ':': '：', ';': '；' };
 
@@ -13,7 +14,7 @@ export const prose = text.overwrite((line) =>
 const upTo = (length) => prose.max(length, `is longer than ${length} characters`);
 const glyphs = (least, most) =>
   text.regex(
-    new RegExp(`^\\p{Script=Han}{${least},${most}}$`, 'u'),
+    new RegExp(`^[${HAN_RANGE}]{${least},${most}}$`, 'u'),
     `expected ${least === most ? least : `${least} to ${most}`} Chinese character${most > 1 ? 's with nothing between them' : ''}`,
   );
 // A Chinese keyboard types ， or 、 between the items, which YAML takes for one long item.
@@ -26,6 +27,9 @@ export const id = text.regex(/^[a-z0-9-]{1,32}$/, 'expected up to 32 lower-case 
 const unnamedPart = (part) => (part && typeof part === 'object' ? `? ${Object.keys(part)[0]}` : part);
 
 export const topicSchema = z.strictObject({ id: text, name: text, picture: text });
+
+export const partNamesSchema = z.record(text, text);
+export const fullFormsSchema = z.record(text, glyphs(1, 1));
 
 export const characterSchema = z.strictObject({
   glyph: glyphs(1, 1),

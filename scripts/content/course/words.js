@@ -3,7 +3,7 @@ import { hanOf, syllablesOf } from '../han.js';
 
 // Reads `小马 xiǎo mǎ @horse`.
 export function parseWord(line) {
-  const [spoken, picture = null] = line.split(/\s*@/);
+  const [spoken, picture = null] = line.split(/\s*[@＠]\s*/);
   const [text = '', ...syllables] = syllablesOf(spoken);
   return { id: `${text}-${syllables.map(numberedSyllable).join('')}`, text, pinyin: syllables.join(' '), picture };
 }

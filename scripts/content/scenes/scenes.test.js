@@ -71,6 +71,10 @@ test('every mesh looks like its picture', () => {
   expect([...pictures].filter((picture) => shareThatDiffers(picture) > 0.02)).toEqual([]);
 });
 
+const root = mkdtempSync(join(tmpdir(), 'ziya-scenes-'));
+cpSync('assets/pictures', join(root, 'assets/pictures'), { recursive: true });
+afterAll(() => rmSync(root, { recursive: true }));
+
 test.each([
   ['props', /cone paint 8/, 'cone puce 8', 'no colour "puce"'],
   ['props', /cone paint 8/, 'cone paint wide', 'expected a number'],
@@ -81,15 +85,12 @@ test.each([
   ['settings', /topic: farm/, 'topic: nature', 'the topic nature is already used'],
   ['floating', /- kite/, '- kyte', 'no picture "kyte"'],
 ])('a mistake in %s.yaml is named with its line: %s as "%s"', async (name, right, wrong, cause) => {
-  const root = mkdtempSync(join(tmpdir(), 'ziya-scenes-'));
   const file = `content/scenes/${name}.yaml`;
   const text = readFileSync(file, 'utf8');
-  for (const path of ['content/scenes', 'content/readings.yaml', 'assets/pictures'])
-    cpSync(path, join(root, path), { recursive: true });
+  for (const path of ['content/scenes', 'content/readings.yaml']) cpSync(path, join(root, path), { recursive: true });
   writeFileSync(join(root, file), text.replace(right, wrong));
   const build = createTestBuild(root);
   await buildScenes(build);
-  rmSync(root, { recursive: true });
 
   const [problem] = build.problems;
   expect(problem).toContain(`${file}:${text.split('\n').findIndex((line) => right.test(line)) + 1}:`);
