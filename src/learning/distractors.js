@@ -30,9 +30,11 @@ const CLASHES = {
   shape: () => false,
 };
 
+const cuesOf = (by) => (Array.isArray(by) ? by : [by]);
+
 /** Whether two characters may be options of one question. `by` is a cue, or a list of cues given together. */
 export function isFairPair(a, b, by) {
-  return a.glyph !== b.glyph && ![by].flat().some((cue) => CLASHES[cue](a, b));
+  return a.glyph !== b.glyph && !cuesOf(by).some((cue) => CLASHES[cue](a, b));
 }
 
 /**
@@ -41,7 +43,7 @@ export function isFairPair(a, b, by) {
  * asked either way round.
  */
 export function pickDistractors({ target, count, known, by, random, spare = [], lookAlikes }) {
-  const needsPicture = [by].flat().includes('picture');
+  const needsPicture = cuesOf(by).includes('picture');
   const chosen = [];
   const takeFrom = (candidates, limit) => {
     if (chosen.length >= limit) return;

@@ -10,9 +10,9 @@ const SURE = 0.7;
 const KNOWN_SHARE_OF_THEMED = 0.9;
 const CANDIDATES_AN_ENTRY = 3;
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
 const entropy = (chance) => -chance * Math.log2(chance) - (1 - chance) * Math.log2(1 - chance);
 const chanceOfRight = (chanceKnown) => chanceKnown * (1 - SLIP) + (1 - chanceKnown) / OPTIONS;
+const doubtOf = (chanceKnown) => entropy(chanceOfRight(chanceKnown));
 const canBeHeardAlone = ({ tone }) => tone !== NEUTRAL_TONE;
 
 /**
@@ -51,20 +51,21 @@ export function createPlacement({ characters, lessonsOf }, age) {
     return ranks.length > 0 ? ranks : [characters.findIndex(isAskable)];
   }
 
+  /** The doubt about an answer, less what would remain if the entry were known. */
+  function gainOfAsking(rank, belief) {
+    const { from, to } = entries.find((entry) => rank < entry.to);
+    const within = belief(from, to);
+    const doubtWithin = within && within * doubtOf(belief(rank + 1, to) / within);
+    return doubtOf(belief(rank + 1)) - (belief(0, from) * doubtOf(0) + doubtWithin + belief(to) * doubtOf(1));
+  }
+
   /** The character whose answer says most about which entry is right. */
   function nextCharacter(answers, random) {
     const belief = beliefAfter(answers);
     const asked = new Set(answers.map(({ characterId }) => characterId));
     const isAskable = (character) => canBeHeardAlone(character) && !asked.has(character.id);
     const candidates = entries.slice(1).map((entry) => pick(ranksBefore(entry, isAskable), random));
-    const noiseWithin =
-      (rank) =>
-      ({ from, to }) =>
-        belief(from, to) &&
-        belief(from, to) * entropy(chanceOfRight(belief(Math.max(from, rank + 1), to) / belief(from, to)));
-    const gains = candidates.map(
-      (rank) => entropy(chanceOfRight(belief(rank + 1))) - sum(entries.map(noiseWithin(rank))),
-    );
+    const gains = candidates.map((rank) => gainOfAsking(rank, belief));
     return characters[candidates[gains.indexOf(Math.max(...gains))]];
   }
 

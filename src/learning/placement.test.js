@@ -7,11 +7,12 @@ const course = openCourse();
 const rankOf = new Map(course.characters.map(({ id }, rank) => [id, rank]));
 const freeLessons = course.lessonsOf('curriculum').filter(({ premium }) => !premium);
 const rightEntry = (known) => freeLessons.findLastIndex(({ characterIds }) => rankOf.get(characterIds[0]) <= known);
+const placementsByAge = new Map([3, 4, 5, 6, 7, 8].map((age) => [age, createPlacement(course, age)]));
 const share = (list, counts) => list.filter(counts).length / list.length;
 
 /** A child who knows the first `known` characters, slips on one in ten of them and guesses the others. */
 function takeTest({ known, age, random }) {
-  const placement = createPlacement(course, age);
+  const placement = placementsByAge.get(age);
   const answers = [];
   while (answers.length < PLACEMENT_LENGTH) {
     const { id } = placement.nextCharacter(answers, random);
