@@ -16,7 +16,6 @@ const MAY_BE_SMALL = '[data-testid^="evolution-stop-"], [data-testid^="spot-text
 // A raw key, an unfilled value or an error code. Pinyin has no capitals or dots.
 const NOT_CHINESE = /[A-Z{}_]|[a-z][.:][a-z]|undefined|null/;
 
-test.use({ reducedMotion: 'reduce' });
 test.beforeEach(({ page }) => listenToVoice(page));
 
 async function inspect(page) {

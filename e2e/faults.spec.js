@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { withoutDownloads } from './support/downloads.js';
-import { openParentArea, shown, startFamily } from './support/family.js';
-import { BACKEND, goOffline } from './support/history.js';
+import { openParentArea, shown } from './support/family.js';
+import { BACKEND, familyWith, goOffline, openAs } from './support/history.js';
 
 const headers = { 'Access-Control-Allow-Origin': '*' };
 
@@ -14,12 +14,12 @@ const FAULTS = {
 test.beforeEach(withoutDownloads);
 
 test('the app opens on Home whatever the network answers, and with a damaged entry', async ({ page }) => {
-  await startFamily(page);
+  await openAs(page, await familyWith());
   for (const [fault, answer] of Object.entries(FAULTS)) {
     await test.step(fault, async () => {
       await page.route(BACKEND, answer);
       await Promise.all([page.waitForRequest(BACKEND), page.reload()]);
-      await expect(shown(page, 'home')).toBeVisible();
+      await expect(shown(page, 'home')).toContainText('朵朵');
     });
   }
 
@@ -37,7 +37,7 @@ test("a second tab waits for the first to close, and then has the first one's un
   page,
   context,
 }) => {
-  await startFamily(page);
+  await openAs(page, await familyWith());
   await goOffline(context);
   const second = await context.newPage();
   await second.goto('/');

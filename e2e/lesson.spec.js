@@ -15,9 +15,7 @@ import {
   savePlace,
 } from './support/lesson.js';
 
-test.use({ reducedMotion: 'no-preference' });
-
-test.use(AT_NOON);
+test.use({ ...AT_NOON, reducedMotion: 'no-preference' });
 test.beforeEach(withoutDownloads);
 
 async function resumeAt(page, lessonId, where, speech = 'device') {

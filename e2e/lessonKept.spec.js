@@ -30,7 +30,7 @@ async function expectLessonDownloaded(page) {
       return (await (await caches.open(name)).keys()).map(({ url }) => new URL(url).pathname);
     });
   const paths = listings.flatMap(({ mediaKeys }) => mediaKeys.map((key) => `/media/${key}`));
-  await expect.poll(savedPaths, { timeout: 90_000 }).toEqual(expect.arrayContaining(paths));
+  await expect.poll(savedPaths).toEqual(expect.arrayContaining(paths));
 }
 
 async function queuedAttempts(page) {

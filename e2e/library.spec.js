@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { seededApp, shown, startFamily } from './support/family.js';
+import { seededApp, shown } from './support/family.js';
+import { familyWith, openAs } from './support/history.js';
 import {
   closeReader,
   downloadBook,
@@ -37,7 +38,7 @@ test('an interrupted download never counts, and offline only what is downloaded 
 });
 
 test('a book reopens at its page after a restart', async ({ page }) => {
-  await startFamily(page);
+  await openAs(page, await familyWith());
   await openShelf(page);
   await openItem(page);
   await turnPage(page);

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { json } from 'node:stream/consumers';
-import { PASSWORD, scanDatabase } from '../functions/api/testing/emulators.js';
+import { scanDatabase } from '../functions/api/testing/emulators.js';
 import { addDays } from '../functions/core/days.js';
 import { attempt, finish, review, usage } from '../functions/core/testing/events.js';
 import { withoutDownloads } from './support/downloads.js';
@@ -25,7 +25,7 @@ const history = () => [
 
 /** Straight after signing in the parent holds the device, so no child is active and the gate is open. */
 async function openFromPicker(page, { email }) {
-  await signIn(page, email, PASSWORD);
+  await signIn(page, email);
   await shown(page, 'parent-door').click();
 }
 

@@ -1,14 +1,15 @@
 import { expect, test } from '@playwright/test';
-import { newFamily, PASSWORD } from '../functions/api/testing/emulators.js';
+import { newFamily } from '../functions/api/testing/emulators.js';
 import { openCourse } from '../scripts/content/openCourse.js';
 import { SHARED_MEDIA_KEY } from '../src/course/keys.js';
-import { chooseChild, seededApp, shown, signIn, startFamily } from './support/family.js';
+import { chooseChild, seededApp, shown, signIn } from './support/family.js';
+import { familyWith, openAs } from './support/history.js';
 
 const course = openCourse();
 
 test('acceptance 3: placement with 15 of 20 right is stored, and Home offers the matched lesson', async ({ page }) => {
   const { email, call, childId } = await newFamily();
-  await signIn(page, email, PASSWORD);
+  await signIn(page, email);
   await chooseChild(page);
   await shown(page, 'start-placement').click();
   for (let number = 1; number <= 20; number++) {
@@ -49,7 +50,7 @@ test("opening the app fetches no lesson's media but the two that it keeps ready 
   const { mediaKeys: shared } = await course.readJson(SHARED_MEDIA_KEY);
   const kept = [...packs.flatMap(({ lesson }) => lesson.mediaKeys), SHARED_MEDIA_KEY, ...shared];
 
-  await startFamily(page);
+  await openAs(page, await familyWith());
   await expect.poll(() => kept.filter((key) => !fetched.includes(key))).toEqual([]);
   expect(fetched.filter((key) => !kept.includes(key))).toEqual([]);
 });

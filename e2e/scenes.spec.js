@@ -4,9 +4,11 @@ import { shown } from './support/family.js';
 import { MOST_DRAW_CALLS, watchGl } from './support/gl.js';
 import { playItem } from './support/lesson.js';
 
-test.use({ reducedMotion: 'no-preference' });
-
-test.use({ launchOptions: launchOptions({ gl: true }), viewport: { width: 320, height: 568 } });
+test.use({
+  reducedMotion: 'no-preference',
+  launchOptions: launchOptions({ gl: true }),
+  viewport: { width: 320, height: 568 },
+});
 
 test('a themed character is met on a 3D island that turns, and is freed afterwards', async ({ page }) => {
   const glUse = await watchGl(page);

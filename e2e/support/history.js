@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { newFamily, PASSWORD } from '../../functions/api/testing/emulators.js';
+import { newFamily } from '../../functions/api/testing/emulators.js';
 import { dayOf } from '../../functions/core/days.js';
 import { event } from '../../functions/core/testing/events.js';
 import { inUploads } from '../../functions/core/testing/longHistory.js';
@@ -26,7 +26,7 @@ export async function familyWith(events = []) {
 export const serverRows = async ({ call, childId }, table) => (await call('exportRecords', { childId, table })).rows;
 
 export async function openAs(page, { email }, nickname) {
-  await signIn(page, email, PASSWORD);
+  await signIn(page, email);
   await chooseChild(page, nickname);
   await expect(shown(page, 'home').or(shown(page, 'rest'))).toBeVisible();
 }
