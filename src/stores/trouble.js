@@ -15,7 +15,6 @@ const mostUrgent = (troubles) => MOST_URGENT_FIRST.find((kind) => troubles[kind]
 
 /** What the parent should be told about their data, worded by `sync:trouble.<kind>`; null when all is well. */
 export const useDataTrouble = () => useTroubles(mostUrgent);
-export const getDataTrouble = () => mostUrgent(useTroubles.getState());
 export const hasTrouble = (kind) => Boolean(useTroubles.getState()[kind]);
 export const dismissTrouble = (kind) => setTrouble(kind, false);
 export const clearTroubles = () => useTroubles.setState({}, true);

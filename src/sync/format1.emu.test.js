@@ -17,7 +17,7 @@ test('device and server data saved in format 1 open offline, then sync and repor
   );
 
   function expectTheSample() {
-    expect(device.getDataTrouble()).toBeNull();
+    expect(device.troubles()).toEqual([]);
     expect(device.getLearner()).toMatchObject({ nickname: '朵朵', mode: 'curriculum', placed: true });
     expect(device.getRecord()).toMatchObject({
       child: { controls: { dailyMinutes: 45, pace: 1 } },

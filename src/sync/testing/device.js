@@ -135,6 +135,7 @@ export async function createDevice(server, entries = []) {
         },
       ],
     });
+  device.troubles = () => Object.keys(device.useTroubles.getState()).filter(device.hasTrouble);
   device.diskText = () => JSON.stringify([...device.disk.entries]);
   device.diskBytes = () =>
     [...device.disk.entries].reduce((bytes, [key, text]) => bytes + Buffer.byteLength(key + text), 0);
