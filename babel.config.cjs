@@ -2,7 +2,7 @@ module.exports = (api) => {
   api.cache(true);
   return {
     presets: ['babel-preset-expo'],
-    // Keeps Paper's unused components out of a release.
-    env: { production: { plugins: ['react-native-paper/babel'] } },
+    // Leaves out Paper's unused components.
+    plugins: ['react-native-paper/babel'],
   };
 };

@@ -17,8 +17,6 @@ export default defineConfig({
   timeout: 600_000,
   expect: { timeout: 90_000 },
   forbidOnly: true,
-  // A test that passes only on its second try is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL: process.env.ZIYA_URL,
@@ -29,6 +27,6 @@ export default defineConfig({
     timezoneId: 'Asia/Shanghai',
     actionTimeout: 90_000,
     screenshot: 'only-on-failure',
-    launchOptions: launchOptions(),
+    launchOptions: launchOptions({ briefPages: true }),
   },
 });

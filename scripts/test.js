@@ -1,10 +1,9 @@
 // `npm test` runs everything. `npm run test:e2e -- <Playwright arguments>` runs the browser tests alone.
 import { checkRelease } from './run/checkRelease.js';
 import { announce, main, run } from './run/commands.js';
-import { requireJava } from './run/emulators.js';
 import { exportRelease } from './run/expo.js';
 import { prepare } from './run/prepare.js';
-import { openTestBed } from './run/testBed.js';
+import { openTestBed, requireRoomForTestBed } from './run/testBed.js';
 
 const [only, ...playwrightArguments] = process.argv.slice(2);
 
@@ -16,20 +15,22 @@ async function step(name, command) {
 const jest = (...args) => ['npx', 'jest', ...args];
 const browserTests = () => step('Browser tests', ['npx', 'playwright', 'test', ...playwrightArguments]);
 
-async function testEverything() {
+async function runTests() {
   await step('ESLint', ['npm', 'run', '--silent', 'lint']);
   await step('Unit and component tests', jest('--maxWorkers=100%', '--selectProjects', 'logic', 'ios', 'android'));
   await openTestBed();
-  // The remaining tests often wait on a server or an animation, and the export uses the time that they leave.
-  await Promise.all([
-    exportRelease(['android', 'ios'], { inSpareTime: true }),
-    step('Rules and Functions tests', jest('--runInBand', '--selectProjects', 'emulators')).then(browserTests),
-  ]);
+  await step('Rules and Functions tests', jest('--runInBand', '--selectProjects', 'emulators'));
+  await browserTests();
+}
+
+async function testEverything() {
+  // Several steps leave a core idle, and the export uses that time.
+  await Promise.all([exportRelease(['android', 'ios'], { inSpareTime: true }), runTests()]);
   checkRelease();
 }
 
 await main(async () => {
-  requireJava();
+  await requireRoomForTestBed();
   await prepare();
   await (only === 'e2e' ? openTestBed().then(browserTests) : testEverything());
   announce(`All passed in ${(process.uptime() / 60).toFixed(1)} minutes`);

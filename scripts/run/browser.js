@@ -20,11 +20,15 @@ export async function installBrowser() {
   }
 }
 
-/** With `gl`, WebGL runs in software, which slows every other kind of drawing. */
-export const launchOptions = ({ gl = false } = {}) => ({
+/**
+ * With `gl`, WebGL runs in software, which slows every other kind of drawing. With `briefPages` V8 does not optimise:
+ * a page that closes within seconds never repays that work.
+ */
+export const launchOptions = ({ gl = false, briefPages = false } = {}) => ({
   executablePath: installedBrowser(),
   args: [
     ...['--disable-quic', '--disable-background-networking', '--disable-component-update', '--disable-sync'],
     ...(gl ? ['--enable-unsafe-swiftshader'] : ['--disable-gpu', '--disable-software-rasterizer']),
+    ...(briefPages ? ['--js-flags=--max-opt=1'] : []),
   ],
 });
