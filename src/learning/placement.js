@@ -12,6 +12,8 @@ const CANDIDATES_AN_ENTRY = 3;
 
 const entropy = (chance) => -chance * Math.log2(chance) - (1 - chance) * Math.log2(1 - chance);
 const chanceOfRight = (chanceKnown) => chanceKnown * (1 - SLIP) + (1 - chanceKnown) / OPTIONS;
+const chanceOfAnswer = (correct, chanceKnown) =>
+  correct ? chanceOfRight(chanceKnown) : 1 - chanceOfRight(chanceKnown);
 const doubtOf = (chanceKnown) => entropy(chanceOfRight(chanceKnown));
 const canBeHeardAlone = ({ tone }) => tone !== NEUTRAL_TONE;
 
@@ -26,15 +28,16 @@ export function createPlacement({ characters, lessonsOf }, age) {
   const entries = free.map((lesson, index) => ({ lesson, from: starts[index], to: starts[index + 1] }));
 
   // Each entry is as likely as another, except that the younger the child, the likelier a blank slate.
-  const prior = entries.flatMap(({ from, to }) => Array(to - from).fill(1 / (to - from)));
+  const prior = new Float64Array(entries.flatMap(({ from, to }) => Array(to - from).fill(1 / (to - from))));
   prior[0] += Math.max(0, 7 - age);
 
   /** How much belief the answers leave for N in a range. */
   function beliefAfter(answers) {
-    const weights = new Float64Array(prior);
+    const weights = prior.slice();
     for (const { characterId, correct } of answers) {
       const rank = rankOf.get(characterId);
-      const [ifUnknown, ifKnown] = [0, 1].map(chanceOfRight).map((right) => (correct ? right : 1 - right));
+      const ifUnknown = chanceOfAnswer(correct, 0);
+      const ifKnown = chanceOfAnswer(correct, 1);
       for (let known = 0; known < weights.length; known++) weights[known] *= rank < known ? ifKnown : ifUnknown;
     }
     const below = new Float64Array(weights.length + 1);
@@ -46,9 +49,9 @@ export function createPlacement({ characters, lessonsOf }, age) {
   function ranksBefore({ from }, isAskable) {
     const ranks = [];
     for (let rank = from - 1; rank >= 0 && ranks.length < CANDIDATES_AN_ENTRY; rank--) {
-      if (isAskable(characters[rank])) ranks.unshift(rank);
+      if (isAskable(characters[rank])) ranks.push(rank);
     }
-    return ranks.length > 0 ? ranks : [characters.findIndex(isAskable)];
+    return ranks.length > 0 ? ranks.reverse() : [characters.findIndex(isAskable)];
   }
 
   /** The doubt about an answer, less what would remain if the entry were known. */
