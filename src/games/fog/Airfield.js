@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { colors } from '../../theme';
-import { skyTints } from '../../theme/characterGames.js';
+import { airfieldTints } from '../../theme/games.js';
 import { Backdrop, Prop, Wildflowers, groundPath, useBoard } from '../kit';
 
 export const Airfield = memo(function Airfield({ ground }) {
   const { edges } = useBoard();
   return (
     <>
-      <Backdrop color={skyTints.sky}>
+      <Backdrop color={airfieldTints.sky}>
         <Path d={groundPath(edges, ground - 62, { rise: 16, length: 150, shift: 40 })} fill={colors.sage} />
         <Path d={groundPath(edges, ground - 34, { rise: 9, length: 230, shift: 190 })} fill={colors.grass} />
         <Path d={groundPath(edges, ground + 18, { rise: 4, length: 260 })} fill={colors.meadow} stroke="none" />

@@ -1,6 +1,6 @@
 import { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
-import { skyTints } from '../../theme/characterGames.js';
+import { airfieldTints } from '../../theme/games.js';
 import { At, Box, Drawing, Letters, Sprite } from '../kit';
 
 /** `glyphY` and `basketY` are measured down from its middle. */
@@ -9,7 +9,7 @@ const ENVELOPE = 'M78 196C60 166 4 150 4 92A96 89 0 0 1 196 92C196 150 140 166 1
 
 export function Balloon({ glyph, number, passenger }) {
   const { w, h, glyphY } = BALLOON;
-  const color = skyTints.balloons[number % skyTints.balloons.length];
+  const color = airfieldTints.balloons[number % airfieldTints.balloons.length];
   return (
     <Box w={w} h={h}>
       <Drawing w={w} h={h}>

@@ -4,7 +4,7 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { Ellipse, Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors } from '../../theme';
-import { skyTints } from '../../theme/characterGames.js';
+import { airfieldTints } from '../../theme/games.js';
 import { At, Box, Drawing, Glide } from '../kit';
 
 const PUFF = 70;
@@ -70,5 +70,5 @@ export const Cloud = memo(function Cloud({ x, y, zoom, taps, cleared, ...touch }
 
 const styles = StyleSheet.create({
   ink: { borderRadius: '50%', backgroundColor: colors.ink },
-  vapour: { borderRadius: '50%', backgroundColor: skyTints.cloud },
+  vapour: { borderRadius: '50%', backgroundColor: airfieldTints.cloud },
 });

@@ -1,7 +1,7 @@
 import { Icon } from '../../components/Icon';
 import { useLearner } from '../../stores/learner';
 import { fonts } from '../../theme';
-import { gameTints } from '../../theme/games.js';
+import { kitTints } from '../../theme/games.js';
 import { useBoard } from './boardContext.js';
 import { Letters, Sprite, Tile } from './scenery.js';
 
@@ -17,7 +17,7 @@ export function CueTile({ picture, pinyin, size, index }) {
     );
   }
   return (
-    <Tile w={size} color={gameTints.speakers[index % gameTints.speakers.length]}>
+    <Tile w={size} color={kitTints.speakers[index % kitTints.speakers.length]}>
       <Icon name="volume-2" size={size * (showPinyin ? 0.38 : 0.55) * unit} />
       {showPinyin && <Letters text={pinyin} size={size * 0.25} font={fonts.pinyin} />}
     </Tile>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { gameTints } from '../../theme/games.js';
+import { kitTints } from '../../theme/games.js';
 import { useBoard } from './boardContext.js';
 import { Loop } from './motion.js';
 import { At, Box } from './scenery.js';
@@ -16,4 +16,4 @@ export function Halo({ w, h, x = w / 2, y = h / 2, radius = 18, strong }) {
   );
 }
 
-const styles = StyleSheet.create({ halo: { borderColor: gameTints.halo, backgroundColor: gameTints.haloFill } });
+const styles = StyleSheet.create({ halo: { borderColor: kitTints.halo, backgroundColor: kitTints.haloFill } });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme';
-import { gameTints } from '../../theme/games.js';
+import { kitTints } from '../../theme/games.js';
 
 export function Pips({ done, total }) {
   const { t } = useTranslation('games');
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     margin: -4,
     padding: 4,
     borderRadius: radii.round,
-    backgroundColor: gameTints.pipsGround,
+    backgroundColor: kitTints.pipsGround,
   },
   pip: {
     width: 12,

@@ -1,6 +1,6 @@
 import { Circle, G, Path } from 'react-native-svg';
 import { colors } from '../../theme';
-import { gameTints } from '../../theme/games.js';
+import { kitTints } from '../../theme/games.js';
 import { useBoard } from './boardContext.js';
 import { scatter } from './geometry.js';
 
@@ -19,7 +19,7 @@ export function Wildflowers({ top }) {
       <Path d={tufts.join('')} stroke={colors.leaf} strokeWidth={2.5} />
       {flowers.map(({ x, y }, index) => (
         <G key={x} transform={`translate(${x} ${y})`} stroke="none">
-          <Path d={PETALS} fill={gameTints.petals[index % gameTints.petals.length]} />
+          <Path d={PETALS} fill={kitTints.petals[index % kitTints.petals.length]} />
           <Circle r={3} fill={colors.mustard} />
         </G>
       ))}

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
-import { festivalTints } from '../../theme/puzzles.js';
+import { festivalTints } from '../../theme/games.js';
 import { At, Backdrop, Drawing, Loop, Prop, groundPath, scatter, stepsAcross, useBoard } from '../kit';
 
 const HOUSE = 130;

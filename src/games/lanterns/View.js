@@ -3,7 +3,7 @@ import { Circle } from 'react-native-svg';
 import { BrushStroke, brushTimeOf } from '../../components/writing/BrushStroke';
 import { GRID } from '../../learning/judgeStroke.js';
 import { colors } from '../../theme';
-import { festivalTints } from '../../theme/puzzles.js';
+import { festivalTints } from '../../theme/games.js';
 import {
   At,
   Box,

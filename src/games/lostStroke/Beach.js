@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
-import { beachTints } from '../../theme/puzzles.js';
+import { beachTints } from '../../theme/games.js';
 import { At, Backdrop, Drawing, Glide, Loop, Prop, groundPath, scatter, useBoard } from '../kit';
 
 export const WAVE_MS = 650;

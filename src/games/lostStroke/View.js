@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Circle } from 'react-native-svg';
 import { GRID } from '../../learning/judgeStroke.js';
 import { colors } from '../../theme';
-import { beachTints } from '../../theme/puzzles.js';
+import { beachTints } from '../../theme/games.js';
 import {
   At,
   Box,

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Ellipse, G, Path } from 'react-native-svg';
 import { colors } from '../../theme';
-import { theatreTints } from '../../theme/puzzles.js';
+import { theatreTints } from '../../theme/games.js';
 import { At, Backdrop, Box, Drawing, Glide, Loop, Sprite, groundPath, useBoard } from '../kit';
 
 export const HAT = { w: 150, h: 124 };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { theatreTints } from '../../theme/puzzles.js';
+import { theatreTints } from '../../theme/games.js';
 import {
   At,
   CueTile,

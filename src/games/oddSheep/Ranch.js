@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Circle, Ellipse, Path } from 'react-native-svg';
 import { colors } from '../../theme';
-import { ranchTints } from '../../theme/characterGames.js';
+import { ranchTints } from '../../theme/games.js';
 import { At, Backdrop, Box, Drawing, Letters, Prop, Wildflowers, groundPath, stepsAcross, useBoard } from '../kit';
 
 export const SHEEP = { w: 112, h: 84 };

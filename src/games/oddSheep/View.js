@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 import { G, Path } from 'react-native-svg';
 import { feedback } from '../../services/feedback';
-import { ranchTints } from '../../theme/characterGames.js';
+import { ranchTints } from '../../theme/games.js';
 import {
   At,
   Drawing,

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 import { colors } from '../../theme';
-import { railTints } from '../../theme/characterGames.js';
+import { railwayTints } from '../../theme/games.js';
 import { Backdrop, Prop, groundPath, useBoard } from '../kit';
 
 const PEAKS = [
@@ -30,11 +30,11 @@ export const Railway = memo(function Railway() {
       <Backdrop color={colors.mist}>
         {PEAKS.map(({ x, tall }) => (
           <G key={x}>
-            <Path d={`M${x} ${main - tall}l${tall} ${tall}h${-2 * tall}Z`} fill={railTints.mountain} />
+            <Path d={`M${x} ${main - tall}l${tall} ${tall}h${-2 * tall}Z`} fill={railwayTints.mountain} />
             <Path d={`M${x} ${main - tall}l44 44l-24 -6l-16 16l-18 -16l-30 6Z`} fill={colors.white} />
           </G>
         ))}
-        <Path d={groundPath(edges, main - 88, { rise: 5, length: 170 })} fill={railTints.snow} />
+        <Path d={groundPath(edges, main - 88, { rise: 5, length: 170 })} fill={railwayTints.snow} />
         {tracks.map((y) => (
           <G key={y} strokeLinecap="butt">
             <Path

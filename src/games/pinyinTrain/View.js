@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { fonts } from '../../theme';
-import { railTints } from '../../theme/characterGames.js';
+import { railwayTints } from '../../theme/games.js';
 import { withTone } from '../../utils/pinyin.js';
 import { At, Box, Enter, Glide, Letters, Loop, Spot, Tile, useAfter, useBoard, useSound } from '../kit';
 import { Railway, tracksOf } from './Railway.js';
@@ -34,7 +34,7 @@ function Train({ y, glyph, steaming, leaving, delay, children }) {
 }
 
 function Spelling({ part, load }) {
-  return <Wagon {...(part === 'tone' ? { tone: load } : { text: load })} color={railTints.wagons[part]} />;
+  return <Wagon {...(part === 'tone' ? { tone: load } : { text: load })} color={railwayTints.wagons[part]} />;
 }
 
 function Shunting({ round: { target, wagons }, made, solved }) {
@@ -62,7 +62,7 @@ function Shunting({ round: { target, wagons }, made, solved }) {
             </Enter>
           ) : (
             <Loop key={part} to={index === made.length ? { scale: 1.1 } : {}} ms={520}>
-              <MissingWagon color={railTints.wagons[part]} wanted={index === made.length} />
+              <MissingWagon color={railwayTints.wagons[part]} wanted={index === made.length} />
             </Loop>
           ),
         )}
@@ -107,7 +107,7 @@ function Shunting({ round: { target, wagons }, made, solved }) {
 
 /** The finale: a train pulls in on every track, and between them they carry all the characters that were spelt. */
 function Arrivals({ rounds }) {
-  const tints = Object.values(railTints.wagons);
+  const tints = Object.values(railwayTints.wagons);
   return tracksOf(useBoard().height).map((y, track) => {
     const [first, second] = [0, 1].map((seat) => rounds[(2 * track + seat) % rounds.length].target);
     const loads = [{ text: first.pinyin }, { text: second.glyph, font: fonts.text }, { text: second.pinyin }];

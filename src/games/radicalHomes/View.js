@@ -2,7 +2,7 @@ import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Path } from 'react-native-svg';
 import { colors } from '../../theme';
-import { villageTints } from '../../theme/puzzles.js';
+import { villageTints } from '../../theme/games.js';
 import { At, Box, Drawing, Enter, Glide, Letters, Lineup, Loop, Spot, arrange, useBoard } from '../kit';
 import { HOUSE, House, Village, WINDOWS } from './Village.js';
 

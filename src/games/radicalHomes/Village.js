@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
-import { villageTints } from '../../theme/puzzles.js';
+import { villageTints } from '../../theme/games.js';
 import { At, Backdrop, Box, Drawing, Enter, Letters, Loop, Prop, groundPath, useBoard } from '../kit';
 
 export const HOUSE = { w: 118, h: 190 };

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Ellipse, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
-import { allotmentTints } from '../../theme/puzzles.js';
+import { allotmentTints } from '../../theme/games.js';
 import { At, Backdrop, Box, Drawing, Letters, Wildflowers, groundPath, stepsAcross, useBoard } from '../kit';
 
 const PICKET = 30;

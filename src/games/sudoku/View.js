@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Rect } from 'react-native-svg';
 import { colors } from '../../theme';
-import { allotmentTints } from '../../theme/puzzles.js';
+import { allotmentTints } from '../../theme/games.js';
 import { At, Drawing, Enter, Glide, Loop, Spot, Sprite, arrange, useBoard, useSound } from '../kit';
 import { Allotment, Hole, PACKET, Packet, Radish } from './Allotment.js';
 import { clashes, columnOf, groupLackingOnly, rowOf } from './grid.js';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 import { colors } from '../../theme';
-import { desertTints } from '../../theme/characterGames.js';
+import { desertTints } from '../../theme/games.js';
 import { Backdrop, Prop, Sun, groundPath, useBoard } from '../kit';
 
 export const ROAD = 16;

@@ -4,7 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { Rect } from 'react-native-svg';
 import { feedback } from '../../services/feedback';
 import { colors, fonts } from '../../theme';
-import { desertTints } from '../../theme/characterGames.js';
+import { desertTints } from '../../theme/games.js';
 import { stripTone, toneOf } from '../../utils/pinyin.js';
 import {
   At,

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
-import { forestTints } from '../../theme/characterGames.js';
+import { forestTints } from '../../theme/games.js';
 import { Backdrop, Wildflowers, groundPath, stepsAcross, useBoard } from '../kit';
 
 const TREE_STEP = 58;

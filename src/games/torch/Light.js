@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
-import { forestTints } from '../../theme/characterGames.js';
+import { forestTints } from '../../theme/games.js';
 import { At, Drawing, useBoard } from '../kit';
 
 export const LIGHT = 132;

@@ -4,7 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { Circle, G } from 'react-native-svg';
 import { Host } from '../../components/Host';
 import { colors } from '../../theme';
-import { forestTints } from '../../theme/characterGames.js';
+import { forestTints } from '../../theme/games.js';
 import {
   At,
   Box,

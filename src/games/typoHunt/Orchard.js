@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
-import { orchardTints } from '../../theme/gamesWords.js';
+import { orchardTints } from '../../theme/games.js';
 import {
   At,
   Backdrop,

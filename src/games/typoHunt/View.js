@@ -2,7 +2,7 @@ import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle } from 'react-native-svg';
 import { colors } from '../../theme';
-import { orchardTints } from '../../theme/gamesWords.js';
+import { orchardTints } from '../../theme/games.js';
 import { At, Drawing, Enter, Glide, Letters, Lineup, Loop, Spot, Sprite, arrange, useBoard, useSound } from '../kit';
 import { hangApples } from './layout.js';
 import { Apple, JAR, Jar, Orchard } from './Orchard.js';

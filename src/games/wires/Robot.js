@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
-import { labTints } from '../../theme/characterGames.js';
+import { laboratoryTints } from '../../theme/games.js';
 import { Backdrop, Drawing, groundPath, useBoard } from '../kit';
 import { WIRES } from './rounds.js';
 
@@ -16,7 +16,7 @@ export function Head({ number, power, zoom = 1 }) {
     <Drawing w={HEAD.w * zoom} h={HEAD.h * zoom} viewBox={`0 0 ${HEAD.w} ${HEAD.h}`}>
       <Path d="M75 20V10" />
       <Circle cx={75} cy={8} r={6} fill={awake ? colors.coral : colors.faint} />
-      <Rect x={8} y={34} width={134} height={24} rx={8} fill={labTints.steel} />
+      <Rect x={8} y={34} width={134} height={24} rx={8} fill={laboratoryTints.steel} />
       <Rect x={20} y={18} width={110} height={56} rx={18} fill={paintOf(number)} />
       {[50, 100].map((x, eye) =>
         power > eye ? (
@@ -37,8 +37,8 @@ export const Laboratory = memo(function Laboratory() {
   const { edges, height } = useBoard();
   const pipes = `M${edges.left} 34H44q18 0 18 -18V${edges.top}M${edges.right} 6H320q-18 0 -18 18V${height}M${edges.left} ${height / 2}H${edges.right}`;
   return (
-    <Backdrop color={labTints.wall}>
-      <Path d={pipes} fill="none" stroke={labTints.pipe} strokeWidth={16} />
+    <Backdrop color={laboratoryTints.wall}>
+      <Path d={pipes} fill="none" stroke={laboratoryTints.pipe} strokeWidth={16} />
       <Path d={groundPath(edges, height - 30)} fill={colors.lavender} />
     </Backdrop>
   );
@@ -50,7 +50,7 @@ export function Arm({ side, size }) {
     <Drawing w={size} viewBox="-50 -50 100 100">
       <G transform={`scale(${side} 1)`}>
         <Path d="M0 0Q22 0 26 -22" fill="none" strokeWidth={14} />
-        <Path d="M0 0Q22 0 26 -22" fill="none" stroke={labTints.steel} strokeWidth={8} />
+        <Path d="M0 0Q22 0 26 -22" fill="none" stroke={laboratoryTints.steel} strokeWidth={8} />
         <Path d="M22 -47A14 14 0 1 0 38 -44L29 -33Z" fill={colors.coral} />
       </G>
     </Drawing>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 import { Circle, G, Path } from 'react-native-svg';
 import { colors } from '../../theme';
-import { labTints } from '../../theme/characterGames.js';
+import { laboratoryTints } from '../../theme/games.js';
 import {
   At,
   Box,
@@ -76,7 +76,11 @@ function Circuit({ round: { questions }, roundIndex, made, solved }) {
       </At>
       <At {...body}>
         <Tile w={body.w} h={body.h} radius={28} color={paintOf(roundIndex)}>
-          <Box w={body.w - 18} h={body.h - 18} style={{ backgroundColor: labTints.panel, borderRadius: 20 * unit }} />
+          <Box
+            w={body.w - 18}
+            h={body.h - 18}
+            style={{ backgroundColor: laboratoryTints.panel, borderRadius: 20 * unit }}
+          />
         </Tile>
       </At>
       <OverBoard>
@@ -86,12 +90,12 @@ function Circuit({ round: { questions }, roundIndex, made, solved }) {
           return (
             <G key={plug} fill="none">
               <Path d={wire} strokeWidth={11} />
-              <Path d={wire} stroke={labTints.wires[plug]} strokeWidth={6} />
+              <Path d={wire} stroke={laboratoryTints.wires[plug]} strokeWidth={6} />
             </G>
           );
         })}
         {plugs.map(({ x, y }, plug) => (
-          <Circle key={y} cx={x} cy={y} r={9} fill={labTints.wires[plug]} />
+          <Circle key={y} cx={x} cy={y} r={9} fill={laboratoryTints.wires[plug]} />
         ))}
         {sockets.map(({ x, y }, index) => (
           <Circle
@@ -99,7 +103,7 @@ function Circuit({ round: { questions }, roundIndex, made, solved }) {
             cx={x}
             cy={y}
             r={8}
-            fill={labTints.wires[made.find(({ socket }) => socket === index)?.plug] ?? colors.white}
+            fill={laboratoryTints.wires[made.find(({ socket }) => socket === index)?.plug] ?? colors.white}
           />
         ))}
       </OverBoard>
@@ -113,7 +117,7 @@ function Circuit({ round: { questions }, roundIndex, made, solved }) {
           y={plugs[index].y}
           w={112}
           h={92}
-          color={labTints.wires[index]}
+          color={laboratoryTints.wires[index]}
         >
           <CueTile picture={target.picture} pinyin={target.pinyin} size={80} index={index} />
         </Terminal>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { colors } from '../../theme';
-import { gorgeTints } from '../../theme/gamesWords.js';
+import { gorgeTints } from '../../theme/games.js';
 import { At, Backdrop, Drawing, Loop, Prop, groundPath, useBoard } from '../kit';
 
 const BRINK = 40;

@@ -1,5 +1,5 @@
 import { Path } from 'react-native-svg';
-import { gorgeTints } from '../../theme/gamesWords.js';
+import { gorgeTints } from '../../theme/games.js';
 import { At, Drawing, Enter, Loop, Sprite } from '../kit';
 
 const CHICKS = [0, 1, 2];

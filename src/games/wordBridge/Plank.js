@@ -1,6 +1,6 @@
 import { Rect } from 'react-native-svg';
 import { colors } from '../../theme';
-import { gorgeTints } from '../../theme/gamesWords.js';
+import { gorgeTints } from '../../theme/games.js';
 import { At, Box, Drawing, Letters, Loop, Sprite, Tile } from '../kit';
 import { isWord } from '../rules/words.js';
 import { PLANK } from './layout.js';

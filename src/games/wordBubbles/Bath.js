@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { Host } from '../../components/Host';
 import { colors } from '../../theme';
-import { bathTints } from '../../theme/gamesWords.js';
+import { bathTints } from '../../theme/games.js';
 import { At, Backdrop, Drawing, Loop, Prop, groundPath, useBoard } from '../kit';
 
 export const TUB_HEIGHT = 62;

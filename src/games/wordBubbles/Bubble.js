@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { colors } from '../../theme';
-import { bathTints } from '../../theme/gamesWords.js';
+import { bathTints } from '../../theme/games.js';
 import { At, Box, Drawing, Letters, Sprite } from '../kit';
 
 export function Bubble({ size, tint, children }) {

@@ -1,5 +1,5 @@
 import { colors } from '../../theme';
-import { hiveTints } from '../../theme/gamesWords.js';
+import { hiveTints } from '../../theme/games.js';
 import { At, Box, Enter, Letters, Tile, useBoard } from '../kit';
 import { isWord } from '../rules/words.js';
 import { wrapTokens } from '../rules/wrapTokens.js';

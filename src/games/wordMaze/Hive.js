@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { colors } from '../../theme';
-import { hiveTints } from '../../theme/gamesWords.js';
+import { hiveTints } from '../../theme/games.js';
 import { Backdrop, OverBoard, Prop, groundPath, useBoard } from '../kit';
 
 const CORNERS = [0, 1, 2, 3, 4, 5].map((corner) => (corner * Math.PI) / 3);

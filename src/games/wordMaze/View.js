@@ -1,7 +1,7 @@
 import { Fragment, memo, useMemo } from 'react';
 import { Path } from 'react-native-svg';
 import { colors } from '../../theme';
-import { hiveTints } from '../../theme/gamesWords.js';
+import { hiveTints } from '../../theme/games.js';
 import { At, Drawing, Enter, Letters, Loop, Prop, Spot, Sprite, useBoard, useSound } from '../kit';
 import { BANNER_HEIGHT, Banner } from './Banner.js';
 import { Bee } from './Bee.js';

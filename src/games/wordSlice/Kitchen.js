@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
-import { kitchenTints } from '../../theme/gamesWords.js';
+import { kitchenTints } from '../../theme/games.js';
 import { At, Backdrop, Box, Drawing, Loop, Prop, groundPath, useBoard } from '../kit';
 
 export const KNIFE = { w: 34, h: 120 };

@@ -1,4 +1,4 @@
-import { kitchenTints } from '../../theme/gamesWords.js';
+import { kitchenTints } from '../../theme/games.js';
 import { Lineup, Sprite, Tile, useAfter, useBoard, useSound } from '../kit';
 import { Kitchen, potAbove } from './Kitchen.js';
 import { cellSizeFor } from './pieces.js';

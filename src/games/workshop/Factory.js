@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
-import { workshopTints } from '../../theme/puzzles.js';
+import { factoryTints } from '../../theme/games.js';
 import { At, Backdrop, Drawing, Loop, groundPath, stepsAcross, useBoard } from '../kit';
 
 const BRICK = { w: 72, h: 34 };
@@ -38,14 +38,14 @@ export const Factory = memo(function Factory({ belt, pressY }) {
   const pipe = `M${edges.left} ${pressY + 60}H180V${pressY - 50}H322q16 0 16 -16V${edges.top}`;
   return (
     <>
-      <Backdrop color={workshopTints.wall}>
-        <Path d={courses.join('')} stroke={workshopTints.mortar} strokeWidth={2} />
+      <Backdrop color={factoryTints.wall}>
+        <Path d={courses.join('')} stroke={factoryTints.mortar} strokeWidth={2} />
         <Path d={pipe} fill="none" strokeWidth={20} />
-        <Path d={pipe} fill="none" stroke={workshopTints.steel} strokeWidth={14} />
+        <Path d={pipe} fill="none" stroke={factoryTints.steel} strokeWidth={14} />
         <Path d={groundPath(edges, belt + 14)} fill={colors.wood} />
-        <Rect x={edges.left - 9} y={belt} width={span + 18} height={28} fill={workshopTints.belt} />
+        <Rect x={edges.left - 9} y={belt} width={span + 18} height={28} fill={factoryTints.belt} />
         {stepsAcross(edges, ROLLER_STEP).map((x) => (
-          <Circle key={x} cx={x} cy={belt + 14} r={7} fill={workshopTints.steel} strokeWidth={2.5} />
+          <Circle key={x} cx={x} cy={belt + 14} r={7} fill={factoryTints.steel} strokeWidth={2.5} />
         ))}
       </Backdrop>
       <Cog x={38} y={pressY - 52} size={74} color={colors.coral} turn={360} />

@@ -1,7 +1,7 @@
 import { Circle, Rect } from 'react-native-svg';
 import { GRID } from '../../learning/judgeStroke.js';
 import { colors } from '../../theme';
-import { workshopTints } from '../../theme/puzzles.js';
+import { factoryTints } from '../../theme/games.js';
 import { At, Box, Drawing, Enter, Strokes, Tile } from '../kit';
 
 export const CASING = 17;
@@ -51,7 +51,7 @@ export function Press({ side, parts, fitted, slots = [] }) {
       {fitted.map((part) => (
         <At key={part} {...middle}>
           <Enter from={{ scale: 1.3, opacity: 0 }} ms={320}>
-            <Strokes strokes={parts[part].strokes} side={side * 0.94} color={workshopTints.parts[part]} />
+            <Strokes strokes={parts[part].strokes} side={side * 0.94} color={factoryTints.parts[part]} />
           </Enter>
         </At>
       ))}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GRID } from '../../learning/judgeStroke.js';
 import { colors, fonts } from '../../theme';
-import { workshopTints } from '../../theme/puzzles.js';
+import { factoryTints } from '../../theme/games.js';
 import {
   At,
   CueTile,
@@ -42,7 +42,7 @@ function Sum({ round: { parts, glyph }, size }) {
       <View style={styles.sum}>
         {parts.map(({ strokes }, index) => (
           <Fragment key={index}>
-            <Part strokes={strokes} size={42} color={workshopTints.parts[index]} />
+            <Part strokes={strokes} size={42} color={factoryTints.parts[index]} />
             <Letters text={index < parts.length - 1 ? '+' : '='} size={28} font={fonts.pinyin} />
           </Fragment>
         ))}
