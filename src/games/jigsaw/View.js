@@ -37,7 +37,7 @@ function EmptyPuzzle({ strokes, pieces, tint }) {
 }
 
 function Pieces({ round: { pieces, strokes }, made, tint, easel, tray }) {
-  const { t } = useTranslation('games');
+  const { t } = useTranslation('gamesPuzzles');
   const zoom = easel.side / GRID;
   const columns = Math.ceil(pieces.length / 2);
   const step = { stepX: Math.min(350 / columns, 124), stepY: tray.height / 2 };

@@ -9,7 +9,7 @@ export const jigsaw = {
   group: 'puzzles',
   age: 3,
   skill: 'recognise',
-  texts: 'games',
+  texts: 'gamesPuzzles',
   picture: 'puzzle-piece',
   capacity: 3,
   practises: everyCharacter,

@@ -69,7 +69,7 @@ export const sentenceBus = {
   group: 'words',
   age: 4,
   skill: 'use',
-  texts: 'games',
+  texts: 'gamesWords',
   picture: 'bus',
   capacity: 3,
   practises: everyCharacter,
