@@ -89,8 +89,8 @@ function Shoal({ glyphs, surface }) {
 
 export function FishingView({ rounds, round, roundIndex, solved, finale }) {
   const { t } = useTranslation('gamesCharacters');
-  const { height } = useBoard();
-  const surface = 100 + (height - 420) * 0.15;
+  const { height, slack } = useBoard();
+  const surface = 100 + slack * 0.15;
   const rodTip = { x: 230, y: surface - 90 };
   const rest = { x: rodTip.x, y: surface - 8 };
   const hook = useSharedValue(rest);

@@ -144,8 +144,8 @@ function Flotilla({ rounds, ground }) {
 }
 
 export function FogView(game) {
-  const { height } = useBoard();
-  const ground = height - 128 - (height - 420) * 0.2;
+  const { height, slack } = useBoard();
+  const ground = height - 128 - slack * 0.2;
   return (
     <>
       <Airfield ground={ground} />

@@ -110,10 +110,10 @@ function Gallery({ rounds, tableTop }) {
 }
 
 export function JigsawView({ rounds, round, roundIndex, made, solved, finale }) {
-  const { width, height } = useBoard();
-  const side = 196 + (height - 420) * 0.36;
+  const { width, height, slack } = useBoard();
+  const side = 196 + slack * 0.36;
   const easel = { x: width / 2, y: side / 2 + FRAME + 16, side };
-  const tableTop = side + 2 * FRAME + 26 + (height - 420) * 0.2;
+  const tableTop = side + 2 * FRAME + 26 + slack * 0.2;
   const tray = { y: (tableTop + height) / 2 + 4, height: height - tableTop - 16 };
   const tint = tintOf(roundIndex);
   const assembled = made.length >= round.pieces.length;

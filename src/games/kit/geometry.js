@@ -14,6 +14,7 @@ export function fitBoard(screen, above, below) {
     unit,
     width: WIDTH,
     height,
+    slack: height - LEAST_HEIGHT,
     frame: { left, top, width: WIDTH * unit, height: height * unit },
     edges: {
       left: -left / unit,

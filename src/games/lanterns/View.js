@@ -30,10 +30,10 @@ const LANTERN = 360;
 const ARRIVAL_MS = 700;
 const BURN_MS = 380;
 const FIREWORKS = [
-  { x: 80, y: 80, color: colors.cheek },
-  { x: 270, y: 60, color: festivalTints.light },
-  { x: 90, y: 340, color: colors.water },
-  { x: 280, y: 350, color: colors.lavender },
+  { x: 80, down: 0.19, color: colors.cheek },
+  { x: 270, down: 0.14, color: festivalTints.light },
+  { x: 90, down: 0.81, color: colors.water },
+  { x: 280, down: 0.83, color: colors.lavender },
 ];
 
 /** The stroke that the flame is running along as it shows the order once; past the last when it has done. */
@@ -166,14 +166,14 @@ function LanternString({ rounds, litCount, finale, y }) {
 }
 
 export function LanternsView({ rounds, roundIndex, finale, ...game }) {
-  const { width, height } = useBoard();
-  const frame = { x: width / 2, y: 236 + (height - 420) * 0.4, side: SIDE };
+  const { width, height, slack } = useBoard();
+  const frame = { x: width / 2, y: 236 + slack * 0.4, side: SIDE };
   return (
     <>
       <Festival rope={ROPE} cordTo={finale ? ROPE : frame.y} />
       {finale &&
-        FIREWORKS.map((burst, index) => (
-          <Firework key={index} {...burst} y={(burst.y * height) / 420} delay={index * 210} />
+        FIREWORKS.map(({ down, ...burst }, index) => (
+          <Firework key={index} {...burst} y={down * height} delay={index * 210} />
         ))}
       <LanternString rounds={rounds} litCount={roundIndex + Number(game.solved)} finale={finale} y={height / 2} />
       {!finale && <GreatLantern key={roundIndex} {...game} frame={frame} />}

@@ -152,11 +152,10 @@ function Castles({ glyphs, shore }) {
 }
 
 export function LostStrokeView({ rounds, round, roundIndex, made, missed, solved, finale }) {
-  const { width, height } = useBoard();
-  const extra = height - 420;
-  const shore = 26 + extra * 0.2;
-  const side = 246 + extra * 0.26;
-  const frame = { x: width / 2, y: shore + 8 + extra * 0.2 + side / 2, side };
+  const { width, height, slack } = useBoard();
+  const shore = 26 + slack * 0.2;
+  const side = 246 + slack * 0.26;
+  const frame = { x: width / 2, y: shore + 8 + slack * 0.2 + side / 2, side };
   return (
     <>
       <Beach shore={shore} y={frame.y} side={side} />
@@ -173,7 +172,7 @@ export function LostStrokeView({ rounds, round, roundIndex, made, missed, solved
           solved={solved}
           frame={frame}
           shore={shore}
-          crabsY={height - 88 - extra * 0.08}
+          crabsY={height - 88 - slack * 0.08}
         />
       )}
     </>

@@ -115,8 +115,8 @@ function Frolic({ rounds, fence }) {
 }
 
 export function OddSheepView(game) {
-  const { width, height } = useBoard();
-  const fence = 80 + (height - 420) * 0.2;
+  const { width, height, slack } = useBoard();
+  const fence = 80 + slack * 0.2;
   const field = { x: width / 2, y: (fence + height) / 2, w: width, h: height - fence - 12 };
   return (
     <>

@@ -16,14 +16,14 @@ const FLAKES = [
 ];
 
 /** Where the rails lie: the main line, then the yard's two sidings. */
-export function tracksOf(height) {
-  const main = 186 + (height - 420) * 0.5;
+export function tracksOf({ height, slack }) {
+  const main = 186 + slack * 0.5;
   return [main, main + (height - main) * 0.5, height - 14];
 }
 
 export const Railway = memo(function Railway() {
-  const { edges, height } = useBoard();
-  const tracks = tracksOf(height);
+  const { edges, ...board } = useBoard();
+  const tracks = tracksOf(board);
   const [main] = tracks;
   return (
     <>

@@ -39,7 +39,7 @@ function Spelling({ part, load }) {
 
 function Shunting({ round: { target, wagons }, made, solved }) {
   const { t } = useTranslation('gamesCharacters');
-  const [main, ...sidings] = tracksOf(useBoard().height);
+  const [main, ...sidings] = tracksOf(useBoard());
   const leaving = useAfter(solved, DEPART_MS);
   useSound('whistle', leaving);
   const next = wagons[made.length];
@@ -108,7 +108,7 @@ function Shunting({ round: { target, wagons }, made, solved }) {
 /** The finale: a train pulls in on every track, and between them they carry all the characters that were spelt. */
 function Arrivals({ rounds }) {
   const tints = Object.values(railwayTints.wagons);
-  return tracksOf(useBoard().height).map((y, track) => {
+  return tracksOf(useBoard()).map((y, track) => {
     const [first, second] = [0, 1].map((seat) => rounds[(2 * track + seat) % rounds.length].target);
     const loads = [{ text: first.pinyin }, { text: second.glyph, font: fonts.text }, { text: second.pinyin }];
     return (

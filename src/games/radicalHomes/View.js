@@ -47,8 +47,8 @@ function Stars({ glyphs, sky }) {
 
 export function RadicalHomesView({ rounds, round: { houses, balloons }, roundIndex, made, solved, finale }) {
   const { t } = useTranslation('gamesPuzzles');
-  const { height } = useBoard();
-  const lane = height - 4 - (height - 420) * 0.1;
+  const { height, slack } = useBoard();
+  const lane = height - 4 - slack * 0.1;
   const sky = lane - HOUSE.h;
   const plots = arrange(houses.length, { y: lane - HOUSE.h / 2 + 2, stepX: 119 });
   const rows = balloons.length > 3 ? 2 : 1;

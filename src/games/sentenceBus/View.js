@@ -111,7 +111,7 @@ function Stop({ round, number, seats, kerb, full, leaving, honking }) {
 }
 
 export function SentenceBusView({ rounds, round, roundIndex, made, solved, finale }) {
-  const kerb = 238 + (useBoard().height - 420) * 0.55;
+  const kerb = 238 + useBoard().slack * 0.55;
   // The sentence stays in view while it is read out, and leaves in the finale.
   const leaving = useAfter(solved && roundIndex < rounds.length - 1, SIT_DOWN_MS + 100) || finale;
   useSound('horn', leaving);

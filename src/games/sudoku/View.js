@@ -142,9 +142,9 @@ function PrizeCrop({ crops, y, size }) {
 }
 
 export function SudokuView({ round, made, missed, moves, makeMove, solved, finale }) {
-  const { height } = useBoard();
-  const size = 73 + (height - 420) * 0.06;
-  const top = 28 + (height - 420) * 0.3;
+  const { height, slack } = useBoard();
+  const size = 73 + slack * 0.06;
+  const top = 28 + slack * 0.3;
   const middle = top + 2 * size;
   const shelf = (top + 4 * size + 8 + height) / 2;
   const basket = { x: 222, y: shelf - 6 };

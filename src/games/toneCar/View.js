@@ -110,8 +110,8 @@ function Bridge({ canyon, tone, built }) {
 
 function Crossing({ round: { target }, moves, makeMove, solved, ground }) {
   const { t } = useTranslation('gamesCharacters');
-  const { width, height } = useBoard();
-  const size = 116 + (height - 420) * 0.25;
+  const { width, height, slack } = useBoard();
+  const size = 116 + slack * 0.25;
   const canyon = { x: width / 2, y: (size + 14 + ground) / 2, w: width, h: ground - size - 14 };
   const signs = arrange(TONES.length, { y: (ground + height) / 2 + 2, stepX: 87 });
   const finger = useSharedValue(signs[0]);
@@ -183,8 +183,8 @@ function Podium({ rounds, ground }) {
 }
 
 export function ToneCarView(game) {
-  const { height } = useBoard();
-  const ground = height - 96 - (height - 420) * 0.25;
+  const { height, slack } = useBoard();
+  const ground = height - 96 - slack * 0.25;
   return (
     <>
       <Desert ground={ground} />

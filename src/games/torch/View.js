@@ -169,8 +169,8 @@ function Night({ round: { options }, roundIndex, made, solved, horizon, y }) {
 }
 
 export function TorchView(game) {
-  const { height, unit } = useBoard();
-  const horizon = 58 + (height - 420) * 0.2;
+  const { height, slack, unit } = useBoard();
+  const horizon = 58 + slack * 0.2;
   const Wood = game.finale ? Morning : Night;
   return (
     <>

@@ -39,8 +39,8 @@ function Butterflies({ glyphs, hem, jar }) {
 
 export function TypoHuntView({ rounds, round, roundIndex, made, solved, finale }) {
   const { t } = useTranslation('gamesWords');
-  const { width, height } = useBoard();
-  const hem = 226 + (height - 420) * 0.7;
+  const { width, height, slack } = useBoard();
+  const hem = 226 + slack * 0.7;
   const { apples, size, boughs } = useMemo(() => hangApples(round, { width, hem }), [round, width, hem]);
   const spoiled = apples.find(({ place, index }) => place === round.slip.place && index === round.slip.index);
   const caught = made.length > 0;
@@ -108,7 +108,7 @@ export function TypoHuntView({ rounds, round, roundIndex, made, solved, finale }
           </Spot>
         )}
         {caught &&
-          arrange(options.length, { y: height - 44 - (height - 420) * 0.1, stepX: FRESH + 8 }).map((place, index) => {
+          arrange(options.length, { y: height - 44 - slack * 0.1, stepX: FRESH + 8 }).map((place, index) => {
             const { glyph } = options[index];
             const hung = solved && glyph === target.glyph;
             return (

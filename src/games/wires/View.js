@@ -52,9 +52,9 @@ function Waving({ x, y, reach, size, fast }) {
 
 function Circuit({ round: { questions }, roundIndex, made, solved }) {
   const { t } = useTranslation('games');
-  const { width, height, unit } = useBoard();
+  const { width, height, slack, unit } = useBoard();
   const [{ options }] = questions;
-  const zoom = 0.92 + (height - 420) / 280;
+  const zoom = 0.92 + slack / 280;
   const neck = HEAD.h * zoom;
   const body = { x: width / 2, y: (neck + height) / 2 - 3, w: 304, h: height - neck - 2 };
   const room = body.h - 22;

@@ -43,8 +43,8 @@ function Driftwood({ planks, gap, river, filled, dancing }) {
 
 export function WordBridgeView({ rounds, round, roundIndex, made, solved, finale }) {
   const { t } = useTranslation('gamesWords');
-  const { width, height } = useBoard();
-  const river = height - 142 - (height - 420) * 0.3;
+  const { width, height, slack } = useBoard();
+  const river = height - 142 - slack * 0.3;
   const spans = useMemo(() => laySpans(round, { width, river }), [round, width, river]);
   const decks = spans.map(({ deck }) => deck);
   const tokens = spans.flatMap((span) => span.planks);

@@ -55,9 +55,8 @@ function Harvest({ x, y }) {
 }
 
 export function WordMazeView({ round, roundIndex, made, moves, makeMove, solved, finale }) {
-  const { width, height } = useBoard();
+  const { width, slack } = useBoard();
   const { rows, path, faces, steps, walls } = round;
-  const slack = height - 420;
   const bannerY = BANNER_HEIGHT / 2 + 4 + slack * 0.15;
   const middle = 254 + slack * 0.45;
   const size = (width - 20) / Math.max(...rows);

@@ -23,8 +23,8 @@ function Feast({ words, top, pot }) {
 }
 
 export function WordSliceView({ rounds, round, roundIndex, made, missed, moves, makeMove, solved, finale }) {
-  const { width, height } = useBoard();
-  const top = 96 + (height - 420) * 0.35;
+  const { width, height, slack } = useBoard();
+  const top = 96 + slack * 0.35;
   const pot = potAbove(top);
   const middle = (top + height) / 2;
   const reach = Math.min(round.strips.length === 1 ? 240 : 150, (height - top - 30) / round.strips.length);

@@ -165,12 +165,11 @@ function Delivery({ rounds, belt }) {
 }
 
 export function WorkshopView({ rounds, round, roundIndex, made, missed, solved, finale, level }) {
-  const { width, height } = useBoard();
-  const extra = height - 420;
-  const order = 72 + extra * 0.15;
-  const side = 184 + extra * 0.36;
-  const press = { x: width / 2, y: order + 14 + extra * 0.12 + CASING + side / 2, side };
-  const belt = height - 30 - extra * 0.14;
+  const { width, height, slack } = useBoard();
+  const order = 72 + slack * 0.15;
+  const side = 184 + slack * 0.36;
+  const press = { x: width / 2, y: order + 14 + slack * 0.12 + CASING + side / 2, side };
+  const belt = height - 30 - slack * 0.14;
   return (
     <>
       <Factory belt={belt} pressY={press.y} />
