@@ -2,8 +2,8 @@ import { isFairPair } from '../learning/distractors.js';
 import { i18n } from '../locales/index.js';
 import { createRandom, pick, sample } from '../utils/random.js';
 import * as kinds from './kinds.js';
-import { secondsOf } from './rules/duration.js';
 import { kindFor } from './rules/setUp.js';
+import { secondsOf } from './testing/duration.js';
 import { course, dealRounds, loadPacks, playRounds } from './testing/players.js';
 
 const AGES = [3, 5, 8];

@@ -1,8 +1,9 @@
 import { memo, useId } from 'react';
 import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
+import { GRID } from '../../learning/judgeStroke.js';
 import { colors } from '../../theme';
 import { Drawing } from '../kit';
-import { GRID, KNOB } from './cut.js';
+import { KNOB } from './cut.js';
 
 const MARGIN = KNOB + 14;
 const MIDDLE = GRID / 2;

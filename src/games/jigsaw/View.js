@@ -1,10 +1,11 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
+import { GRID } from '../../learning/judgeStroke.js';
 import { colors } from '../../theme';
 import { playroomTints } from '../../theme/games.js';
 import { CueTile, Drawing, Enter, Lineup, Prop, Spot, Tile, arrange, useAfter, useBoard, useSound } from '../kit';
-import { GRID, KNOB } from './cut.js';
+import { KNOB } from './cut.js';
 import { Artwork, Piece } from './Piece.js';
 import { Playroom } from './Playroom.js';
 

@@ -1,4 +1,5 @@
-export const GRID = 1024;
+import { GRID } from '../../learning/judgeStroke.js';
+
 export const KNOB = 104;
 const CUTS_BY_RANK = [
   { columns: 2, rows: 2 },

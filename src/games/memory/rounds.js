@@ -1,6 +1,7 @@
 import { isFairPair } from '../../learning/distractors.js';
 import { shuffle } from '../../utils/random.js';
 import { answerMoves, askByEar, faceOf, makeQuestion, soundingApart } from '../rules/moves.js';
+import { withFullTone } from '../rules/sounding.js';
 
 const PAIRS_BY_RANK = [
   [2, 3],
@@ -12,7 +13,7 @@ const MOST_ON_SHOW = 4;
 /** A table of pairs, then the hat's question about each of the lesson's characters that was on it. */
 function actOf(own, pairs, context) {
   const { known, spare, random } = context;
-  const guests = [...shuffle(known, random), ...spare].filter(({ tone }) => tone !== 5);
+  const guests = withFullTone([...shuffle(known, random), ...spare]);
   const players = soundingApart([...own, ...guests], pairs);
   const cards = players.flatMap((player, pair) => {
     const pictureIsItsOwn = players.every((other) => other === player || isFairPair(player, other, 'picture'));

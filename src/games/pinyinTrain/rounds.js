@@ -1,5 +1,4 @@
-import { cardsInTurn } from '../rules/moves.js';
-import { soundAsked, withFullTone } from '../rules/sounding.js';
+import { everyFullTone, soundsAsked } from '../rules/sounding.js';
 import { hasMedial, wagonsFor } from './wagons.js';
 
 const FEWEST_TRAINS = 4;
@@ -16,14 +15,14 @@ export const pinyinTrain = {
   capacity: 4,
   pauseMs: 1600,
   seconds: { round: 5, right: 3 },
-  practises: (pack) => withFullTone(pack.cards).map((card) => card.id),
+  practises: everyFullTone,
   view: () => require('./View.js').PinyinTrainView,
 
   makeRounds(context) {
     const { level, random } = context;
-    return cardsInTurn({ ...context, revisit: withFullTone(context.revisit) }, FEWEST_TRAINS).map((card, index) => ({
-      ...soundAsked(card, index, level),
-      wagons: wagonsFor(card.pinyin, Math.min(level.options, MOST_IN_THE_YARD), random),
+    return soundsAsked(context, FEWEST_TRAINS).map((round) => ({
+      ...round,
+      wagons: wagonsFor(round.target.pinyin, Math.min(level.options, MOST_IN_THE_YARD), random),
     }));
   },
 

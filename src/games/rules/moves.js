@@ -14,7 +14,7 @@ export const faceOf = (card) => ({
 
 /** A fair question about `card`: its options, shuffled, with the answer among them. */
 export function makeQuestion(card, by, { known, spare, level, random }, count = level.options) {
-  const lookAlikes = level.rank === 0 && by !== 'shape' ? 1 : undefined;
+  const lookAlikes = level.rank === 0 ? 1 : undefined;
   const others = pickDistractors({ target: card, count: count - 1, known, spare, by, random, lookAlikes });
   return { by, target: faceOf(card), options: shuffle([card, ...others], random).map(faceOf) };
 }
@@ -51,13 +51,15 @@ export function spell({ text, pinyin }) {
 
 export const everyCharacter = (pack) => pack.cards.map((card) => card.id);
 
-/** The first `limit` of `characters` that cannot be mistaken for one another by ear. */
-export const soundingApart = (characters, limit = Infinity) =>
+/** The first `limit` of `characters` that cannot be mistaken for one another `by` a cue. */
+export const toldApart = (by, characters, limit = Infinity) =>
   characters.reduce(
     (kept, next) =>
-      kept.length < limit && kept.every((other) => isFairPair(next, other, 'sound')) ? [...kept, next] : kept,
+      kept.length < limit && kept.every((other) => isFairPair(next, other, by)) ? [...kept, next] : kept,
     [],
   );
+
+export const soundingApart = (characters, limit) => toldApart('sound', characters, limit);
 
 /** A card spoken alone and then in a word, which tells it from its homophones. */
 export const inItsWord = ({ glyph, pinyin, words: [word] }) => [

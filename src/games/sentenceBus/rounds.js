@@ -1,6 +1,7 @@
 import { isFairPair, pickDistractors } from '../../learning/distractors.js';
 import { shuffle } from '../../utils/random.js';
 import { everyCharacter, spell } from '../rules/moves.js';
+import { isWord, soundOf } from '../rules/words.js';
 
 const MOST_WAITING_FOR_A_WORD = 4;
 const asToken = ({ glyph, pinyin }) => ({ text: glyph, pinyin });
@@ -24,14 +25,14 @@ function wordRound(card, word, { known, spare, level, random }) {
     .slice(0, count);
   return {
     line: 'word',
-    orders: [{ words: [...word.text], sound: { text: word.text, pinyin: word.pinyin } }],
+    orders: [{ words: [...word.text], sound: soundOf(word) }],
     riders: shuffle([...letters, ...strangers].map(asToken), random),
   };
 }
 
 /** The whole sentence. For a young child, some words without a lesson character have their seats already. */
 function sentenceRound({ pack: { sentence, cards }, level, random }) {
-  const words = sentence.tokens.filter((token) => token.pinyin);
+  const words = sentence.tokens.filter(isWord);
   const isNew = ({ text }) => cards.some((card) => text.includes(card.glyph));
   const familiarSeats = [...words.keys()].filter((seat) => !isNew(words[seat]));
   const taken = shuffle(familiarSeats, random).slice(0, Math.max(0, words.length - level.pieces));
@@ -47,7 +48,7 @@ function sentenceRound({ pack: { sentence, cards }, level, random }) {
   const inOrderAlready = textsOf(riders).join() === textsOf(words).join();
   return {
     line: 'sentence',
-    orders: [{ words: textsOf(words), sound: { text: sentence.text, pinyin: sentence.pinyin } }, ...otherOrders],
+    orders: [{ words: textsOf(words), sound: soundOf(sentence) }, ...otherOrders],
     // The lesson's own words have to be read; the others speak when lifted.
     riders: (inOrderAlready ? riders.reverse() : riders).map((rider) => ({ ...rider, speaks: !isNew(rider) })),
   };

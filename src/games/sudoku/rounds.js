@@ -1,5 +1,5 @@
 import { shuffle } from '../../utils/random.js';
-import { faceOf, soundingApart } from '../rules/moves.js';
+import { askByEar, faceOf, soundingApart } from '../rules/moves.js';
 import { CROPS, clashes, digHoles, fullGrid, groupLackingOnly, holesIn, takesOneCrop } from './grid.js';
 
 const FIELDS = [
@@ -92,7 +92,6 @@ export const sudoku = {
   prompt({ solution, guided, crops, wanted }, made) {
     if (made.at(-1)?.result === 'explore') return { line: 'notYet' };
     if (solution) return { line: guided ? 'guided' : 'alone' };
-    const { glyph, sound } = crops[wanted];
-    return { line: sound.text === glyph ? 'harvest' : 'harvestInWord', cue: sound };
+    return askByEar({ target: crops[wanted] });
   },
 };

@@ -1,6 +1,5 @@
 import { toneOf } from '../../utils/pinyin.js';
-import { cardsInTurn } from '../rules/moves.js';
-import { TONES, soundAsked, withFullTone } from '../rules/sounding.js';
+import { TONES, everyFullTone, soundsAsked } from '../rules/sounding.js';
 import { TONE_SHAPES } from './toneShapes.js';
 
 const FEWEST_ROADS = 6;
@@ -15,13 +14,10 @@ export const toneCar = {
   picture: 'automobile',
   capacity: 7,
   pauseMs: 1600,
-  practises: (pack) => withFullTone(pack.cards).map((card) => card.id),
+  practises: everyFullTone,
   view: () => require('./View.js').ToneCarView,
 
-  makeRounds: (context) =>
-    cardsInTurn({ ...context, revisit: withFullTone(context.revisit) }, FEWEST_ROADS).map((card, index) =>
-      soundAsked(card, index, context.level),
-    ),
+  makeRounds: (context) => soundsAsked(context, FEWEST_ROADS),
 
   moves: ({ target }, made) =>
     (made.length > 0 ? [] : TONES).map((tone) => ({

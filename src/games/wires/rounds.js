@@ -1,31 +1,19 @@
-import { isFairPair } from '../../learning/distractors.js';
 import { sample, shuffle } from '../../utils/random.js';
-import { answerMoves, everyCharacter, faceOf } from '../rules/moves.js';
+import { answerMoves, everyCharacter, faceOf, toldApart } from '../rules/moves.js';
 
 export const WIRES = 3;
 const FEWEST_ROBOTS = 3;
 const MOST_SOCKETS = 5;
 const BY = ['sound', 'picture'];
 
-/** `chosen`, filled up to `count` with the first `candidates` that clash with nothing in it. */
-const fillUp = (chosen, candidates, count) =>
-  candidates.reduce(
-    (kept, next) =>
-      kept.length < count && kept.every((other) => isFairPair(next, other, BY)) ? [...kept, next] : kept,
-    chosen,
-  );
+const allPictures = (questions) => questions.every(({ target }) => target.picture);
 
 /** There are more characters than wires, so the last wire is still a question. */
 function makeRobot(cards, { known, spare, level, random }) {
-  const lookAlike = sample(
-    cards.flatMap((card) => card.alike ?? []),
-    1,
-    random,
-  );
-  const sockets = Math.min(level.options + 1, MOST_SOCKETS);
-  const options = shuffle(fillUp(cards, [...lookAlike, ...shuffle(known, random), ...spare], sockets), random).map(
-    faceOf,
-  );
+  const lookAlikes = cards.flatMap((card) => card.alike ?? []);
+  const candidates = [...cards, ...sample(lookAlikes, 1, random), ...shuffle(known, random), ...spare];
+  const sockets = toldApart(BY, candidates, Math.min(level.options + 1, MOST_SOCKETS));
+  const options = shuffle(sockets, random).map(faceOf);
   return { questions: shuffle(cards, random).map((card) => ({ by: BY, target: faceOf(card), options })) };
 }
 
@@ -46,7 +34,7 @@ export const wires = {
     let waiting = shuffle([...context.cards, ...context.revisit], random).sort((a, b) => !a.picture - !b.picture);
     const robots = [];
     while (waiting.length > 0 || robots.length < FEWEST_ROBOTS) {
-      const cards = fillUp([], [...waiting, ...shuffle(pack.cards, random), ...spare], WIRES);
+      const cards = toldApart(BY, [...waiting, ...shuffle(pack.cards, random), ...spare], WIRES);
       waiting = waiting.filter((card) => !cards.includes(card));
       robots.push(makeRobot(cards, context));
     }
@@ -60,11 +48,10 @@ export const wires = {
         : answerMoves(question, (option, socket) => ({ from: `plug-${plug}`, to: `socket-${socket}`, plug, socket })),
     );
     // A sound is tapped to be heard, which must never count as an answer; so only pictures are joined from either end.
-    const eitherWay = questions.every(({ target }) => target.picture);
-    return eitherWay
+    return allPictures(questions)
       ? [...fromPlugs, ...fromPlugs.map((move) => ({ ...move, from: move.to, to: move.from }))]
       : fromPlugs;
   },
 
-  prompt: ({ questions }) => ({ line: questions.every(({ target }) => target.picture) ? 'pictures' : 'sounds' }),
+  prompt: ({ questions }) => ({ line: allPictures(questions) ? 'pictures' : 'sounds' }),
 };

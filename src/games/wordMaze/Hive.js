@@ -43,7 +43,7 @@ export const Comb = memo(function Comb({ centres, size, walls }) {
 });
 
 /** Honey that has run from each walked cell into the next. */
-export function Trail({ points, size }) {
+export function Honey({ points, size }) {
   const links = points.slice(1).map((to, index) => {
     const [dx, dy] = [to.x - points[index].x, to.y - points[index].y];
     return `M${to.x - dx * 0.62} ${to.y - dy * 0.62}l${dx * 0.24} ${dy * 0.24}`;

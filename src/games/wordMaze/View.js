@@ -6,7 +6,7 @@ import { At, Drawing, Enter, Letters, Loop, Prop, Spot, Sprite, useBoard, useSou
 import { BANNER_HEIGHT, Banner } from './Banner.js';
 import { Bee } from './Bee.js';
 import { makeComb } from './comb.js';
-import { Comb, Glade, Trail, hexagon } from './Hive.js';
+import { Comb, Glade, Honey, hexagon } from './Hive.js';
 
 const SWARM = [0, 1, 2, 3, 4];
 
@@ -83,7 +83,7 @@ export function WordMazeView({ round, roundIndex, made, moves, makeMove, solved,
             <Filling size={size} fill={colors.white} />
           </Spot>
         ))}
-        <Trail points={walked.map((cell) => centres[cell])} size={size} />
+        <Honey points={walked.map((cell) => centres[cell])} size={size} />
         {!finale && <Faces faces={faces} centres={centres} size={size} only={solved && path} />}
         {!finale && <Bee cell={path[made.length]} centres={centres} size={size} moves={moves} makeMove={makeMove} />}
       </Fragment>
