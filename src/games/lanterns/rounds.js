@@ -53,12 +53,14 @@ export const lanterns = {
 
   moves({ glyph, strokes, lit, steps }, made) {
     const next = lit + made.length;
+    const partial = steps.slice(made.length + 1).some((wicks) => wicks.length > 1);
     return (steps[made.length] ?? []).map(({ stroke, at }) => ({
       ...(stroke === next ? { result: 'right', effect: 'flame', say: strokes[stroke].name } : { result: 'wrong' }),
       from: `wick-${stroke}`,
       trace: { on: `wick-${stroke}`, points: swipeAlong(strokes[stroke].median, at) },
       question: next,
       about: [glyph],
+      partial,
       stroke,
     }));
   },

@@ -1,7 +1,7 @@
 import { GRID } from '../../learning/judgeStroke.js';
 import { spaceEvenly } from '../../learning/polyline.js';
 import { apart } from '../rules/strokes.js';
-import { course, dealRounds, loadPacks } from '../testing/players.js';
+import { course, dealRounds, loadPacks, missingSecond, playRounds } from '../testing/players.js';
 import { SIDE, WICK, lanterns } from './rounds.js';
 import { moveTouched } from './wicks.js';
 
@@ -34,4 +34,9 @@ test('a three-year-old lights only the last four strokes of a long character', a
   const rounds = dealRounds(lanterns, await course.loadLessonPack('2b-41'), { age: 3 });
   expect(rounds.map(({ steps }) => steps.length)).toEqual([4, 4, 4]);
   expect(rounds.map(({ steps }) => steps[3][0].stroke)).toEqual(rounds.map(({ strokes }) => strokes.length - 1));
+});
+
+test('a right first stroke does not hide a wrong second', async () => {
+  const round = dealRounds(lanterns, await course.loadLessonPack('1a-02')).find(({ glyph }) => glyph === '三');
+  expect(playRounds(lanterns, [round], missingSecond()).tries).toEqual([{ characterId: '三', correct: false }]);
 });

@@ -29,17 +29,17 @@ export const pinyinTrain = {
   moves({ target, wagons }, made) {
     if (made.length === wagons.length) return [];
     const { part, answer, loads } = wagons[made.length];
-    return loads.map((load, index) => {
-      const move = { from: `${part}-${index}`, to: 'coupling', question: part };
-      if (load !== answer) return { ...move, result: 'wrong', about: [target.glyph], say: target.sound };
-      // The character counts as known only once its whole syllable is spelt.
-      return {
-        ...move,
-        result: 'right',
-        about: part === 'tone' ? [target.glyph] : [],
-        effect: part === 'tone' ? 'right' : 'snap',
-      };
-    });
+    const partial = part !== 'tone';
+    return loads.map((load, index) => ({
+      ...(load === answer
+        ? { result: 'right', effect: partial ? 'snap' : 'right' }
+        : { result: 'wrong', say: target.sound }),
+      from: `${part}-${index}`,
+      to: 'coupling',
+      question: part,
+      about: [target.glyph],
+      partial,
+    }));
   },
 
   prompt({ target, heard, wagons }, made) {

@@ -21,6 +21,7 @@ export function bestMove(moves, { missed }) {
 /**
  * The play after `move`, and its first tries. A move with no wrong rival proves nothing, and nor does one that the
  * hand `demonstrated`, so neither is scored. A kind that opens one answer at a time marks it `rivalsHidden`.
+ * A right move that is only `partial`, such as a first stroke, leaves the character's Attempt to the moves after it.
  */
 export function applyMove(play, move, moves, { demonstrated = false } = {}) {
   const { tally } = play;
@@ -29,7 +30,8 @@ export function applyMove(play, move, moves, { demonstrated = false } = {}) {
   const hasRival =
     move.rivalsHidden || moves.some((other) => other.result === 'wrong' && other.question === move.question);
   const scored = isFirstTry && hasRival && !demonstrated;
-  const about = scored ? [...new Set(move.about)].filter((id) => !tally.recorded.includes(id)) : [];
+  const settles = scored && !(correct && move.partial);
+  const about = settles ? [...new Set(move.about)].filter((id) => !tally.recorded.includes(id)) : [];
 
   return {
     tries: about.map((characterId) => ({ characterId, correct, ...(move.picked && { picked: move.picked }) })),

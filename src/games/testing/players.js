@@ -38,3 +38,9 @@ export function playRounds(kind, rounds, choose = (moves, best) => best) {
   }
   return { score: scoreOf(play.tally), asked: play.tally.asked, tries, made };
 }
+
+/** A player for `playRounds` whose only miss is its second move. */
+export function missingSecond() {
+  let count = 0;
+  return (moves, best) => (++count === 2 ? moves.find(({ result }) => result === 'wrong') : best);
+}

@@ -67,16 +67,17 @@ function sentenceRounds(context) {
 
 export const appleId = (place, index) => `text-apple-${place}-${index}`;
 
-/** Finding the slip is not yet knowing the character, so a catch records nothing and leaves that to the mending. */
+/** Finding the slip is not yet knowing the character, which the mending shows. */
 function catchMoves({ tokens, slip, mend }) {
   return tokens.flatMap((token, place) =>
     (isWord(token) ? spell(token) : []).map((letter, index) => ({
       ...(place === slip.place && index === slip.index
-        ? { result: 'right', about: [], effect: 'boing' }
-        : { result: 'wrong', about: [mend.target.glyph], picked: slip.glyph, say: letter }),
+        ? { result: 'right', partial: true, effect: 'boing' }
+        : { result: 'wrong', picked: slip.glyph, say: letter }),
       from: appleId(place, index),
       to: 'jar',
       question: 'catch',
+      about: [mend.target.glyph],
     })),
   );
 }

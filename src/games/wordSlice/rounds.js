@@ -28,7 +28,8 @@ function wordRound(entry, context) {
     return !inWord && (joined(cut - 1) || joined(cut + 1)) ? 'explore' : 'wrong';
   }
   const cells = run.map(({ glyph }, cut) => ({ glyph, seam: seamAt(cut), scrap: cut < start || cut >= end }));
-  return { line: 'word', sound: soundOf(word), about: [...word.text], strips: [cells] };
+  const needsTwoCuts = start > 0 && end < run.length;
+  return { line: 'word', sound: soundOf(word), about: [...word.text], needsTwoCuts, strips: [cells] };
 }
 
 /** The sentence. Only a cut through an undoubted word is a miss: 小|鸭子 is allowed, though not asked for. */
@@ -63,7 +64,7 @@ export const wordSlice = {
   ],
 
   moves(round, made) {
-    const question = `cut-${made.filter(({ result }) => result === 'right').length}`;
+    const cutsMade = made.filter(({ result }) => result === 'right').length;
     return round.strips.flatMap((cells, strip) =>
       cells.flatMap(({ glyph, seam }, cut) => {
         const from = `text-seam-${strip}-${cut}`;
@@ -72,8 +73,9 @@ export const wordSlice = {
           result: seam,
           from,
           trace: { on: from, points: [0.1, 0.9].map((down) => [0.5, down]) },
-          question,
+          question: `cut-${cutsMade}`,
           about: round.about ?? [cells[cut - 1].glyph, glyph],
+          partial: round.needsTwoCuts && cutsMade === 0,
           effect: seam === 'right' ? 'chop' : undefined,
           strip,
           cut,

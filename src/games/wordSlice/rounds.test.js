@@ -1,4 +1,4 @@
-import { course, dealRounds, loadPacks } from '../testing/players.js';
+import { course, dealRounds, loadPacks, missingSecond, playRounds } from '../testing/players.js';
 import { seamSwiped } from './pieces.js';
 import { wordSlice } from './rounds.js';
 
@@ -27,4 +27,10 @@ test.each([
 ])('a swipe %s', (name, from, to, expected) => {
   const points = [from, to].map(([x, y]) => ({ x, y }));
   expect(seamSwiped(points, [{ left: 100 }, { left: 160 }], { y: 200, size: 60 })?.left).toBe(expected);
+});
+
+test('a right first cut does not hide a wrong second', async () => {
+  const round = dealRounds(wordSlice, await course.loadLessonPack('1a-13')).find(({ needsTwoCuts }) => needsTwoCuts);
+  const { tries } = playRounds(wordSlice, [round], missingSecond());
+  expect(tries).toEqual(round.about.map((characterId) => ({ characterId, correct: false })));
 });

@@ -73,12 +73,13 @@ export const workshop = {
   moves({ glyph, parts, slots, crates }, made) {
     const missing = [...parts.keys()].filter((part) => !made.some((move) => move.part === part));
     const onBelt = [...crates.keys()].filter((crate) => !made.some((move) => move.crate === crate));
+    const partial = missing.length > 1;
     return slots.flatMap((slot, number) =>
       (slot.parts.some((part) => missing.includes(part)) ? onBelt : []).map((crate) => {
         const move = { from: `crate-${crate}`, to: `slot-${number}`, question: missing.length, about: [glyph] };
         const twins = missing.filter((part) => parts[part].glyph === crates[crate].glyph);
         const part = twins.find((each) => slot.parts.includes(each));
-        if (part !== undefined) return { ...move, result: 'right', effect: 'hammer', crate, part };
+        if (part !== undefined) return { ...move, result: 'right', effect: 'hammer', crate, part, partial };
         return twins.length > 0
           ? { ...move, result: 'explore' }
           : { ...move, result: 'wrong', say: crates[crate].sound };

@@ -1,4 +1,4 @@
-import { course, dealRounds, loadPacks } from '../testing/players.js';
+import { course, dealRounds, loadPacks, missingSecond, playRounds } from '../testing/players.js';
 import { workshop } from './rounds.js';
 
 async function orderFor(glyph) {
@@ -39,4 +39,9 @@ test('every order has two strangers or more on the belt, none of them a form of 
   });
   expect(orders.length).toBeGreaterThan(1000);
   expect(unfair.map(({ glyph }) => glyph)).toEqual([]);
+});
+
+test('a right first part does not hide a wrong second', async () => {
+  const { tries } = playRounds(workshop, [await orderFor('明')], missingSecond());
+  expect(tries).toEqual([{ characterId: '明', correct: false }]);
 });
