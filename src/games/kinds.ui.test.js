@@ -32,8 +32,7 @@ async function open(request) {
 
 const activate = (id) => fireEvent(screen.getByTestId(`spot-${id}`), 'accessibilityAction');
 
-async function makeBestMove() {
-  const { from, to } = board().best;
+async function makeMove({ from, to } = board().best) {
   [from, to].filter(Boolean).forEach(activate);
   await settle();
 }
@@ -52,7 +51,7 @@ afterEach(() => jest.restoreAllMocks());
 test.each(Object.keys(kinds))('%s opens on a phone, and a screen reader can make its first move', async (kindId) => {
   await open(await firstSegmentOf(kindId));
   const { turn } = board();
-  await makeBestMove();
+  await makeMove();
   expect(board().turn).not.toBe(turn);
 });
 
@@ -61,7 +60,7 @@ test('a word that was laid is heard out before the next is asked for', async () 
   let finishWord;
   jest.spyOn(voice, 'say').mockReturnValue(new Promise((resolve) => (finishWord = resolve)));
   const prompt = jest.spyOn(voice, 'announce');
-  await makeBestMove();
+  await makeMove();
   expect(prompt).not.toHaveBeenCalled();
 
   finishWord(true);
@@ -69,11 +68,18 @@ test('a word that was laid is heard out before the next is asked for', async () 
   expect(prompt).toHaveBeenCalledTimes(1);
 });
 
+test.each(['toneCar', 'pinyinTrain'])('%s does not call a wrong choice by the right sound', async (kindId) => {
+  const [{ target }] = await open(await firstSegmentOf(kindId));
+  const say = jest.spyOn(voice, 'say');
+  await makeMove(board().wrong);
+  expect(say).toHaveBeenLastCalledWith([expect.stringContaining('再'), target.sound]);
+});
+
 describe('a choice of loudspeakers', () => {
   async function rubTheCloud() {
     const pack = await loadLessonPack('1a-01');
     const [round] = await open({ pack, segment: { id: '1a-01-1', kind: 'fog', characterIds: ['你'] } });
-    await makeBestMove();
+    await makeMove();
     return round;
   }
 

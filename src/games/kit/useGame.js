@@ -70,7 +70,7 @@ export function useGame({ kind, rounds, level, savedTally, firstTime, onSave, on
     const saved = (ends || next.tally.asked > tally.asked) && onSave({ tries, durationMs, tally: resumeAt.tally });
     setPlay(next);
     feedback(move.effect ?? EFFECTS[move.result]);
-    if (move.result === 'wrong') return answerMiss(move, next.missed.length, prompt.cue);
+    if (move.result === 'wrong') return answerMiss(move, next.missed.length, move.cue ?? prompt.cue);
 
     const recap = ends && kind.recap?.(round, next.made);
     const praised = ends && !isLast && !givingAnswer && level.age < 7 && tally.round % 2 === 0;

@@ -33,7 +33,7 @@ export const pinyinTrain = {
     return loads.map((load, index) => ({
       ...(load === answer
         ? { result: 'right', effect: partial ? 'snap' : 'right' }
-        : { result: 'wrong', say: target.sound }),
+        : { result: 'wrong', cue: target.sound }),
       from: `${part}-${index}`,
       to: 'coupling',
       question: part,

@@ -21,12 +21,13 @@ export const toneCar = {
 
   moves: ({ target }, made) =>
     (made.length > 0 ? [] : TONES).map((tone) => ({
-      result: tone === toneOf(target.pinyin) ? 'right' : 'wrong',
+      ...(tone === toneOf(target.pinyin)
+        ? { result: 'right', say: target.sound }
+        : { result: 'wrong', cue: target.sound }),
       from: `sign-${tone}`,
       trace: { on: 'canyon', points: TONE_SHAPES[tone] },
       question: target.glyph,
       about: [target.glyph],
-      say: target.sound,
       tone,
     })),
 
