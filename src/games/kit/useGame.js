@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useAfterPause } from '../../components/useAfterPause';
+import { useStopwatch } from '../../components/useStopwatch';
 import { line } from '../../locales';
 import { feedback } from '../../services/feedback';
 import { voice } from '../../services/voice';
@@ -39,7 +40,8 @@ export function useGame({ kind, rounds, level, savedTally, firstTime, onSave, on
   const [play, setPlay] = useState(() => beginRound(savedTally));
   const [finale, setFinale] = useState(false);
   const [held, setHeld] = useState(null);
-  const latest = useRef({ answered: null, askedAt: 0, pause: null });
+  const latest = useRef({ answered: null, pause: null });
+  const lap = useStopwatch();
 
   const { tally, made, missed } = play;
   const round = rounds[tally.round];
@@ -66,7 +68,7 @@ export function useGame({ kind, rounds, level, savedTally, firstTime, onSave, on
     const { play: next, tries } = applyMove(play, move, open, { demonstrated: demonstrating });
     const ends = !bestMove(kind.moves(round, next.made), next);
     const resumeAt = ends && !isLast ? nextRound(next) : next;
-    const durationMs = Date.now() - latest.current.askedAt;
+    const durationMs = lap();
     const saved = (ends || next.tally.asked > tally.asked) && onSave({ tries, durationMs, tally: resumeAt.tally });
     setPlay(next);
     feedback(move.effect ?? EFFECTS[move.result]);
@@ -81,11 +83,11 @@ export function useGame({ kind, rounds, level, savedTally, firstTime, onSave, on
     else if (move.say || givingAnswer) holdPromptUntil(echo);
   }
 
-  const goOn = useEffectEvent(() => (isLast ? setFinale(true) : setPlay(nextRound(play))));
-
-  useEffect(() => {
-    latest.current.askedAt = Date.now();
-  }, [made]);
+  const goOn = useEffectEvent(() => {
+    lap();
+    if (isLast) setFinale(true);
+    else setPlay(nextRound(play));
+  });
 
   useAfterPause(givingAnswer, ANSWER_AFTER_MS, () => makeMove(best));
 
