@@ -68,6 +68,14 @@ test('a word that was laid is heard out before the next is asked for', async () 
   expect(prompt).toHaveBeenCalledTimes(1);
 });
 
+test('a mended character and its word are heard out before the next round', async () => {
+  await open(await firstSegmentOf('lostStroke'));
+  jest.spyOn(voice, 'say').mockReturnValue(new Promise(() => {}));
+  await makeMove();
+  await settle(2500);
+  expect(board().turn).toBe('0.1.0');
+});
+
 test.each(['toneCar', 'pinyinTrain'])('%s does not call a wrong choice by the right sound', async (kindId) => {
   const [{ target }] = await open(await firstSegmentOf(kindId));
   const say = jest.spyOn(voice, 'say');

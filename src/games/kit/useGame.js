@@ -24,6 +24,7 @@ const FINALE_MS = 3000;
 const EFFECTS = { right: 'right', wrong: 'wrong', step: 'snap', explore: 'pop' };
 
 const wait = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+const charactersIn = (speech) => [speech || []].flat().reduce((sum, { text }) => sum + text.length, 0);
 const say = (...parts) => {
   const utterances = parts.flat().filter(Boolean);
   return utterances.length > 0 ? voice.say(utterances) : Promise.resolve();
@@ -77,7 +78,7 @@ export function useGame({ kind, rounds, level, savedTally, firstTime, onSave, on
     const recap = ends && kind.recap?.(round, next.made);
     const praised = ends && !isLast && !givingAnswer && level.age < 7 && tally.round % 2 === 0;
     const heard = say(givingAnswer && line('games:say.answer'), recap || move.say, praised && line('games:say.praise'));
-    const longest = LONGEST_PAUSE_MS * (givingAnswer ? 2 : 1) + PAUSE_PER_CHARACTER_MS * (recap?.text?.length ?? 0);
+    const longest = LONGEST_PAUSE_MS * (givingAnswer ? 2 : 1) + PAUSE_PER_CHARACTER_MS * charactersIn(recap);
     const echo = Promise.race([heard, wait(longest)]);
     if (ends) latest.current.pause = Promise.all([saved, wait(kind.pauseMs ?? SHORTEST_PAUSE_MS), echo]);
     else if (move.say || givingAnswer) holdPromptUntil(echo);
