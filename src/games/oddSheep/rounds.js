@@ -1,30 +1,20 @@
 import { isFairPair, pickDistractors } from '../../learning/distractors.js';
 import { shuffle } from '../../utils/random.js';
-import { answerMoves, cardsInTurn, faceOf } from '../rules/moves.js';
+import { answerMoves, askByEar, cardsInTurn, faceOf } from '../rules/moves.js';
 import { LOOP } from './lasso.js';
 
 const FEWEST_FLOCKS = 5;
 const SHEEP_BY_RANK = [6, 9, 12];
-const PLAIN_FLOCKS_BY_RANK = [2, 1, 1];
 
 const hasTwin = (card) => card.alike.some((twin) => isFairPair(twin, card, 'sound'));
 
-/** Most of a flock wear one look-alike. Soon a second sheep differs too, and only reading tells which is called. */
-function makeFlock(card, index, { known, spare, level, random }) {
-  const plain = index < PLAIN_FLOCKS_BY_RANK[level.rank];
-  const count = plain ? 1 : 2;
-  const [twin, ...strays] = pickDistractors({
-    target: card,
-    count,
-    lookAlikes: count,
-    known,
-    spare,
-    by: 'sound',
-    random,
-  });
-  const crowd = Array.from({ length: SHEEP_BY_RANK[level.rank] - count }, () => twin);
-  const question = { target: faceOf(card), options: [card, twin, ...strays].map(faceOf) };
-  return { ...question, by: plain ? null : 'sound', flock: shuffle([card, ...strays, ...crowd], random).map(faceOf) };
+/** Most of a flock wear one look-alike. Two sheep differ from them, so only reading tells which is called. */
+function makeFlock(card, { known, spare, level, random }) {
+  const by = 'sound';
+  const [twin, stray] = pickDistractors({ target: card, count: 2, lookAlikes: 2, known, spare, by, random });
+  const crowd = Array.from({ length: SHEEP_BY_RANK[level.rank] - 2 }, () => twin);
+  const flock = shuffle([card, stray, ...crowd], random).map(faceOf);
+  return { by, target: faceOf(card), options: [card, twin, stray].map(faceOf), flock };
 }
 
 export const oddSheep = {
@@ -40,8 +30,8 @@ export const oddSheep = {
   view: () => require('./View.js').OddSheepView,
 
   makeRounds: (context) =>
-    cardsInTurn({ ...context, revisit: context.revisit.filter(hasTwin) }, FEWEST_FLOCKS).map((card, index) =>
-      makeFlock(card, index, context),
+    cardsInTurn({ ...context, revisit: context.revisit.filter(hasTwin) }, FEWEST_FLOCKS).map((card) =>
+      makeFlock(card, context),
     ),
 
   moves({ target, flock }, made) {
@@ -49,5 +39,5 @@ export const oddSheep = {
     return made.length > 0 ? [] : answerMoves({ target, options: flock }, spotsOf);
   },
 
-  prompt: ({ by, target }) => ({ line: by ? 'called' : 'odd', cue: target.sound }),
+  prompt: askByEar,
 };

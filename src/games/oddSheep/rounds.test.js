@@ -21,7 +21,7 @@ test.each([
   expect(roped(points, PLACES)).toBe(caught);
 });
 
-test('one sheep has the character, among its look-alikes; later it is not the only one that differs', async () => {
+test('one sheep has the character, among its look-alikes, and is never the only one that differs', async () => {
   const pack = await course.loadLessonPack('1a-01');
   const kindsOfSheep = dealRounds(oddSheep, pack, { age: 4 }).map(({ target, flock }) => {
     const wearing = ({ glyph }) => flock.filter((sheep) => sheep.glyph === glyph).length;
@@ -29,5 +29,5 @@ test('one sheep has the character, among its look-alikes; later it is not the on
     expect(Math.max(...pack.cards.find(({ id }) => id === target.glyph).alike.map(wearing))).toBeGreaterThanOrEqual(4);
     return new Set(flock.map(({ glyph }) => glyph)).size;
   });
-  expect(kindsOfSheep).toEqual([2, 2, 3, 3, 3, 3]);
+  expect(kindsOfSheep).toEqual([3, 3, 3, 3, 3, 3]);
 });
