@@ -65,7 +65,7 @@ export const radicalHomes = {
   id: 'radicalHomes',
   group: 'puzzles',
   age: 5,
-  skill: 'recognise',
+  skill: 'write',
   texts: 'gamesPuzzles',
   picture: 'house',
   capacity: 4,

@@ -51,7 +51,7 @@ export const workshop = {
   id: 'workshop',
   group: 'puzzles',
   age: 4,
-  skill: 'recognise',
+  skill: 'write',
   texts: 'gamesPuzzles',
   picture: 'hammer',
   capacity: 4,
