@@ -19,18 +19,16 @@ export function isRuledOut(id, moves, missed) {
 /** A touch that rested while another came or went is a palm, so lifting it is no tap. */
 export function createPalmWatch() {
   const touches = new Map();
-  let events = 0;
+  const tellOthers = (id) => touches.forEach((touch, other) => (touch.accompanied ||= other !== id));
   return {
     down(id, now) {
-      events += 1;
-      touches.set(id, { events, at: now });
+      touches.set(id, { at: now, accompanied: false });
+      tellOthers(id);
     },
+    up: tellOthers,
     isPalm(id, now) {
-      const touch = touches.get(id);
-      return touch.events !== events && now - touch.at > PALM_AFTER_MS;
-    },
-    up() {
-      events += 1;
+      const { at, accompanied } = touches.get(id);
+      return accompanied && now - at > PALM_AFTER_MS;
     },
   };
 }

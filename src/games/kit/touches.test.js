@@ -21,8 +21,15 @@ test('a slow tap counts, but not a touch that rested while another played', () =
   expect(watch.isPalm('a', 2000)).toBe(false);
   watch.down('b', 2100);
   expect(watch.isPalm('b', 2200)).toBe(false);
-  watch.up();
+  watch.up('b');
   expect(watch.isPalm('a', 3000)).toBe(true);
+});
+
+test('a slow tap that wobbles into a drag is no palm', () => {
+  const watch = createPalmWatch();
+  watch.down('a', 0);
+  watch.up('a');
+  expect(watch.isPalm('a', 2000)).toBe(false);
 });
 
 test('a miss rules out the wrong fish, and not the hook that caught it', () => {

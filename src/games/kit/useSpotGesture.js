@@ -17,7 +17,7 @@ export function useSpotGesture({ box, position, drags, stays, onTap, onLift, onD
   const path = useSharedValue([]);
 
   const begin = () => palms.down(id, Date.now());
-  const end = () => palms.up();
+  const end = () => palms.up(id);
   const tapUnlessPalm = () => !palms.isPalm(id, Date.now()) && onTap(grip.get());
 
   const tap = Gesture.Tap()
