@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { seedLearner } from '../../e2e/support/seedLearner';
 import { lessonsOf, loadLessonPack } from '../course';
 import { voice } from '../services/voice';
@@ -81,6 +81,28 @@ test.each(['toneCar', 'pinyinTrain'])('%s does not call a wrong choice by the ri
   const say = jest.spyOn(voice, 'say');
   await makeMove(board().wrong);
   expect(say).toHaveBeenLastCalledWith([expect.stringContaining('再'), target.sound]);
+});
+
+describe('by finger', () => {
+  const spotOf = (id) => screen.UNSAFE_getByProps({ id });
+
+  async function wobbleOn(id) {
+    const [pan, tap] = spotOf(id).findByType(GestureDetector).props.gesture.toGestureArray();
+    tap.handlers.onBegin();
+    pan.handlers.onBegin({ absoluteX: 0, absoluteY: 0 });
+    pan.handlers.onStart();
+    await settle();
+    pan.handlers.onEnd({ absoluteX: 0, absoluteY: 10 }, true);
+    await settle();
+  }
+
+  test('a second tap that wobbles still joins two bubbles', async () => {
+    await open(await firstSegmentOf('wordBubbles'));
+    const { from, to } = board().best;
+    activate(from);
+    await wobbleOn(to);
+    expect(board().turn).toBe('0.1.0');
+  });
 });
 
 describe('a choice of loudspeakers', () => {

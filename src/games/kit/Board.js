@@ -9,40 +9,42 @@ import { GuideHand } from './GuideHand.js';
 import { createPalmWatch, readTap } from './touches.js';
 
 const gestureOf = (move) => move && { from: move.from, to: move.to, trace: move.trace };
-const selectedIn = ({ turn }, selection) => (selection?.turn === turn ? selection.id : null);
 
 /** Turns taps and drops on a view's Spots into the game's moves, and shows the hand. */
 export function Board({ screen, above, below, game, children }) {
   const board = useMemo(() => fitBoard(screen, above, below), [screen, above, below]);
-  const { moves, best, missed, turn, demonstrating, prompt } = game;
+  const { moves, best, missed, turn, demonstrating, prompt, makeMove } = game;
   const [boxes] = useState(() => new Map());
   const [palms] = useState(createPalmWatch);
-  const [selection, setSelection] = useState(null);
-  const selected = selectedIn(game, selection);
+  const [tapped, setTapped] = useState(null);
+  // A drag may prove to be a wobbly second tap, so lifting a piece does not yet put down the one that was tapped.
+  const [lifted, setLifted] = useState(null);
+  const ofThisTurn = (piece) => (piece?.turn === turn ? piece.id : null);
+  const selected = ofThisTurn(lifted) ?? ofThisTurn(tapped);
   const still = useStillness(`${turn} ${selected}`);
-  // A gesture gets its new callbacks a moment after a render, and a quick second tap can come sooner.
-  const latest = useRef({}).current;
-  latest.game = game;
+  // A quick second tap can come before the first has rendered.
+  const lastTapped = useRef(null);
+
+  const lift = (id) => setLifted({ id, turn });
 
   function select(id) {
-    latest.selection = { id, turn: latest.game.turn };
-    setSelection(latest.selection);
+    lastTapped.current = { id, turn };
+    setTapped(lastTapped.current);
   }
 
   function tap(id, onSelected) {
-    const meaning = readTap(id, selectedIn(latest.game, latest.selection), latest.game.moves);
-    if (meaning.move) return latest.game.makeMove(meaning.move);
+    const meaning = readTap(id, ofThisTurn(lastTapped.current), moves);
+    if (meaning.move) return makeMove(meaning.move);
     if (meaning.select) onSelected();
     return select(meaning.select);
   }
 
   function drop(id, point) {
-    const open = latest.game.moves;
-    const places = [...boxes.values()].filter((box) => box.id !== id && open.some((move) => move.to === box.id));
+    const places = [...boxes.values()].filter((box) => box.id !== id && moves.some((move) => move.to === box.id));
     const place = boxUnder(point, places);
-    const move = place && open.find(({ from, to }) => from === id && to === place.id);
+    const move = place && moves.find(({ from, to }) => from === id && to === place.id);
     select(null);
-    if (move) latest.game.makeMove(move);
+    if (move) makeMove(move);
   }
 
   const hint = missed.length >= HINT_AT_MISSES ? best : undefined;
@@ -52,7 +54,7 @@ export function Board({ screen, above, below, game, children }) {
   const [wrong, explore] = ['wrong', 'explore'].map((result) =>
     gestureOf(choices.find((move) => move?.result === result)),
   );
-  const touch = { boxes, palms, moves, selected, hint, missed, tap, drop, select };
+  const touch = { boxes, palms, moves, selected, hint, missed, tap, lift, drop };
 
   return (
     <BoardContext value={board}>

@@ -26,7 +26,7 @@ const ACTIVATE = [{ name: 'activate' }];
 export function Spot({ id, label, x, y, w, h = w, children, ...options }) {
   const { z = 1, radius, scale = 1, heldScale = scale * 1.1, say, onTrace, stays = Boolean(onTrace) } = options;
   const { unit } = useBoard();
-  const { boxes, moves, selected, hint, missed, tap, drop, select } = useContext(TouchContext);
+  const { boxes, moves, selected, hint, missed, tap, lift, drop } = useContext(TouchContext);
   const [drag, setDrag] = useState({ held: false });
   const ownPosition = useSharedValue({ x, y });
   const position = options.position ?? ownPosition;
@@ -61,10 +61,6 @@ export function Spot({ id, label, x, y, w, h = w, children, ...options }) {
     feedback('tap');
     if (say) voice.say(say);
   };
-  const hold = (held) => {
-    setDrag({ held });
-    options.onHold?.(held);
-  };
   const onTap = () => tap(id, announce);
   const gesture = useSpotGesture({
     box: { id, x, y, w, h },
@@ -72,13 +68,13 @@ export function Spot({ id, label, x, y, w, h = w, children, ...options }) {
     stays,
     drags: Boolean(onTrace) || moves.some((move) => move.from === id && move.to),
     onTap: options.onTouch ?? onTap,
-    onLift() {
-      hold(true);
-      select(onTrace ? null : id);
-      announce();
+    onHold(held) {
+      setDrag({ held });
+      options.onHold?.(held);
+      if (!onTrace) lift(held ? id : null);
+      if (held) announce();
     },
     onDrop: (points) => (onTrace ? onTrace(points) : drop(id, points.at(-1))),
-    onRelease: () => hold(false),
   });
 
   const placed = useAnimatedStyle(() => {

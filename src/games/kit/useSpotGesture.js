@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useContext, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -9,16 +9,21 @@ const WOBBLE_UNITS = 22;
 const SLOWEST_TAP_MS = 5000;
 
 /** Each spot has a gesture of its own, so a hand resting elsewhere on the screen blocks nothing. */
-export function useSpotGesture({ box, position, drags, stays, onTap, onLift, onDrop, onRelease }) {
+export function useSpotGesture({ box, position, drags, stays, ...handlers }) {
   const { unit } = useBoard();
   const { palms } = useContext(TouchContext);
   const { id, x, y, w, h } = box;
   const grip = useSharedValue(null);
   const path = useSharedValue([]);
+  // The UI thread gets a render's callbacks late, and an old one would make its move in a turn that is over.
+  const latest = useRef(handlers);
+  latest.current = handlers;
 
+  const hold = (held) => latest.current.onHold(held);
+  const drop = (points) => latest.current.onDrop(points);
   const begin = () => palms.down(id, Date.now());
   const end = () => palms.up(id);
-  const tapUnlessPalm = () => !palms.isPalm(id, Date.now()) && onTap(grip.get());
+  const tapUnlessPalm = () => !palms.isPalm(id, Date.now()) && latest.current.onTap(grip.get());
 
   const tap = Gesture.Tap()
     .maxDuration(SLOWEST_TAP_MS)
@@ -43,7 +48,7 @@ export function useSpotGesture({ box, position, drags, stays, onTap, onLift, onD
       grip.set({ x: start.x, y: start.y, screenX: event.absoluteX, screenY: event.absoluteY });
       path.set([{ x: start.x, y: start.y }]);
     })
-    .onStart(() => scheduleOnRN(onLift))
+    .onStart(() => scheduleOnRN(hold, true))
     .onUpdate((event) => {
       position.set(pointOf(event));
       path.set([...path.get(), pointOf(event)]);
@@ -52,8 +57,8 @@ export function useSpotGesture({ box, position, drags, stays, onTap, onLift, onD
       const points = [...path.get(), pointOf(event)];
       const wobbled = points.every((point) => Math.hypot(point.x - points[0].x, point.y - points[0].y) < WOBBLE_UNITS);
       if (lifted && wobbled) scheduleOnRN(tapUnlessPalm);
-      if (lifted && !wobbled) scheduleOnRN(onDrop, points);
-      scheduleOnRN(onRelease);
+      if (lifted && !wobbled) scheduleOnRN(drop, points);
+      scheduleOnRN(hold, false);
     });
 
   return Gesture.Race(pan, tap);
