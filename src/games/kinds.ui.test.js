@@ -5,6 +5,7 @@ import { lessonsOf, loadLessonPack } from '../course';
 import { voice } from '../services/voice';
 import * as kinds from './kinds.js';
 import { SegmentPlayer, prepareSegment } from './kit/SegmentPlayer.js';
+import { Bee } from './wordMaze/Bee.js';
 
 jest.useFakeTimers();
 
@@ -102,6 +103,20 @@ describe('by finger', () => {
     activate(from);
     await wobbleOn(to);
     expect(board().turn).toBe('0.1.0');
+  });
+
+  test('the bee follows a finger that crosses two cells before the screen has caught up', async () => {
+    const [{ path }] = await open(await firstSegmentOf('wordMaze'));
+    const { centres } = screen.UNSAFE_getByType(Bee).props;
+    const { position, onHold } = spotOf('bee').props;
+    await act(async () => {
+      onHold(true);
+      for (const cell of path.slice(1, 3)) {
+        position.set(centres[cell]);
+        await jest.advanceTimersByTimeAsync(40);
+      }
+    });
+    expect(board().turn).toBe('0.2.0');
   });
 });
 

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -18,13 +18,25 @@ export function Bee({ cell, centres, size, moves, makeMove }) {
   const { t } = useTranslation('gamesWords');
   const position = useSharedValue(centres[cell]);
   const flight = useRef({ steering: false, stepped: false });
+  // A finger can cross cells faster than a phone renders turns, so they queue and each is judged in its own.
+  const [crossed, setCrossed] = useState([]);
 
   function enter(entered) {
-    const move = moves.find((each) => each.cell === entered);
-    if (!move || !flight.current.steering) return;
-    flight.current = { steering: move.result === 'right', stepped: true };
-    makeMove(move);
+    if (entered < 0 || !flight.current.steering) return;
+    flight.current.stepped = true;
+    setCrossed((cells) => [...cells, entered]);
   }
+
+  const flyTo = useEffectEvent((next) => {
+    const move = moves.find((each) => each.cell === next);
+    const astray = move?.result === 'wrong';
+    if (astray) flight.current.steering = false;
+    if (move) makeMove(move);
+    setCrossed((cells) => (astray ? [] : cells.slice(1)));
+  });
+  useEffect(() => {
+    if (crossed.length > 0) flyTo(crossed[0]);
+  }, [crossed]);
 
   useAnimatedReaction(
     () => cellAt(position.get(), centres, HEART * size),
