@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { seedLearner } from '../../e2e/support/seedLearner';
 import { lessonsOf, loadLessonPack } from '../course';
@@ -12,6 +13,9 @@ jest.useFakeTimers();
 const settle = (ms = 20) => act(() => jest.advanceTimersByTimeAsync(ms));
 const board = () => JSON.parse(screen.getByTestId(/^game-board /).props.testID.replace('game-board ', ''));
 const layOut = (view, height) => fireEvent(view, 'layout', { nativeEvent: { layout: { width: 390, height } } });
+
+// A browser skips such a style, and a phone hands it to native code.
+const hasNaN = ({ props }) => Object.values(StyleSheet.flatten(props.style) ?? {}).some(Number.isNaN);
 
 async function firstSegmentOf(kindId) {
   for (const { id } of lessonsOf('curriculum')) {
@@ -54,6 +58,7 @@ test.each(Object.keys(kinds))('%s opens on a phone, and a screen reader can make
   const { turn } = board();
   await makeMove();
   expect(board().turn).not.toBe(turn);
+  expect(screen.root.findAll(hasNaN)).toHaveLength(0);
 });
 
 test('a word that was laid is heard out before the next is asked for', async () => {

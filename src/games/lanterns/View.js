@@ -36,7 +36,7 @@ const FIREWORKS = [
   { x: 280, down: 0.83, color: colors.lavender },
 ];
 
-/** The stroke that the flame is running along as it shows the order once; past the last when it has done. */
+/** The stroke that the pencil is running along as it shows the order once; past the last when it has done. */
 function useRehearsal({ strokes, lit }) {
   const [index, setIndex] = useState(lit - 1);
   useEffect(() => {
@@ -67,6 +67,7 @@ function Glow({ w }) {
 }
 
 function GreatLantern({ round, made, missed, moves, solved, makeMove, frame }) {
+  const { unit } = useBoard();
   const { strokes, steps } = round;
   const rehearsed = useRehearsal(round);
   const rehearsing = made.length + missed.length === 0 && rehearsed >= round.lit && rehearsed < strokes.length;
@@ -116,7 +117,7 @@ function GreatLantern({ round, made, missed, moves, solved, makeMove, frame }) {
       {layer(ink(strokes.slice(0, running ?? round.lit), festivalTints.light, 200))}
       {running !== undefined && (
         <At key={`${rehearsing} ${running}`} {...frame} w={SIDE}>
-          <BrushStroke stroke={strokes[running]} />
+          <BrushStroke stroke={strokes[running]} size={rehearsing ? SIDE * unit : 0} />
           {ink([strokes[running]], festivalTints.light, BURN_MS)}
         </At>
       )}
