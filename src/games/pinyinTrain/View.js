@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { fonts } from '../../theme';
 import { railwayTints } from '../../theme/games.js';
 import { withTone } from '../../utils/pinyin.js';
-import { At, Box, Enter, Glide, Letters, Loop, Spot, Tile, useAfter, useBoard, useSound } from '../kit';
+import { At, Box, Enter, Glide, Letters, Loop, Spot, Tile, Zoom, useAfter, useBoard, useSound } from '../kit';
 import { Railway, tracksOf } from './Railway.js';
 import { ENGINE, Engine, MissingWagon, WAGON, Wagon } from './Train.js';
 
@@ -93,11 +93,12 @@ function Shunting({ round: { target, wagons }, made, solved }) {
           {...inYard(index, next.loads)}
           w={WAGON.w * YARD_ZOOM + 8}
           h={WAGON.h * YARD_ZOOM + 8}
-          scale={YARD_ZOOM}
           z={3}
         >
           <Enter from={{ x: index < 2 ? 260 : -260 }} ms={480}>
-            <Spelling part={next.part} load={load} />
+            <Zoom by={YARD_ZOOM}>
+              <Spelling part={next.part} load={load} />
+            </Zoom>
           </Enter>
         </Spot>
       ))}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Circle, Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { villageTints } from '../../theme/games.js';
-import { At, Box, Drawing, Enter, Glide, Letters, Lineup, Loop, Spot, arrange, useBoard } from '../kit';
+import { At, Box, Drawing, Enter, Glide, Letters, Lineup, Loop, Spot, Zoom, arrange, useBoard } from '../kit';
 import { HOUSE, House, Village, WINDOWS } from './Village.js';
 
 const BALLOON = { w: 84, h: 104 };
@@ -95,13 +95,14 @@ export function RadicalHomesView({ rounds, round: { houses, balloons }, roundInd
               {...(arrival ? windowOf(arrival) : places[index])}
               w={BALLOON.w * zoom}
               h={BALLOON.h * zoom}
-              scale={zoom}
               radius={40}
               z={2}
             >
               <Glide to={arrival ? { scale: 0.4, opacity: 0 } : {}} ms={320}>
                 <Enter from={{ y: -160, opacity: 0 }} delay={index * 60} ms={700}>
-                  <Balloon glyph={glyph} index={index} />
+                  <Zoom by={zoom}>
+                    <Balloon glyph={glyph} index={index} />
+                  </Zoom>
                 </Enter>
               </Glide>
             </Spot>

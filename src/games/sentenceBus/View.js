@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { streetTints } from '../../theme/games.js';
-import { At, Box, Enter, Glide, Loop, Prop, Spot, Tile, arrange, useAfter, useBoard, useSound } from '../kit';
+import { At, Box, Enter, Glide, Loop, Prop, Spot, Tile, Zoom, arrange, useAfter, useBoard, useSound } from '../kit';
 import { Bus, SEAT, planBus } from './Bus.js';
 import { seatsOf } from './rounds.js';
 import { Street } from './Street.js';
@@ -57,21 +57,23 @@ function Stop({ round, number, seats, kerb, full, leaving, honking }) {
 
   return (
     <>
-      <At {...centre} w={plan.w} h={plan.h}>
+      <At {...centre} w={plan.w * zoom} h={plan.h * zoom}>
         <Enter from={{ x: 480 }} ms={700}>
-          <Glide to={{ x: leaving ? -620 : 0, scale: zoom }} ms={800} delay={honking ? 1900 : 0}>
+          <Glide to={{ x: leaving ? -620 : 0 }} ms={800} delay={honking ? 1900 : 0}>
             <Loop to={honking ? { y: -14, turn: 2 } : { y: aboard ? -3 : 0 }} ms={220}>
-              <Bus plan={plan} color={streetTints.buses[number % streetTints.buses.length]}>
-                {seats.map(
-                  (seat, index) =>
-                    seat !== undefined &&
-                    (aboard || !queue.includes(round.riders[index])) && (
-                      <At key={index} {...plan.seats[seat]} {...SEAT}>
-                        {figures[index]}
-                      </At>
-                    ),
-                )}
-              </Bus>
+              <Zoom by={zoom}>
+                <Bus plan={plan} color={streetTints.buses[number % streetTints.buses.length]}>
+                  {seats.map(
+                    (seat, index) =>
+                      seat !== undefined &&
+                      (aboard || !queue.includes(round.riders[index])) && (
+                        <At key={index} {...plan.seats[seat]} {...SEAT}>
+                          {figures[index]}
+                        </At>
+                      ),
+                  )}
+                </Bus>
+              </Zoom>
             </Loop>
           </Glide>
         </Enter>
@@ -100,9 +102,11 @@ function Stop({ round, number, seats, kerb, full, leaving, honking }) {
             w={SEAT.w * size}
             h={SEAT.h * size}
             z={2}
-            scale={seated ? zoom : size}
+            scale={seated ? zoom / size : 1}
           >
-            <Enter delay={position * 50}>{figures[index]}</Enter>
+            <Enter delay={position * 50}>
+              <Zoom by={size}>{figures[index]}</Zoom>
+            </Enter>
           </Spot>
         );
       })}
