@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { Circle, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { pondTints } from '../../theme/games.js';
-import { At, Backdrop, Drawing, Loop, Prop, groundPath, useBoard } from '../kit';
+import { Backdrop, Prop, Wisp, groundPath, useBoard } from '../kit';
 
 const BUBBLES = [
   { x: 22, size: 16, ms: 5200 },
@@ -20,6 +20,7 @@ const WEEDS = [
 export const Pond = memo(function Pond({ surface }) {
   const { edges, height } = useBoard();
   const bed = height - 12;
+  const rise = { x: 8, y: surface - bed + 50 };
   const weeds = WEEDS.map(({ x, tall }) => `M${x} ${bed + 12}q-12 -14 0 -28${'t0 -28'.repeat(tall - 1)}`).join('');
   return (
     <>
@@ -33,20 +34,7 @@ export const Pond = memo(function Pond({ surface }) {
       </Backdrop>
       <Prop name="cloud" x={304} y={surface - 76} size={64} from={{ x: -12 }} to={{ x: 10 }} ms={5000} />
       {BUBBLES.map(({ x, size, ms }) => (
-        <At key={x} x={x} y={bed - 30} w={size}>
-          <Loop oneWay to={{ y: surface - bed + 50, x: 8, opacity: 0 }} ms={ms}>
-            <Drawing w={size}>
-              <Circle
-                cx={size / 2}
-                cy={size / 2}
-                r={size / 2 - 1.5}
-                fill="none"
-                stroke={colors.white}
-                strokeWidth={2}
-              />
-            </Drawing>
-          </Loop>
-        </At>
+        <Wisp key={x} x={x} y={bed - 30} size={size} fill="none" edge={colors.white} to={rise} ms={ms} />
       ))}
       <Prop name="coral" x={326} y={bed - 12} size={54} />
       <Prop name="crab" x={44} y={bed - 10} size={38} from={{ x: -14, turn: -5 }} to={{ x: 22, turn: 5 }} ms={2800} />

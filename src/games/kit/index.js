@@ -13,4 +13,5 @@ export { Thread } from './Thread.js';
 export { ToneMark } from './ToneMark.js';
 export { Trail } from './Trail.js';
 export { Wildflowers } from './Wildflowers.js';
+export { Wisp } from './Wisp.js';
 export { useSound } from './useSound.js';

@@ -1,9 +1,10 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors, fonts } from '../../theme';
-import { At, Box, Drawing, Letters, Loop, ToneMark } from '../kit';
+import { At, Box, Drawing, Letters, ToneMark, Wisp } from '../kit';
 
 export const ENGINE = { w: 118, h: 124 };
 export const WAGON = { w: 78, h: 76 };
+const STEAM = { from: { scale: 0.4 }, to: { x: 12, y: -52, scale: 1.6 } };
 
 function Wheels({ xs, y, r }) {
   return xs.map((x) => (
@@ -15,22 +16,11 @@ function Wheels({ xs, y, r }) {
 }
 
 export function Engine({ glyph, steaming }) {
+  const ms = steaming ? 500 : 2000;
   return (
     <Box {...ENGINE}>
       {[0, 1].map((puff) => (
-        <At key={puff} x={24} y={26} w={22}>
-          <Loop
-            oneWay
-            from={{ scale: 0.4 }}
-            to={{ x: 12, y: -52, scale: 1.6, opacity: 0 }}
-            ms={steaming ? 500 : 2000}
-            delay={puff * (steaming ? 250 : 1000)}
-          >
-            <Drawing w={22}>
-              <Circle cx={11} cy={11} r={9} fill={colors.white} strokeWidth={2} />
-            </Drawing>
-          </Loop>
-        </At>
+        <Wisp key={puff} x={24} y={26} size={20} {...STEAM} ms={ms} delay={(puff * ms) / 2} />
       ))}
       <Drawing {...ENGINE}>
         <Path d="M17 62L12 36H34L29 62Z" fill={colors.mustard} />

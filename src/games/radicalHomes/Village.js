@@ -2,22 +2,15 @@ import { memo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
 import { villageTints } from '../../theme/games.js';
-import { At, Backdrop, Box, Drawing, Enter, Letters, Loop, Prop, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Box, Drawing, Enter, Letters, Prop, Wisp, groundPath, useBoard } from '../kit';
 
 export const HOUSE = { w: 118, h: 190 };
 export const WINDOWS = [34, 84].map((x) => ({ x, y: 114 }));
 const PANE = 46;
+const SMOKE = { from: { scale: 0.2 }, to: { x: 12, y: -56 }, ms: 1200 };
 
 function Smoke() {
-  return [0, 600].map((delay) => (
-    <At key={delay} x={97} y={8} w={26}>
-      <Loop oneWay from={{ scale: 0.2 }} to={{ x: 12, y: -56, opacity: 0 }} ms={1200} delay={delay}>
-        <Drawing w={26}>
-          <Circle cx={13} cy={13} r={13} fill={colors.white} stroke="none" />
-        </Drawing>
-      </Loop>
-    </At>
-  ));
+  return [0, 600].map((delay) => <Wisp key={delay} x={97} y={8} size={26} edge="none" {...SMOKE} delay={delay} />);
 }
 
 /** A radical's house: its sign on the roof, its meaning on the door, and a lit window for each character of `guests`. */

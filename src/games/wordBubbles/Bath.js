@@ -3,7 +3,7 @@ import { Circle, Path, Rect } from 'react-native-svg';
 import { Host } from '../../components/Host';
 import { colors } from '../../theme';
 import { bathTints } from '../../theme/games.js';
-import { At, Backdrop, Drawing, Loop, Prop, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Drawing, Prop, Wisp, groundPath, useBoard } from '../kit';
 
 export const TUB_HEIGHT = 62;
 const TILE = 60;
@@ -31,13 +31,7 @@ export const Bath = memo(function Bath({ cheering }) {
         <Path d={groundPath(edges, height - 22)} fill={colors.sky} />
       </Backdrop>
       {FIZZ.map(({ x, size, ms }) => (
-        <At key={x} x={x} y={rim} w={size}>
-          <Loop oneWay to={{ y: -rim, x: 10, opacity: 0 }} ms={ms}>
-            <Drawing w={size}>
-              <Circle cx={size / 2} cy={size / 2} r={size / 2 - 1} fill={colors.white} strokeWidth={1.5} />
-            </Drawing>
-          </Loop>
-        </At>
+        <Wisp key={x} x={x} y={rim} size={size} to={{ y: -rim, x: 10 }} ms={ms} />
       ))}
       <At x={180} y={rim - 48} w={84}>
         <Host size={84 * unit} mood={cheering ? 'cheer' : 'idle'} />

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
 import { kitchenTints } from '../../theme/games.js';
-import { At, Backdrop, Box, Drawing, Loop, Prop, groundPath, useBoard } from '../kit';
+import { At, Backdrop, Box, Drawing, Loop, Prop, Wisp, groundPath, useBoard } from '../kit';
 
 export const KNIFE = { w: 34, h: 120 };
 const STEAM = [-18, 2, 20];
@@ -65,13 +65,15 @@ export const Kitchen = memo(function Kitchen({ top, cheering }) {
         </Loop>
       </At>
       {STEAM.map((offset, puff) => (
-        <At key={offset} x={pot.x + offset} y={pot.y - 24} w={16}>
-          <Loop oneWay to={{ y: -26, scale: 1.5, opacity: 0 }} ms={1500 + puff * 330}>
-            <Drawing w={16}>
-              <Circle cx={8} cy={8} r={7} fill={colors.white} stroke={colors.faint} strokeWidth={1.5} />
-            </Drawing>
-          </Loop>
-        </At>
+        <Wisp
+          key={offset}
+          x={pot.x + offset}
+          y={pot.y - 24}
+          size={16}
+          edge={colors.faint}
+          to={{ y: -26, scale: 1.5 }}
+          ms={1500 + puff * 330}
+        />
       ))}
       <Prop name="pot-of-food" {...pot} size={78} />
       <Prop name="tomato" x={272} y={table - 6} size={38} />
