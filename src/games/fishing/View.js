@@ -20,7 +20,7 @@ import {
   useBoard,
   useSound,
 } from '../kit';
-import { answerOf } from '../rules/moves.js';
+import { answerOf } from '../rules/questions.js';
 import { FISH, Fish } from './Fish.js';
 import { Pond } from './Pond.js';
 

@@ -15,7 +15,7 @@ import {
   useBoard,
   useSound,
 } from '../kit';
-import { answerOf } from '../rules/moves.js';
+import { answerOf } from '../rules/questions.js';
 import { Airfield } from './Airfield.js';
 import { BALLOON, Balloon } from './Balloon.js';
 import { Cloud, SleepyFace } from './Cloud.js';

@@ -1,4 +1,4 @@
-import { answerMoves, askByCue, cardsInTurn, everyCharacter, makeCueQuestion } from '../rules/moves.js';
+import { answerMoves, askByCue, cardsInTurn, everyCharacter, makeCueQuestion } from '../rules/questions.js';
 
 const FEWEST_FLIGHTS = 5;
 const ZIGZAG = [

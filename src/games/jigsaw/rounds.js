@@ -1,5 +1,5 @@
 import { shuffle } from '../../utils/random.js';
-import { answerMoves, askByCue, everyCharacter, makeCueQuestion } from '../rules/moves.js';
+import { answerMoves, askByCue, everyCharacter, makeCueQuestion } from '../rules/questions.js';
 import { cutPieces } from './cut.js';
 
 const stickerId = (index) => `sticker-${index}`;

@@ -1,6 +1,6 @@
 import { GRID } from '../../learning/judgeStroke.js';
 import { spaceEvenly } from '../../learning/polyline.js';
-import { faceOf } from '../rules/moves.js';
+import { faceOf } from '../rules/questions.js';
 import { placeWicks } from './wicks.js';
 
 /** The character's side and a wick's, in board units. */

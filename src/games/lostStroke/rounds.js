@@ -1,6 +1,6 @@
 import { lengthOf } from '../../learning/polyline.js';
 import { shuffle } from '../../utils/random.js';
-import { faceOf, inItsWord } from '../rules/moves.js';
+import { faceOf, inItsWord } from '../rules/questions.js';
 import { pickDecoys, placesFor } from './decoys.js';
 
 const FEWEST_STROKES = 3;

@@ -1,6 +1,6 @@
 import { isFairPair } from '../../learning/distractors.js';
 import { shuffle } from '../../utils/random.js';
-import { answerMoves, askByEar, faceOf, makeQuestion, soundingApart } from '../rules/moves.js';
+import { answerMoves, askByEar, faceOf, makeQuestion, soundingApart } from '../rules/questions.js';
 import { withFullTone } from '../rules/sounding.js';
 
 const PAIRS_BY_RANK = [

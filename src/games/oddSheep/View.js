@@ -19,7 +19,7 @@ import {
   useBoard,
   useSound,
 } from '../kit';
-import { answerOf } from '../rules/moves.js';
+import { answerOf } from '../rules/questions.js';
 import { roped } from './lasso.js';
 import { Ranch, SHEEP, Sheep } from './Ranch.js';
 

@@ -1,6 +1,6 @@
 import { isFairPair, pickDistractors } from '../../learning/distractors.js';
 import { shuffle } from '../../utils/random.js';
-import { answerMoves, askByEar, cardsInTurn, faceOf } from '../rules/moves.js';
+import { answerMoves, askByEar, cardsInTurn, faceOf } from '../rules/questions.js';
 import { LOOP } from './lasso.js';
 
 const FEWEST_FLOCKS = 5;

@@ -1,5 +1,5 @@
 import { shuffle } from '../../utils/random.js';
-import { faceOf } from '../rules/moves.js';
+import { faceOf } from '../rules/questions.js';
 import { FAMILIES, confusable, familyOf, shows } from './families.js';
 
 const HOUSES = 3;

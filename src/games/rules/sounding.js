@@ -1,5 +1,5 @@
 import { NEUTRAL_TONE } from '../../utils/pinyin.js';
-import { cardsInTurn, faceOf } from './moves.js';
+import { cardsInTurn, faceOf } from './questions.js';
 
 export const TONES = [1, 2, 3, 4];
 const ROUNDS_HEARD_BY_RANK = [Infinity, 3, 1];

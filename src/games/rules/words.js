@@ -1,10 +1,16 @@
 import { isFairPair } from '../../learning/distractors.js';
 import { sample, shuffle } from '../../utils/random.js';
-import { soundingApart, spell } from './moves.js';
+import { soundingApart } from './questions.js';
 
 export const soundOf = ({ text, pinyin }) => ({ text, pinyin });
 export const letterOf = ({ glyph, pinyin }) => ({ glyph, pinyin });
 export const isWord = (token) => Boolean(token.pinyin);
+
+/** A word or sentence token, character by character. */
+export function spell({ text, pinyin }) {
+  const syllables = pinyin.split(' ');
+  return [...text].map((glyph, index) => ({ glyph, pinyin: syllables[index] }));
+}
 
 // A family would not want to see these chopped up or misspelt.
 const SOLEMN = /主席|党|邓小平|[中祖]国|[国红]旗/;

@@ -1,7 +1,7 @@
 import { isFairPair, pickDistractors } from '../../learning/distractors.js';
 import { shuffle } from '../../utils/random.js';
-import { everyCharacter, spell } from '../rules/moves.js';
-import { isWord, soundOf } from '../rules/words.js';
+import { everyCharacter } from '../rules/questions.js';
+import { isWord, soundOf, spell } from '../rules/words.js';
 
 const MOST_WAITING_FOR_A_WORD = 4;
 const asToken = ({ glyph, pinyin }) => ({ text: glyph, pinyin });

@@ -1,5 +1,5 @@
 import { shuffle } from '../../utils/random.js';
-import { askByEar, faceOf, soundingApart } from '../rules/moves.js';
+import { askByEar, faceOf, soundingApart } from '../rules/questions.js';
 import { CROPS, clashes, digHoles, fullGrid, groupLackingOnly, holesIn, takesOneCrop } from './grid.js';
 
 const FIELDS = [

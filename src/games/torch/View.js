@@ -21,7 +21,7 @@ import {
   useBoard,
   useSound,
 } from '../kit';
-import { answerOf } from '../rules/moves.js';
+import { answerOf } from '../rules/questions.js';
 import { Forest } from './Forest.js';
 import { LIGHT, Light, Torch } from './Light.js';
 import { litBush } from './rounds.js';

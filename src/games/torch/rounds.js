@@ -1,4 +1,4 @@
-import { answerMoves, askByEar, cardsInTurn, everyCharacter, makeQuestion } from '../rules/moves.js';
+import { answerMoves, askByEar, cardsInTurn, everyCharacter, makeQuestion } from '../rules/questions.js';
 
 const FEWEST_FINDS = 5;
 

@@ -1,5 +1,5 @@
 import { pick, sample, shuffle } from '../../utils/random.js';
-import { answerMoves, spell } from '../rules/moves.js';
+import { answerMoves } from '../rules/questions.js';
 import {
   chooseWords,
   isSolemn,
@@ -9,6 +9,7 @@ import {
   mayJoin,
   slipsOf,
   soundOf,
+  spell,
   withWords,
   wordsOf,
 } from '../rules/words.js';

@@ -1,5 +1,5 @@
 import { sample, shuffle } from '../../utils/random.js';
-import { answerMoves, everyCharacter, faceOf, toldApart } from '../rules/moves.js';
+import { answerMoves, everyCharacter, faceOf, toldApart } from '../rules/questions.js';
 
 export const WIRES = 3;
 const FEWEST_ROBOTS = 3;

@@ -1,7 +1,6 @@
 import { soundAlike } from '../../learning/distractors.js';
 import { sample, shuffle } from '../../utils/random.js';
-import { spell } from '../rules/moves.js';
-import { chooseWords, isWord, soundOf, withWords, wordsOf } from '../rules/words.js';
+import { chooseWords, isWord, soundOf, spell, withWords, wordsOf } from '../rules/words.js';
 
 const PLANKS_A_SPAN = 3;
 const LONGEST_PLANK = 4;

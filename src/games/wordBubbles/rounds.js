@@ -1,6 +1,5 @@
 import { shuffle } from '../../utils/random.js';
-import { spell } from '../rules/moves.js';
-import { chooseWords, keepDistinct, mayJoin, mingle, soundOf, withWords } from '../rules/words.js';
+import { chooseWords, keepDistinct, mayJoin, mingle, soundOf, spell, withWords } from '../rules/words.js';
 
 /** Twins such as 爸爸 can be paired without reading, and where every pair makes a word no move can be wrong. */
 function fits({ word }, pack) {

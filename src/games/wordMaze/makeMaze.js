@@ -1,6 +1,5 @@
 import { shuffle } from '../../utils/random.js';
-import { spell } from '../rules/moves.js';
-import { isWord, keepDistinct, letterOf, mayJoin, soundOf } from '../rules/words.js';
+import { isWord, keepDistinct, letterOf, mayJoin, soundOf, spell } from '../rules/words.js';
 import { findPath, makeComb } from './comb.js';
 
 const FEWEST_WAYS = 3;

@@ -1,4 +1,4 @@
-import { everyCharacter } from '../rules/moves.js';
+import { everyCharacter } from '../rules/questions.js';
 import { chooseWords, soundOf } from '../rules/words.js';
 import { makeMaze } from './makeMaze.js';
 

@@ -1,6 +1,15 @@
 import { shuffle } from '../../utils/random.js';
-import { spell } from '../rules/moves.js';
-import { chooseWords, isSolemn, isWord, keepDistinct, mayJoin, mingle, soundOf, withWords } from '../rules/words.js';
+import {
+  chooseWords,
+  isSolemn,
+  isWord,
+  keepDistinct,
+  mayJoin,
+  mingle,
+  soundOf,
+  spell,
+  withWords,
+} from '../rules/words.js';
 import { wrapTokens } from '../rules/wrapTokens.js';
 
 const LONGEST_STRIP = 6;

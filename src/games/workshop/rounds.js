@@ -1,6 +1,6 @@
 import { soundAlike } from '../../learning/distractors.js';
 import { shuffle } from '../../utils/random.js';
-import { faceOf, inItsWord } from '../rules/moves.js';
+import { faceOf, inItsWord } from '../rules/questions.js';
 import { spellStrokes } from '../rules/strokes.js';
 import { divideFrame } from './slots.js';
 

@@ -43,12 +43,6 @@ export function answerMoves({ target, options }, spotsOf) {
   }));
 }
 
-/** A word or sentence token, character by character. */
-export function spell({ text, pinyin }) {
-  const syllables = pinyin.split(' ');
-  return [...text].map((glyph, index) => ({ glyph, pinyin: syllables[index] }));
-}
-
 export const everyCharacter = (pack) => pack.cards.map((card) => card.id);
 
 /** The first `limit` of `characters` that cannot be mistaken for one another `by` a cue. */
