@@ -55,7 +55,6 @@ export function Plans({ productIds, note, result, busy, disabled, onBuy }) {
   if (plans.length === 0) {
     return (
       <>
-        {' '}
         <Section testID="no-store" color={colors.sand}>
           <Label size={16}>{failed ? problemText(error) : t('noProducts')}</Label>
           {error?.code !== 'storeUnavailable' && <Button icon="refresh-cw" title={t('common:retry')} onPress={retry} />}

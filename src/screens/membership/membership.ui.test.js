@@ -19,6 +19,9 @@ const MONTHLY = { productId: 'monthly', active: true, expiresAt: new Date(2099, 
 const settle = () => act(() => jest.advanceTimersByTimeAsync(600));
 const expectText = (text) => expect(screen.getByTestId('paywall')).toHaveTextContent(text, { exact: false });
 
+const stringsOutsideText = ({ type, children }) =>
+  type === 'Text' || !children ? [] : children.flatMap((child) => (child.type ? stringsOutsideText(child) : child));
+
 const serverKnows = (replies) =>
   callApi.mockImplementation(async (name) => {
     if (!replies[name]) throw failure('offline');
@@ -42,6 +45,7 @@ test('a release without the binding says that the store is unavailable, and stil
   expectText('应用商店不可用');
   expectText('还没学到');
   expect(screen.queryAllByTestId(/^buy$|Simulated/)).toEqual([]);
+  expect(stringsOutsideText(screen.toJSON())).toEqual([]);
 
   serverKnows({ refreshMembership: { entitlements: [] } });
   await press('restore');
