@@ -21,10 +21,8 @@ export function Dialog({ label, color, onDismiss, testID, children }) {
       aria-label={label}
       animationIn="fadeIn"
       animationInTiming={120}
-      backdropColor={colors.scrim}
-      backdropOpacity={1}
-      deviceWidth={width}
-      deviceHeight={height}
+      // The library's own backdrop reads `element.ref`, which React 19 reports as an error.
+      hasBackdrop={false}
       onBackButtonPress={onDismiss}
       style={styles.modal}
     >
@@ -42,7 +40,7 @@ export function Dialog({ label, color, onDismiss, testID, children }) {
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
-  room: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  room: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
   panel: { flexShrink: 1 },
   content: { gap: spacing.md, padding: spacing.lg + spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { Label } from '../components/Label';
 import { Picture } from '../components/Picture';
 import { Tap } from '../components/Tap';
@@ -12,7 +12,7 @@ import { GardenScreen } from '../screens/review/GardenScreen';
 import { colors, outline, spacing } from '../theme';
 
 // Phones do this by default. It takes hidden tabs out of the page, and so out of a keyboard's reach.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const Tabs = createBottomTabNavigator();
 
