@@ -67,7 +67,7 @@ function HomeScreen({ navigation }) {
   const learner = useLearner();
   const lock = useRestLock();
   if (!learner) return <ChildrenScreen />;
-  if (lock) return <RestScreen learner={learner} lock={lock} />;
+  if (lock) return <RestScreen key={lock} learner={learner} lock={lock} />;
   if (!learner.placed) return <PlacementScreen key={learner.id} navigation={navigation} />;
   return <HomeTabs key={learner.id} learner={learner} />;
 }

@@ -6,9 +6,11 @@ import { showToast } from '../components/showToast';
 import { loadLessonPack } from '../course';
 import { placeAt } from '../learning/testing/places';
 import { engine } from '../services/speech/engine';
-import { passGate } from '../stores/gate';
+import { getChild, updateFamily } from '../stores/family';
+import { leaveGate, passGate } from '../stores/gate';
 import { recordItem } from '../stores/learnerActions';
 import { useCounting } from '../stores/limits';
+import { rebuildRecords } from '../stores/records';
 import { recordUse } from '../stores/session';
 import { Flows } from './Flows';
 
@@ -50,7 +52,10 @@ function leaveFor(seconds) {
   tell('active');
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  leaveGate();
+});
 
 test('the warning comes once at two minutes, and the rest screen closes the microphone', async () => {
   const childId = seedLearner({ minutesUsed: 27 });
@@ -83,4 +88,28 @@ test('the parent area counts no time, and closes after two minutes in the backgr
   expect(useCounting.getState()).toBe(true);
   await press('parent-door');
   expect(screen.queryByTestId('parent')).toBeNull();
+});
+
+test('a child who is handed the picker cannot walk into the parent area', async () => {
+  seedLearner();
+  openApp();
+  await press('switch-child');
+  await after(passGate);
+  expect(screen.getByTestId('children')).toBeOnTheScreen();
+  await press('parent-door');
+  expect(screen.queryByTestId('parent')).toBeNull();
+});
+
+test('an offer of more minutes does not outlast a forced rest', async () => {
+  const child = getChild(seedLearner({ minutesUsed: 30 }));
+  function forceClose(forceClosedAt) {
+    updateFamily({ children: [{ ...child, controls: { ...child.controls, forceClosedAt } }] });
+    rebuildRecords();
+  }
+  openApp();
+  await press('unlock');
+  await after(passGate);
+  expect(screen.getByTestId('grant-10')).toBeOnTheScreen();
+  for (const time of [Date.now(), null]) await after(() => forceClose(time));
+  expect(screen.queryByTestId('grant-10')).toBeNull();
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Tap } from '../../components/Tap';
 import { selectChild } from '../../stores/family';
-import { askGate, setParentHoldsDevice } from '../../stores/gate';
+import { askGate } from '../../stores/gate';
 import { isGuarded } from '../../stores/limits';
 
 /** A child with a limit or a lock cannot slip into a sibling's time. */
@@ -10,11 +10,7 @@ export function SwitchChild({ learner: { id, nickname, avatarId } }) {
   const { t } = useTranslation('home');
 
   async function leave() {
-    if (isGuarded(id)) {
-      if (!(await askGate())) return;
-      setParentHoldsDevice(true);
-    }
-    selectChild(null);
+    if (!isGuarded(id) || (await askGate())) selectChild(null);
   }
 
   return (

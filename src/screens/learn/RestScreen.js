@@ -57,7 +57,7 @@ export function RestScreen({ learner, lock }) {
         <ParentDoor />
       </View>
       <View style={styles.middle}>
-        {granting && lock === 'time' ? (
+        {granting ? (
           <Panel color={colors.paper} style={styles.grants}>
             <Label size={20}>{t('grantTitle')}</Label>
             {EXTRA_MINUTES.map((count) => (
