@@ -8,6 +8,7 @@ import { Tap } from './Tap';
 export function Button({ title, icon, busy, disabled, link, style, ...rest }) {
   return (
     <Tap
+      forParent
       label={title}
       bare={link}
       disabled={busy || disabled}

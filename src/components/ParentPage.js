@@ -16,7 +16,7 @@ export function ParentPage({ title, onBack, action, footer, testID, children }) 
       <OfflineNote />
       {title && (
         <View style={styles.header}>
-          {onBack && <RoundButton testID="back" icon="arrow-left" label={t('back')} onPress={onBack} />}
+          {onBack && <RoundButton forParent testID="back" icon="arrow-left" label={t('back')} onPress={onBack} />}
           <Label role="heading" size={24} numberOfLines={2} style={styles.fill}>
             {title}
           </Label>

@@ -1,19 +1,14 @@
-import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { feedback } from '../services/feedback';
 import { colors, hardShadow, outline, radii, sizes } from '../theme';
-
-// Presses that follow each other this closely are one child hammering, and count once.
-const HAMMER_MS = 350;
+import { useHammerGuard } from './useHammerGuard';
 
 /** The outlined button. `bare` leaves the drawing to its children; `quiet` leaves the sound to its handler. */
-export function Tap({ label, onPress, color = colors.white, round, bare, quiet, selected, style, ...rest }) {
-  const lastPress = useRef(-Infinity);
+export function Tap({ label, onPress, color = colors.white, round, bare, quiet, selected, forParent, style, ...rest }) {
+  const isHammering = useHammerGuard({ forParent });
 
-  function press() {
-    const sinceLast = performance.now() - lastPress.current;
-    lastPress.current = performance.now();
-    if (sinceLast < HAMMER_MS) return;
+  function press(event) {
+    if (isHammering(event?.nativeEvent)) return;
     if (!quiet) feedback('tap');
     onPress?.();
   }

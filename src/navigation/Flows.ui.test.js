@@ -27,8 +27,8 @@ async function openApp() {
   await settle();
 }
 
-async function press(testID) {
-  fireEvent.press(screen.getByTestId(testID));
+async function press(testID, event) {
+  fireEvent.press(screen.getByTestId(testID), event);
   await settle();
 }
 
@@ -91,4 +91,19 @@ test('a child deleted on another phone in the middle of a lesson gives way to th
   await act(async () => updateFamily({ children: [], activeChildId: null }));
   await settle();
   expect(screen.getByText('添加第一个孩子')).toBeOnTheScreen();
+});
+
+test('hammering Back does not press what takes its place', async () => {
+  const corner = { nativeEvent: { pageX: 40, pageY: 40 } };
+  seedLearner();
+  await openApp();
+  await press('open-map');
+  for (const testID of ['back', 'switch-child', 'switch-child']) {
+    fireEvent.press(screen.getByTestId(testID), corner);
+    await act(() => jest.advanceTimersByTimeAsync(300));
+  }
+  expect(screen.queryByTestId('gate')).toBeNull();
+  await settle();
+  await press('switch-child', corner);
+  await press('gate-close');
 });
