@@ -29,7 +29,6 @@ export function RubyText({
   align = 'center',
   isCovered,
   onTap,
-  style,
 }) {
   const { t } = useTranslation();
   const syllables = pinyin.split(' ').filter(Boolean);
@@ -38,7 +37,7 @@ export function RubyText({
   const annotated = clusters.some(({ glyph }) => shows(glyph));
 
   return (
-    <View style={[styles.text, { justifyContent: align }, style]}>
+    <View style={[styles.text, { justifyContent: align }]}>
       {clusters.map(({ before, glyph, after }, index) => (
         <View key={index} style={styles.cluster}>
           {before !== '' && <Glyph glyph={before} size={size} />}

@@ -42,7 +42,7 @@ function MeaningCue({ question, room }) {
   return <Glyph glyph={question.gaps[0].card.glyph} size={Math.min(room.width, room.height) * 0.7} />;
 }
 
-export function GappedText({ question: { phrase, gaps }, stateOf, size, showPinyin }) {
+export function GappedText({ phrase, gaps, stateOf, size, showPinyin }) {
   const syllables = phrase.pinyin.split(' ').filter(Boolean);
   return (
     <View style={styles.text}>
@@ -73,22 +73,24 @@ export function GappedText({ question: { phrase, gaps }, stateOf, size, showPiny
   );
 }
 
-function WordCue({ room, ...rest }) {
-  const { text, picture } = rest.question.phrase;
+function WordCue({ question: { phrase, gaps }, room, ...rest }) {
+  const { text, picture } = phrase;
   const size = Math.min(room.width / text.length / 1.5, room.height * (picture ? 0.27 : 0.36));
   return (
     <View style={styles.column}>
       {picture && <Picture name={picture} size={room.height * 0.42} />}
-      <GappedText {...rest} size={size} />
+      <GappedText {...rest} phrase={phrase} gaps={gaps} size={size} />
     </View>
   );
 }
 
-function SentenceCue({ room, ...rest }) {
-  const { size, width } = fitEvenly(rest.question.phrase.text, room, rest.showPinyin);
+function SentenceCue({ question: { phrase, gaps }, room, ...rest }) {
+  const { size, lines } = fitEvenly(phrase, room, rest.showPinyin);
   return (
-    <View style={{ width }}>
-      <GappedText {...rest} size={size} />
+    <View style={styles.lines}>
+      {lines.map((line) => (
+        <GappedText key={line.start} {...rest} phrase={line} gaps={gaps} size={size} />
+      ))}
     </View>
   );
 }
@@ -106,7 +108,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.mustard,
   },
-  text: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: spacing.xs },
+  lines: { gap: spacing.xs },
+  text: { flexDirection: 'row', justifyContent: 'center' },
   cluster: { flexDirection: 'row', alignItems: 'flex-end' },
   character: { alignItems: 'center', justifyContent: 'center' },
 });

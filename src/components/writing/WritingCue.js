@@ -26,7 +26,8 @@ export function WritingCue({ card, fromMemory, height, onDemonstrate }) {
         {card.picture && <Picture name={card.picture} size={height * 0.62} />}
         {fromMemory ? (
           <GappedText
-            question={{ phrase: word, gaps: [{ card }] }}
+            phrase={word}
+            gaps={[{ card }]}
             stateOf={() => 'open'}
             size={height * 0.42}
             showPinyin={showPinyin}

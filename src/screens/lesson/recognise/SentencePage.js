@@ -26,8 +26,8 @@ export function SentencePage({ pack: { cards, sentence }, onDone }) {
     card.words.find((word) => word.picture && sentence.text.includes(word.text))?.picture ?? card.picture;
   const pictures = [...new Set(used.map(pictureOf).filter(Boolean))].slice(0, PICTURES_SHOWN);
 
-  const { size, width } = box
-    ? fitEvenly(sentence.text, { width: box.width - 2 * spacing.lg, height: box.height * 0.68 - 80 }, true)
+  const { size, lines } = box
+    ? fitEvenly(sentence, { width: box.width - 2 * spacing.lg, height: box.height * 0.68 - 80 }, true)
     : {};
 
   return (
@@ -47,15 +47,21 @@ export function SentencePage({ pack: { cards, sentence }, onDone }) {
                 </PopIn>
               ))}
             </View>
-            <RubyText
-              text={sentence.text}
-              pinyin={sentence.pinyin}
-              highlight={used.map(({ glyph }) => glyph)}
-              showPinyin={(glyph) => showPinyin || (band !== 'young' && sentence.untaught.includes(glyph))}
-              size={size}
-              pitch={CELL_WIDTH}
-              style={[styles.words, { width }]}
-            />
+            <View style={styles.lines}>
+              {lines.map((line) => (
+                <RubyText
+                  key={line.start}
+                  text={line.text}
+                  pinyin={line.pinyin}
+                  passage={sentence.pinyin}
+                  start={line.start}
+                  highlight={used.map(({ glyph }) => glyph)}
+                  showPinyin={(glyph) => showPinyin || (band !== 'young' && sentence.untaught.includes(glyph))}
+                  size={size}
+                  pitch={CELL_WIDTH}
+                />
+              ))}
+            </View>
           </Panel>
         )}
       </TaskArea>
@@ -76,5 +82,5 @@ const styles = StyleSheet.create({
     borderColor: colors.ink,
     backgroundColor: colors.mist,
   },
-  words: { flexGrow: 1, alignContent: 'center', alignSelf: 'center', paddingVertical: spacing.xl },
+  lines: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.xl },
 });
