@@ -37,7 +37,7 @@ function Feature({ resting, moving, swapped }) {
 }
 
 /** 芽芽: breathes, blinks, and moves its mouth whenever the voice speaks. */
-export const Host = memo(function Host({ size = 80, mood = 'idle', style }) {
+export const Host = memo(function Host({ size = 80, mood = 'idle' }) {
   const pose = POSES[mood];
   const speaking = useSpeaking();
   const breath = useLoop(BREATH_MS);
@@ -53,7 +53,7 @@ export const Host = memo(function Host({ size = 80, mood = 'idle', style }) {
   });
 
   return (
-    <Animated.View aria-hidden style={[styles.host, { width: size, height: size }, style, bodyStyle]}>
+    <Animated.View aria-hidden style={[styles.host, { width: size, height: size }, bodyStyle]}>
       <Shapes shapes={[...pose.arms, ...BODY]} />
       <Feature resting={EYES[pose.eyes]} moving={EYES.shut} swapped={blinking} />
       <Feature

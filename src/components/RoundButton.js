@@ -1,11 +1,14 @@
 import { sizes } from '../theme';
 import { Icon } from './Icon';
+import { Picture } from './Picture';
 import { Tap } from './Tap';
 
-export function RoundButton({ icon, size = sizes.childTarget, style, ...rest }) {
+/** Its face is an `icon` or a `picture`. */
+export function RoundButton({ icon, picture, size = sizes.childTarget, style, children, ...rest }) {
   return (
     <Tap round style={[{ width: size, height: size }, style]} {...rest}>
-      <Icon name={icon} size={size / 2} />
+      {picture ? <Picture name={picture} size={size * 0.56} /> : <Icon name={icon} size={size / 2} />}
+      {children}
     </Tap>
   );
 }

@@ -13,7 +13,7 @@ import { colors } from '../../theme';
 import { ConsentFields, NO_CONSENT_YET } from './ConsentFields';
 
 /** Signs a parent in, or up. What was typed stays when they change their mind between the two. */
-export function AccountForm({ isNew, email = '', onDone }) {
+export function AccountForm({ isNew, email = '' }) {
   const { t } = useTranslation('account');
   const { busy, problem, send } = useRequest();
   const { control, handleSubmit, trigger, getValues, clearErrors } = useForm({
@@ -22,7 +22,7 @@ export function AccountForm({ isNew, email = '', onDone }) {
   });
   useEffect(() => clearErrors(), [isNew, clearErrors]);
 
-  const submit = handleSubmit((fields) => send(() => (isNew ? signUp(fields) : signIn(fields)).then(onDone)));
+  const submit = handleSubmit((fields) => send(() => (isNew ? signUp(fields) : signIn(fields))));
 
   async function sendReset() {
     if (!(await trigger('email'))) return;

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
-import { Picture } from '../../components/Picture';
-import { Tap } from '../../components/Tap';
+import { RoundButton } from '../../components/RoundButton';
 import { askGate } from '../../stores/gate';
 import { useDataTrouble } from '../../stores/trouble';
 
@@ -19,9 +18,13 @@ export function ParentDoor() {
   const throughGate = useThroughGate();
   const trouble = useDataTrouble();
   return (
-    <Tap round testID="parent-door" label={t('children.parentArea')} onPress={() => throughGate('Parent')}>
-      <Picture name="locked" size={28} />
+    <RoundButton
+      testID="parent-door"
+      picture="locked"
+      label={t('children.parentArea')}
+      onPress={() => throughGate('Parent')}
+    >
       {trouble && trouble !== 'unreachable' && <Badge text="!" />}
-    </Tap>
+    </RoundButton>
   );
 }

@@ -10,6 +10,7 @@ import { Label } from '../../components/Label';
 import { LoadFailed } from '../../components/LoadFailed';
 import { Loading } from '../../components/Loading';
 import { Meadow } from '../../components/Meadow';
+import { ProgressTrack } from '../../components/ProgressTrack';
 import { PromptBar } from '../../components/PromptBar';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
@@ -21,7 +22,6 @@ import { useLearner } from '../../stores/learner';
 import { savePlacement } from '../../stores/learnerActions';
 import { colors, column, spacing } from '../../theme';
 import { SwitchChild } from '../account/SwitchChild';
-import { ProgressTrack } from '../lesson/TaskHeader';
 import { PlacementQuestion } from './PlacementQuestion';
 
 function Interlude({ title, detail, prompt, mood, button }) {

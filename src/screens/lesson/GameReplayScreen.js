@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Beckon } from '../../components/Beckon';
 import { Host } from '../../components/Host';
-import { LoadFailed } from '../../components/LoadFailed';
-import { Loading } from '../../components/Loading';
 import { Meadow } from '../../components/Meadow';
 import { PromptBar } from '../../components/PromptBar';
 import { RoundButton } from '../../components/RoundButton';
@@ -14,6 +12,8 @@ import { loadLessonPack } from '../../course';
 import { GameSegment } from '../../games/GameSegment';
 import { recordItem } from '../../stores/learnerActions';
 import { colors, sizes, spacing } from '../../theme';
+import { Preparing } from './Preparing';
+import { TaskHeader } from './TaskHeader';
 
 export function GameReplayScreen({ navigation, route }) {
   const { lessonId, segmentId } = route.params;
@@ -21,20 +21,8 @@ export function GameReplayScreen({ navigation, route }) {
   const { value: pack, failed, retry } = useLoaded(() => loadLessonPack(lessonId), lessonId);
   const [finished, setFinished] = useState(false);
   const leave = () => navigation.goBack();
-  const header = (
-    <View style={styles.header}>
-      <RoundButton icon="x" label={t('leave')} onPress={leave} />
-    </View>
-  );
 
-  if (!pack) {
-    return (
-      <Screen>
-        {header}
-        {failed ? <LoadFailed onRetry={retry} /> : <Loading />}
-      </Screen>
-    );
-  }
+  if (!pack) return <Preparing failed={failed} onRetry={retry} onClose={leave} />;
 
   if (finished) {
     return (
@@ -63,7 +51,7 @@ export function GameReplayScreen({ navigation, route }) {
     <GameSegment
       pack={pack}
       segment={pack.segments.find(({ id }) => id === segmentId)}
-      header={header}
+      header={<TaskHeader onClose={leave} />}
       onItem={({ attempts }) => recordItem({ lessonId, source: 'lesson', attempts })}
       onDone={() => setFinished(true)}
     />
@@ -71,7 +59,6 @@ export function GameReplayScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   middle: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
   choices: { flexDirection: 'row', gap: spacing.xl },
 });

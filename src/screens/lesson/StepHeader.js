@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { STEPS } from '../../../functions/core/progress.js';
 import { Glyph } from '../../components/Glyph';
 import { Icon } from '../../components/Icon';
+import { ProgressTrack } from '../../components/ProgressTrack';
 import { colors, hardShadow, outline, radii } from '../../theme';
-import { ProgressTrack, TaskHeader } from './TaskHeader';
+import { TaskHeader } from './TaskHeader';
 
 function StepBadge({ step, state }) {
   const { t } = useTranslation('lesson');

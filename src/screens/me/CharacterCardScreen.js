@@ -6,7 +6,6 @@ import { EvolutionPlayer } from '../../components/evolution/EvolutionPlayer';
 import { Glyph } from '../../components/Glyph';
 import { LoadFailed } from '../../components/LoadFailed';
 import { Loading } from '../../components/Loading';
-import { Picture } from '../../components/Picture';
 import { Pinyin } from '../../components/Pinyin';
 import { PromptBar } from '../../components/PromptBar';
 import { RoundButton } from '../../components/RoundButton';
@@ -81,16 +80,13 @@ export function CharacterCardScreen({
             speech={[card, card.meaning]}
             action={
               <Beckon>
-                <Tap
-                  round
+                <RoundButton
                   testID="write-again"
+                  picture="pencil"
                   label={t('write')}
                   color={colors.mustard}
                   onPress={() => setWriting(true)}
-                  style={styles.write}
-                >
-                  <Picture name="pencil" size={36} />
-                </Tap>
+                />
               </Beckon>
             }
           />
@@ -104,5 +100,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   tile: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   story: { flex: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  write: { width: 64, height: 64 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Beckon } from '../../components/Beckon';
 import { Label } from '../../components/Label';
 import { Picture } from '../../components/Picture';
-import { Tap } from '../../components/Tap';
+import { RoundButton } from '../../components/RoundButton';
 import { useBox } from '../../components/useBox';
 import { colors, spacing } from '../../theme';
 
@@ -25,15 +25,13 @@ export function NothingYet({ picture, text }) {
         </Label>
       )}
       <Beckon>
-        <Tap
-          round
+        <RoundButton
+          picture="play-triangle"
+          size={size}
           color={colors.coral}
           label={t('learn')}
           onPress={() => navigation.navigate('Learn')}
-          style={{ width: size, height: size }}
-        >
-          <Picture name="play-triangle" size={size / 2} />
-        </Tap>
+        />
       </Beckon>
     </View>
   );

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { Hills } from '../../components/Hills';
+import { ProgressTrack } from '../../components/ProgressTrack';
 import { Screen } from '../../components/Screen';
 import { colors } from '../../theme';
-import { ProgressTrack, TaskHeader } from '../lesson/TaskHeader';
+import { TaskHeader } from '../lesson/TaskHeader';
 import { useAskToLeave } from '../lesson/useAskToLeave';
 import { ReviewTask } from './ReviewTask';
 import { Watered } from './Watered';

@@ -4,6 +4,7 @@ import { verdictOf } from '../../../../functions/core/report/verdict';
 import { Button } from '../../../components/Button';
 import { Host } from '../../../components/Host';
 import { Label } from '../../../components/Label';
+import { problemText } from '../../../components/useRequest';
 import { colors, spacing } from '../../../theme';
 import { Section } from '../Section';
 
@@ -40,7 +41,7 @@ export function NoVerdict({ error, onRetry }) {
   return (
     <Section testID="no-verdict" color={error ? colors.sand : colors.mist}>
       <Headline title={t(error ? 'report.partial' : 'report.loading')}>
-        {error && t([`sync:error.${error.code}`, 'sync:error.unknown'])}
+        {error && problemText(error)}
         {t('report.partialBody')}
       </Headline>
       {error && <Button icon="refresh-cw" title={t('common:retry')} onPress={onRetry} />}
