@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../theme';
+import { colors, sizes } from '../theme';
 import { Beckon } from './Beckon';
 import { PromptBar } from './PromptBar';
 import { RoundButton } from './RoundButton';
@@ -11,7 +11,7 @@ export function LoadFailed({ text, onRetry }) {
     <View testID="load-failed" style={styles.fill}>
       <View style={styles.middle}>
         <Beckon>
-          <RoundButton icon="rotate-cw" size={104} color={colors.mustard} label={t('retry')} onPress={onRetry} />
+          <RoundButton icon="rotate-cw" size={sizes.tile} color={colors.mustard} label={t('retry')} onPress={onRetry} />
         </Beckon>
       </View>
       <PromptBar text={text ?? t('say.loadFailed')} mood="encourage" />

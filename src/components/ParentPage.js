@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { column, spacing } from '../theme';
+import { column, sizes, spacing } from '../theme';
 import { Label } from './Label';
 import { OfflineNote } from './OfflineNote';
 import { RoundButton } from './RoundButton';
@@ -16,7 +16,16 @@ export function ParentPage({ title, onBack, action, footer, testID, children }) 
       <OfflineNote />
       {title && (
         <View style={styles.header}>
-          {onBack && <RoundButton forParent testID="back" icon="arrow-left" label={t('back')} onPress={onBack} />}
+          {onBack && (
+            <RoundButton
+              forParent
+              testID="back"
+              icon="arrow-left"
+              size={sizes.childTarget}
+              label={t('back')}
+              onPress={onBack}
+            />
+          )}
           <Label role="heading" size={24} numberOfLines={2} style={styles.fill}>
             {title}
           </Label>

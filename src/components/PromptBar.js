@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { sizes, spacing } from '../theme';
+import { sizes, spacing, wideColumn } from '../theme';
 import { Host } from './Host';
 import { Icon } from './Icon';
 import { Label } from './Label';
@@ -9,6 +9,7 @@ import { Tap } from './Tap';
 import { useAppWidth } from './useAppWidth';
 import { useHop } from './useHop';
 import { usePrompt } from './usePrompt';
+import { useTabletScale } from './useTabletScale';
 
 /** Children poke 芽芽, so it jumps. It is no control, and stays silent so as not to disturb a lesson. */
 function TicklishHost({ size, mood }) {
@@ -25,12 +26,19 @@ export function PromptBar({ text, speech, mood, action, hideHost, quiet, style }
   const { t } = useTranslation();
   const replay = usePrompt(speech ?? text, quiet);
   const narrow = useAppWidth() < 360;
+  const scale = useTabletScale();
   return (
-    <View style={[styles.bar, hideHost && styles.hostless, style]}>
-      {!hideHost && <TicklishHost size={narrow ? 56 : 72} mood={mood} />}
-      <Tap quiet testID="prompt" label={t('replay', { text })} onPress={replay} style={styles.bubble}>
-        <Icon name="volume-2" size={22} />
-        <Label size={narrow ? 15 : 16} numberOfLines={2} maxFontSizeMultiplier={1.1} style={styles.words}>
+    <View style={[styles.bar, { height: 80 * scale }, hideHost && styles.hostless, style]}>
+      {!hideHost && <TicklishHost size={narrow ? 56 : 72 * scale} mood={mood} />}
+      <Tap
+        quiet
+        testID="prompt"
+        label={t('replay', { text })}
+        onPress={replay}
+        style={[styles.bubble, { minHeight: sizes.childTarget * scale }]}
+      >
+        <Icon name="volume-2" size={22 * scale} />
+        <Label size={narrow ? 15 : 16 * scale} numberOfLines={2} maxFontSizeMultiplier={1.1} style={styles.words}>
           {text}
         </Label>
       </Tap>
@@ -41,12 +49,9 @@ export function PromptBar({ text, speech, mood, action, hideHost, quiet, style }
 
 const styles = StyleSheet.create({
   bar: {
+    ...wideColumn,
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.column,
-    height: 80,
     gap: spacing.sm,
     paddingLeft: spacing.sm,
     paddingRight: spacing.lg,

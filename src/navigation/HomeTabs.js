@@ -5,6 +5,7 @@ import { enableScreens, screensEnabled } from 'react-native-screens';
 import { Label } from '../components/Label';
 import { Picture } from '../components/Picture';
 import { Tap } from '../components/Tap';
+import { useTabletScale } from '../components/useTabletScale';
 import { LearnScreen } from '../screens/learn/LearnScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { MeScreen } from '../screens/me/MeScreen';
@@ -18,6 +19,7 @@ const Tabs = createBottomTabNavigator();
 
 function TabBar({ state, navigation, insets, avatarId }) {
   const { t } = useTranslation('home');
+  const scale = useTabletScale();
   const pictures = { Learn: 'house-with-garden', Review: 'seedling', Library: 'books', Me: avatarId };
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + 6 }]}>
@@ -29,10 +31,10 @@ function TabBar({ state, navigation, insets, avatarId }) {
           bare={index !== state.index}
           selected={index === state.index}
           onPress={() => navigation.navigate(name)}
-          style={styles.tab}
+          style={[styles.tab, { maxWidth: 130 * scale, height: 64 * scale }]}
         >
-          <Picture name={pictures[name]} size={34} />
-          <Label size={14} allowFontScaling={false}>
+          <Picture name={pictures[name]} size={34 * scale} />
+          <Label size={14 * scale} allowFontScaling={false}>
             {t(`tabs.${name}`)}
           </Label>
         </Tap>
@@ -66,5 +68,5 @@ const styles = StyleSheet.create({
     borderColor: colors.ink,
     backgroundColor: colors.mustard,
   },
-  tab: { flex: 1, maxWidth: 130, height: 64, boxShadow: 'none' },
+  tab: { flex: 1, boxShadow: 'none' },
 });

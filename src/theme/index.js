@@ -40,9 +40,12 @@ export const fonts = { text: 'ZiyaKai', pinyin: 'ZiyaPinyin' };
 export const radii = { small: 12, medium: 18, large: 26, round: 999 };
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const sizes = { childTarget: 56, parentTarget: 48, tile: 104, column: 560 };
+export const tablet = { leastWidth: 600, scale: 1.35 };
 
 export const outline = { borderWidth: 3, borderColor: colors.ink };
 export const hardShadow = (offset = 4) => ({ boxShadow: `${offset}px ${offset}px 0 ${colors.ink}` });
 
 /** Keeps content to a readable width on a tablet. */
 export const column = { alignSelf: 'center', width: '100%', maxWidth: sizes.column };
+/** The same for what a tablet draws larger. */
+export const wideColumn = { ...column, maxWidth: sizes.column * tablet.scale };

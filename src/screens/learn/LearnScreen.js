@@ -7,6 +7,7 @@ import { Picture } from '../../components/Picture';
 import { Screen } from '../../components/Screen';
 import { Switcher } from '../../components/Switcher';
 import { Tap } from '../../components/Tap';
+import { useTabletScale } from '../../components/useTabletScale';
 import { useGamesReady } from '../../games/loadGames';
 import { nextStep } from '../../learning/nextStep';
 import { voice } from '../../services/voice';
@@ -22,7 +23,7 @@ import {
 } from '../../stores/learner';
 import { setMode } from '../../stores/learnerActions';
 import { useControls } from '../../stores/limits';
-import { column, spacing } from '../../theme';
+import { spacing, wideColumn } from '../../theme';
 import { HomeHeader } from './HomeHeader';
 import { LessonCard } from './LessonCard';
 import { useOpenLesson } from './useOpenLesson';
@@ -34,6 +35,17 @@ function useLessonAccess(childId, lessonId) {
   useControls(childId);
   useMembership();
   return lessonAccess(lessonId);
+}
+
+function Door({ picture, title, short, children, ...rest }) {
+  const scale = useTabletScale();
+  return (
+    <Tap label={title} style={[styles.door, { height: short ? 60 : 88 * scale }]} {...rest}>
+      <Picture name={picture} size={44 * scale} />
+      <Label size={20 * scale}>{title}</Label>
+      {children}
+    </Tap>
+  );
 }
 
 export function LearnScreen({ navigation }) {
@@ -61,7 +73,6 @@ export function LearnScreen({ navigation }) {
     setMode(mode);
   }
 
-  const door = [styles.door, { height: short ? 60 : 88 }];
   return (
     <Screen inTabs testID="home">
       <OfflineNote />
@@ -78,20 +89,23 @@ export function LearnScreen({ navigation }) {
         />
         <LessonCard lesson={lesson} step={step} due={due} needsMembership={access === 'membership'} onGo={go} />
         <View style={styles.doors}>
-          <Tap testID="open-map" label={t('map')} onPress={() => navigation.navigate('Map')} style={door}>
-            <Picture name="world-map" size={44} />
-            <Label size={20}>{t('map')}</Label>
-          </Tap>
-          <Tap
+          <Door
+            testID="open-map"
+            picture="world-map"
+            title={t('map')}
+            short={short}
+            onPress={() => navigation.navigate('Map')}
+          />
+          <Door
             testID="open-garden"
+            picture="watering-can"
+            title={t('water')}
+            short={short}
             label={t('waterCount', { count: dueCount })}
             onPress={() => navigation.navigate('Review')}
-            style={door}
           >
-            <Picture name="watering-can" size={44} />
-            <Label size={20}>{t('water')}</Label>
             {dueCount > 0 && <Badge text={dueCount} />}
-          </Tap>
+          </Door>
         </View>
       </View>
     </Screen>
@@ -99,7 +113,7 @@ export function LearnScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  page: { ...column, maxWidth: 680, flex: 1, gap: spacing.lg, padding: spacing.lg },
+  page: { ...wideColumn, flex: 1, gap: spacing.lg, padding: spacing.lg },
   tight: { gap: 10, padding: spacing.md },
   doors: { flexDirection: 'row', gap: spacing.md },
   door: { flex: 1, flexDirection: 'row', gap: spacing.sm },

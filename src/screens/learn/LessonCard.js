@@ -14,6 +14,7 @@ import { useBox } from '../../components/useBox';
 import { useLine } from '../../components/useLine';
 import { useLoop } from '../../components/useLoop';
 import { usePrompt } from '../../components/usePrompt';
+import { useTabletScale } from '../../components/useTabletScale';
 import { colors, outline, radii, spacing } from '../../theme';
 import { PLANT_HEIGHT_IN_WIDTHS, PottedPlant } from '../review/PottedPlant';
 import { Balloons } from './Balloons';
@@ -61,9 +62,9 @@ function ThirstyPlants({ due, room }) {
   );
 }
 
-function layOut({ width, height }) {
+function layOut({ width, height }, headingHeight) {
   const figure = Math.min(width * 0.36, height * 0.3);
-  return { figure, room: { width: width - spacing.xl, height: height - HEADING_HEIGHT - figure - spacing.xl } };
+  return { figure, room: { width: width - spacing.xl, height: height - headingHeight - figure - spacing.xl } };
 }
 
 /** The picture of the next thing to do, with the big button that does it. */
@@ -72,7 +73,9 @@ export function LessonCard({ lesson, step, due, needsMembership, onGo }) {
   const [box, onLayout] = useBox();
   const prompt = useLine(`home:say.${needsMembership && step === 'read' ? 'askParent' : step}`);
   const replay = usePrompt(prompt);
-  const { figure, room } = box ? layOut(box) : {};
+  const scale = useTabletScale();
+  const headingHeight = HEADING_HEIGHT * scale;
+  const { figure, room } = box ? layOut(box, headingHeight) : {};
   const reviewing = step === 'review';
   const title = t('lesson', { ordinal: lesson.ordinal });
 
@@ -81,16 +84,16 @@ export function LessonCard({ lesson, step, due, needsMembership, onGo }) {
       <LinearGradient colors={[colors.mist, colors.cream]} style={StyleSheet.absoluteFill} />
       {reviewing && <Hills top="42%" color={colors.meadow} />}
       <Hills top="72%" />
-      <View style={styles.heading}>
+      <View style={[styles.heading, { height: headingHeight }]}>
         <View style={styles.fill}>
-          <Label role="heading" size={24} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+          <Label role="heading" size={24 * scale} numberOfLines={1} maxFontSizeMultiplier={1.1}>
             {reviewing ? t('home:thirsty', { count: due.length }) : title}
           </Label>
-          <Label size={14} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+          <Label size={14 * scale} numberOfLines={1} maxFontSizeMultiplier={1.1}>
             {reviewing ? t('home:upNext', { title }) : lessonSubtitle(lesson)}
           </Label>
         </View>
-        <Picture name={needsMembership && !reviewing ? 'locked' : 'sun'} size={52} />
+        <Picture name={needsMembership && !reviewing ? 'locked' : 'sun'} size={52 * scale} />
       </View>
       {box && (
         <>
@@ -119,7 +122,7 @@ export function LessonCard({ lesson, step, due, needsMembership, onGo }) {
 const styles = StyleSheet.create({
   card: { flex: 1, paddingBottom: spacing.md, overflow: 'hidden' },
   fill: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'flex-end', height: HEADING_HEIGHT, paddingHorizontal: spacing.lg },
+  heading: { flexDirection: 'row', alignItems: 'flex-end', paddingHorizontal: spacing.lg },
   room: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   plants: { flexDirection: 'row', gap: spacing.lg },
   foot: { flexDirection: 'row', justifyContent: 'space-evenly', alignItems: 'center' },

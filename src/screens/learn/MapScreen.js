@@ -10,7 +10,7 @@ import { lessonsOf } from '../../course';
 import { starsFor } from '../../learning/rewards';
 import { useMembership } from '../../stores/family';
 import { lessonAccess, useCurrentLesson, useLessonStates, useProgress } from '../../stores/learner';
-import { colors, column, outline, spacing } from '../../theme';
+import { colors, outline, spacing, wideColumn } from '../../theme';
 import { STOP_HEIGHT } from './mapLayout';
 import { STAGE_SCENERY } from './mapScenery';
 import { MapStop } from './MapStop';
@@ -103,7 +103,7 @@ export function MapScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  header: { ...column, flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
+  header: { ...wideColumn, flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
   fill: { flex: 1 },
   land: { ...outline, flex: 1, borderLeftWidth: 0, borderRightWidth: 0 },
   prompt: { paddingBottom: spacing.xs },

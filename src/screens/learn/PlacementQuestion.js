@@ -13,6 +13,7 @@ import { PromptBar } from '../../components/PromptBar';
 import { useVisitedTile } from '../../components/questions/useVisitedTile';
 import { RoundButton } from '../../components/RoundButton';
 import { Tap } from '../../components/Tap';
+import { useTabletScale } from '../../components/useTabletScale';
 import { characters } from '../../course';
 import { placementOptions } from '../../learning/placement';
 import { voice } from '../../services/voice';
@@ -25,6 +26,7 @@ export function PlacementQuestion({ card, explain, onAnswer }) {
   const { t } = useTranslation('placement');
   const [options] = useState(() => placementOptions(card, characters, Math.random));
   const [chosen, setChosen] = useState(null);
+  const scale = useTabletScale();
   const visited = useVisitedTile(options);
   const tile = Math.min(useWindowDimensions().height * 0.16, 160);
   const centreOf = (index) => ({ x: tile * (0.65 + (index % 2)), y: tile * (0.6 + Math.floor(index / 2)) });
@@ -53,7 +55,7 @@ export function PlacementQuestion({ card, explain, onAnswer }) {
       <RoundButton
         testID="confirm"
         icon="check"
-        size={64}
+        size={64 * scale}
         color={colors.teal}
         label={t('confirm')}
         onPress={() => onAnswer(chosen === card)}

@@ -20,7 +20,7 @@ import { createPlacement, PLACEMENT_LENGTH } from '../../learning/placement';
 import { askGate } from '../../stores/gate';
 import { useLearner } from '../../stores/learner';
 import { savePlacement } from '../../stores/learnerActions';
-import { colors, column, spacing } from '../../theme';
+import { colors, sizes, spacing, wideColumn } from '../../theme';
 import { SwitchChild } from '../account/SwitchChild';
 import { PlacementQuestion } from './PlacementQuestion';
 
@@ -42,7 +42,7 @@ function Interlude({ title, detail, prompt, mood, button }) {
           )}
         </View>
         <Beckon>
-          <RoundButton icon="arrow-right" size={104} color={colors.coral} {...button} />
+          <RoundButton icon="arrow-right" size={sizes.tile} color={colors.coral} {...button} />
         </Beckon>
       </View>
       <PromptBar text={prompt} hideHost />
@@ -88,7 +88,7 @@ export function PlacementScreen({ navigation }) {
       testID="placement"
       color={colors.mist}
       backdrop={asking ? <Hills top="24%" color={colors.meadow} /> : <Meadow />}
-      style={column}
+      style={wideColumn}
     >
       <View style={styles.header}>
         {learner.placed ? (

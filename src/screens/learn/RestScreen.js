@@ -16,7 +16,7 @@ import { useLongAbsence } from '../../components/useLongAbsence';
 import { useOnScreen } from '../../components/useOnScreen';
 import { askGate } from '../../stores/gate';
 import { clearForceClose, grantMinutes } from '../../stores/limits';
-import { colors, column, radii, spacing } from '../../theme';
+import { colors, column, radii, spacing, wideColumn } from '../../theme';
 import { ParentDoor } from '../account/ParentDoor';
 import { SwitchChild } from '../account/SwitchChild';
 
@@ -50,7 +50,7 @@ export function RestScreen({ learner, lock }) {
   }
 
   return (
-    <Screen testID="rest" color={colors.night} backdrop={night} style={column}>
+    <Screen testID="rest" color={colors.night} backdrop={night} style={wideColumn}>
       {onScreen && <StatusBar style="light" />}
       <View style={styles.header}>
         <SwitchChild learner={learner} />
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   middle: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, padding: spacing.lg },
   glow: { padding: spacing.lg, borderRadius: radii.round, backgroundColor: colors.cream },
   snore: { position: 'absolute', top: 14, right: -4 },
-  grants: { alignSelf: 'stretch', gap: spacing.md, padding: spacing.lg },
+  grants: { ...column, gap: spacing.md, padding: spacing.lg },
 });

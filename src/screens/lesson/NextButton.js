@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Awaited } from '../../components/Awaited';
 import { Beckon } from '../../components/Beckon';
 import { RoundButton } from '../../components/RoundButton';
+import { useTabletScale } from '../../components/useTabletScale';
 import { colors } from '../../theme';
-
-const SIZE = 60;
 
 export function NextButton({ icon = 'arrow-right', label, wait, testID = 'next', onPress }) {
   const { t } = useTranslation();
+  const size = 60 * useTabletScale();
   return (
-    <Awaited wait={wait} style={styles.place}>
+    <Awaited wait={wait} style={{ width: size, height: size }}>
       <Beckon>
         <RoundButton
           testID={testID}
           icon={icon}
-          size={SIZE}
+          size={size}
           color={colors.teal}
           label={label ?? t('next')}
           onPress={onPress}
@@ -24,5 +23,3 @@ export function NextButton({ icon = 'arrow-right', label, wait, testID = 'next',
     </Awaited>
   );
 }
-
-const styles = StyleSheet.create({ place: { width: SIZE, height: SIZE } });

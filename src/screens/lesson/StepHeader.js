@@ -4,10 +4,11 @@ import { STEPS } from '../../../functions/core/progress.js';
 import { Glyph } from '../../components/Glyph';
 import { Icon } from '../../components/Icon';
 import { ProgressTrack } from '../../components/ProgressTrack';
+import { useTabletScale } from '../../components/useTabletScale';
 import { colors, hardShadow, outline, radii } from '../../theme';
 import { TaskHeader } from './TaskHeader';
 
-function StepBadge({ step, state }) {
+function StepBadge({ step, state, size }) {
   const { t } = useTranslation('lesson');
   return (
     <View
@@ -15,12 +16,12 @@ function StepBadge({ step, state }) {
       role="img"
       testID={`step-${step}-${state}`}
       aria-label={t(`stepState.${state}`, { name: t(`step.${step}.name`) })}
-      style={[styles.badge, styles[state]]}
+      style={[styles.badge, styles[state], { width: size, height: size }]}
     >
-      <Glyph glyph={t(`step.${step}.glyph`)} size={22} color={state === 'ahead' ? colors.muted : colors.ink} />
+      <Glyph glyph={t(`step.${step}.glyph`)} size={size * 0.55} color={state === 'ahead' ? colors.muted : colors.ink} />
       {state === 'done' && (
         <View style={styles.tick}>
-          <Icon name="check" size={11} />
+          <Icon name="check" size={size * 0.28} />
         </View>
       )}
     </View>
@@ -29,15 +30,21 @@ function StepBadge({ step, state }) {
 
 /** 认 读 写 练 测, and how far through the present step the child is. */
 export function StepHeader({ step, shareDone, onClose }) {
+  const scale = useTabletScale();
   const current = STEPS.indexOf(step);
   return (
     <TaskHeader onClose={onClose}>
       <View style={styles.steps}>
         {STEPS.map((each, index) => (
-          <StepBadge key={each} step={each} state={['done', 'current', 'ahead'][Math.sign(index - current) + 1]} />
+          <StepBadge
+            key={each}
+            step={each}
+            size={40 * scale}
+            state={['done', 'current', 'ahead'][Math.sign(index - current) + 1]}
+          />
         ))}
       </View>
-      <ProgressTrack share={shareDone} height={9} />
+      <ProgressTrack share={shareDone} height={9 * scale} />
     </TaskHeader>
   );
 }
@@ -46,8 +53,6 @@ const styles = StyleSheet.create({
   steps: { flexDirection: 'row', justifyContent: 'space-between' },
   badge: {
     ...outline,
-    width: 40,
-    height: 40,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,

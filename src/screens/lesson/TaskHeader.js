@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '../../components/RoundButton';
-import { column, spacing } from '../../theme';
+import { spacing, wideColumn } from '../../theme';
 
 export function TaskHeader({ onClose, children }) {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function TaskHeader({ onClose, children }) {
 
 const styles = StyleSheet.create({
   header: {
-    ...column,
+    ...wideColumn,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -6,7 +6,7 @@ import { RoundButton } from '../../components/RoundButton';
 import { RECITE_ROUNDS } from '../../learning/verse';
 import { feedback } from '../../services/feedback';
 import { bookmarks, setBookmark } from '../../stores/library';
-import { column, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { NextButton } from '../lesson/NextButton';
 import { Ending } from './Ending';
 import { Page } from './Page';
@@ -98,7 +98,7 @@ export function Reader({ item, showPinyin, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  foot: { ...column, flexDirection: 'row', alignItems: 'center' },
+  foot: { flexDirection: 'row', alignItems: 'center' },
   previous: { marginLeft: spacing.lg, marginBottom: spacing.sm },
   prompt: { flex: 1 },
 });

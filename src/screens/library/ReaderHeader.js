@@ -5,13 +5,14 @@ import { Label } from '../../components/Label';
 import { Pinyin } from '../../components/Pinyin';
 import { RoundButton } from '../../components/RoundButton';
 import { Tap } from '../../components/Tap';
+import { useTabletScale } from '../../components/useTabletScale';
 import { pinyinChoice } from '../../stores/library';
-import { colors, spacing } from '../../theme';
+import { colors, sizes, spacing } from '../../theme';
 import { bylineOf } from './bylineOf';
 
 const SHORT_TITLE = 7;
 
-function PinyinSwitch({ on }) {
+function PinyinSwitch({ on, scale }) {
   const { t } = useTranslation('library');
   return (
     <Tap
@@ -21,9 +22,10 @@ function PinyinSwitch({ on }) {
       selected={on}
       color={on ? colors.mustard : colors.white}
       onPress={() => pinyinChoice.set(!on)}
+      style={{ width: sizes.childTarget * scale, height: sizes.childTarget * scale }}
     >
-      {on && <Pinyin size={12}>{t('pinyinSample.pinyin')}</Pinyin>}
-      <Glyph glyph={t('pinyinSample.glyph')} size={on ? 20 : 24} />
+      {on && <Pinyin size={12 * scale}>{t('pinyinSample.pinyin')}</Pinyin>}
+      <Glyph glyph={t('pinyinSample.glyph')} size={(on ? 20 : 24) * scale} />
     </Tap>
   );
 }
@@ -31,8 +33,9 @@ function PinyinSwitch({ on }) {
 /** Until the item has loaded, only the way out. */
 export function ReaderHeader({ item, showPinyin, onClose }) {
   const { t } = useTranslation();
+  const scale = useTabletScale();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { height: 72 * scale }]}>
       <RoundButton testID="close-reader" icon="x" label={t('close')} onPress={onClose} />
       {item && (
         <>
@@ -40,19 +43,19 @@ export function ReaderHeader({ item, showPinyin, onClose }) {
             <Label
               center
               role="heading"
-              size={item.title.text.length > SHORT_TITLE ? 15 : 22}
+              size={(item.title.text.length > SHORT_TITLE ? 15 : 22) * scale}
               numberOfLines={2}
               allowFontScaling={false}
             >
               {item.title.text}
             </Label>
             {item.byline.length > 0 && (
-              <Label center size={14} color={colors.muted} numberOfLines={1} allowFontScaling={false}>
+              <Label center size={14 * scale} color={colors.muted} numberOfLines={1} allowFontScaling={false}>
                 {bylineOf(item, t)}
               </Label>
             )}
           </View>
-          <PinyinSwitch on={showPinyin} />
+          <PinyinSwitch on={showPinyin} scale={scale} />
         </>
       )}
     </View>
@@ -60,6 +63,6 @@ export function ReaderHeader({ item, showPinyin, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', height: 72, gap: spacing.sm, paddingHorizontal: spacing.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
   titles: { flex: 1 },
 });

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
 import { LoadFailed } from '../../components/LoadFailed';
 import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
@@ -9,7 +8,7 @@ import { library } from '../../course';
 import { useMembership } from '../../stores/family';
 import { useLearner } from '../../stores/learner';
 import { downloadItems, pinyinChoice } from '../../stores/library';
-import { colors } from '../../theme';
+import { colors, wideColumn } from '../../theme';
 import { Reader } from './Reader';
 import { ReaderHeader } from './ReaderHeader';
 
@@ -32,12 +31,10 @@ export function ReaderScreen({ route, navigation }) {
   }, [lapsed, navigation]);
 
   return (
-    <Screen testID="reader" color={colors.cream} style={styles.book}>
+    <Screen testID="reader" color={colors.cream} style={wideColumn}>
       <ReaderHeader item={item} showPinyin={showPinyin} onClose={close} />
       {item && !lapsed && <Reader item={item} showPinyin={showPinyin} onClose={close} />}
       {!item && (failed ? <LoadFailed onRetry={retry} /> : <Loading />)}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ book: { alignSelf: 'center', width: '100%', maxWidth: 720 } });

@@ -12,12 +12,13 @@ import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { Tap } from '../../components/Tap';
 import { useLoaded } from '../../components/useLoaded';
+import { useTabletScale } from '../../components/useTabletScale';
 import { WritingTask } from '../../components/writing/WritingTask';
 import { loadCards } from '../../course';
 import { tracingGuideFor } from '../../learning/writing';
 import { voice } from '../../services/voice';
 import { useLearner } from '../../stores/learner';
-import { colors, column, spacing } from '../../theme';
+import { colors, sizes, spacing, wideColumn } from '../../theme';
 import { WordText } from '../lesson/recognise/WordText';
 import { STEP_PLACES } from '../lesson/stepPlaces';
 
@@ -31,9 +32,11 @@ export function CharacterCardScreen({
   const { band, showPinyin } = useLearner();
   const { value: [card] = [], failed, retry } = useLoaded(() => loadCards([characterId]), characterId);
   const [writing, setWriting] = useState(false);
+  const scale = useTabletScale();
+  const tile = [styles.tile, { minHeight: sizes.childTarget * scale }];
 
   return (
-    <Screen testID="character-card" {...STEP_PLACES[writing ? 'write' : 'recognise']} style={column}>
+    <Screen testID="character-card" {...STEP_PLACES[writing ? 'write' : 'recognise']} style={wideColumn}>
       <View style={styles.row}>
         <RoundButton
           testID="back"
@@ -46,10 +49,10 @@ export function CharacterCardScreen({
             quiet
             label={t('hear', { text: card.glyph })}
             onPress={() => voice.say([card, card.meaning])}
-            style={styles.tile}
+            style={tile}
           >
-            <Glyph glyph={card.glyph} size={38} />
-            {showPinyin && <Pinyin size={24}>{card.pinyin}</Pinyin>}
+            <Glyph glyph={card.glyph} size={38 * scale} />
+            {showPinyin && <Pinyin size={24 * scale}>{card.pinyin}</Pinyin>}
           </Tap>
         )}
       </View>
@@ -69,9 +72,9 @@ export function CharacterCardScreen({
                 quiet
                 label={t('hear', { text: word.text })}
                 onPress={() => voice.say(word)}
-                style={styles.tile}
+                style={tile}
               >
-                <WordText word={word} highlight={card.glyph} size={26} showPinyin={showPinyin} />
+                <WordText word={word} highlight={card.glyph} size={26 * scale} showPinyin={showPinyin} />
               </Tap>
             ))}
           </View>

@@ -8,6 +8,7 @@ import { PromptBar } from '../../components/PromptBar';
 import { Screen } from '../../components/Screen';
 import { Switcher } from '../../components/Switcher';
 import { useBox } from '../../components/useBox';
+import { useTabletScale } from '../../components/useTabletScale';
 import { characters, lessons } from '../../course';
 import { useLearner, useProgress, useReviewItems } from '../../stores/learner';
 import { colors, spacing } from '../../theme';
@@ -21,6 +22,7 @@ const CELL_WIDTH = 86;
 
 export function MeScreen() {
   const { t } = useTranslation('me');
+  const scale = useTabletScale();
   const learner = useLearner();
   const items = useReviewItems();
   const progress = useProgress();
@@ -39,10 +41,10 @@ export function MeScreen() {
       <View style={styles.header}>
         <SwitchChild learner={learner} />
         <View style={styles.fill}>
-          <Label role="heading" size={22} numberOfLines={1}>
+          <Label role="heading" size={22 * scale} numberOfLines={1}>
             {learner.nickname}
           </Label>
-          <Label size={15} color={colors.muted}>
+          <Label size={15 * scale} color={colors.muted}>
             {t('summary', { characters: learned.length, stickers: completed.length })}
           </Label>
         </View>

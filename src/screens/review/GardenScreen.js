@@ -12,6 +12,7 @@ import { PromptBar } from '../../components/PromptBar';
 import { Screen } from '../../components/Screen';
 import { Tap } from '../../components/Tap';
 import { useBox } from '../../components/useBox';
+import { useTabletScale } from '../../components/useTabletScale';
 import { useDueReviews, useReviewItems } from '../../stores/learner';
 import { colors, spacing } from '../../theme';
 import { NothingYet } from './NothingYet';
@@ -21,6 +22,7 @@ const PLOT_WIDTH = 104;
 
 export function GardenScreen({ navigation }) {
   const { t } = useTranslation('garden');
+  const scale = useTabletScale();
   const items = useReviewItems();
   const due = useDueReviews();
   const [bed, onLayout] = useBox();
@@ -36,10 +38,10 @@ export function GardenScreen({ navigation }) {
   return (
     <Screen inTabs testID="garden" color={colors.mist}>
       <View style={styles.sky}>
-        <Label role="heading" size={28}>
+        <Label role="heading" size={28 * scale}>
           {t('title')}
         </Label>
-        <Picture name="sun" size={52} />
+        <Picture name="sun" size={52 * scale} />
       </View>
       <View style={styles.land}>
         <Hills top={0} color={colors.meadow} />
@@ -77,9 +79,9 @@ export function GardenScreen({ navigation }) {
                     label={t('water')}
                     color={colors.sky}
                     onPress={() => navigation.navigate('ReviewSitting')}
-                    style={styles.water}
+                    style={{ width: 96 * scale, height: 66 * scale }}
                   >
-                    <Picture name="watering-can" size={58} />
+                    <Picture name="watering-can" size={58 * scale} />
                   </Tap>
                 </Beckon>
               )
@@ -101,5 +103,4 @@ const styles = StyleSheet.create({
   },
   land: { flex: 1 },
   bed: { flex: 1, marginTop: 30 },
-  water: { width: 96, height: 66 },
 });
