@@ -8,7 +8,7 @@ import { RoundButton } from './RoundButton';
 import { Screen } from './Screen';
 
 /** A scrolling page for parents, which stays usable with the keyboard open. */
-export function ParentPage({ title, onBack, action, footer, testID, children }) {
+export function ParentPage({ title, onBack, testID, children }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
@@ -16,20 +16,17 @@ export function ParentPage({ title, onBack, action, footer, testID, children }) 
       <OfflineNote />
       {title && (
         <View style={styles.header}>
-          {onBack && (
-            <RoundButton
-              forParent
-              testID="back"
-              icon="arrow-left"
-              size={sizes.childTarget}
-              label={t('back')}
-              onPress={onBack}
-            />
-          )}
+          <RoundButton
+            forParent
+            testID="back"
+            icon="arrow-left"
+            size={sizes.childTarget}
+            label={t('back')}
+            onPress={onBack}
+          />
           <Label role="heading" size={24} numberOfLines={2} style={styles.fill}>
             {title}
           </Label>
-          {action}
         </View>
       )}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
@@ -37,7 +34,6 @@ export function ParentPage({ title, onBack, action, footer, testID, children }) 
           {children}
         </ScrollView>
       </KeyboardAvoidingView>
-      {footer}
     </Screen>
   );
 }

@@ -1,59 +1,73 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { MAX_CHILDREN } from '../../../functions/core/forms';
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { Hills } from '../../components/Hills';
 import { Host } from '../../components/Host';
 import { Label } from '../../components/Label';
+import { Ledge } from '../../components/Ledge';
 import { Loading } from '../../components/Loading';
+import { OfflineNote } from '../../components/OfflineNote';
 import { Panel } from '../../components/Panel';
-import { ParentPage } from '../../components/ParentPage';
+import { PopIn } from '../../components/PopIn';
 import { Problem } from '../../components/Problem';
 import { PromptBar } from '../../components/PromptBar';
-import { RoundButton } from '../../components/RoundButton';
-import { Tap } from '../../components/Tap';
+import { Scatter } from '../../components/Scatter';
+import { Screen } from '../../components/Screen';
+import { useAppWidth } from '../../components/useAppWidth';
+import { useTabletScale } from '../../components/useTabletScale';
 import { selectChild, useFamily } from '../../stores/family';
 import { setParentHoldsDevice } from '../../stores/gate';
 import { useDataTrouble } from '../../stores/trouble';
 import { syncNow } from '../../sync';
-import { colors, spacing } from '../../theme';
+import { colors, column, spacing, wideColumn } from '../../theme';
+import { ChildBadge } from './ChildBadge';
 import { ParentDoor, useThroughGate } from './ParentDoor';
 
-function ChildRow({ child: { id, nickname, avatarId } }) {
-  const { t } = useTranslation('account');
-  const throughGate = useThroughGate();
+const TINTS = [colors.mustard, colors.lavender, colors.water, colors.peach, colors.blush, colors.cream];
+const LARGEST_FACE = 190;
+const SCENERY = [
+  { name: 'sun', size: 68, top: '14%', right: '9%' },
+  { name: 'cloud', size: 76, top: '17%', left: '6%' },
+  { name: 'tulip', size: 40, bottom: '17%', left: '6%' },
+  { name: 'sunflower', size: 48, bottom: '19%', right: '6%' },
+];
 
-  function handOver() {
-    setParentHoldsDevice(false);
-    selectChild(id);
-  }
+const meadow = (
+  <>
+    <Hills top="44%" color={colors.meadow} />
+    <Scatter pictures={SCENERY} />
+  </>
+);
 
-  return (
-    <View style={styles.row}>
-      <Tap testID="child" label={nickname} color={colors.cream} onPress={handOver} style={styles.child}>
-        <Avatar avatarId={avatarId} size={76} />
-        <Label size={24} numberOfLines={2} style={styles.name}>
-          {nickname}
-        </Label>
-      </Tap>
-      <RoundButton
-        testID="edit-child"
-        icon="edit-2"
-        label={t('children.edit', { nickname })}
-        onPress={() => throughGate('ChildForm', { childId: id })}
-      />
-    </View>
-  );
+function handOverTo(childId) {
+  setParentHoldsDevice(false);
+  selectChild(childId);
 }
 
 function NotLoaded() {
   const { t } = useTranslation('account');
   if (!useDataTrouble()) return <Loading />;
   return (
-    <>
+    <Panel style={styles.notice}>
       <Problem text={t('children.notLoaded')} />
       <Button title={t('common:retry')} onPress={syncNow} />
-    </>
+    </Panel>
+  );
+}
+
+function NoChildren() {
+  const { t } = useTranslation('account');
+  return (
+    <Panel color={colors.cream} style={styles.notice}>
+      <Host size={140} mood="encourage" />
+      <Label center size={24}>
+        {t('children.empty')}
+      </Label>
+      <Label center size={16}>
+        {t('children.emptyDetail')}
+      </Label>
+    </Panel>
   );
 }
 
@@ -61,41 +75,64 @@ export function ChildrenScreen() {
   const { t } = useTranslation('account');
   const { children, childrenLoaded } = useFamily();
   const throughGate = useThroughGate();
-  const prompt = children.length > 0 && <PromptBar text={t('say.choose')} mood="point" />;
+  const scale = useTabletScale();
+  const abreast = children.length > 1 ? 2 : 1;
+  const size = Math.min(LARGEST_FACE * scale, Math.floor(useAppWidth() / abreast - 2 * spacing.lg));
 
   return (
-    <ParentPage testID="children" title={t('children.title')} action={<ParentDoor />} footer={prompt}>
-      {!childrenLoaded && <NotLoaded />}
-      {childrenLoaded && children.length === 0 && (
-        <Panel color={colors.mist} style={styles.empty}>
-          <Host size={140} mood="encourage" />
-          <Label center size={24}>
-            {t('children.empty')}
+    <Screen testID="children" color={colors.mist} backdrop={meadow}>
+      <OfflineNote />
+      <ScrollView contentContainerStyle={styles.page}>
+        <View style={styles.header}>
+          <Label role="heading" size={28 * scale}>
+            {t('children.title')}
           </Label>
-          <Label center size={16}>
-            {t('children.emptyDetail')}
-          </Label>
-        </Panel>
+          <ParentDoor />
+        </View>
+        <View style={styles.middle}>
+          {!childrenLoaded && <NotLoaded />}
+          {childrenLoaded && children.length === 0 && <NoChildren />}
+          {children.length > 0 && (
+            <View style={styles.faces}>
+              {children.map((child, index) => (
+                <PopIn key={child.id} delay={index * 90}>
+                  <ChildBadge
+                    child={child}
+                    size={size}
+                    color={TINTS[index]}
+                    onChoose={() => handOverTo(child.id)}
+                    onEdit={() => throughGate('ChildForm', { childId: child.id })}
+                  />
+                </PopIn>
+              ))}
+            </View>
+          )}
+          {childrenLoaded && children.length < MAX_CHILDREN && (
+            <Button
+              testID="add-child"
+              icon="plus"
+              title={t('children.add')}
+              color={children.length > 0 ? colors.white : colors.mustard}
+              onPress={() => throughGate('ChildForm')}
+              style={styles.add}
+            />
+          )}
+        </View>
+      </ScrollView>
+      {children.length > 0 && (
+        <Ledge color={colors.meadow}>
+          <PromptBar text={t('say.choose')} mood="point" />
+        </Ledge>
       )}
-      {children.map((child) => (
-        <ChildRow key={child.id} child={child} />
-      ))}
-      {childrenLoaded && children.length < MAX_CHILDREN && (
-        <Button
-          testID="add-child"
-          icon="plus"
-          title={t('children.add')}
-          color={colors.mustard}
-          onPress={() => throughGate('ChildForm')}
-        />
-      )}
-    </ParentPage>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  empty: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  child: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md },
-  name: { flex: 1 },
+  page: { ...wideColumn, flexGrow: 1, padding: spacing.lg },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  middle: { flexGrow: 1, justifyContent: 'center', gap: 2 * spacing.lg, paddingVertical: spacing.xl },
+  notice: { ...column, alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
+  faces: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xl },
+  add: { alignSelf: 'center', paddingHorizontal: spacing.xl },
 });

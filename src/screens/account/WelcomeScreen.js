@@ -22,7 +22,7 @@ export function WelcomeScreen() {
         <Hills top="68%" />
         <Host size={112} mood="point" />
         <View style={styles.words}>
-          <Label role="heading" size={32}>
+          <Label role="heading" size={32} numberOfLines={1} allowFontScaling={false}>
             {t('common:appName')}
           </Label>
           <Label size={15}>{t('tagline')}</Label>
