@@ -3,38 +3,38 @@
   lesson: 1a-03
   cover: garden, seesaw 50 95 90, elephant 22 78 40 flip turn -20, mouse 82 53 18 turn -20
   pages:
-    - text: 大象，来玩跷跷板！你坐那头，我坐这头。
+    - text: 你坐，我坐，一上一下。
       scene: garden, sun 84 24 18, seesaw 54 76 50, elephant 24 97 44 flip, mouse 80 95 18
-    - text: 你一坐下，呼——我飞上了天！
+    - text: 你一坐下，我上天啦！
       scene: garden, seesaw 50 95 90, elephant 22 78 40 flip turn -20, mouse 82 28 18 turn 30, speed-lines 82 44 12 turn 90
-    - text: 我站起来，又坐下。哎呀，我下不(bu)来了！
+    - text: 我站一(yi)站，坐一(yi)坐，下不(bu)来！
       scene: garden, seesaw 50 95 90, elephant 22 78 40 flip turn -20, mouse 82 53 18 turn -20, sweat-droplets 91 35 10
-    - text: 小兔来了，他也坐上来。一、二、三！下不(bu)来。
+    - text: 他坐上来。一、二、三！下不(bu)来。
       scene: garden, seesaw 50 95 90, elephant 22 78 40 flip turn -20, mouse 83 53 18 turn -20, rabbit 65 58 20 turn -20
-    - text: 小猪来了，他也坐上来。一、二、三、四、五！还是下不(bu)来。
+    - text: 他也坐上来。一、二、三、四、五！下不(bu)来。
       scene: garden, seesaw 50 95 90, elephant 22 78 40 flip turn -20, mouse 83 53 18 turn -20, pig 65 60 24 turn -20, rabbit 62 42 18 turn -10, sweat-droplets 80 28 10
-    - text: 小蚂蚁说：“我也来！”他那么小，能行吗？
+    - text: 小小的他，也要坐？
       scene: garden, pig 18 84 36 flip, rabbit 46 76 28 flip, mouse 36 98 22 flip, ant 78 92 13, red-question-mark 34 46 16
-    - text: 他轻轻一坐，咚！我们下地啦，你上天啦！
+    - text: 他一坐下，我下地啦，你上天啦！
       scene: garden, seesaw 50 95 90 flip, elephant 22 42 40 flip turn -15, pig 64 73 24 turn 20, rabbit 68 55 18 turn 15, mouse 83 79 18 turn 20, ant 88 65 10, sparkles 90 52 12
 - id: my-big-horse
   title: 我的大马
   lesson: 1a-06
   cover: mountains, girl 56 58 34 sit laugh cheer, dad 48 96 56 laugh
   pages:
-    - text: 爸爸是我的大马。“大马，大马，我要上马啦！”
+    - text: 爸爸是大马。我上马！
       scene: garden, house 18 72 38, dad 48 95 54 sit laugh, girl 78 95 38 laugh cheer
-    - text: 大马上路了。一、二、三、四、五，跑得真快！
+    - text: 大马上路。一、二、三、四、五！
       scene: road, girl 58 60 32 sit laugh cheer, dad 50 96 52 laugh, speed-lines 76 94 14
-    - text: 大马上山了。六、七、八……九……十……越走越慢。
+    - text: 大马上山。六、七、八……九……十……
       scene: mountains, girl 58 60 32 sit laugh cheer, dad 50 96 52 sad, sweat-droplets 30 60 12 flip
-    - text: 到了山上，大马一下子坐在地上，走不(bu)动了。
+    - text: 大马坐在地上，我下马。
       scene: hilltop, dad 42 86 50 sit asleep, girl 72 90 36 surprised
-    - text: “大马，喝口水吧！”一口，两口，大马还是不起来。
+    - text: “大马，水！”一口，两口，大马不起来。
       scene: hilltop dusk, dad 36 87 50 sit asleep, girl 72 90 36 point, cup-with-straw 56 80 14, zzz 20 46 14
-    - text: 这时，妈妈在山下喊：“开饭啦！”
+    - text: 山下，妈妈大叫：“开饭了！”
       scene: mountains dusk, house 20 78 38, mum 44 96 50 laugh wave flip, table 76 98 30, steaming-bowl 76 78 18
-    - text: 大马一口气跑下了山！“爸爸，等等(deng)我，我还没上马呢！”
+    - text: 大马飞下山！“爸爸，我还没上马！”
       scene: mountains dusk, girl 84 74 26 surprised wave, dad 22 97 50 laugh turn -18, speed-lines 52 92 20
 - id: brothers-name
   title: 弟弟画花
