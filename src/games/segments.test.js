@@ -52,7 +52,7 @@ function playPerfectly(kind, rounds) {
   const faults = new Set();
   const { score, asked, made, tries } = playRounds(kind, rounds, (moves, best, prompt) => {
     const answers = moves.filter(({ result }) => result === 'right' || result === 'wrong');
-    const key = `${kind.texts}:say.${kind.id}.${prompt.line}`;
+    const key = `games:say.${kind.id}.${prompt.line}`;
     if (new Set(moves.map(({ from, to }) => `${from}>${to}`)).size < moves.length) faults.add('two moves in a gesture');
     if (answers.some((move) => move.question === undefined || !move.about)) faults.add('an answer to no question');
     if (!i18n.exists(key)) faults.add(`no line ${key}`);
@@ -87,8 +87,8 @@ describe.each(Object.keys(kinds))('%s', (id) => {
 
   test('is in the course, with its name and its closing line', () => {
     expect(ownGames().length).toBeGreaterThan(0);
-    expect(i18n.exists(`${kinds[id].texts}:name.${id}`)).toBe(true);
-    expect(i18n.exists(`${kinds[id].texts}:say.${id}.finale`)).toBe(true);
+    expect(i18n.exists(`games:name.${id}`)).toBe(true);
+    expect(i18n.exists(`games:say.${id}.finale`)).toBe(true);
   });
 
   test('is fair and can be solved in every segment', () => {

@@ -5,9 +5,6 @@ import account from './zh/account.json';
 import common from './zh/common.json';
 import evolution from './zh/evolution.json';
 import games from './zh/games.json';
-import gamesCharacters from './zh/gamesCharacters.json';
-import gamesPuzzles from './zh/gamesPuzzles.json';
-import gamesWords from './zh/gamesWords.json';
 import garden from './zh/garden.json';
 import home from './zh/home.json';
 import lesson from './zh/lesson.json';
@@ -36,9 +33,6 @@ i18n.use(initReactI18next).init({
       common,
       evolution,
       games,
-      gamesCharacters,
-      gamesPuzzles,
-      gamesWords,
       garden,
       home,
       lesson,

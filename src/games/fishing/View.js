@@ -88,7 +88,7 @@ function Shoal({ glyphs, surface }) {
 }
 
 export function FishingView({ rounds, round, roundIndex, solved, finale }) {
-  const { t } = useTranslation('gamesCharacters');
+  const { t } = useTranslation('games');
   const { height, slack } = useBoard();
   const surface = 100 + slack * 0.15;
   const rodTip = { x: 230, y: surface - 90 };

@@ -7,7 +7,6 @@ export const fishing = {
   group: 'characters',
   age: 3,
   skill: 'recognise',
-  texts: 'gamesCharacters',
   picture: 'fishing-pole',
   hostInScene: true,
   capacity: 7,

@@ -38,7 +38,7 @@ function Passenger({ animal, index, ...cue }) {
 }
 
 function Flight({ round, roundIndex, made, moves, makeMove, solved, ground }) {
-  const { t } = useTranslation('gamesCharacters');
+  const { t } = useTranslation('games');
   const { width, height } = useBoard();
   const zoom = Math.min(1.36, (ground - 26) / BALLOON.h);
   const middle = { x: width / 2, y: ground - (BALLOON.h * zoom) / 2 };

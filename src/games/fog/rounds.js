@@ -15,7 +15,6 @@ export const fog = {
   group: 'characters',
   age: 3,
   skill: 'recognise',
-  texts: 'gamesCharacters',
   picture: 'cloud',
   movesShown: 2,
   capacity: 5,

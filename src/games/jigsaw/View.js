@@ -38,7 +38,7 @@ function EmptyPuzzle({ strokes, pieces, tint }) {
 }
 
 function Pieces({ round: { pieces, strokes }, made, tint, easel, tray }) {
-  const { t } = useTranslation('gamesPuzzles');
+  const { t } = useTranslation('games');
   const zoom = easel.side / GRID;
   const columns = Math.ceil(pieces.length / 2);
   const step = { stepX: Math.min(350 / columns, 124), stepY: tray.height / 2 };

@@ -9,7 +9,6 @@ export const jigsaw = {
   group: 'puzzles',
   age: 3,
   skill: 'recognise',
-  texts: 'gamesPuzzles',
   picture: 'puzzle-piece',
   capacity: 3,
   practises: everyCharacter,

@@ -16,7 +16,7 @@ export { kindPlayed, prepareSegment } from './prepareSegment.js';
 const playedKinds = childNote('playedKinds', []);
 
 function Prompt({ kind, game: { prompt, roundIndex, missed, solved, finale } }) {
-  const key = `${kind.texts}:say.${kind.id}.${finale ? 'finale' : prompt.line}`;
+  const key = `games:say.${kind.id}.${finale ? 'finale' : prompt.line}`;
   // The round is among the values so that each round picks its own variant.
   const text = useLine(key, { ...prompt.values, roundIndex });
   const speech = finale || !prompt.cue ? text : [text, prompt.cue].flat();

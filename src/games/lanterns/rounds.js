@@ -29,7 +29,6 @@ export const lanterns = {
   group: 'puzzles',
   age: 3,
   skill: 'write',
-  texts: 'gamesPuzzles',
   picture: 'red-paper-lantern',
   capacity: 3,
   pauseMs: 1600,

@@ -61,7 +61,7 @@ function Dimple({ x, y }) {
 
 /** The character is whole at first; a wave covers it and leaves it a stroke short. A quick child need not wait. */
 function Tide({ round: { left, lost, offers, places }, begun, solved, frame, shore, crabsY }) {
-  const { t } = useTranslation('gamesPuzzles');
+  const { t } = useTranslation('games');
   const waveCame = useAfter(!begun, WHOLE_MS);
   const washed = useAfter(true, WHOLE_MS + WAVE_MS) || begun;
   useSound('surf', waveCame);

@@ -52,7 +52,6 @@ export const lostStroke = {
   group: 'puzzles',
   age: 5,
   skill: 'write',
-  texts: 'gamesPuzzles',
   picture: 'crab',
   capacity: WAVES,
   seconds: { round: 7, right: 6 },

@@ -46,7 +46,7 @@ function Back({ isCue, size }) {
 }
 
 function Pairs({ cards, made, table, hat }) {
-  const { t } = useTranslation('gamesPuzzles');
+  const { t } = useTranslation('games');
   const { size, places } = layCards(cards.length, table);
   const oneIsOpen = made.length % 2 === 1;
   const closedAgain = useAfter(!oneIsOpen, MISMATCH_SHOWN_MS);
@@ -132,7 +132,7 @@ function Doves({ glyphs, table, hat }) {
 }
 
 export function MemoryView({ rounds, round, roundIndex, made, solved, finale }) {
-  const { t } = useTranslation('gamesPuzzles');
+  const { t } = useTranslation('games');
   const { width, height } = useBoard();
   const hat = { x: width / 2, y: height - HAT.h / 2 - 2 };
   const stage = { hat, table: { top: 6, bottom: height - (round.cards ? 94 : 130) } };

@@ -43,7 +43,6 @@ export const memory = {
   group: 'puzzles',
   age: 3,
   skill: 'recognise',
-  texts: 'gamesPuzzles',
   picture: 'top-hat',
   capacity: 4,
   pauseMs: 1500,

@@ -41,7 +41,7 @@ function Noose({ zoom }) {
 }
 
 function Flock({ round: { target, flock }, moves, makeMove, solved, field }) {
-  const { t } = useTranslation('gamesCharacters');
+  const { t } = useTranslation('games');
   const columns = flock.length > 6 ? 3 : 2;
   const step = { stepX: (field.w - 12) / columns, stepY: (field.h * columns) / flock.length };
   const zoom = Math.min(step.stepX / (SHEEP.w + 4), step.stepY / SHEEP.h, 1.3);

@@ -22,7 +22,6 @@ export const oddSheep = {
   group: 'characters',
   age: 4,
   skill: 'recognise',
-  texts: 'gamesCharacters',
   picture: 'ewe',
   capacity: 6,
   seconds: { right: 6 },

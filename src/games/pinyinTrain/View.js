@@ -38,7 +38,7 @@ function Spelling({ part, load }) {
 }
 
 function Shunting({ round: { target, wagons }, made, solved }) {
-  const { t } = useTranslation('gamesCharacters');
+  const { t } = useTranslation('games');
   const [main, ...sidings] = tracksOf(useBoard());
   const leaving = useAfter(solved, DEPART_MS);
   useSound('whistle', leaving);

@@ -10,7 +10,6 @@ export const pinyinTrain = {
   age: 6,
   needsPinyin: true,
   skill: 'pronounce',
-  texts: 'gamesCharacters',
   picture: 'locomotive',
   capacity: 4,
   pauseMs: 1600,

@@ -46,7 +46,7 @@ function Stars({ glyphs, sky }) {
 }
 
 export function RadicalHomesView({ rounds, round: { houses, balloons }, roundIndex, made, solved, finale }) {
-  const { t } = useTranslation('gamesPuzzles');
+  const { t } = useTranslation('games');
   const { height, slack } = useBoard();
   const lane = height - 4 - slack * 0.1;
   const sky = lane - HOUSE.h;

@@ -66,7 +66,6 @@ export const radicalHomes = {
   group: 'puzzles',
   age: 5,
   skill: 'write',
-  texts: 'gamesPuzzles',
   picture: 'house',
   capacity: 4,
   seconds: { right: 5 },

@@ -30,7 +30,7 @@ function Rider({ text, animal, cheering, beat }) {
 
 /** One bus and its queue. It pulls in from the right and, when `leaving`, drives off to the left. */
 function Stop({ round, number, seats, kerb, full, leaving, honking }) {
-  const { t } = useTranslation('gamesWords');
+  const { t } = useTranslation('games');
   const { width, height } = useBoard();
   const aboard = useAfter(full, SIT_DOWN_MS);
   const plan = planBus(round.orders[0].words.length);

@@ -70,7 +70,6 @@ export const sentenceBus = {
   group: 'words',
   age: 4,
   skill: 'use',
-  texts: 'gamesWords',
   picture: 'bus',
   capacity: 3,
   practises: everyCharacter,

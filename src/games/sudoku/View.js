@@ -26,7 +26,7 @@ function Marker({ first, last = first, size, color }) {
 }
 
 function Field({ round, made, moves, makeMove, lastMiss, solved, size, cells, packets, basket }) {
-  const { t } = useTranslation('gamesPuzzles');
+  const { t } = useTranslation('games');
   const grid = gridOf(round, made);
   const focus = round.guided && !solved && groupLackingOnly(grid, holesByEase(grid)[0]);
   const twins = round.solution && lastMiss ? clashes(grid, lastMiss.cell, lastMiss.crop) : [];

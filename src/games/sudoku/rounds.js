@@ -58,7 +58,6 @@ export const sudoku = {
   group: 'puzzles',
   age: 6,
   skill: 'recognise',
-  texts: 'gamesPuzzles',
   picture: 'seedling',
   capacity: CROPS.length,
   view: () => require('./View.js').SudokuView,

@@ -109,7 +109,7 @@ function Bridge({ canyon, tone, built }) {
 }
 
 function Crossing({ round: { target }, moves, makeMove, solved, ground }) {
-  const { t } = useTranslation('gamesCharacters');
+  const { t } = useTranslation('games');
   const { width, height, slack } = useBoard();
   const size = 116 + slack * 0.25;
   const canyon = { x: width / 2, y: (size + 14 + ground) / 2, w: width, h: ground - size - 14 };

@@ -10,7 +10,6 @@ export const toneCar = {
   age: 5,
   needsPinyin: true,
   skill: 'pronounce',
-  texts: 'gamesCharacters',
   picture: 'automobile',
   capacity: 7,
   pauseMs: 1600,

@@ -105,7 +105,7 @@ function Morning({ rounds, horizon }) {
 }
 
 function Night({ round: { options }, roundIndex, made, solved, horizon, y }) {
-  const { t } = useTranslation('gamesCharacters');
+  const { t } = useTranslation('games');
   const { height } = useBoard();
   const { length } = options;
   const bushes = useMemo(

@@ -10,7 +10,6 @@ export const torch = {
   group: 'characters',
   age: 3,
   skill: 'recognise',
-  texts: 'gamesCharacters',
   picture: 'flashlight',
   hostInScene: true,
   movesShown: 2,

@@ -38,7 +38,7 @@ function Butterflies({ glyphs, hem, jar }) {
 }
 
 export function TypoHuntView({ rounds, round, roundIndex, made, solved, finale }) {
-  const { t } = useTranslation('gamesWords');
+  const { t } = useTranslation('games');
   const { width, height, slack } = useBoard();
   const hem = 226 + slack * 0.7;
   const { apples, size, boughs } = useMemo(() => hangApples(round, { width, hem }), [round, width, hem]);

@@ -88,7 +88,6 @@ export const typoHunt = {
   group: 'words',
   age: 6,
   skill: 'use',
-  texts: 'gamesWords',
   picture: 'bug',
   capacity: 4,
   practises: withWords(WORDS),

@@ -22,7 +22,6 @@ export const wires = {
   group: 'characters',
   age: 3,
   skill: 'recognise',
-  texts: 'gamesCharacters',
   picture: 'robot',
   capacity: 7,
   practises: everyCharacter,

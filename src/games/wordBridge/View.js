@@ -42,7 +42,7 @@ function Driftwood({ planks, gap, river, filled, dancing }) {
 }
 
 export function WordBridgeView({ rounds, round, roundIndex, made, solved, finale }) {
-  const { t } = useTranslation('gamesWords');
+  const { t } = useTranslation('games');
   const { width, height, slack } = useBoard();
   const river = height - 142 - slack * 0.3;
   const spans = useMemo(() => laySpans(round, { width, river }), [round, width, river]);

@@ -81,7 +81,6 @@ export const wordBridge = {
   group: 'words',
   age: 3,
   skill: 'use',
-  texts: 'gamesWords',
   picture: 'wood',
   hostInScene: true,
   capacity: 5,

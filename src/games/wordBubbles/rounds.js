@@ -39,7 +39,6 @@ export const wordBubbles = {
   group: 'words',
   age: 3,
   skill: 'use',
-  texts: 'gamesWords',
   picture: 'bubbles',
   hostInScene: true,
   capacity: 6,

@@ -15,7 +15,7 @@ function cellAt(point, centres, reach) {
 
 /** One drag may lead the bee through many cells. It ends at a wrong turn, so that it costs one miss at most. */
 export function Bee({ cell, centres, size, moves, makeMove }) {
-  const { t } = useTranslation('gamesWords');
+  const { t } = useTranslation('games');
   const position = useSharedValue(centres[cell]);
   const flight = useRef({ steering: false, stepped: false });
   // A finger can cross cells faster than a phone renders turns, so they queue and each is judged in its own.

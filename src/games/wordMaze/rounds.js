@@ -7,7 +7,6 @@ export const wordMaze = {
   group: 'words',
   age: 4,
   skill: 'use',
-  texts: 'gamesWords',
   picture: 'honeybee',
   capacity: 3,
   seconds: { right: 3 },

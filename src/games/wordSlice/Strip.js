@@ -53,7 +53,7 @@ function Knot({ x, y, size }) {
 
 /** One line of food, `reach` tall to the finger. Once it is `served`, its words jump into the `pot`. */
 export function Strip({ cells, y, size, reach, food, made, missed, moves, makeMove, solved, served, pot }) {
-  const { t } = useTranslation('gamesWords');
+  const { t } = useTranslation('games');
   const cuts = made.filter(({ result }) => result === 'right').map(({ cut }) => cut);
   const pieces = layPieces(cells, cuts, { x: useBoard().width / 2, size });
   const laid = pieces.flat();

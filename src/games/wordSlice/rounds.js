@@ -60,7 +60,6 @@ export const wordSlice = {
   group: 'words',
   age: 6,
   skill: 'use',
-  texts: 'gamesWords',
   picture: 'cucumber',
   capacity: 4,
   seconds: { round: 6, right: 3 },

@@ -80,7 +80,7 @@ function Order({ round, solved, remembered, size, y }) {
 }
 
 function Job({ round: { parts, slots, crates }, made, solved, press, belt }) {
-  const { t } = useTranslation('gamesPuzzles');
+  const { t } = useTranslation('games');
   const fitted = made.flatMap((move) => move.part ?? []);
   const size = crates.length > 4 ? 65 : 78;
   const places = arrange(crates.length, { y: belt - size / 2 - 3, stepX: crates.length > 4 ? 70 : 87 });

@@ -52,7 +52,6 @@ export const workshop = {
   group: 'puzzles',
   age: 4,
   skill: 'write',
-  texts: 'gamesPuzzles',
   picture: 'hammer',
   capacity: 4,
   pauseMs: 1600,

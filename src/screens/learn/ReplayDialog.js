@@ -53,11 +53,11 @@ export function ReplayDialog({ lesson, onClose }) {
         {lesson.characterIds.join(' ')}
       </Label>
       <View style={[styles.row, !failed && styles.games]}>
-        {kinds.map(({ id, texts, picture }, index) => (
+        {kinds.map(({ id, picture }, index) => (
           <Tap
             key={id}
             testID={`replay-game-${index + 1}`}
-            label={t(`${texts}:name.${id}`)}
+            label={t(`games:name.${id}`)}
             onPress={() => play(lesson.segmentIds[index])}
             style={styles.game}
           >
