@@ -72,6 +72,14 @@ export default [
     rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: '^(@?react|@?expo|@?firebase|zustand)' }] }] },
   },
   {
+    // Node and browsers have these, so no test would notice a Hermes that lacks them.
+    files: ['src/**', 'functions/core/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-properties': ['error', { property: 'toSorted' }, { object: 'Intl', property: 'Segmenter' }],
+    },
+  },
+  {
     files: ['scripts/**', 'functions/**', 'e2e/**', '*.config.*', ...tests],
     languageOptions: { globals: globals.node },
   },

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { openCourse } from '../../scripts/content/openCourse.js';
-import { GRID } from '../../src/learning/judgeStroke.js';
+import { GRID } from '../../src/learning/polyline.js';
 import { placeAt } from '../../src/learning/testing/places.js';
 import { childFolder, copiesOf } from '../../src/stores/savedFormat.js';
 import { shown } from './family.js';

@@ -1,8 +1,8 @@
+import { loadPacks } from '../learning/testing/course.js';
 import { checkPlan } from './checkPlan.js';
 import * as kinds from './kinds.js';
 import { GROUPS, LEARNERS, planSegments } from './planSegments.js';
 import { kindFor, suits } from './rules/setUp.js';
-import { loadPacks } from './testing/players.js';
 
 let packs;
 beforeAll(async () => {

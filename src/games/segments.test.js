@@ -1,10 +1,11 @@
 import { isFairPair } from '../learning/distractors.js';
+import { course, loadPacks } from '../learning/testing/course.js';
 import { i18n } from '../locales/index.js';
 import { createRandom, pick, sample } from '../utils/random.js';
 import * as kinds from './kinds.js';
 import { kindFor } from './rules/setUp.js';
 import { secondsOf } from './testing/duration.js';
-import { course, dealRounds, loadPacks, playRounds } from './testing/players.js';
+import { dealRounds, playRounds } from './testing/players.js';
 
 const AGES = [3, 5, 8];
 const SEEDS = [1, 2, 3];

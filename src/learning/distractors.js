@@ -60,3 +60,6 @@ export function pickDistractors({ target, count, known, by, random, spare = [], 
   takeFrom(spare, count);
   return chosen;
 }
+
+/** The course's first characters stand in as options until a child knows enough of their own. */
+export const spareOf = (characters) => characters.slice(0, 80);

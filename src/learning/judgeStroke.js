@@ -1,6 +1,4 @@
-import { centreOf, distance, lengthOf, meanGap, spaceEvenly, thin, turningOf } from './polyline.js';
-
-export const GRID = 1024;
+import { centreOf, distance, GRID, lengthOf, meanGap, spaceEvenly, thin, turningOf } from './polyline.js';
 
 export const MAX_START_GAP = 0.15 * GRID;
 const MAX_MEAN_GAP = 0.12 * GRID;

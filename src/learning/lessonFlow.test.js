@@ -1,5 +1,5 @@
-import { course } from '../games/testing/players.js';
 import { itemsAt, openingPlace, outcomeOf, placeAfter, placeForRetest, RESULTS, stepScoresAt } from './lessonFlow.js';
+import { course } from './testing/course.js';
 import { placeAt } from './testing/places.js';
 
 let pack;

@@ -1,3 +1,6 @@
+/** The side of the square on which strokes and old forms are drawn. */
+export const GRID = 1024;
+
 export function distance(a, b) {
   const dx = a[0] - b[0];
   const dy = a[1] - b[1];

@@ -1,5 +1,5 @@
-import { course } from '../games/testing/players.js';
 import { attemptAt, helpAfter, listenQuestion, meaningQuestion } from './questions.js';
+import { course } from './testing/course.js';
 import { poolFor } from './testing/pools.js';
 
 const glyphsOf = ({ gaps: [{ options }] }) => options.map(({ glyph }) => glyph);

@@ -1,5 +1,5 @@
-import { course } from '../games/testing/players.js';
 import { planSitting } from './reviewSitting.js';
+import { course } from './testing/course.js';
 import { poolFor } from './testing/pools.js';
 
 async function plan(glyphs, { band = 'middle', lastMiss = null, box = 1 }) {

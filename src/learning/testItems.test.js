@@ -1,7 +1,7 @@
 import { SHARED_MEDIA_KEY } from '../course/keys.js';
-import { course, loadPacks } from '../games/testing/players.js';
 import { createRandom, sample } from '../utils/random.js';
 import { quickCheck } from './questions.js';
+import { course, loadPacks } from './testing/course.js';
 import { poolFor } from './testing/pools.js';
 import { buildTest } from './testItems.js';
 

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { failure } from '../services/auth/failure';
 import { billingService } from '../services/billing';
+import { failure } from '../services/failure';
 import { buyer } from '../stores/buyer';
 import { getUid, hasMembership } from '../stores/family';
 import { inBackground } from './exchange';

@@ -1,6 +1,6 @@
 import { callApi } from '../services/api';
 import { signOutUser } from '../services/auth';
-import { failure } from '../services/auth/failure';
+import { failure } from '../services/failure';
 import { removeSharedFiles } from '../services/share';
 import { setServerTime } from '../stores/clock';
 import { getChild, getUid, updateFamily, useFamily } from '../stores/family';

@@ -1,6 +1,6 @@
 import { packIndex } from '../../../src/course/indexFormat.js';
 import { cardKey, packKey, pictureKey, SHARED_MEDIA_KEY } from '../../../src/course/keys.js';
-import { spareOf } from '../../../src/games/rules/setUp.js';
+import { spareOf } from '../../../src/learning/distractors.js';
 
 const distinct = (keys) => [...new Set(keys)].filter(Boolean);
 

@@ -1,6 +1,7 @@
-import { GRID, actorFrame, inkFrame } from '../../../src/components/evolution/frames.js';
+import { actorFrame, inkFrame } from '../../../src/components/evolution/frames.js';
 import { GROUNDS } from '../../../src/components/evolution/grounds.js';
 import { paintOf, pathsOf } from '../../../src/components/evolution/paint.js';
+import { GRID } from '../../../src/learning/polyline.js';
 
 const BETWEEN_STOPS = [0.41, 0.5, 0.59];
 const CENTRE = GRID / 2;

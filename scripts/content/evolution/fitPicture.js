@@ -1,5 +1,6 @@
+import { GRID } from '../../../src/learning/polyline.js';
 import { remember } from '../remember.js';
-import { GRID, boxOf, coordinatesOf, leastBy, mean } from './geometry/lines.js';
+import { boxOf, coordinatesOf, leastBy, mean } from './geometry/lines.js';
 import { maskOf, paintedPixels } from './geometry/raster.js';
 import { pictureInRow, poseAt } from './staging.js';
 

@@ -1,9 +1,9 @@
 import svgpath from 'svgpath';
-import { lengthOf } from '../../../src/learning/polyline.js';
+import { GRID, lengthOf } from '../../../src/learning/polyline.js';
 import { remember } from '../remember.js';
 import { centreLines } from './geometry/centreLines.js';
 import { flare } from './geometry/flare.js';
-import { GRID, boxOf, flattenPath, simplify, spreadEvery, sum } from './geometry/lines.js';
+import { boxOf, flattenPath, simplify, spreadEvery, sum } from './geometry/lines.js';
 import { tracingOf } from './lexicon.js';
 
 // A shape is how a form looks at rest (`look`) and the ink that stands for it on the move (`lines`, `width`).

@@ -1,5 +1,5 @@
-import { distance } from '../../../src/learning/polyline.js';
-import { GRID, boxOf, leastBy, mix, spreadEvery, sum } from './geometry/lines.js';
+import { distance, GRID } from '../../../src/learning/polyline.js';
+import { boxOf, leastBy, mix, spreadEvery, sum } from './geometry/lines.js';
 
 // A pose is [x, y, scale]: scaled about the stage's centre, then moved.
 

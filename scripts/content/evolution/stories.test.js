@@ -1,8 +1,9 @@
 import { gzipSync } from 'node:zlib';
-import { actorFrame, durationOf, GRID, inkFrame } from '../../../src/components/evolution/frames.js';
+import { actorFrame, durationOf, inkFrame } from '../../../src/components/evolution/frames.js';
 import { pathsOf } from '../../../src/components/evolution/paint.js';
 import { ANCIENT_ERAS, formsShown } from '../../../src/components/evolution/story.js';
 import { pictureKey } from '../../../src/course/keys.js';
+import { GRID } from '../../../src/learning/polyline.js';
 import { openCourse } from '../openCourse.js';
 import { filmStrip } from './filmStrip.js';
 

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { GRID } from '../../learning/polyline';
 import { Picture } from '../Picture';
-import { GRID, actorFrame } from './frames';
+import { actorFrame } from './frames';
 import { pathsOf } from './paint';
 
 function styleOf({ x, y, scale, opacity, turn }, size) {

@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { GRID } from '../../learning/polyline';
 import { colors } from '../../theme';
-import { GRID, restAt } from './frames';
+import { restAt } from './frames';
 
 const BOX = 100;
 const SPRING = { duration: 700, dampingRatio: 0.45 };

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { GRID, arrivalAt } from './frames';
+import { GRID } from '../../learning/polyline';
+import { arrivalAt } from './frames';
 import { GROUNDS } from './grounds';
 
 export function Ground({ era, index, position, box, size }) {

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedProps, useDerivedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { GRID, inkFrame } from './frames';
+import { GRID } from '../../learning/polyline';
+import { inkFrame } from './frames';
 import { paintOf } from './paint';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);

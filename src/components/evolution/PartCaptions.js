@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { GRID } from '../../learning/polyline';
 import { colors, radii, spacing } from '../../theme';
 import { inkTones } from '../../theme/evolution';
 import { Label } from '../Label';
 import { Pinyin } from '../Pinyin';
-import { GRID, arrivalAt } from './frames';
+import { arrivalAt } from './frames';
 
 /** Under each part, what it gives to the character: colour alone would not tell. */
 export function PartCaptions({ captions, index, card, size, position }) {

@@ -1,8 +1,6 @@
 // What a story looks like at a position: 0 is its first stop, 1 its second, and so on.
 // The player runs these on the UI thread, and the proof's film strips run them in Node.
 
-export const GRID = 1024;
-
 // Shares of the way from one stop to the next. The outline gives way to ink, the ink travels, and it settles again.
 const INK_IN = [0.1, 0.15];
 const OUTLINE_OUT = [0.14, 0.22];

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { GRID } from '../../learning/judgeStroke';
+import { GRID } from '../../learning/polyline';
 import { colors } from '../../theme';
 import { isWriting, lift, penOf, press, slide } from './fingers';
 import { AnimatedPath, Layer } from './Layer';

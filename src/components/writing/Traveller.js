@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { GRID } from '../../learning/judgeStroke';
-import { spaceEvenly } from '../../learning/polyline';
+import { GRID, spaceEvenly } from '../../learning/polyline';
 import { Picture } from '../Picture';
 
 // `share` is of the square's side, and `tip` of the picture's own.

@@ -1,4 +1,4 @@
-import { GRID } from '../../learning/judgeStroke';
+import { GRID } from '../../learning/polyline';
 
 export const VIEW_BOX = `0 0 ${GRID} ${GRID}`;
 export const PEN = { fill: 'none', strokeWidth: 52, strokeLinecap: 'round', strokeLinejoin: 'round' };

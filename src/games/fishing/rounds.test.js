@@ -1,4 +1,5 @@
-import { course, dealRounds } from '../testing/players.js';
+import { course } from '../../learning/testing/course.js';
+import { dealRounds } from '../testing/players.js';
 import { fishing } from './rounds.js';
 
 test('a character missed earlier swims back, and a neutral tone is asked in its word', async () => {

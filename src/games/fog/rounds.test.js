@@ -1,5 +1,6 @@
+import { course, loadPacks } from '../../learning/testing/course.js';
 import { soundKey } from '../../utils/pinyin.js';
-import { course, dealRounds, loadPacks } from '../testing/players.js';
+import { dealRounds } from '../testing/players.js';
 import { fog } from './rounds.js';
 
 test('nothing is guessed before a rub, rubbing on is free, and every choice is spoken alike', async () => {

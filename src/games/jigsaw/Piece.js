@@ -1,6 +1,6 @@
 import { memo, useId } from 'react';
 import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
-import { GRID } from '../../learning/judgeStroke.js';
+import { GRID } from '../../learning/polyline.js';
 import { colors } from '../../theme';
 import { Drawing } from '../kit';
 import { KNOB } from './cut.js';

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
-import { GRID } from '../../learning/judgeStroke.js';
+import { GRID } from '../../learning/polyline.js';
 import { colors } from '../../theme';
 import { playroomTints } from '../../theme/games.js';
 import { CueTile, Drawing, Enter, Lineup, Prop, Spot, Tile, arrange, useAfter, useBoard, useSound } from '../kit';

@@ -1,4 +1,4 @@
-import { GRID } from '../../learning/judgeStroke.js';
+import { GRID } from '../../learning/polyline.js';
 
 export const KNOB = 104;
 const CUTS_BY_RANK = [

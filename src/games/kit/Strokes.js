@@ -1,5 +1,5 @@
 import { Path } from 'react-native-svg';
-import { GRID } from '../../learning/judgeStroke.js';
+import { GRID } from '../../learning/polyline.js';
 import { colors } from '../../theme';
 import { boxOf } from '../rules/strokes.js';
 import { Drawing } from './scenery.js';

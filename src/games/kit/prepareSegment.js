@@ -1,8 +1,9 @@
 import { characters, getCharacter, loadCards } from '../../course';
+import { spareOf } from '../../learning/distractors.js';
 import { getLearner, getRecentAccuracy, getReviewItems } from '../../stores/learner';
 import { sample } from '../../utils/random.js';
 import * as kinds from '../kinds.js';
-import { kindFor, levelFor, roundsFor, spareOf } from '../rules/setUp.js';
+import { kindFor, levelFor, roundsFor } from '../rules/setUp.js';
 
 const LEARNED_IN_PLAY = 30;
 const REVISITS = 2;

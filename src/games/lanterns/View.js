@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Circle } from 'react-native-svg';
 import { BrushStroke, brushTimeOf } from '../../components/writing/BrushStroke';
-import { GRID } from '../../learning/judgeStroke.js';
+import { GRID } from '../../learning/polyline.js';
 import { colors } from '../../theme';
 import { festivalTints } from '../../theme/games.js';
 import {

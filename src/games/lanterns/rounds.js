@@ -1,5 +1,4 @@
-import { GRID } from '../../learning/judgeStroke.js';
-import { spaceEvenly } from '../../learning/polyline.js';
+import { GRID, spaceEvenly } from '../../learning/polyline.js';
 import { faceOf } from '../rules/questions.js';
 import { placeWicks } from './wicks.js';
 

@@ -1,7 +1,7 @@
-import { GRID } from '../../learning/judgeStroke.js';
-import { spaceEvenly } from '../../learning/polyline.js';
+import { GRID, spaceEvenly } from '../../learning/polyline.js';
+import { course, loadPacks } from '../../learning/testing/course.js';
 import { apart } from '../rules/strokes.js';
-import { course, dealRounds, loadPacks, missingSecond, playRounds } from '../testing/players.js';
+import { dealRounds, missingSecond, playRounds } from '../testing/players.js';
 import { SIDE, WICK, lanterns } from './rounds.js';
 import { moveTouched } from './wicks.js';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Circle } from 'react-native-svg';
-import { GRID } from '../../learning/judgeStroke.js';
+import { GRID } from '../../learning/polyline.js';
 import { colors } from '../../theme';
 import { beachTints } from '../../theme/games.js';
 import {

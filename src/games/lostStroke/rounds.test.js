@@ -1,5 +1,6 @@
+import { course, loadPacks } from '../../learning/testing/course.js';
 import { apart } from '../rules/strokes.js';
-import { course, dealRounds, loadPacks } from '../testing/players.js';
+import { dealRounds } from '../testing/players.js';
 import { PLACES_APART, looksDifferent, pickDecoys } from './decoys.js';
 import { lostStroke } from './rounds.js';
 

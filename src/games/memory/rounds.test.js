@@ -1,5 +1,6 @@
 import { soundAlike } from '../../learning/distractors.js';
-import { course, dealRounds, loadPacks, playRounds } from '../testing/players.js';
+import { course, loadPacks } from '../../learning/testing/course.js';
+import { dealRounds, playRounds } from '../testing/players.js';
 import { memory } from './rounds.js';
 
 test('no card on any table could be taken for the partner of another', async () => {

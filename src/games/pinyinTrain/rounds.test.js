@@ -1,5 +1,6 @@
+import { course } from '../../learning/testing/course.js';
 import { createRandom } from '../../utils/random.js';
-import { course, dealRounds, playRounds } from '../testing/players.js';
+import { dealRounds, playRounds } from '../testing/players.js';
 import { pinyinTrain } from './rounds.js';
 import { hasMedial, wagonsFor } from './wagons.js';
 

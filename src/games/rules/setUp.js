@@ -40,6 +40,3 @@ export function roundsFor({ kind, segment, pack, level, learned, revisit, spare,
     random: createRandom(`${segment.id}/${seed}`),
   });
 }
-
-/** The course's first characters stand in as options until a child knows enough of their own. */
-export const spareOf = (characters) => characters.slice(0, 80);

@@ -1,4 +1,5 @@
-import { course, dealRounds } from '../testing/players.js';
+import { course } from '../../learning/testing/course.js';
+import { dealRounds } from '../testing/players.js';
 import { sentenceBus } from './rounds.js';
 
 const WORDS = { 今天: 'jīn tiān', 我: 'wǒ', 看: 'kàn', 了: 'le', 书: 'shū', '。': '' };

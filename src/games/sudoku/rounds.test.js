@@ -1,4 +1,5 @@
-import { course, dealRounds, playRounds } from '../testing/players.js';
+import { course } from '../../learning/testing/course.js';
+import { dealRounds, playRounds } from '../testing/players.js';
 import { CROPS, clashes, groupLackingOnly, takesOneCrop } from './grid.js';
 import { gridOf, sudoku } from './rounds.js';
 

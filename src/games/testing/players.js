@@ -1,11 +1,9 @@
-import { openCourse } from '../../../scripts/content/openCourse.js';
+import { spareOf } from '../../learning/distractors.js';
+import { course } from '../../learning/testing/course.js';
 import { applyMove, beginRound, bestMove, nextRound, scoreOf, ANSWER_AT_MISSES } from '../rules/play.js';
-import { levelFor, roundsFor, spareOf } from '../rules/setUp.js';
+import { levelFor, roundsFor } from '../rules/setUp.js';
 
 const MOST_MOVES = 2000;
-
-export const course = openCourse();
-export const loadPacks = () => Promise.all(course.lessons.map((lesson) => course.loadLessonPack(lesson.id)));
 
 /** The rounds that a child gets; without a `segment`, for the first characters that the kind can practise. */
 export function dealRounds(kind, pack, { age = 6, seed = 1, segment, learned = [], revisit = [] } = {}) {

@@ -1,4 +1,5 @@
-import { course, dealRounds, playRounds } from '../testing/players.js';
+import { course } from '../../learning/testing/course.js';
+import { dealRounds, playRounds } from '../testing/players.js';
 import { torch } from './rounds.js';
 
 const playing =

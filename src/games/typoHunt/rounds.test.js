@@ -1,5 +1,6 @@
 import { soundAlike } from '../../learning/distractors.js';
-import { course, dealRounds, loadPacks, playRounds } from '../testing/players.js';
+import { course, loadPacks } from '../../learning/testing/course.js';
+import { dealRounds, playRounds } from '../testing/players.js';
 import { hangApples } from './layout.js';
 import { typoHunt } from './rounds.js';
 

@@ -1,4 +1,5 @@
-import { course, dealRounds } from '../testing/players.js';
+import { course } from '../../learning/testing/course.js';
+import { dealRounds } from '../testing/players.js';
 import { wires } from './rounds.js';
 
 test('homophones are both asked, on different robots', async () => {

@@ -1,4 +1,5 @@
-import { course, dealRounds, loadPacks } from '../testing/players.js';
+import { course, loadPacks } from '../../learning/testing/course.js';
+import { dealRounds } from '../testing/players.js';
 import { laySpans } from './layout.js';
 import { isHeardIn, wordBridge } from './rounds.js';
 

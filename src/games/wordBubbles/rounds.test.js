@@ -1,4 +1,5 @@
-import { course, dealRounds } from '../testing/players.js';
+import { course } from '../../learning/testing/course.js';
+import { dealRounds } from '../testing/players.js';
 import { wordBubbles } from './rounds.js';
 
 let bump;

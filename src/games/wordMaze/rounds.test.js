@@ -1,4 +1,5 @@
-import { course, dealRounds, loadPacks } from '../testing/players.js';
+import { course, loadPacks } from '../../learning/testing/course.js';
+import { dealRounds } from '../testing/players.js';
 import { makeComb } from './comb.js';
 import { wordMaze } from './rounds.js';
 

@@ -1,5 +1,5 @@
 import { Circle, Rect } from 'react-native-svg';
-import { GRID } from '../../learning/judgeStroke.js';
+import { GRID } from '../../learning/polyline.js';
 import { colors } from '../../theme';
 import { factoryTints } from '../../theme/games.js';
 import { At, Box, Drawing, Enter, Strokes, Tile } from '../kit';

@@ -1,4 +1,5 @@
-import { course, dealRounds, loadPacks, missingSecond, playRounds } from '../testing/players.js';
+import { course, loadPacks } from '../../learning/testing/course.js';
+import { dealRounds, missingSecond, playRounds } from '../testing/players.js';
 import { workshop } from './rounds.js';
 
 async function orderFor(glyph) {

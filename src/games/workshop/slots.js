@@ -1,5 +1,4 @@
-import { GRID } from '../../learning/judgeStroke.js';
-import { spaceEvenly } from '../../learning/polyline.js';
+import { GRID, spaceEvenly } from '../../learning/polyline.js';
 import { boxOf } from '../rules/strokes.js';
 
 const AXES = [

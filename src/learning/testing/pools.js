@@ -1,7 +1,7 @@
-import { spareOf } from '../../games/rules/setUp.js';
-import { course } from '../../games/testing/players.js';
 import { createRandom } from '../../utils/random.js';
+import { spareOf } from '../distractors.js';
 import { FULL_OPTION_COUNT } from '../questions.js';
+import { course } from './course.js';
 
 export const poolFor = (known, seed, spare = spareOf(course.characters)) => ({
   known,

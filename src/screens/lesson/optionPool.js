@@ -1,5 +1,5 @@
 import { characters } from '../../course';
-import { spareOf } from '../../games/rules/setUp';
+import { spareOf } from '../../learning/distractors';
 import { FULL_OPTION_COUNT } from '../../learning/questions';
 import { getReviewItems } from '../../stores/learner';
 import { createRandom, sample } from '../../utils/random';

@@ -7,7 +7,7 @@ import { memoryRecords } from '../../../functions/core/testing/memoryRecords';
 import { MessageDialog } from '../../components/MessageDialog';
 import { Flows } from '../../navigation/Flows';
 import { callApi } from '../../services/api';
-import { failure } from '../../services/auth/failure';
+import { failure } from '../../services/failure';
 import { readClock } from '../../stores/clock';
 import { setParentHoldsDevice } from '../../stores/gate';
 import { getCurrentLesson } from '../../stores/learner';

@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { settings } from '../../config/settings';
 import { getToken } from '../auth';
-import { failure } from '../auth/failure';
+import { failure } from '../failure';
 
 const TIME_LIMIT_MS = 20_000;
 

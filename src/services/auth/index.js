@@ -9,7 +9,7 @@ import {
   signOut,
 } from 'firebase/auth';
 import { settings } from '../../config/settings';
-import { failure } from './failure';
+import { failure } from '../failure';
 import { createPersistence } from './persistence';
 
 const TIME_LIMIT_MS = 15_000;

@@ -1,5 +1,5 @@
 import { PRODUCT_IDS, skuOf } from '../../../functions/core/membership.js';
-import { failure } from '../auth/failure';
+import { failure } from '../failure';
 
 /** Our products among the store's entries, in our order, each with its `productId`. */
 const ours = (entries) =>

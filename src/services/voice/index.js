@@ -1,10 +1,11 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { hanOf } from '../../utils/han';
 import { soundKey } from '../../utils/pinyin';
 import { mediaStore } from '../media';
 import { enablePlayback, openClip } from './clips';
 import { findDeviceVoice, hasDeviceVoice, openSentence } from './deviceVoice';
-import { countHan, spokenClauses } from './syllables';
+import { spokenClauses } from './syllables';
 
 export { enablePlayback };
 
@@ -58,7 +59,7 @@ async function sayPart(part, mine) {
   const pointAt = (from, to) => turn === mine && useSpokenSpan.setState({ pinyin, from, to }, true);
   if (hasDeviceVoice() && (!pinyin || text.length > LONGEST_WORD)) {
     const sentence = openSentence(text, (start, end) =>
-      pointAt(countHan(text.slice(0, start)), countHan(text.slice(0, end))),
+      pointAt(hanOf(text.slice(0, start)).length, hanOf(text.slice(0, end)).length),
     );
     mine.sound = sentence;
     if (await sentence.play()) return;

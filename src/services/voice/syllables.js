@@ -1,12 +1,11 @@
+import { HAN_RANGE } from '../../utils/han.js';
 import { stripTone, toneOf, withTone } from '../../utils/pinyin.js';
 
-const HAN_RUN = /[\u3400-\u9fff]+/g;
+const HAN_RUN = new RegExp(`[${HAN_RANGE}]+`, 'g');
 const PAUSE = /[，。！？；：、…—,.!?;:\n]+/;
 const DIGITS = '零一二三四五六七八九';
 const PLACES = ['', '十', '百', '千'];
 const COUNTED = /^\s*[个颗棵张本首次遍分天条块笔]/;
-
-export const countHan = (text) => (text.match(HAN_RUN) ?? []).join('').length;
 
 function numberInWords(digits) {
   if (Number(digits) === 0) return DIGITS[0];

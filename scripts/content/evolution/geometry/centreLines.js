@@ -1,5 +1,5 @@
-import { distance, lengthOf } from '../../../../src/learning/polyline.js';
-import { GRID, leastBy, smooth, spreadEvery } from './lines.js';
+import { distance, GRID, lengthOf } from '../../../../src/learning/polyline.js';
+import { leastBy, smooth, spreadEvery } from './lines.js';
 import { depthsOf, maskOf, paintedPixels, thin } from './raster.js';
 
 const SIZE = 200;

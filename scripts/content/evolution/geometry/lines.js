@@ -1,7 +1,6 @@
 import svgpath from 'svgpath';
-import { distance, lengthOf } from '../../../../src/learning/polyline.js';
+import { distance, GRID, lengthOf } from '../../../../src/learning/polyline.js';
 
-export const GRID = 1024;
 const CURVE_STEPS = 8;
 
 export const sum = (values) => values.reduce((total, value) => total + value, 0);

@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import { GRID } from '../../../learning/judgeStroke.js';
+import { GRID } from '../../../learning/polyline.js';
 import { colors, fonts } from '../../../theme/index.js';
 
 // That makes them 15 mm, as in a school exercise book, and fits ten rows on a page.
