@@ -72,11 +72,18 @@ export default [
     rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: '^(@?react|@?expo|@?firebase|zustand)' }] }] },
   },
   {
-    // Node and browsers have these, so no test would notice a Hermes that lacks them.
+    // These pass in Node and browsers, and can fail on a phone.
     files: ['src/**', 'functions/core/**'],
     ignores: tests,
     rules: {
       'no-restricted-properties': ['error', { property: 'toSorted' }, { object: 'Intl', property: 'Segmenter' }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal, JSXText[value=/\\S/]',
+          message: 'Text comes from src/locales and goes in a Label.',
+        },
+      ],
     },
   },
   {
