@@ -23,10 +23,10 @@ const history = () => [
   usage(SECOND, 'phone', 180),
 ];
 
-/** Straight after signing in the parent holds the device, so no child is active and the gate is open. */
+/** With no child active. */
 async function openFromPicker(page, { email }) {
   await signIn(page, email);
-  await shown(page, 'parent-door').click();
+  await openParentArea(page);
 }
 
 test('the report shows the figures of a known history, prints its hard characters, and is partial offline', async ({

@@ -25,7 +25,7 @@ import { WechatScreen } from '../screens/parent/WechatScreen';
 import { ReviewSittingScreen } from '../screens/review/ReviewSittingScreen';
 import { voice } from '../services/voice';
 import { useFamily } from '../stores/family';
-import { setParentHoldsDevice, useGateAsked } from '../stores/gate';
+import { setJustSignedIn, useGateAsked } from '../stores/gate';
 import { useLearner } from '../stores/learner';
 import { setCounting, useRestLock } from '../stores/limits';
 import { answerMessage } from '../stores/message';
@@ -105,7 +105,7 @@ export function Flows() {
   }, [pastGate]);
 
   useLongAbsence(() => {
-    setParentHoldsDevice(false);
+    setJustSignedIn(false);
     if (!pastGate) return;
     answerMessage(false);
     navigation.resetRoot({ routes: [{ name: 'Home' }] });

@@ -5,7 +5,7 @@ import { MessageDialog } from '../components/MessageDialog';
 import { ParentGate } from '../components/ParentGate';
 import { OnlineProvider } from '../context/online';
 import { updateFamily } from '../stores/family';
-import { setParentHoldsDevice } from '../stores/gate';
+import { setJustSignedIn } from '../stores/gate';
 import { Flows } from './Flows';
 
 jest.mock('../services/auth', () => ({}));
@@ -32,7 +32,7 @@ async function press(testID, event) {
   await settle();
 }
 
-beforeEach(() => setParentHoldsDevice(false));
+beforeEach(() => setJustSignedIn(false));
 
 test('Welcome names what is missing from a sign-up', async () => {
   await openApp();
@@ -43,7 +43,7 @@ test('Welcome names what is missing from a sign-up', async () => {
 test('the empty picker leads to the child form, which refuses 2010', async () => {
   seedLearner();
   updateFamily({ children: [], activeChildId: null });
-  setParentHoldsDevice(true);
+  setJustSignedIn(true);
   await openApp();
   expect(screen.getByText('添加第一个孩子')).toBeOnTheScreen();
   await press('add-child');
@@ -51,6 +51,16 @@ test('the empty picker leads to the child form, which refuses 2010', async () =>
   fireEvent.changeText(screen.getByTestId('birthYear'), '2010');
   await press('save-child');
   expect(screen.getByRole('alert')).toHaveTextContent(String(new Date().getFullYear() - 8), { exact: false });
+});
+
+test("straight after sign-in the picker's padlock still asks for a parent", async () => {
+  seedLearner();
+  updateFamily({ activeChildId: null });
+  setJustSignedIn(true);
+  await openApp();
+  await press('parent-door');
+  expect(screen.getByTestId('gate-question')).toBeOnTheScreen();
+  expect(screen.queryByTestId('parent')).toBeNull();
 });
 
 test('Home leads to the garden, the character book and the map, where a premium lesson asks for a parent', async () => {

@@ -9,14 +9,16 @@ const { useQuestion, ask, answer } = createQuestion();
 // The wait is kept as seconds still to serve, so neither a restart nor a turned clock shortens it.
 const penalty = deviceNote('gate', { misses: 0, waitSeconds: 0 });
 
-let parentHoldsDevice = false;
+// True from signing in until a child is chosen.
+let justSignedIn = false;
 
-/** True from signing in, or from leaving a child through the gate, until a child is chosen. */
-export function setParentHoldsDevice(holds) {
-  parentHoldsDevice = holds;
+export const hasJustSignedIn = () => justSignedIn;
+
+export function setJustSignedIn(value) {
+  justSignedIn = value;
 }
 
-export const askGate = async () => parentHoldsDevice || ask();
+export const askGate = () => ask();
 export const useGateAsked = () => useQuestion() !== null;
 export const useGateWait = () => penalty.useValue().waitSeconds;
 export const leaveGate = () => answer(false);

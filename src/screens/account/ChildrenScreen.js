@@ -17,7 +17,7 @@ import { Screen } from '../../components/Screen';
 import { useAppWidth } from '../../components/useAppWidth';
 import { useTabletScale } from '../../components/useTabletScale';
 import { selectChild, useFamily } from '../../stores/family';
-import { setParentHoldsDevice } from '../../stores/gate';
+import { setJustSignedIn } from '../../stores/gate';
 import { useDataTrouble } from '../../stores/trouble';
 import { syncNow } from '../../sync';
 import { colors, column, spacing, wideColumn } from '../../theme';
@@ -41,7 +41,7 @@ const meadow = (
 );
 
 function handOverTo(childId) {
-  setParentHoldsDevice(false);
+  setJustSignedIn(false);
   selectChild(childId);
 }
 

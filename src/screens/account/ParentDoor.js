@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { RoundButton } from '../../components/RoundButton';
-import { askGate } from '../../stores/gate';
+import { askGate, hasJustSignedIn } from '../../stores/gate';
 import { useDataTrouble } from '../../stores/trouble';
 
 /** The only way to a parent's screen. */
 export function useThroughGate() {
   const navigation = useNavigation();
   return async (route, params) => {
-    if (await askGate()) navigation.navigate(route, params);
+    const settingUp = route === 'ChildForm' && hasJustSignedIn();
+    if (settingUp || (await askGate())) navigation.navigate(route, params);
   };
 }
 

@@ -7,7 +7,7 @@ import { Label } from '../../components/Label';
 import { Panel } from '../../components/Panel';
 import { ParentPage } from '../../components/ParentPage';
 import { Switcher } from '../../components/Switcher';
-import { setParentHoldsDevice } from '../../stores/gate';
+import { setJustSignedIn } from '../../stores/gate';
 import { colors, spacing } from '../../theme';
 import { AccountForm } from './AccountForm';
 
@@ -15,7 +15,7 @@ export function WelcomeScreen() {
   const { t } = useTranslation('account');
   const [way, setWay] = useState('signUp');
   // The only way on from here is the parent's password.
-  useEffect(() => setParentHoldsDevice(true), []);
+  useEffect(() => setJustSignedIn(true), []);
   return (
     <ParentPage testID="welcome">
       <Panel color={colors.mist} style={styles.banner}>

@@ -7,7 +7,7 @@ import { Label } from '../../components/Label';
 import { getLesson, lessonsOf, units } from '../../course';
 import { PLACEMENT_LENGTH } from '../../learning/placement';
 import { selectChild, useMembership } from '../../stores/family';
-import { setParentHoldsDevice } from '../../stores/gate';
+import { setJustSignedIn } from '../../stores/gate';
 import { currentLessonOf, useToday } from '../../stores/learner';
 import { startFrom } from '../../stores/learnerActions';
 import { useUsageToday } from '../../stores/limits';
@@ -32,7 +32,7 @@ function useHandOverForTest(child, navigation) {
   }, [ready, placed, navigation]);
 
   return () => {
-    setParentHoldsDevice(false);
+    setJustSignedIn(false);
     selectChild(child.id);
     setHandedOver(true);
   };

@@ -9,7 +9,7 @@ import { Flows } from '../../navigation/Flows';
 import { callApi } from '../../services/api';
 import { failure } from '../../services/failure';
 import { readClock } from '../../stores/clock';
-import { setParentHoldsDevice } from '../../stores/gate';
+import { passGate } from '../../stores/gate';
 import { getCurrentLesson } from '../../stores/learner';
 import { getRecord } from '../../stores/records';
 import { clearTroubles, setTrouble } from '../../stores/trouble';
@@ -39,7 +39,6 @@ async function openParentArea(learner, replies = {}) {
     return { ...replies[name], serverTime: Date.now() };
   });
   clearTroubles();
-  setParentHoldsDevice(true);
   render(
     <GestureHandlerRootView>
       <Flows />
@@ -48,6 +47,8 @@ async function openParentArea(learner, replies = {}) {
   );
   await settle();
   await press('parent-door');
+  await act(async () => passGate());
+  await settle();
   return childId;
 }
 
