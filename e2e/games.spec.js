@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import * as kinds from '../src/games/kinds.js';
-import { seededApp, shown } from './support/family.js';
+import { seededApp, shown, SLOWLY } from './support/family.js';
 import { boxOf, gameOnScreen, makeMove, nextTurn, playSegment } from './support/games.js';
 import { findLayoutFaults } from './support/layout.js';
 import { listenToVoice } from './support/voice.js';
@@ -57,7 +57,7 @@ test("a finished lesson's game is replayed from the map, and brings back a chara
   await page.goto(seededApp({ age: 6, completed: 1, due: ['鸟'] }));
   await (await gamesLoaded).finished();
   await shown(page, 'open-map').click();
-  await shown(page, 'lesson-1a-01').click();
+  await shown(page, 'lesson-1a-01').click(SLOWLY);
   await shown(page, 'replay-game-1').click();
 
   const game = page.getByTestId(await gameOnScreen(page));

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { addDays, DAY_MS } from '../functions/core/days.js';
 import { withoutDownloads } from './support/downloads.js';
-import { shown } from './support/family.js';
+import { shown, SLOWLY } from './support/family.js';
 import { AT_NOON, familyWith, openAs, serverRows, started, TODAY } from './support/history.js';
 import {
   answerQuestion,
@@ -41,7 +41,7 @@ test('acceptance 4: a test score of 50 leaves lesson 1 in progress and lesson 2 
   await shown(page, 'open-map').click();
   await expect(shown(page, 'lesson-1a-01')).toHaveAccessibleName(/正在学/);
   await expect(shown(page, 'lesson-1a-02')).toHaveAccessibleName(/还没解锁/);
-  await shown(page, 'lesson-1a-01').click();
+  await shown(page, 'lesson-1a-01').click(SLOWLY);
   expect(await positionOf(page)).toMatchObject({ step: 'test', kind: 'reteach' });
 });
 

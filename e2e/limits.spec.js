@@ -4,7 +4,7 @@ import { DAY_MS } from '../functions/core/days.js';
 import { usage } from '../functions/core/testing/events.js';
 import { linkedGuardian, wechatUser } from '../functions/wechat/testing/wechatUser.js';
 import { withoutDownloads } from './support/downloads.js';
-import { chooseChild, openParentArea, passGate, shown } from './support/family.js';
+import { chooseChild, openParentArea, passGate, shown, SLOWLY } from './support/family.js';
 import { AT_NOON, controls, familyWith, goOffline, openAs, TODAY } from './support/history.js';
 import { playItem, positionOf } from './support/lesson.js';
 
@@ -71,7 +71,7 @@ test('acceptance 10: at the slow pace a second new lesson says "Review to keep g
   await page.reload();
 
   await shown(page, 'open-map').click();
-  await shown(page, 'lesson-1a-02').click();
+  await shown(page, 'lesson-1a-02').click(SLOWLY);
   await expect(shown(page, 'message')).toContainText('复习一下，再继续');
   await shown(page, 'message-confirm').click();
   await expect(shown(page, 'tab-Review')).toHaveAttribute('aria-pressed', 'true');

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { event } from '../functions/core/testing/events.js';
 import { openCourse } from '../scripts/content/openCourse.js';
 import { withoutDownloads } from './support/downloads.js';
-import { openParentArea, passGate, shown } from './support/family.js';
+import { openParentArea, passGate, shown, SLOWLY } from './support/family.js';
 import { AT_NOON, familyWith, openAs, TODAY } from './support/history.js';
 
 test.use(AT_NOON);
@@ -13,7 +13,7 @@ const placement = () =>
   event('placement', TODAY, { correctCount: 15, startLessonId: placed.id, startLessonIds: { curriculum: placed.id } });
 
 async function tapPremium(page, lesson) {
-  await shown(page, `lesson-${lesson.id}`).click();
+  await shown(page, `lesson-${lesson.id}`).click(SLOWLY);
   await passGate(page);
   await expect(shown(page, 'membership-status')).toContainText('还不是会员');
 }
@@ -21,7 +21,7 @@ async function tapPremium(page, lesson) {
 async function expectUnlocked(page) {
   await expect(shown(page, 'membership-status')).toContainText('月度会员');
   await shown(page, 'carry-on').click();
-  await shown(page, `lesson-${opened.id}`).click();
+  await shown(page, `lesson-${opened.id}`).click(SLOWLY);
   await expect(shown(page, new RegExp(`^lesson ${opened.id} `))).toBeVisible();
 }
 
@@ -68,8 +68,7 @@ test('a cancelled, failed or pending purchase unlocks nothing, and an approval a
   for (const [outcome, words] of Object.entries(outcomes)) {
     await shown(page, `switch-${outcome}`).click();
     await shown(page, 'buy').evaluate((button) => button.scrollIntoView({ block: 'end' }));
-    // Presses in quick succession count as one.
-    await shown(page, 'buy').click({ delay: 400 });
+    await shown(page, 'buy').click(SLOWLY);
     await expect(shown(page, 'paywall').getByRole('alert')).toContainText(words);
     await expect(shown(page, 'paywall').getByRole('alert')).toBeInViewport();
   }

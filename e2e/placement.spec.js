@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { newFamily } from '../functions/api/testing/emulators.js';
 import { openCourse } from '../scripts/content/openCourse.js';
 import { SHARED_MEDIA_KEY } from '../src/course/keys.js';
-import { chooseChild, seededApp, shown, signIn } from './support/family.js';
+import { chooseChild, seededApp, shown, signIn, SLOWLY } from './support/family.js';
 import { familyWith, openAs } from './support/history.js';
 
 const course = openCourse();
@@ -22,7 +22,7 @@ test('acceptance 3: placement with 15 of 20 right is stored, and Home offers the
       await shown(page, 'confirm').click();
     }
   }
-  await shown(page, 'finish-placement').click();
+  await shown(page, 'finish-placement').click(SLOWLY);
 
   const stored = async () => (await call('poll', { childId })).child.placement;
   await expect.poll(stored).toMatchObject({ correctCount: 15 });

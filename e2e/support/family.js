@@ -3,6 +3,9 @@ import { PASSWORD } from '../../functions/api/testing/emulators.js';
 /** Screens under the top one stay in the page, so steps look only at what shows. */
 export const shown = (page, testID) => page.getByTestId(testID).filter({ visible: true });
 
+/** For `click`: the app takes a quicker tap on the same spot for hammering, and a new tile ignores one too. */
+export const SLOWLY = { delay: 420 };
+
 export async function signIn(page, email, password = PASSWORD) {
   await page.goto('/');
   await shown(page, 'switch-signIn').click();

@@ -3,7 +3,7 @@ import { openCourse } from '../../scripts/content/openCourse.js';
 import { GRID } from '../../src/learning/polyline.js';
 import { placeAt } from '../../src/learning/testing/places.js';
 import { childFolder, copiesOf } from '../../src/stores/savedFormat.js';
-import { shown } from './family.js';
+import { shown, SLOWLY } from './family.js';
 import { playSegment } from './games.js';
 
 export const course = openCourse();
@@ -66,8 +66,7 @@ async function writeCharacter(page) {
 
 const askedGlyph = (page) => nameAfter(page, 'find-');
 
-// A slow tap, as a child's is; tiles ignore one that ends in the instant after they appear.
-const tapTile = (tile) => tile.click({ delay: 420 });
+const tapTile = (tile) => tile.click(SLOWLY);
 
 export async function pickWrong(page) {
   const glyph = await askedGlyph(page);
@@ -95,7 +94,7 @@ export async function answerQuestion(page, miss = () => false) {
 /** Has the scripted recogniser hear `text`. */
 export async function readAloud(page, text) {
   await page.evaluate((reply) => window.speechScript.replies.push([reply]), text);
-  await shown(page, 'microphone').click({ delay: 400 });
+  await shown(page, 'microphone').click(SLOWLY);
 }
 
 const next = (page) => shown(page, 'next').click();

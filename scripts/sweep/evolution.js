@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { formsOnStage, grabTimeline, strokePathsOf } from '../../e2e/support/evolution.js';
+import { SLOWLY } from '../../e2e/support/family.js';
 import { openCourse } from '../content/openCourse.js';
 
 // A page mostly waits for frames, so several run side by side.
@@ -34,8 +35,7 @@ export default async function sweepEvolution({ browser, baseUrl }) {
         () => opened++,
         (error) => report(error.message),
       );
-      // A quicker tap after a short story would count as hammering, and be ignored.
-      await page.getByTestId('next').click({ delay: 350 });
+      await page.getByTestId('next').click(SLOWLY);
     }
     await page.close();
   }

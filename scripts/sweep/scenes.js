@@ -1,3 +1,4 @@
+import { SLOWLY } from '../../e2e/support/family.js';
 import { MOST_DRAW_CALLS, watchGl, withGlPage } from '../../e2e/support/gl.js';
 import { openCourse } from '../content/openCourse.js';
 
@@ -23,7 +24,7 @@ async function openEach(page, version) {
     const { drawCalls, contexts } = await glUse();
     if (drawCalls > MOST_DRAW_CALLS) report(`${drawCalls} draw calls`);
     if (contexts > 1) report('the scene before it was not freed');
-    await page.getByTestId('leave').click({ delay: 400 });
+    await page.getByTestId('leave').click(SLOWLY);
   }
   await page.close();
   return { opened, problems };

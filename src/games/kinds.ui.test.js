@@ -69,7 +69,7 @@ test('a word that was laid is heard out before the next is asked for', async () 
   await makeMove();
   expect(prompt).not.toHaveBeenCalled();
 
-  finishWord(true);
+  await act(async () => finishWord(true));
   await settle();
   expect(prompt).toHaveBeenCalledTimes(1);
 });
