@@ -69,7 +69,7 @@ test('a word that was laid is heard out before the next is asked for', async () 
   await makeMove();
   expect(prompt).not.toHaveBeenCalled();
 
-  await act(async () => finishWord(true));
+  finishWord(true);
   await settle();
   expect(prompt).toHaveBeenCalledTimes(1);
 });
@@ -122,6 +122,7 @@ describe('by finger', () => {
       }
     });
     expect(board().turn).toBe('0.2.0');
+    await settle();
   });
 });
 
