@@ -4,7 +4,7 @@ import { inProject, Refusal } from './commands.js';
 import { RELEASE_FOLDER } from './expo.js';
 
 // Words that stand only in code for the emulators and tests.
-const NOT_FOR_RELEASE = ['demo-ziya', '127.0.0.1:', 'speechScript', 'ziyaSimulatedStore', 'seedLearner'];
+const NOT_FOR_RELEASE = ['demo-ziya', '127.0.0.1:', 'speechScript', 'ziyaSimulatedStore', 'seedLearner', 'game-board'];
 
 export function checkRelease() {
   const bundles = readdirSync(inProject(RELEASE_FOLDER, '_expo/static/js'), { recursive: true, withFileTypes: true });

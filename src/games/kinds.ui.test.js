@@ -9,6 +9,8 @@ import { SegmentPlayer, prepareSegment } from './kit/SegmentPlayer.js';
 import { Bee } from './wordMaze/Bee.js';
 
 jest.useFakeTimers();
+// The board gives its moves away only in a build for tests.
+process.env.EXPO_PUBLIC_EMULATOR_HOST = 'localhost';
 
 const settle = (ms = 20) => act(() => jest.advanceTimersByTimeAsync(ms));
 const board = () => JSON.parse(screen.getByTestId(/^game-board /).props.testID.replace('game-board ', ''));

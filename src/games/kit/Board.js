@@ -10,6 +10,14 @@ import { createPalmWatch, readTap } from './touches.js';
 
 const gestureOf = (move) => move && { from: move.from, to: move.to, trace: move.trace };
 
+// Tests read their next move from the board's id.
+function describeForTests({ turn, demonstrating, best }, choices) {
+  const [wrong, explore] = ['wrong', 'explore'].map((result) =>
+    gestureOf(choices.find((move) => move?.result === result)),
+  );
+  return `game-board ${JSON.stringify({ turn, demonstrating, best: gestureOf(best), wrong, explore })}`;
+}
+
 /** Turns taps and drops on a view's Spots into the game's moves, and shows the hand. */
 export function Board({ screen, above, below, game, children }) {
   const board = useMemo(() => fitBoard(screen, above, below), [screen, above, below]);
@@ -51,16 +59,13 @@ export function Board({ screen, above, below, game, children }) {
   // Waiting must not win the answer, so after stillness the hand visits every choice.
   const choices = best?.question === undefined ? [best] : moves.filter((move) => move.question === best.question);
   const showsAnswer = Boolean(hint) || demonstrating;
-  const [wrong, explore] = ['wrong', 'explore'].map((result) =>
-    gestureOf(choices.find((move) => move?.result === result)),
-  );
   const touch = { boxes, palms, moves, selected, hint, missed, tap, lift, drop };
 
   return (
     <BoardContext value={board}>
       <TouchContext value={touch}>
         <View
-          testID={`game-board ${JSON.stringify({ turn, demonstrating, best: gestureOf(best), wrong, explore })}`}
+          testID={process.env.EXPO_PUBLIC_EMULATOR_HOST && describeForTests(game, choices)}
           style={[styles.board, board.frame]}
         >
           {children}
