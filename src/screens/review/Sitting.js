@@ -13,11 +13,7 @@ export function Sitting({ tasks, navigation, onAnother }) {
   const task = tasks[index];
   const leave = useAskToLeave(navigation, Boolean(task));
   return (
-    <Screen
-      testID={`sitting ${index}`}
-      color={colors.mist}
-      backdrop={<Hills top={task ? '52%' : '20%'} color={colors.meadow} />}
-    >
+    <Screen color={colors.mist} backdrop={<Hills top={task ? '52%' : '20%'} color={colors.meadow} />}>
       <TaskHeader onClose={leave}>
         <ProgressTrack share={task ? index / tasks.length : 1} height={22} color={colors.sky} marker="watering-can" />
       </TaskHeader>
