@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { launchOptions } from '../scripts/run/browser.js';
-import { shown } from './support/family.js';
+import { shown, SLOWLY } from './support/family.js';
 import { MOST_DRAW_CALLS, watchGl } from './support/gl.js';
 import { playItem } from './support/lesson.js';
 
@@ -34,7 +34,7 @@ test('a themed character is met on a 3D island that turns, and is freed afterwar
   await page.mouse.up();
   await expect(water).toHaveAccessibleName('水，在星星下面');
 
-  await water.click();
+  await water.click(SLOWLY);
   await shown(page, 'meet-水').waitFor();
   const freed = await glUse();
   expect(freed).toMatchObject({ buffers: 0, programs: 0, contexts: 0 });
